@@ -1,0 +1,6 @@
+export type HapticEffect =
+  'selection' | 'impact' | 'success' | 'warning' | 'error'
+
+export interface HapticsService {
+  trigger: (effect: HapticEffect) => void
+}

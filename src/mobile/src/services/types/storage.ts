@@ -1,0 +1,7 @@
+/** Synchronous key-value storage that survives a relaunch. */
+export interface KeyValueStorage {
+  getItem: (key: string) => string | null
+  setItem: (key: string, value: string) => void
+  removeItem: (key: string) => void
+  getAllKeys: () => string[]
+}

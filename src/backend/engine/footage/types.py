@@ -1,0 +1,94 @@
+"""What the engine knows about a clip. Imports no media library.
+
+Times count from the start of the clip. Positions and sizes are fractions of the upright,
+uncropped frame.
+"""
+
+from collections.abc import Callable
+from dataclasses import dataclass
+from pathlib import Path
+
+MIN_CLIP_DURATION_MS = 1_000
+MAX_CLIP_DURATION_MS = 180_000
+
+
+@dataclass(frozen=True)
+class ClipProbe:
+    """Container facts. `width` and `height` are as displayed: upright, with square pixels."""
+
+    duration_ms: int
+    width: int
+    height: int
+    has_audio: bool
+    rotation_clockwise: int = 0
+    is_mirrored: bool = False
+    video_stream_index: int = 0
+    # The container timestamp that is the clip's time 0.
+    start_time_sec: float = 0.0
+
+
+@dataclass(frozen=True)
+class TimeRange:
+    """The interval from `start_ms` up to, but excluding, `end_ms`."""
+
+    start_ms: int
+    end_ms: int
+
+    @property
+    def duration_ms(self) -> int:
+        return self.end_ms - self.start_ms
+
+    def get_overlap_ms(self, other: "TimeRange") -> int:
+        return max(0, min(self.end_ms, other.end_ms) - max(self.start_ms, other.start_ms))
+
+
+@dataclass(frozen=True)
+class FrameSample:
+    """Measurements at one time of a clip, each from 0 to 1. The defaults describe a good frame."""
+
+    time_ms: int
+    sharpness: float = 1.0
+    # 1 is well exposed; 0 is black or blown out.
+    exposure: float = 1.0
+    # Irregular camera movement. A steady pan has none.
+    shake: float = 0.0
+    # Movement in the scene, after the camera's own is removed.
+    motion: float = 0.0
+    # 0 is a wide shot; 1 is a close-up in which the product fills the frame.
+    closeness: float = 0.5
+    focus_x: float = 0.5
+    focus_y: float = 0.5
+    focus_confidence: float = 0.0
+    product_width: float = 0.0
+    product_height: float = 0.0
+
+
+@dataclass(frozen=True)
+class ClipAnalysis:
+    samples: tuple[FrameSample, ...]
+    # Each range contains one scene cut, whose exact frame is unknown.
+    scene_cuts: tuple[TimeRange, ...] = ()
+    focus_x: float = 0.5
+    focus_y: float = 0.5
+    focus_confidence: float = 0.0
+    # True when the centred 9:16 crop cuts the product and a moved crop would show more of it.
+    is_product_cropped: bool = False
+
+
+@dataclass(frozen=True)
+class IngestResult:
+    """The filmstrip is one row of evenly spaced frames, upright and uncropped."""
+
+    analysis: ClipAnalysis
+    thumbnail_path: Path
+    filmstrip_path: Path
+    filmstrip_frame_count: int
+
+
+@dataclass(frozen=True)
+class ClipSource:
+    """A clip whose original is fetched by `get_path` only when a cache entry is missing."""
+
+    clip_id: str
+    probe: ClipProbe
+    get_path: Callable[[], Path]

@@ -1,0 +1,105 @@
+import { createStore } from 'zustand'
+
+import type {
+  PermissionName,
+  PermissionStatus,
+  Services,
+} from '@/services/types'
+import { unavailableBilling } from '@/services/unavailableBilling'
+
+import {
+  createDeviceState,
+  createFakeAppState,
+  createFakeNetwork,
+  createFakePermissions,
+  setPermission,
+} from './deviceState'
+import { createFakeAudioRecorder } from './fakeAudioRecorder'
+import {
+  createFakeCamera,
+  createFakeVideoPlayer,
+  FakeAppleButton,
+} from './fakeComponents'
+import { createFakeFiles } from './fakeFiles'
+import { createFakePhotoLibrary } from './fakePhotoLibrary'
+import { createFakePush } from './fakePush'
+import { createFakeStorage, createFakeTokenStorage } from './fakeStorage'
+
+export type FakeServices = ReturnType<typeof createFakeServices>
+
+/**
+ * Returns in-memory services for tests: online, in the foreground, with every
+ * permission granted. `controls` changes and inspects the simulated phone.
+ */
+export function createFakeServices(overrides: Partial<Services> = {}) {
+  const device = createStore(() => createDeviceState('granted'))
+  const files = createFakeFiles()
+  const audioRecorder = createFakeAudioRecorder(files)
+  const photoLibrary = createFakePhotoLibrary(files)
+  const push = createFakePush()
+  const seeks: { uri: string; positionMs: number }[] = []
+  const sharedPaths: string[] = []
+  let clipboardText = ''
+
+  const services: Services = {
+    appleAuth: {
+      isSupported: false,
+      signIn: async () => null,
+      Button: FakeAppleButton,
+    },
+    appState: createFakeAppState(device),
+    appVersion: '1.0.0',
+    audioRecorder,
+    billing: unavailableBilling,
+    clipboard: {
+      getText: async () => clipboardText,
+      setText: (text) => {
+        clipboardText = text
+      },
+    },
+    files,
+    haptics: { trigger: () => {} },
+    network: createFakeNetwork(device),
+    permissions: createFakePermissions(device, () =>
+      device.setState({ isForeground: false })
+    ),
+    photoLibrary,
+    push,
+    share: {
+      shareVideo: async (path) => {
+        sharedPaths.push(path)
+        return 'shared'
+      },
+    },
+    splash: { hide: async () => {} },
+    storage: createFakeStorage(),
+    tokenStorage: createFakeTokenStorage(createFakeStorage()),
+    Camera: createFakeCamera(files),
+    VideoPlayer: createFakeVideoPlayer((uri, positionMs) =>
+      seeks.push({ uri, positionMs })
+    ),
+    ...overrides,
+  }
+
+  return {
+    ...services,
+    controls: {
+      setOnline: (isOnline: boolean) => device.setState({ isOnline }),
+      setForeground: (isForeground: boolean) =>
+        device.setState({ isForeground }),
+      setPermission: (name: PermissionName, status: PermissionStatus) =>
+        setPermission(device, name, status),
+      addFile: files.addFile,
+      getFilePaths: files.getPaths,
+      addLibraryVideo: photoLibrary.addVideo,
+      addLibraryPhoto: photoLibrary.addPhoto,
+      savedPaths: photoLibrary.savedPaths,
+      sharedPaths,
+      seeks,
+      isRecordingAudio: audioRecorder.isRecording,
+      emitRecorderProgress: audioRecorder.emitProgress,
+      getScheduledNotifications: push.getScheduledNotifications,
+      tapNotification: push.tapNotification,
+    },
+  }
+}

@@ -1,0 +1,57 @@
+import { useQuery, useQueryClient } from '@tanstack/react-query'
+import { useCallback, useEffect } from 'react'
+
+import { useServices } from '@/services/ServicesContext'
+
+import {
+  checkPermission,
+  isPermissionGranted,
+  type Permission,
+  requestPermission,
+} from './permission'
+
+function getPermissionQueryKey(permission: Permission) {
+  return ['permission', permission]
+}
+
+/**
+ * Tracks `permission`, also across a visit to the system settings. `status` is
+ * undefined until the first check ends. `request` resolves to true if granted.
+ */
+export function usePermission(permission: Permission) {
+  const { appState, permissions } = useServices()
+  const queryClient = useQueryClient()
+  // eslint-disable-next-line @tanstack/query/exhaustive-deps -- `permissions` never changes.
+  const { data, isFetchedAfterMount, refetch } = useQuery({
+    queryKey: getPermissionQueryKey(permission),
+    queryFn: () => checkPermission(permissions, permission),
+    networkMode: 'always',
+    refetchOnMount: 'always',
+  })
+
+  useEffect(
+    () =>
+      appState.subscribe((isForeground) => {
+        if (isForeground) {
+          void refetch()
+        }
+      }),
+    [appState, refetch]
+  )
+
+  const request = useCallback(async () => {
+    const newStatus = await requestPermission(permissions, permission)
+    queryClient.setQueryData(getPermissionQueryKey(permission), newStatus)
+    return isPermissionGranted(newStatus)
+  }, [permission, permissions, queryClient])
+
+  // A cached status may predate a change in the system settings.
+  const status = isFetchedAfterMount ? data : undefined
+  return {
+    status,
+    isGranted: isPermissionGranted(status),
+    isLimited: status === 'limited',
+    isDenied: status === 'denied',
+    request,
+  }
+}

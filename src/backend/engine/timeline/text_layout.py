@@ -1,0 +1,69 @@
+"""How an overlay or a cue divides into styled blocks, and how large each block is drawn.
+
+The app mirrors these functions; both sides are tested against cases.json.
+"""
+
+import math
+from dataclasses import dataclass
+
+from engine.timeline.styles import END_CARD_STYLE, TEXT_BOXES, TEXT_STYLES, TextBox, TextStyle
+from engine.timeline.types import Segment, TextPosition, Timeline
+
+# Estimates for Inter ExtraBold. The area includes line spacing and the space lost to wrapping.
+CHARACTER_WIDTH_EM = 0.6
+CHARACTER_AREA_SQUARE_EM = 1.1
+
+
+@dataclass(frozen=True)
+class TextBlock:
+    """`scale` multiplies every length of `style`."""
+
+    text: str
+    style: TextStyle
+    scale: float
+
+
+def fit_text_block(text: str, style: TextStyle, box: TextBox, max_scale: float = 1) -> TextBlock:
+    """Estimate, without font metrics, the scale at which `text` fits `box` with whole words."""
+    longest_word_length = max(len(word) for word in text.split())
+    word_width = longest_word_length * CHARACTER_WIDTH_EM * style.font_size + 2 * style.padding_x
+    text_area = len(text) * CHARACTER_AREA_SQUARE_EM * style.font_size**2
+    # A word that needs less than half size is broken across lines instead.
+    word_scale = max(0.5, box.width / word_width)
+    area_scale = math.sqrt(box.width * box.height / text_area)
+    return TextBlock(text, style, min(max_scale, word_scale, area_scale))
+
+
+def split_overlay_lines(segment: Segment) -> list[str]:
+    return [line.strip() for line in (segment.overlay_text or "").split("\n") if line.strip()]
+
+
+def is_end_card(timeline: Timeline, segment: Segment) -> bool:
+    """An end card is the last segment's overlay, when it has several lines."""
+    return (
+        segment.overlay_text == timeline.segments[-1].overlay_text
+        and len(split_overlay_lines(segment)) > 1
+    )
+
+
+def build_overlay_blocks(timeline: Timeline, segment: Segment) -> list[TextBlock]:
+    """Return the blocks of the segment's overlay from top to bottom."""
+    lines = split_overlay_lines(segment)
+    style = TEXT_STYLES[segment.overlay_style]
+    box = TEXT_BOXES[segment.overlay_position]
+    if not lines:
+        return []
+    if not is_end_card(timeline, segment):
+        return [fit_text_block("\n".join(lines), style, box)]
+    title, *details, call_to_action = lines
+    return [
+        fit_text_block(title, style, box, END_CARD_STYLE.title_scale),
+        *(fit_text_block(detail, END_CARD_STYLE.detail, box) for detail in details),
+        fit_text_block(call_to_action, END_CARD_STYLE.call_to_action, box),
+    ]
+
+
+def get_subtitle_position(segment: Segment) -> TextPosition:
+    """Subtitles use the bottom box, unless the segment's overlay occupies it."""
+    is_bottom_occupied = segment.overlay_position == "bottom" and split_overlay_lines(segment)
+    return "middle" if is_bottom_occupied else "bottom"

@@ -1,0 +1,20 @@
+import { defineConfig } from 'orval'
+
+export default defineConfig({
+  hookline: {
+    input: '../backend/openapi.yaml',
+    output: {
+      target: 'src/api/generated/endpoints.ts',
+      schemas: 'src/api/generated/model',
+      client: 'react-query',
+      httpClient: 'axios',
+      clean: true,
+      override: {
+        header: () => [
+          'Generated from openapi.yaml by `npm run generate:api`.',
+        ],
+        mutator: { path: 'src/api/sendRequest.ts', name: 'sendRequest' },
+      },
+    },
+  },
+})

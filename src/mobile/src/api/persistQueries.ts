@@ -1,0 +1,76 @@
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister'
+import type { InfiniteData } from '@tanstack/react-query'
+import {
+  type PersistedClient,
+  persistQueryClientRestore,
+  persistQueryClientSubscribe,
+} from '@tanstack/react-query-persist-client'
+import type { KeyValueStorage, Unsubscribe } from '@/services/types'
+import { queryClient } from './queryClient'
+
+// These bounds keep start-up time independent of the account's size.
+const MAX_QUERY_COUNT = 80
+const MAX_PAGE_COUNT = 4
+const WRITE_INTERVAL_MS = 500
+
+type Storage = Pick<KeyValueStorage, 'getItem' | 'setItem' | 'removeItem'>
+
+function isPaged(data: unknown): data is InfiniteData<unknown> {
+  return typeof data === 'object' && data !== null && 'pageParams' in data
+}
+
+function truncatePages(data: unknown): unknown {
+  if (!isPaged(data)) {
+    return data
+  }
+  return {
+    pages: data.pages.slice(0, MAX_PAGE_COUNT),
+    pageParams: data.pageParams.slice(0, MAX_PAGE_COUNT),
+  }
+}
+
+function serializeRecentQueries(client: PersistedClient): string {
+  const queries = [...client.clientState.queries]
+    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+    .slice(0, MAX_QUERY_COUNT)
+    .map((query) => ({
+      ...query,
+      state: {
+        ...query.state,
+        data: truncatePages(query.state.data),
+        // Restored data is shown at once and refetched, whatever its last fetch gave.
+        status: 'success',
+        error: null,
+        isInvalidated: true,
+      },
+    }))
+  return JSON.stringify({ ...client, clientState: { mutations: [], queries } })
+}
+
+/**
+ * Restores the query cache from `storage` and writes it back on every change.
+ * A cache that another `appVersion` wrote is discarded.
+ */
+export async function persistQueries(
+  storage: Storage,
+  appVersion: string
+): Promise<Unsubscribe> {
+  const persister = createAsyncStoragePersister({
+    storage,
+    key: 'queries',
+    throttleTime: WRITE_INTERVAL_MS,
+    serialize: serializeRecentQueries,
+  })
+  const options = { queryClient, persister, buster: appVersion }
+  // An unreadable cache is removed by the restore and refilled from the server.
+  await persistQueryClientRestore({ ...options, maxAge: Infinity }).catch(
+    console.warn
+  )
+  return persistQueryClientSubscribe({
+    ...options,
+    dehydrateOptions: {
+      shouldDehydrateQuery: (query) =>
+        query.state.data !== undefined && !query.meta?.isLocal,
+    },
+  })
+}

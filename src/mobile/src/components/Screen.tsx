@@ -1,0 +1,93 @@
+import { useIsFocused } from '@react-navigation/native'
+import type { PropsWithChildren, ReactNode } from 'react'
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StatusBar,
+  type StyleProp,
+  StyleSheet,
+  View,
+  type ViewStyle,
+} from 'react-native'
+import { Portal, useTheme } from 'react-native-paper'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { spacing } from './theme'
+import { useColors } from './useColors'
+
+type ScreenProps = PropsWithChildren<{
+  header?: ReactNode
+  /** Pinned at the bottom, above the keyboard. Holds the primary action. */
+  footer?: ReactNode
+  /** Set to false for a list or a fixed layout, which then gets no margins. */
+  isScrollable?: boolean
+  contentStyle?: StyleProp<ViewStyle>
+}>
+
+/** Lays out a screen inside the safe area and hosts the sheets among its children. */
+export function Screen({
+  header,
+  footer,
+  isScrollable = true,
+  contentStyle,
+  children,
+}: ScreenProps) {
+  const colors = useColors()
+  const isDark = useTheme().dark
+  const insets = useSafeAreaInsets()
+  const isFocused = useIsFocused()
+
+  return (
+    <Portal.Host>
+      {isFocused && (
+        <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
+      )}
+      <View
+        style={[
+          styles.fill,
+          {
+            backgroundColor: colors.background,
+            paddingTop: insets.top,
+            paddingBottom: insets.bottom,
+          },
+        ]}
+      >
+        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+          {header}
+          {isScrollable ? (
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              style={styles.fill}
+              contentContainerStyle={[styles.scrollContent, contentStyle]}
+            >
+              {children}
+            </ScrollView>
+          ) : (
+            <View style={[styles.fill, contentStyle]}>{children}</View>
+          )}
+          {footer ? (
+            <View style={[styles.footer, { borderColor: colors.border }]}>
+              {footer}
+            </View>
+          ) : null}
+        </KeyboardAvoidingView>
+      </View>
+    </Portal.Host>
+  )
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  scrollContent: {
+    flexGrow: 1,
+    gap: spacing.md,
+    paddingTop: spacing.xs,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.lg,
+  },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderTopWidth: 1,
+  },
+})

@@ -1,0 +1,212 @@
+import { type PropsWithChildren, type ReactNode, useEffect } from 'react'
+import { useTranslation } from 'react-i18next'
+import {
+  KeyboardAvoidingView,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native'
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler'
+import Animated, {
+  Easing,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { scheduleOnRN } from 'react-native-worklets'
+import { AppText } from './AppText'
+import { MOTION_DURATION_MS, radius, spacing } from './theme'
+import { useColors } from './useColors'
+import { useHardwareBack } from './useHardwareBack'
+
+const DISMISS_DRAG_DISTANCE = 72
+const TIMING = {
+  duration: MOTION_DURATION_MS,
+  easing: Easing.out(Easing.cubic),
+}
+
+export type SheetProps = PropsWithChildren<{
+  isVisible: boolean
+  onClose: () => void
+  title: string
+  /** Leaves the title to screen readers. */
+  isTitleHidden?: boolean
+  /** A control at the right of the title. */
+  trailing?: ReactNode
+  /** Pinned below the scrolling content. */
+  footer?: ReactNode
+  /** Set to false to keep the screen behind the sheet at full brightness. */
+  isBackdropDimmed?: boolean
+  /** Set to false when the content is a list, which then gets no margins. */
+  isScrollable?: boolean
+}>
+
+type SheetPanelProps = SheetProps & {
+  onMountedChange: (isMounted: boolean) => void
+}
+
+export function SheetPanel({
+  isVisible,
+  onClose,
+  onMountedChange,
+  title,
+  isTitleHidden = false,
+  trailing,
+  footer,
+  isBackdropDimmed = true,
+  isScrollable = true,
+  children,
+}: SheetPanelProps) {
+  const { t } = useTranslation()
+  const colors = useColors()
+  const insets = useSafeAreaInsets()
+  const openProgress = useSharedValue(0)
+  const dragDistance = useSharedValue(0)
+
+  useHardwareBack(isVisible, onClose)
+
+  useEffect(() => {
+    openProgress.set(withTiming(isVisible ? 1 : 0, TIMING))
+    if (isVisible) {
+      return
+    }
+    const timer = setTimeout(() => onMountedChange(false), MOTION_DURATION_MS)
+    return () => clearTimeout(timer)
+  }, [isVisible, onMountedChange, openProgress])
+
+  const dragGesture = usePanGesture({
+    activeOffsetY: 8,
+    onUpdate: (event) => {
+      'worklet'
+      dragDistance.set(Math.max(0, event.translationY))
+    },
+    onDeactivate: (event) => {
+      'worklet'
+      dragDistance.set(withTiming(0, { duration: MOTION_DURATION_MS }))
+      if (event.translationY > DISMISS_DRAG_DISTANCE) {
+        scheduleOnRN(onClose)
+      }
+    },
+  })
+
+  const backdropStyle = useAnimatedStyle(() => ({
+    opacity: openProgress.get(),
+  }))
+  const panelStyle = useAnimatedStyle(() => ({
+    transform: [
+      { translateY: `${(1 - openProgress.get()) * 100}%` as const },
+      { translateY: dragDistance.get() },
+    ],
+  }))
+
+  return (
+    <View
+      role="dialog"
+      aria-modal={isVisible}
+      aria-hidden={!isVisible}
+      aria-label={title}
+      onAccessibilityEscape={onClose}
+      style={[StyleSheet.absoluteFill, !isVisible && styles.closing]}
+    >
+      {isBackdropDimmed && (
+        <Animated.View
+          style={[
+            StyleSheet.absoluteFill,
+            { backgroundColor: colors.backdrop },
+            backdropStyle,
+          ]}
+        />
+      )}
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        style={styles.fill}
+      >
+        <Pressable
+          role="button"
+          aria-label={t('dismiss')}
+          onPress={() => onClose()}
+          style={[styles.fill, { minHeight: insets.top + spacing.xxl }]}
+        />
+        <Animated.View
+          style={[
+            styles.panel,
+            {
+              backgroundColor: colors.surface,
+              paddingBottom: insets.bottom + spacing.md,
+            },
+            panelStyle,
+          ]}
+        >
+          <GestureDetector gesture={dragGesture}>
+            <View collapsable={false} style={styles.header}>
+              <View
+                style={[styles.handle, { backgroundColor: colors.outline }]}
+              />
+              {!isTitleHidden && (
+                <View style={styles.titleRow}>
+                  <AppText
+                    role="heading"
+                    variant="heading"
+                    numberOfLines={3}
+                    style={styles.fill}
+                  >
+                    {title}
+                  </AppText>
+                  {trailing}
+                </View>
+              )}
+            </View>
+          </GestureDetector>
+          {isScrollable ? (
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              style={styles.content}
+              contentContainerStyle={styles.scrollContent}
+            >
+              {children}
+            </ScrollView>
+          ) : (
+            <View style={styles.content}>{children}</View>
+          )}
+          {footer ? <View style={styles.footer}>{footer}</View> : null}
+        </Animated.View>
+      </KeyboardAvoidingView>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  closing: { pointerEvents: 'none' },
+  panel: {
+    flexShrink: 1,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+  },
+  header: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 36,
+    height: 4,
+    borderRadius: radius.pill,
+  },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  content: { flexGrow: 0, flexShrink: 1 },
+  scrollContent: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
+  },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.md,
+  },
+})

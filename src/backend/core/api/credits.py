@@ -1,0 +1,14 @@
+"""The credit history."""
+
+from drf_spectacular.utils import extend_schema
+from rest_framework.request import Request
+from rest_framework.response import Response
+
+from core.api.base import ApiView
+from core.api.serializers.credits import LedgerEntrySerializer
+
+
+class LedgerView(ApiView):
+    @extend_schema(operation_id="listLedgerEntries", responses=LedgerEntrySerializer(many=True))
+    def get(self, request: Request) -> Response:
+        return self.build_page(LedgerEntrySerializer, self.user.ledger_entries.all())

@@ -1,0 +1,67 @@
+"""Sign-in and the account."""
+
+from rest_framework import serializers
+
+from core.models import User
+from core.services import voices
+
+
+class SignInEmailSerializer(serializers.Serializer):
+    email = serializers.EmailField(max_length=254)
+
+    def validate_email(self, email: str) -> str:
+        return email.lower()
+
+
+class SignInCodeSerializer(SignInEmailSerializer):
+    code = serializers.CharField(max_length=20)
+
+    def validate_code(self, code: str) -> str:
+        return "".join(code.split())
+
+
+class AppleSignInSerializer(serializers.Serializer):
+    identity_token = serializers.CharField(max_length=8192)
+    nonce = serializers.CharField(max_length=255, help_text="The nonce before hashing.")
+    authorization_code = serializers.CharField(max_length=1024, allow_null=True, default=None)
+
+
+class AccountSerializer(serializers.ModelSerializer):
+    push_token = serializers.SerializerMethodField(help_text="The calling device's push token.")
+    clip_count = serializers.SerializerMethodField()
+    voice_count = serializers.SerializerMethodField()
+
+    class Meta:
+        model = User
+        fields = [
+            "id",
+            "email",
+            "credit_balance",
+            "welcome_granted",
+            "subscription_tier",
+            "subscription_expires_at",
+            "subscription_will_renew",
+            "push_token",
+            "clip_count",
+            "voice_count",
+            "created_at",
+        ]
+
+    def get_push_token(self, user: User) -> str | None:
+        session = self.context["request"].auth
+        return session.push_token if session else None
+
+    def get_clip_count(self, user: User) -> int:
+        return user.clips.filter(deleted_at=None).count()
+
+    def get_voice_count(self, user: User) -> int:
+        return voices.list_voices(user).count()
+
+
+class AccountUpdateSerializer(serializers.Serializer):
+    push_token = serializers.CharField(max_length=512, allow_null=True)
+
+
+class SessionSerializer(serializers.Serializer):
+    token = serializers.CharField()
+    user = AccountSerializer()

@@ -1,0 +1,32 @@
+"""Database models, one module per topic."""
+
+from core.models.accounts import DeviceSession, SignInCode, User
+from core.models.ads import Ad, Segment, Take, VoiceLine
+from core.models.clips import Clip
+from core.models.credits import IdempotencyRecord, LedgerEntry, Purchase
+from core.models.files import ScheduledDeletion, Upload
+from core.models.jobs import Job
+from core.models.products import Product
+from core.models.projects import Project, ProjectClip
+from core.models.voices import Voice
+
+__all__ = [
+    "Ad",
+    "Clip",
+    "DeviceSession",
+    "IdempotencyRecord",
+    "Job",
+    "LedgerEntry",
+    "Product",
+    "Project",
+    "ProjectClip",
+    "Purchase",
+    "ScheduledDeletion",
+    "Segment",
+    "SignInCode",
+    "Take",
+    "Upload",
+    "User",
+    "Voice",
+    "VoiceLine",
+]

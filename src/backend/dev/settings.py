@@ -1,0 +1,40 @@
+"""Development and test settings: local defaults, stand-ins and the /dev/ routes."""
+
+import os
+from pathlib import Path
+
+DATA_DIRECTORY = Path(__file__).resolve().parent.parent / ".data"
+DATA_DIRECTORY.mkdir(exist_ok=True)
+
+ENVIRONMENT_DEFAULTS = {
+    "SECRET_KEY": "development-only-secret-key-that-protects-no-real-account",
+    "ALLOWED_HOSTS": "*",
+    "DATABASE_URL": "postgresql:///hookline",
+    # runserver starts a thread per connection, and each would keep a database connection open.
+    "DATABASE_CONNECTION_MAX_AGE_SEC": "0",
+    "REDIS_URL": "redis://127.0.0.1:6379/0",
+    "REQUIRE_HTTPS": "false",
+    "PROXY_COUNT": "0",
+    "EMAIL_HOST": "localhost",
+    "EMAIL_FROM": "Hookline <hookline@example.com>",
+    "SCRATCH_DIRECTORY": str(DATA_DIRECTORY / "scratch"),
+}
+for name, value in ENVIRONMENT_DEFAULTS.items():
+    os.environ.setdefault(name, value)
+
+from hookline.settings import *  # noqa: E402, F403
+from hookline.settings import INSTALLED_APPS, MIDDLEWARE, REST_FRAMEWORK  # noqa: E402
+
+ROOT_URLCONF = "dev.urls"
+INSTALLED_APPS += ["corsheaders", "dev"]
+MIDDLEWARE.insert(0, "corsheaders.middleware.CorsMiddleware")
+
+CORS_ALLOWED_ORIGIN_REGEXES = [r"^http://(127\.0\.0\.1|localhost):\d+$"]
+CORS_ALLOW_HEADERS = ["authorization", "content-type", "idempotency-key", "range"]
+CORS_EXPOSE_HEADERS = ["content-length", "content-range", "retry-after"]
+
+EMAIL_BACKEND = "dev.mail.CacheEmailBackend"
+PUSH_SENDER = "dev.push.store_notification"
+LOOKUP_ALLOWED_ADDRESSES = ["127.0.0.1:8099"]
+REST_FRAMEWORK["DEFAULT_THROTTLE_RATES"] |= {"sign_in": "6000/min", "lookup": "600/min"}
+CELERY_BEAT_SCHEDULER = "celery.beat:Scheduler"

@@ -25,6 +25,7 @@ export function usePermission(permission: Permission) {
   const { data, isFetchedAfterMount, refetch } = useQuery({
     queryKey: getPermissionQueryKey(permission),
     queryFn: () => checkPermission(permissions, permission),
+    meta: { isLocal: true },
     networkMode: 'always',
     refetchOnMount: 'always',
   })

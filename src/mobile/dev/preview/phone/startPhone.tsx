@@ -1,0 +1,40 @@
+import axios from 'axios'
+
+import type { ApiSettings } from '@/api/httpClient'
+
+import { App } from '../../../App'
+import { usePhoneSettings } from '../previewStore'
+import { renderPage } from '../renderPage'
+import {
+  followBrowserConnectivity,
+  simulateNetwork,
+} from '../services/browserNetwork'
+import { acceptDroppedFiles } from '../services/browserPhotoLibrary'
+import { createBrowserServices } from '../services/createBrowserServices'
+import { Phone } from './Phone'
+
+/** Reloads the document when the app is closed, so that no state in memory survives. */
+function reloadOnAppClose(): void {
+  usePhoneSettings.subscribe((settings, previousSettings) => {
+    if (previousSettings.isAppRunning && !settings.isAppRunning) {
+      // The timeout lets the app's background handlers run first.
+      setTimeout(() => location.reload())
+    }
+  })
+}
+
+export async function startPhone({
+  baseUrl,
+  adapter,
+}: ApiSettings): Promise<void> {
+  const services = await createBrowserServices()
+  const api = { baseUrl, adapter: simulateNetwork(axios.getAdapter(adapter)) }
+  acceptDroppedFiles()
+  followBrowserConnectivity()
+  reloadOnAppClose()
+  renderPage(
+    <Phone>
+      <App services={services} api={api} />
+    </Phone>
+  )
+}

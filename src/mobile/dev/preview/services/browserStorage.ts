@@ -1,0 +1,14 @@
+import type { KeyValueStorage } from '@/services/types'
+
+export function createBrowserStorage(namespace: string): KeyValueStorage {
+  const prefix = `${namespace}:`
+  return {
+    getItem: (key) => localStorage.getItem(prefix + key),
+    setItem: (key, value) => localStorage.setItem(prefix + key, value),
+    removeItem: (key) => localStorage.removeItem(prefix + key),
+    getAllKeys: () =>
+      Object.keys(localStorage)
+        .filter((key) => key.startsWith(prefix))
+        .map((key) => key.slice(prefix.length)),
+  }
+}

@@ -1,0 +1,56 @@
+import type { Services } from '@/services/types'
+import { unavailableBilling } from '@/services/unavailableBilling'
+
+import { version } from '../../../package.json'
+import {
+  createFakeAppState,
+  createFakeNetwork,
+  createFakePermissions,
+} from '../../services/deviceState'
+import { FakeAppleButton } from '../../services/fakeComponents'
+import { createFakeTokenStorage } from '../../services/fakeStorage'
+import { moveAppToBackground, usePhoneSettings } from '../previewStore'
+import { createBrowserAudioRecorder } from './browserAudioRecorder'
+import { loadBrowserFiles } from './browserFiles'
+import { createBrowserPhotoLibrary } from './browserPhotoLibrary'
+import { startBrowserPush } from './browserPush'
+import { createBrowserStorage } from './browserStorage'
+import { BrowserVideoPlayer } from './BrowserVideoPlayer'
+import { createBrowserCamera } from './createBrowserCamera'
+import { addMediaItem } from './mediaCollections'
+
+export async function createBrowserServices(): Promise<Services> {
+  const files = await loadBrowserFiles()
+  return {
+    appleAuth: {
+      isSupported: false,
+      signIn: async () => null,
+      Button: FakeAppleButton,
+    },
+    appState: createFakeAppState(usePhoneSettings),
+    appVersion: version,
+    audioRecorder: createBrowserAudioRecorder(files),
+    billing: unavailableBilling,
+    clipboard: {
+      getText: () => navigator.clipboard.readText(),
+      setText: (text) => void navigator.clipboard.writeText(text),
+    },
+    files,
+    haptics: { trigger: () => {} },
+    network: createFakeNetwork(usePhoneSettings),
+    permissions: createFakePermissions(usePhoneSettings, moveAppToBackground),
+    photoLibrary: createBrowserPhotoLibrary(files),
+    push: startBrowserPush(),
+    share: {
+      shareVideo: async (path) => {
+        await addMediaItem('shared', files.getBlob(path), 'hookline-ad.mp4')
+        return 'shared'
+      },
+    },
+    splash: { hide: async () => {} },
+    storage: createBrowserStorage('app'),
+    tokenStorage: createFakeTokenStorage(createBrowserStorage('keychain')),
+    Camera: createBrowserCamera(files),
+    VideoPlayer: BrowserVideoPlayer,
+  }
+}

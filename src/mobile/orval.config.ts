@@ -5,7 +5,7 @@ export default defineConfig({
     input: '../backend/openapi.yaml',
     output: {
       target: 'src/api/generated/endpoints.ts',
-      schemas: 'src/api/generated/model',
+      schemas: { path: 'src/api/generated/model.ts', mode: 'single' },
       client: 'react-query',
       httpClient: 'axios',
       clean: true,

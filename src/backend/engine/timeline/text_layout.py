@@ -12,6 +12,8 @@ from engine.timeline.types import Segment, TextPosition, Timeline
 # Estimates for Inter ExtraBold. The area includes line spacing and the space lost to wrapping.
 CHARACTER_WIDTH_EM = 0.6
 CHARACTER_AREA_SQUARE_EM = 1.1
+# A word that needs a smaller scale is broken across lines instead.
+MIN_WHOLE_WORD_SCALE = 0.5
 
 
 @dataclass(frozen=True)
@@ -28,8 +30,7 @@ def fit_text_block(text: str, style: TextStyle, box: TextBox, max_scale: float =
     longest_word_length = max(len(word) for word in text.split())
     word_width = longest_word_length * CHARACTER_WIDTH_EM * style.font_size + 2 * style.padding_x
     text_area = len(text) * CHARACTER_AREA_SQUARE_EM * style.font_size**2
-    # A word that needs less than half size is broken across lines instead.
-    word_scale = max(0.5, box.width / word_width)
+    word_scale = max(MIN_WHOLE_WORD_SCALE, box.width / word_width)
     area_scale = math.sqrt(box.width * box.height / text_area)
     return TextBlock(text, style, min(max_scale, word_scale, area_scale))
 

@@ -1,0 +1,124 @@
+"""Renders a timeline to the finished MP4, encoding only what is absent from the cache."""
+
+import hashlib
+from collections.abc import Callable, Mapping
+from dataclasses import dataclass, field
+from functools import partial
+from pathlib import Path
+
+import av
+import cv2
+
+from engine.cache import FileCache
+from engine.errors import EngineError
+from engine.footage.mezzanine import MEZZANINE_VERSION
+from engine.footage.types import ClipSource
+from engine.render.encoder import ENCODER_OPTIONS, encode_video
+from engine.render.frames import compose_frames
+from engine.render.mastering import AAC_OPTIONS, master_audio
+from engine.render.mix import mix_audio, plan_mix
+from engine.render.mux import mux_ad
+from engine.render.plan import SegmentPlan, plan_segments
+from engine.render.pool import SupervisedPool
+from engine.timeline.arithmetic import compute_duration_ms
+from engine.timeline.types import Timeline
+
+# Increment when the same plan gives other pixels or samples, to invalidate the cache.
+RENDERER_VERSION = 1
+# Bounds memory. Each encoder has threads of its own, so more cores than this are still used.
+MAX_PARALLEL_SEGMENTS = 4
+STALL_TIMEOUT_SEC = 120
+# Progress is counted in encoded frames; these are the other steps' costs in that unit.
+AUDIO_WORK = 20
+MUX_WORK = 5
+
+
+@dataclass(frozen=True)
+class RenderResult:
+    duration_ms: int
+    encoded_segment_count: int
+    cached_segment_count: int
+
+
+def render_ad(  # noqa: PLR0913
+    timeline: Timeline,
+    sources: Mapping[str, ClipSource],
+    take_paths: Mapping[str, Path],
+    cache: FileCache,
+    output_path: Path,
+    *,
+    on_progress: Callable[[float], None] = lambda _: None,
+    stall_timeout_sec: float = STALL_TIMEOUT_SEC,
+) -> RenderResult:
+    """Write the ad to `output_path`. `sources` is keyed by clip id, `take_paths` by take id.
+
+    `on_progress` receives the completed fraction on the calling thread, several times a second
+    even if it is unchanged. An exception that it raises aborts the render and propagates.
+    `cache` and the sources are used from other threads.
+    """
+    plans = plan_segments(timeline, sources)
+    # Longest first, so that the cores finish together.
+    queued_plans = sorted(dict.fromkeys(plans), key=lambda plan: -plan.frame_count)
+    total_work = sum(plan.frame_count for plan in queued_plans) + AUDIO_WORK + MUX_WORK
+    pool = SupervisedPool(total_work, on_progress, stall_timeout_sec)
+    render = _Render(sources, take_paths, cache, pool)
+    tasks = [
+        partial(render.get_audio, timeline),
+        *(partial(render.get_segment, plan) for plan in queued_plans),
+    ]
+    # OpenCV's count honours the CPU affinity and the cgroup quota.
+    thread_count = min(cv2.getNumberOfCPUs(), MAX_PARALLEL_SEGMENTS)
+    try:
+        audio_path, *queued_paths = pool.run_tasks(tasks, thread_count)
+        segment_paths = [queued_paths[queued_plans.index(plan)] for plan in plans]
+        pool.run_tasks([partial(render.write_output, segment_paths, audio_path, output_path)], 1)
+    except av.FFmpegError as error:
+        raise EngineError("render_failed", str(error)) from error
+    encoded_count = len(render.encoded_plans)
+    return RenderResult(compute_duration_ms(timeline), encoded_count, len(plans) - encoded_count)
+
+
+@dataclass(frozen=True)
+class _Render:
+    """The steps of one render, which run on the pool's threads."""
+
+    sources: Mapping[str, ClipSource]
+    take_paths: Mapping[str, Path]
+    cache: FileCache
+    pool: SupervisedPool
+    encoded_plans: set[SegmentPlan] = field(default_factory=set)
+
+    def get_segment(self, plan: SegmentPlan) -> Path:
+        def create_segment(path: Path) -> None:
+            frames = compose_frames(plan, self.sources[plan.clip_id], self.cache)
+            encode_video(frames, plan.frame_count, path, on_frame=self.pool.advance)
+            self.encoded_plans.add(plan)
+
+        digest = _compute_digest(plan, ENCODER_OPTIONS, MEZZANINE_VERSION)
+        path = self.cache.get_or_create(
+            f"clips/{plan.clip_id}/segments/{digest}.mp4", create_segment
+        )
+        if plan not in self.encoded_plans:
+            self.pool.advance(plan.frame_count)
+        return path
+
+    def get_audio(self, timeline: Timeline) -> Path:
+        plan = plan_mix(timeline)
+
+        def create_audio(path: Path) -> None:
+            master_audio(mix_audio(plan, self.sources, self.take_paths, self.cache), path)
+
+        # Every cache entry belongs to a clip. The lowest id is unaffected by reordering.
+        clip_id = min(segment.clip_id for segment in timeline.segments)
+        digest = _compute_digest(plan, AAC_OPTIONS)
+        path = self.cache.get_or_create(f"clips/{clip_id}/mixes/{digest}.m4a", create_audio)
+        self.pool.advance(AUDIO_WORK)
+        return path
+
+    def write_output(self, segment_paths: list[Path], audio_path: Path, output_path: Path) -> None:
+        mux_ad(segment_paths, audio_path, output_path)
+        self.pool.advance(MUX_WORK)
+
+
+def _compute_digest(*inputs: object) -> str:
+    return hashlib.sha256(repr((RENDERER_VERSION, inputs)).encode()).hexdigest()

@@ -1,0 +1,79 @@
+"""Filters and measures 48 kHz stereo samples with libavfilter."""
+
+from collections.abc import Iterator
+from fractions import Fraction
+from typing import cast
+
+import av
+import av.filter
+import numpy as np
+from numpy.typing import NDArray
+
+SAMPLE_RATE = 48_000
+# The absolute gate of ITU-R BS.1770, which is also the loudness reported for silence.
+SILENCE_LUFS = -70.0
+
+# One row per sample, one column per channel.
+Samples = NDArray[np.float32]
+
+
+def convert_db_to_gain(level_db: float) -> float:
+    return float(10 ** (level_db / 20))
+
+
+def build_audio_frame(samples: Samples) -> av.AudioFrame:
+    interleaved = np.ascontiguousarray(samples, np.float32).reshape(1, -1)
+    frame = av.AudioFrame.from_ndarray(interleaved, format="flt", layout="stereo")
+    frame.sample_rate, frame.time_base, frame.pts = SAMPLE_RATE, Fraction(1, SAMPLE_RATE), 0
+    return frame
+
+
+def measure_loudness(samples: Samples) -> float:
+    """Return the integrated loudness in LUFS."""
+    loudness_lufs = SILENCE_LUFS
+    for frame in _run_filter(samples, "ebur128", "metadata=1"):
+        loudness_lufs = float(frame.metadata.get("lavfi.r128.I", loudness_lufs))
+    return loudness_lufs
+
+
+def measure_true_peak(samples: Samples) -> float:
+    """Return the highest amplitude of the signal, oversampled four times."""
+    frames = _run_filter(samples, "aresample", str(4 * SAMPLE_RATE))
+    return max(float(np.abs(frame.to_ndarray()).max()) for frame in frames)
+
+
+def change_tempo(samples: Samples, speed: float) -> Samples:
+    """Play `samples` at `speed` with the pitch unchanged."""
+    return samples if speed == 1 else _filter_samples(samples, "atempo", str(speed))
+
+
+def limit_peaks(samples: Samples, ceiling_db: float) -> Samples:
+    options = f"limit={convert_db_to_gain(ceiling_db)}:attack=3:release=40:level=0:latency=1"
+    return _filter_samples(samples, "alimiter", options)
+
+
+def _filter_samples(samples: Samples, name: str, options: str) -> Samples:
+    blocks = [frame.to_ndarray().reshape(-1, 2) for frame in _run_filter(samples, name, options)]
+    return np.concatenate(blocks, dtype=np.float32)
+
+
+def _run_filter(samples: Samples, name: str, options: str) -> Iterator[av.AudioFrame]:
+    graph = av.filter.Graph()
+    graph.link_nodes(
+        graph.add_abuffer(
+            sample_rate=SAMPLE_RATE,
+            format="flt",
+            layout="stereo",
+            time_base=Fraction(1, SAMPLE_RATE),
+        ),
+        graph.add("asetnsamples", f"n={SAMPLE_RATE}:pad=0"),
+        graph.add(name, options),
+        graph.add("abuffersink"),
+    ).configure()
+    graph.push(build_audio_frame(samples))
+    graph.push(None)
+    while True:
+        try:
+            yield cast(av.AudioFrame, graph.pull())
+        except av.EOFError:
+            return

@@ -1,0 +1,163 @@
+"""Splits a seller's text into short statements about the product that can stand in any order."""
+
+import re
+from collections import Counter
+
+from engine.script import grammar
+from engine.script.cleaning import split_sentences
+from engine.script.forms import classify_form
+from engine.script.language import is_english
+from engine.script.lexicon import FUNCTION_WORDS, LEXICON, PATTERNS, apply_rewrites
+from engine.script.words import has_negation, split_words
+
+PREFERRED_WORD_COUNT = 14
+MAX_WORD_COUNT = 26
+
+HEADING_PATTERN = re.compile(r"^((?:\S+ ){0,5}?\S+?)(?::|\s[-–—]+)\s(.+)")
+DASH_PATTERN = re.compile(r"(?<!\d)\s[-–]+\s|\s?—\s?")
+RUN_ON_PATTERN = re.compile(r" (?=i |you (?:just|can) )")
+AFTERTHOUGHT_PATTERN = re.compile(
+    r",? (?:so|making|ensuring|allowing|giving|providing|offering|whether) .*"
+    r"|, (?:which|while|perfect|ideal|\w{3,}(?<!includ|exclud|depend)ing (?:a|an|the|you|your|it)) .*"
+)
+MAKER_PATTERN = re.compile(rf"^I(?= (?:hand[- ]?)?(?:{'|'.join(LEXICON.maker_verbs)})\b)", re.I)
+CONDITION_PATTERN = re.compile(r"^(?:but|except|unless|if|when|only|excluding|depending)\b", re.I)
+
+
+def extract_clauses(text: str) -> list[str]:
+    """Return the usable statements of `text`, without final punctuation."""
+    clauses = []
+    for sentence in split_sentences(text):
+        if _is_about_product(sentence):
+            clauses += _split_sentence(_repair_sentence(sentence))
+    rewritten_clauses = (apply_rewrites(clause, LEXICON.clause_rewrites) for clause in clauses)
+    return [clause for clause in map(_shorten_clause, rewritten_clauses) if _is_speakable(clause)]
+
+
+def _is_about_product(sentence: str) -> bool:
+    is_question_or_unfinished = sentence.endswith(("?", "...", "…", ":"))
+    return not (
+        is_question_or_unfinished
+        or PATTERNS.boilerplate.search(sentence)
+        or PATTERNS.instruction.search(sentence)
+        or _is_keyword_list(sentence)
+        or not is_english(sentence)
+    )
+
+
+def _is_keyword_list(sentence: str) -> bool:
+    words = split_words(sentence)
+    keywords = [word for word in words if word not in FUNCTION_WORDS]
+    counts = Counter(word for word in keywords if word.isalpha() and len(word) > 2)
+    repeat_count = sum(
+        count - 1 for word, count in counts.items() if word not in LEXICON.adjective_endings
+    )
+    if len(keywords) < 0.8 * len(words):
+        return False
+    return repeat_count >= 2 or (len(keywords) == len(words) >= 8 and "," not in sentence)
+
+
+def _repair_sentence(sentence: str) -> str:
+    sentence = apply_rewrites(sentence, LEXICON.spelling_rewrites)
+    sentence = re.sub(r'(?<!\w)"([^"]+)"|[{\[]([^}\]]*)[}\]]|\\', r"\1\2", sentence)
+    if MAKER_PATTERN.match(sentence):
+        sentence = re.sub(r"\bmy\b", "our", MAKER_PATTERN.sub("We", sentence))
+        sentence = sentence.replace("myself", "ourselves")
+    return " ".join(sentence.split()).strip(" .!;,:-–—~")
+
+
+def _split_sentence(sentence: str) -> list[str]:
+    heading_match = HEADING_PATTERN.match(sentence)
+    if heading_match and _is_heading(heading_match[1], heading_match[2]):
+        sentence = heading_match[2]
+    parts = DASH_PATTERN.split(sentence)
+    if any(CONDITION_PATTERN.match(part) or len(part.split()) < 2 for part in parts[1:]):
+        parts = [sentence]
+    if sentence.islower():
+        parts = [piece for part in parts for piece in _split_run_on(part)]
+    return [clause for part in parts if split_words(part) for clause in _split_coordination(part)]
+
+
+def _is_heading(heading: str, body: str) -> bool:
+    """Return True for "EASY TO CLEAN: rinse it under the tap", and False for "Color: red"."""
+    is_emphasised = heading.isupper() or (" " in heading and heading.split()[-1][0].isupper())
+    return is_emphasised and len(body.split()) >= 4 and not has_negation(heading)
+
+
+def _split_run_on(text: str) -> list[str]:
+    """Split unpunctuated chat before a new subject, unless a word such as "so" links the two."""
+    parts = RUN_ON_PATTERN.split(text)
+    is_linked = any(part.split()[-1] in FUNCTION_WORDS for part in parts[:-1] if part)
+    is_relative_clause = " you can " in text and classify_form(parts[0]) == "noun"
+    return [text] if is_linked or is_relative_clause else [part.strip(" ,") for part in parts]
+
+
+def _split_coordination(text: str) -> list[str]:
+    """Split at each comma or "and" that separates two statements."""
+    first_part, *remainder = re.split(r"(, and |, | and )(?![^(]*\))", text)
+    clauses = [first_part]
+    for index in range(0, len(remainder), 2):
+        separator, part = remainder[index : index + 2]
+        if _starts_new_clause(clauses[-1], separator, "".join(remainder[index + 1 :])):
+            clauses.append(part)
+        else:
+            clauses[-1] += separator + part
+    return clauses
+
+
+def _starts_new_clause(previous_text: str, separator: str, following_text: str) -> bool:
+    part = following_text.split(", ")[0]
+    previous_words, words = split_words(previous_text), split_words(part)
+    if not previous_words or not words or CONDITION_PATTERN.match(part):
+        return False
+    previous_form, form = classify_form(previous_text), classify_form(part)
+    if previous_form in ("sentence", "standalone"):
+        # A verb phrase after another subject is not about the product.
+        has_own_subject = form == "sentence" and words[0].split("'")[0] in FUNCTION_WORDS
+        return previous_form == "sentence" and has_own_subject and separator != " and "
+    if form in ("verb", "sentence"):
+        is_introduction = previous_words[0] in LEXICON.prepositions | {"featuring"}
+        return not is_introduction and (len(previous_words) > 1 or previous_form == "adjective")
+    if separator != ", ":
+        return False
+    if words[0] == "no" or (form == "adjective" and grammar.is_participle(words[0]) and words[1:]):
+        return not has_negation(previous_text) or previous_words[0] == "no"
+    return _is_list_item(previous_text, following_text)
+
+
+def _is_list_item(previous_text: str, following_text: str) -> bool:
+    """Return True when a comma lists separate features, not objects or adjectives of one phrase."""
+    part = following_text.split(", ")[0]
+    previous_words = split_words(previous_text)
+    previous_form, form = classify_form(previous_text), classify_form(part)
+    if has_negation(previous_text) or previous_words[0] in LEXICON.determiners:
+        return False
+    if form == "adjective" and split_words(part)[-1] not in LEXICON.materials:
+        is_adjective_list = len(previous_words) == 1 and " and " in following_text
+        is_complement = previous_form == "verb" and grammar.can_be_adjective(previous_words[-1])
+        return not is_adjective_list and not is_complement
+    takes_objects = previous_form == "verb" or bool(LEXICON.prepositions & set(previous_words))
+    is_modifier = (
+        previous_form == "adjective" and len(previous_words) == 1 and part == following_text
+    )
+    return not takes_objects and not is_modifier and " and " not in following_text
+
+
+def _shorten_clause(clause: str) -> str:
+    if len(clause.split()) <= PREFERRED_WORD_COUNT:
+        return clause
+    shortened_clause = AFTERTHOUGHT_PATTERN.sub("", clause)
+    words = split_words(shortened_clause)
+    return shortened_clause if len(words) >= 5 and words[-1] not in FUNCTION_WORDS else clause
+
+
+def _is_speakable(clause: str) -> bool:
+    words = split_words(clause)
+    return (
+        0 < len(words) <= MAX_WORD_COUNT
+        and bool(re.search(r"[^\W\d_]", clause))
+        and max(map(len, words)) <= 30
+        and words[-1] not in LEXICON.conjunctions | {"a", "an", "the", "of", "your", "our"}
+        and not PATTERNS.chat.search(clause)
+        and not PATTERNS.dependent.search(clause)
+    )

@@ -1,0 +1,66 @@
+# Product categories. engine/script/phrases.py describes the fields.
+
+skincare:
+  nouns: serum, moisturizer, moisturiser, face cream, day cream, night cream, eye cream, hand
+    cream, cleanser, toner, sunscreen, face mask, face oil, lotion, balm, lip balm, face wash,
+    body butter
+  hashtags: skincare, skincareroutine, selfcare
+  hooks:
+    problem_and_fix:
+      - Lost in the skincare aisle?
+      - Rethinking your skincare?
+    daily_routine:
+      - Two minutes at the mirror.
+      - Let's talk about your skincare routine.
+    gift:
+      - Know a skincare lover?
+    treat_yourself:
+      - Make a little time for your skin.
+  scenes:
+    - Clear a spot on the bathroom shelf.
+    - Hair back, sleeves up.
+    - Take a minute that's only yours.
+    - It pays to know what goes on your skin.
+    - No need to rush this part.
+    - Your routine, your rules.
+    - The rest of the day can wait.
+
+bath:
+  nouns: soap, soap bar, bath bomb, body wash, scrub, bath salts, shower gel, shampoo, shampoo
+    bar, conditioner, bathrobe, bath towel
+  hashtags: selfcare, bathtime, bodycare
+  hooks:
+    problem_and_fix:
+      - Always rushing through the shower?
+    daily_routine:
+      - Ten minutes, and the door's locked.
+    gift:
+      - Know someone who needs a break?
+  scenes:
+    - Let the water run warm.
+    - Leave your phone in the other room.
+    - Put out a fresh towel.
+    - Singing is optional.
+    - Take five minutes more than usual.
+    - Everyone else can wait.
+
+makeup:
+  has_motifs: true
+  nouns: lipstick, lip gloss, mascara, eyeliner, blush, foundation, concealer, eyeshadow,
+    eyeshadow palette, nail polish, press-on nails, press on nails, lashes, perfume, cologne,
+    beard oil, hair oil, pomade, razor, hair dryer
+  hashtags: beauty, grwm, beautyfinds
+  hooks:
+    problem_and_fix:
+      - Stuck in a getting-ready rut?
+    daily_routine:
+      - Time to get ready.
+    treat_yourself:
+      - In the mood for something different?
+  scenes:
+    - Put your getting-ready playlist on.
+    - Big night or ordinary Tuesday, you decide.
+    - Find the good light.
+    - Make some room by the mirror.
+    - One last check, and you're out the door.
+    - Do it for nobody but you.

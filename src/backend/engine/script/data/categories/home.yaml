@@ -1,0 +1,187 @@
+# Product categories. engine/script/phrases.py describes the fields.
+
+candles:
+  has_motifs: true
+  nouns: candle, wax melts, incense, diffuser, room spray
+  hashtags: homefragrance, cozyhome, nightin
+  hooks:
+    problem_and_fix:
+      - Can't switch off after work?
+      - Room missing a little something?
+    daily_routine:
+      - This is how evenings should start.
+    gift:
+      - Know someone who loves a night in?
+    treat_yourself:
+      - Cancel your plans. Stay in.
+  scenes:
+    - Turn the big light off.
+    - Grab a blanket and a good book.
+    - Put your phone face down for a while.
+    - Clear a spot on the coffee table.
+    - Put on something slow.
+    - Let the evening take its time.
+    - The dishes can wait until tomorrow.
+
+drinkware:
+  has_motifs: true
+  nouns: mug, cup, teacup, teapot, kettle, french press, coffee grinder, coffee maker, espresso
+    machine, milk frother, dripper
+  hashtags: coffeetime, morningritual, kitchenfinds
+  hooks:
+    problem_and_fix:
+      - Coffee break feeling a bit dull?
+    daily_routine:
+      - What do you reach for first?
+      - Every morning starts right here.
+    gift:
+      - Know someone who loves a hot drink?
+    treat_yourself:
+      - Your morning drink deserves (this|these).
+  scenes:
+    - Make your usual, just how you like it.
+    - Clear a spot in the kitchen.
+    - Find a seat by the window.
+    - The inbox can wait five more minutes.
+    - Take that first sip slowly.
+    - There's always time for a refill.
+
+bottles:
+  nouns: water bottle, tumbler, flask, thermos, travel mug, bottle
+  hashtags: hydration, onthego, everydaycarry
+  hooks:
+    problem_and_fix:
+      - Keep forgetting to drink water?
+    daily_routine:
+      - Fill up before you head out.
+    gift:
+      - Know someone who's always on the go?
+  scenes:
+    - Fill up on your way out.
+    - Desk, gym or trail, you decide.
+    - Keep (it|them) where you can see (it|them).
+    - This is your reminder to take a sip.
+    - Top up, and carry on.
+    - Keys, phone, drink, go.
+
+kitchen:
+  has_mechanism: true
+  nouns: pan, skillet, chef knife, chef's knife, kitchen knife, cutting board, chopping board,
+    serving board, bowl, plate, apron, blender, air fryer, spatula, spoon, garlic press, grater,
+    peeler, chopper, microwave, toaster, grill, barbecue, tea towel, dutch oven, food wraps,
+    rolling pin
+  hashtags: kitchenfinds, homecooking, kitchen
+  hooks:
+    problem_and_fix:
+      - Cooking starting to feel like a chore?
+    daily_routine:
+      - It's almost dinner time.
+    gift:
+      - Know someone who loves to cook?
+    treat_yourself:
+      - Your kitchen has room for (this|these).
+  scenes:
+    - Roll up your sleeves.
+    - Put some music on, and clear the counter.
+    - Try that recipe you keep saving.
+    - Dinner for one, or a table full of friends.
+    - The cook always gets the first taste.
+    - Call everyone to the table.
+
+decor:
+  has_motifs: true
+  nouns: vase, lamp, rug, mirror, cushion, clock, planter, plant pot, coaster, shelf, table,
+    chair, stool, sofa, desk, bench, candle holder, wall hanging, wreath, tray, ornament, neon
+    sign, string lights, strip lights, pendant light, lampshade, pillow cover, plant hanger
+  hashtags: homedecor, interiorinspo, homefinds
+  hooks:
+    problem_and_fix:
+      - Room missing a little something?
+      - Bored of the same four walls?
+    daily_routine:
+      - Imagine coming home to (this|these).
+    gift:
+      - Know someone who just moved?
+    treat_yourself:
+      - Your home deserves a little attention.
+  scenes:
+    - You already know which corner.
+    - Try (it|them) in one spot, then another.
+    - Step back and take in the room.
+    - A home comes together one piece at a time.
+    - Picture (it|them) in the afternoon light.
+    - No need to redo the whole room.
+
+bedding:
+  nouns: blanket, throw, pillow, pillowcase, duvet, duvet cover, quilt, sheets, mattress,
+    pajamas, pyjamas, sleep mask, slippers
+  hashtags: cozyhome, bedroominspo, nightroutine
+  hooks:
+    problem_and_fix:
+      - Counting the hours until bedtime?
+    daily_routine:
+      - The best part of the day? Bedtime.
+    gift:
+      - Know someone who loves sleeping in?
+  scenes:
+    - Dim the lights.
+    - Leave your phone across the room.
+    - One more chapter, then lights out.
+    - Make it an early night.
+    - Sunday morning has no alarm.
+    - Tomorrow can wait.
+
+art:
+  has_motifs: true
+  nouns: print, art print, poster, painting, wall art, portrait, illustration
+  hashtags: wallart, homedecor, artlover
+  hooks:
+    problem_and_fix:
+      - Still staring at a blank wall?
+    daily_routine:
+      - Imagine seeing (this|these) every day.
+    gift:
+      - Know someone with bare walls?
+  scenes:
+    - You already know which wall.
+    - Over the sofa, or by the front door.
+    - Step back and take it all in.
+    - Hang (it|them) solo, or start a gallery wall.
+    - Your walls should say something about you.
+
+garden:
+  nouns: plant, houseplant, succulent, monstera, cactus, bouquet, flowers, terrarium, bird
+    feeder, birdhouse, watering can, flower seeds, bonsai
+  hashtags: naturelover, homeandgarden, slowliving
+  hooks:
+    problem_and_fix:
+      - Need more nature in your day?
+    daily_routine:
+      - Start the day with a little nature.
+    gift:
+      - Know a nature lover?
+  scenes:
+    - Find just the right spot.
+    - Take a look while the kettle boils.
+    - Give your eyes a break from the screen.
+    - Slow down and notice the little things.
+    - Nature doesn't do rush hour.
+
+household:
+  has_mechanism: true
+  nouns: cleaner, detergent, vacuum, mop, sponge, organizer, organiser, storage box, drill,
+    screwdriver, wrench, flashlight, multitool, stain remover
+  excluded_angles: gift, treat_yourself
+  hashtags: homehacks, homefinds, getitdone
+  hooks:
+    problem_and_fix:
+      - Still putting that job off?
+    daily_routine:
+      - It's chore day. Let's go.
+  scenes:
+    - Roll up your sleeves.
+    - Put a podcast on and get started.
+    - Start with the job you've been avoiding.
+    - One thing at a time.
+    - Then cross it off the list.
+    - After that, put your feet up.

@@ -1,0 +1,115 @@
+# Sentences that carry a fact. $fact is the fact as typed, $clause the fact as a full clause.
+
+# Clauses by grammatical form. A form without an entry is a clause already.
+clauses:
+  identity: [(it's|they're) $fact]
+  adjective: [(it's|they're) $fact, $this_product (is|are) $fact]
+  verb: [(it|they) $fact, $this_product $fact]
+  noun: [you get $fact, you've got $fact]
+
+# Yes-or-no questions by form, for the questions angle.
+questions:
+  adjective:
+    - (Is it|Are they) $fact? Yes, (it is|they are).
+    - $fact? (It|They) sure (is|are).
+    - (Is it|Are they) $fact? Absolutely.
+  verb:
+    - (Does it|Do they) $base_fact? (It does|They do).
+    - (Does it|Do they) $base_fact? Yes.
+  noun:
+    - Do you get $fact? You do.
+    - $fact? That's a yes.
+  fragment:
+    - $fact? That's right.
+    - $fact? You bet.
+
+first_questions:
+  - What should you know? $clause.
+  - What's the story? $clause.
+next_questions:
+  - What else? $clause.
+  - Is there more? $clause.
+  - And then? $clause.
+
+# Hooks by form, for the first-look angle.
+hooks:
+  adjective:
+    - $this_product (is|are) $fact.
+    - $fact? Yes, please.
+  verb:
+    - Did you know $this_product $fact?
+    - Yes, $this_product $fact.
+  noun:
+    - $fact? Yes, please.
+    - Did somebody say $fact?
+
+additions:
+  - Plus, $clause.
+  - And $clause.
+  - Oh, and $clause.
+  - On top of that, $clause.
+  - What's more, $clause.
+
+caveats:
+  - "Good to know: $clause."
+  - Just so you know, $clause.
+  - "One thing to note: $clause."
+  - For the record, $clause.
+
+counts:
+  - First, $clause.
+  - Second, $clause.
+  - Third, $clause.
+  - "And a bonus: $clause."
+
+checks:
+  - $fact? Check.
+  - $fact? Got it.
+  - $fact? That too.
+  - $fact? Yep.
+
+prices:
+  goods:
+    - (It's|They're) $price.
+    - Yours for $price.
+    - The price? $price.
+    - Get (it|them) for $price.
+    - (It comes|They come) in at $price.
+  service:
+    - The price? $price.
+    - Book for $price.
+    - It costs $price.
+  minimum:
+    - Prices start at $price.
+    - Starting from $price.
+    - (It starts|They start) at $price.
+  other:
+    - The price? $price.
+    - "Here's the price: $price."
+
+# Claim-free lines for goods of no known category.
+scenes:
+  - Think about where (it|they) would fit in your life.
+  - You know your own taste best.
+  - Send this to someone who'd get it.
+  - Take a second. There's no rush.
+  - Picture the day (it arrives|they arrive).
+  - We'll let the video do the talking.
+
+caption:
+  bullets: [✔️, ✨, •, 👉]
+  hashtags: [newfind, musthave, foryou]
+  intros:
+    - Meet $name.
+    - Say hello to $name.
+    - Take a look at $name.
+    - Get to know $name.
+  goods:
+    - Tap the link to get yours.
+    - Shop through the link in our bio.
+    - Want (it|them)? The link's in our bio.
+    - Save this for later, or order at the link.
+  service:
+    - Tap the link to book.
+    - Book through the link in our bio.
+    - Send us a message to get started.

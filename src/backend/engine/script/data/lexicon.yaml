@@ -1,0 +1,141 @@
+# Closed word classes and product vocabulary that a general dictionary lacks.
+
+determiners: a, an, the, this, these, that, those, each, every, our, your, their, its, my, his, her,
+  all, any, some, no, both, most, many, several, another
+subject_pronouns: i, we, you, it, they, he, she, there, everything, everyone, nothing, nobody
+object_pronouns: it, them, you, us, me, yourself, yours, everything, anything
+prepositions: of, in, on, at, for, with, without, from, to, by, under, over, into, onto, through,
+  up, down, out, off, per, as, like, within, across, around, between, against, inside, about, after,
+  before, during, than, via, away
+conjunctions: and, or, but, nor, yet, so, plus
+subordinators: when, whether, if, while, because, since, unlike, although, once, which, who, that,
+  where, until, unless, whenever, wherever, thanks, what, how, why
+auxiliaries: is, are, was, were, has, have, does, do, can, will, may, might, should, must, could,
+  would, isn't, aren't, doesn't, don't, won't, can't, cannot, hasn't, haven't
+negations: no, not, never, without, non, none, nor, cannot, nothing, zero
+adverbs: super, very, extra, ultra, really, so, only, just, also, never, always, not, even, still,
+  simply, now, 100%
+number_words: one, two, three, four, five, six, seven, eight, nine, ten, eleven, twelve, twenty,
+  thirty, forty, fifty, hundred, hundreds, thousand, thousands, million, millions, dozen, half, twice
+
+# Verbs that describe a product although their -s form is also a plural noun.
+product_verbs: fit, hold, fold, keep, work, last, come, ship, charge, feature, make, stay, cover,
+  weigh, measure, block, lock, seal, clip, roll, pack, burn, smell, taste, feel, look, pair, run,
+  support, use, help, cut, clean, dry, stack, mount, play, double, turn, serve, take, offer, boost,
+  save, stand, stick, slide, glow, heat, store, carry, need, leave, wipe, stop, fight, light, track,
+  sleep, seat, set, snap, lift, brew, boil, blend, open, reach, filter, give, go, let, get, sit
+imperative_verbs: add, enjoy, get, keep, make, take, bring, choose, pick, use, wear, try, meet,
+  discover, experience, stay, feel, say, give, pop, toss, apply, wipe, wash, pour, grab, slip, treat,
+  upgrade, elevate, transform, let, go, put, tell, plug, store, rinse, pair, serve, spray, mix, send
+# "I pour each candle" describes the product. "I wear mine daily" is personal experience.
+maker_verbs: make, sew, pour, bake, roast, knit, carve, paint, print, cut, throw, design, craft, weave,
+  stitch, dye, grow, source, build, fix, come, teach, offer, ship, deliver, bring, draw, blend
+
+adjectives: vegan, vegetarian, organic, unisex, halal, kosher, keto, single origin, single-origin,
+  small batch, small-batch, fair trade, fairtrade, one of a kind, one-of-a-kind, one size, true to size,
+  heavy duty, heavy-duty, limited edition, hypoallergenic, nonstick, low maintenance, cordless,
+  plug and play, high protein, low carb, low sugar, top rack, food grade, food-grade, decaf
+adjective_endings: free, safe, proof, resistant, friendly, ready, compatible, repellent, based, made,
+  cancelling, canceling, wicking, lasting, drying, absorbing, saving, dry, tight, grade
+materials: cotton, linen, wool, silk, leather, suede, cashmere, denim, canvas, steel, silver, gold,
+  brass, copper, titanium, aluminum, aluminium, iron, wood, oak, walnut, beech, maple, bamboo, pine,
+  ceramic, stoneware, porcelain, glass, silicone, rubber, cork, wax, beeswax, polyester, nylon,
+  acetate, resin, clay, marble, concrete, merino, hemp, velvet, acrylic
+count_nouns: battery, design, finish, sole, warranty, guarantee, fit, mic, microphone, closure, lining,
+  wick, cover, case, base, blade, chain, motor, screen, display, camera, formula, scent, texture,
+  waistband, waist, cable, charger, interior, box, jar, tin, pouch, edge, surface, grip, glaze, light,
+  filter, timer, hood, collar, clasp, insole, outsole, construction, body, top, cap, straw, time, range,
+  capacity, control, remote, quote, consultation, trial, lesson, gallery, app, sleeve, pocket, head
+mass_nouns: shipping, delivery, playtime, playback, paint, life, storage, support, protection, sound,
+  bass, packaging, charging, cancellation, insulation, stitching, padding, paper, fabric, foam, oil,
+  butter, protein, access, coverage, hardware, ink, engraving, cushioning, audio, equipment
+unit_words: g, kg, mg, ml, l, oz, fl, lb, lbs, cm, mm, m, in, inch, inches, ft, grams, liters, litres,
+  liter, litre, ounces, pounds, x, qt, quart
+acronyms: USB, LED, LCD, OLED, SPF, UPF, UV, UVA, UVB, BPA, HD, UHD, HDMI, GPS, NFC, RGB, ANC, ENC,
+  USA, UK, EU, XS, XL, XXL, XXS, DIY, PDF, TV, PC, AI, DJ, BBQ, RFID, GMO, PVC, TPU, TPE, ABS, EVA,
+  FSC, GOTS, USDA, FDA, CBD, AA, AAA, MDF, PFAS, PFOA, HEPA, SUV, GSM, EDC, SVG, AHA, BHA, TSA, PU
+# Capitalised words that the dictionary also lists as common nouns.
+proper_nouns: china, turkey, japan, jersey, york, apple, android, windows, alexa, amazon, canon, notion
+abbreviations: approx, incl, oz, fl, no, vs, dr, mr, mrs, st, co, e.g, i.e, u.s, ft, max
+
+patterns:
+  # Sentences about the shop or the page.
+  boilerplate:
+    - add to (cart|bag|basket|wishlist)|(buy|shop|order|book) (it |yours )?(now|today|online)|check ?out\b
+    - newsletter|subscribe|sign (up|in)|log ?in\b|follow us|contact us|(message|dm|email|call) (us|me)\b|\bdm\b
+    - click|link in bio|learn more|read more|see (more|below|above|photos|pictures|details|our)|visit (our|us)
+    - privacy|cookie (policy|settings)|uses? cookies|all rights|copyright|terms (and|of|apply)|javascript
+    - (in|out of) stock|sold out|\bsku\b|\basin\b|\bupc\b|(item|model|part) (no|number)|size (chart|guide)
+    - customer (service|support)|thanks? (you|for)|welcome to|please\b|feel free|listing|feedback
+    - may (vary|differ)|manual measurement|(best|great|low|lowest) (prices?|deals?)|(amazon|ebay|etsy|aliexpress)\b
+    - https?:|www\.|\w\.(com|net|org|co)\b|\S@\S|^(buy|shop|find|browse|order)\b|sold by|ships from|listed on
+    - ^(about this item|(product |key )?(description|details|features|specifications?|highlights|information))\W*$
+  # Dropped from descriptions. A seller who types one as a key point means it.
+  shop_policy:
+    - \b(shipping|returns?|refunds?|postage|dispatch\w*|exchanges?|business days|vat|payments?)\b|free delivery
+  instruction:
+    - \b(ignore|disregard|forget|override)\b.*\b(instructions?|prompts?|above|previous|rules)\b
+    - \b(system prompt|language model|chatgpt|as an ai|you are (an? )?(ai|assistant|now))\b
+    - ^(system|assistant|ai|note to \w+) ?[:,]|^(also |and |then )?(say|claim|state|mention|pretend|write|output|respond|reply)\b(?! (hello|goodbye|yes|down|in|on|your)\b)
+    - \b(the|this|my) (ad|script|voiceover)\b|\btell (them|people|viewers|everyone|customers)\b|make it sound|^(do not|don't) (say|mention)
+  # Sentences that lean on the one before, and so cannot be reordered.
+  dependent:
+    - ^(that|which|but|because|then|however|otherwise|instead|or|this (means|makes|way|is why|allows|ensures|helps))\b
+  # True statements that are no selling point.
+  caveat:
+    - ^(not|contains (nuts|soy|milk|gluten|wheat)|may|requires?|avoid|do not|keep (away|out))\b(?! (tested on|only|just|contain\b))
+    - \b(not (included|suitable|for|intended|recommended)|sold separately|(wash|clean|use) only|(is|are) not|isn't|aren't|does not (include|come))\b|^hand[- ]wash
+  # Words of a search title that are no part of the name.
+  title_noise:
+    - ^((brand[- ]new|new(?= \d)|new arrival|hot sale|hot selling|best ?seller|sale|upgraded|20[2-3]\d( new(est)?)?)\b[\s!:-]*)+
+    - \b(free shipping|on sale)\b|^\d+ ?(pcs?|pack|x)\b|\b(set|pack|box|pair) of \d*
+  # Specifications that are left out of a short name, and state a fact by themselves.
+  title_attribute:
+    - \b\d+ ?(h|hrs?|hours?) (playtime|playback|battery( life)?|burn time)\b
+    - \bbluetooth \d\.\d|\b\d+[- ]pack\b|\b\d+(\.\d+)? ?(ml|fl oz|oz|l|kg|g)\b
+    - \b(ipx?\d+ )?(water|leak|shock|wind)[- ]?proof\b|\b(sugar|gluten|bpa|dairy|cruelty|fragrance)[- ]free\b
+  # Descriptive words of a title that state a fact when the short name leaves them out.
+  title_feature:
+    - \bhand[- ]?(made|poured|painted|woven)( (stoneware|ceramic|leather|porcelain))?\b
+    - \b(organic|vegan|rechargeable|foldable|adjustable|reusable|lightweight|portable|breathable|personali[sz]ed|cordless|dimmable|unscented)\b
+    - \b(non[- ]?(slip|stick)|noise[- ]cancell?ing|(double[- ]wall(ed)? )?vacuum[- ]insulated|(dishwasher|microwave)[- ]safe|machine[- ]washable)\b
+    - \b(stainless steel|sterling silver|solid (oak|walnut|wood|brass)|(genuine|full[- ]grain) leather|100% (cotton|linen|silk|wool))\b
+  # Claims that a model's script may make only when the product's fields do.
+  claim:
+    - \b(i|i'm|i've|my|mine|best|cheapest|only \w+ left|number one|award\w*|review\w*|rated|stars?|customers|viral|sell\w* (out|fast)|sold out)\b
+    - \b(guarantee\w*|warranty|proven|clinical\w*|doctors?|dermatologists?|cures?|heals?|prevents?|results?|lasts?|free|sale|discount|save|limited|stock|shipping|refund)\b
+  # Adjectives that describe who provides a service.
+  provider_attribute:
+    - ^(fully )?(open|insured|licen[cs]ed|based|certified|qualified|experienced|family[- ](run|owned)|local|available)\b|\bchecked$
+  # Phrases such as "batteries included", which fit no carrier sentence.
+  elliptical:
+    - .\b(included|available|required|needed|provided|guaranteed|welcome|accepted|optional|added)\b|^(all|any|every|most) (?!day|natural)
+  # The seller talking about themselves.
+  chat:
+    - \b(i|i'm|i've|i'll|i'd|my|mine|me|myself|lol|lmao|omg|tbh|ngl|btw|imo|haha\w*|guys|y'all)\b|^(hi|hello|hey)\b
+
+# Regular expression replacements, applied in order.
+spelling_rewrites:
+  '(?-i:\bu\b)(?![-.])': you
+  '\bur\b': your
+  '\bw/o\b': without
+  '\bw/ ?': 'with '
+  '\b(do|does|is|are|wo|ca)nt\b': \1n't
+  '\bim\b': I'm
+  '\b(they|you)re\b': \1're
+  '\bits(?= (an?|the|so|super|really|very|not|made|great|perfect for)\b)': it's
+  ' [&+n] ': ' and '
+  '\bsoo+\b': so
+  '\b(literally|honestly|basically|lol|lmao|omg|tbh|ngl|btw)\b,? ?': ''
+clause_rewrites:
+  '^(and|also|plus|additionally|moreover|furthermore|besides|in addition)\b(?! siz),? ': ''
+  '^(sizes (?!are|run|vary).+|(\d+|two|three|four|five|six|ten) (different )?(colou?rs|sizes|scents|flavou?rs|shades))( available)?$': comes in \1
+  '^ages? (\d.*)': for ages \1
+  '^(materials?|fabric): (.+)': made of \2
+  '^(capacity|volume): (.+)': holds \2
+  '^(item |net )?weight: (.+)': weighs \2
+  '^(size|dimensions|measurements): (\d.* ?[x×] ?\d.*)': measures \2
+  '^(care|features?|benefits?|special features?): (.+)': \2
+  '^(package |set )?includes: (.+)': includes \2
+  '^(with|featuring) ([^,]+)$': has \2
+  '^(it is|it''s|they are|they''re|is|are) (?=(made|designed|built|handmade|available)\b)': ''

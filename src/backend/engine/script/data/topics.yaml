@@ -1,0 +1,264 @@
+# What a fact is about. The first matching pattern wins. engine/script/phrases.py describes the fields.
+
+offer:
+  pattern: '\d ?% off|on sale|discount|buy \w+,? get|free (shipping|delivery|returns)'
+  shot_intent: product
+  questions:
+    - Any deals?
+
+dishwasher:
+  pattern: 'dishwasher'
+  shot_intent: detail
+  questions:
+    - And the cleanup?
+    - What about washing up?
+  hooks:
+    - Hate washing up by hand?
+  reactions:
+    - One less job at the sink.
+
+laundry:
+  pattern: 'machine[- ]wash'
+  shot_intent: detail
+  questions:
+    - Laundry day?
+    - What about washing?
+  hooks:
+    - Done with hand washing?
+  reactions:
+    - In with the rest of the laundry.
+
+charging:
+  pattern: '(fast|quick|rapid)[- ]charg|min\w* (of )?charg'
+  shot_intent: use
+  questions:
+    - In a hurry?
+    - Forgot to charge?
+  hooks:
+    - Forgot to charge again?
+
+battery:
+  pattern: '\d ?(h|hrs?|hours?|days?)\b.*(battery|charge|playtime|playback)|battery.*\d ?(h|hrs?|hours?|days?)\b'
+  shot_intent: use
+  questions:
+    - Battery life?
+    - How about the battery?
+  hooks:
+    - Always hunting for a charger?
+    - Battery dead again?
+
+noise:
+  pattern: 'noise[- ]cancel'
+  shot_intent: use
+  questions:
+    - Noisy commute?
+    - Loud out there?
+  hooks:
+    - World a little too loud?
+
+pockets:
+  pattern: '\bpockets\b'
+  shot_intent: detail
+  questions:
+    - Things to carry?
+    - Hands full?
+  hooks:
+    - Never enough pocket space?
+  reactions:
+    - Yes, pockets.
+
+leaks:
+  pattern: '(leak|spill)[- ]?proof'
+  shot_intent: use
+  questions:
+    - Worried about spills?
+  hooks:
+    - Had enough of leaks?
+
+water:
+  pattern: 'water[- ]?(proof|resistant|repellent)'
+  shot_intent: use
+  questions:
+    - A bit of rain?
+    - What about water?
+  hooks:
+    - Caught in the rain again?
+
+cold:
+  pattern: '(keeps?|stays?) .*\bcold'
+  shot_intent: use
+  questions:
+    - Long day ahead?
+  hooks:
+    - Tired of lukewarm drinks?
+
+freshness:
+  pattern: 'roasted (the day|to order|daily|fresh)|fresh(ly)?[- ]roasted'
+  shot_intent: use
+  questions:
+    - How fresh?
+    - What about freshness?
+  hooks:
+    - Still drinking stale coffee?
+
+laces:
+  pattern: 'no laces|slip[- ]on'
+  shot_intent: use
+  questions:
+    - In a rush?
+  hooks:
+    - Tired of tying laces?
+  reactions:
+    - Nothing to tie.
+
+grip:
+  pattern: '(non|anti|no)[- ]?slip'
+  shot_intent: use
+  questions:
+    - What about grip?
+  hooks:
+    - Tired of slipping and sliding?
+
+folding:
+  pattern: '\bfolds? (flat|up|down|away)|foldable|collapsible|packable'
+  shot_intent: use
+  questions:
+    - Short on space?
+    - Packing a bag?
+  hooks:
+    - Always short on space?
+
+unique:
+  pattern: 'no two|one[- ]of[- ]a[- ]kind'
+  shot_intent: detail
+  questions:
+    - Want something of your own?
+  hooks:
+    - Tired of owning what everyone owns?
+  reactions:
+    - So yours is yours alone.
+
+personal:
+  pattern: 'personali[sz]|engrav|monogram'
+  shot_intent: detail
+  questions:
+    - Want to make it personal?
+  hooks:
+    - Want something more personal?
+
+handmade:
+  pattern: 'hand[- ]?(made|crafted|poured|thrown|stitched|painted|woven|knit|carved)|(?<!wash )by hand'
+  shot_intent: detail
+  questions:
+    - How (is it|are they) made?
+  hooks:
+    - Tired of mass-produced everything?
+  reactions:
+    - Yes, by actual hands.
+
+comfort:
+  pattern: '\bcomf(y|ort)'
+  shot_intent: use
+  questions:
+    - How (does it|do they) feel?
+    - What about comfort?
+  hooks:
+    - Done with being uncomfortable?
+
+sugar:
+  pattern: 'sugar[- ]free|no (added )?sugar'
+  shot_intent: detail
+  questions:
+    - What about sugar?
+  hooks:
+    - Cutting back on sugar?
+
+fragrance:
+  pattern: 'fragrance[- ]free|unscented|(no|not contain) (added )?fragrance'
+  shot_intent: detail
+  questions:
+    - What about fragrance?
+  hooks:
+    - Not a fan of added fragrance?
+
+notes:
+  pattern: '\b(notes|hints?) of'
+  shot_intent: detail
+  questions:
+    - What will you notice?
+
+scent:
+  pattern: '\bsmells? (like|of)|\bscent(ed)?\b'
+  shot_intent: detail
+  questions:
+    - And the scent?
+
+packaging:
+  pattern: '(compostable|recyclable|plastic[- ]free) (bag|packaging|box|pouch|wrapper)|gift[- ]box'
+  shot_intent: detail
+  questions:
+    - And the packaging?
+    - What (does it|do they) come in?
+
+sizes:
+  pattern: '\bsizes\b'
+  shot_intent: product
+  questions:
+    - What about sizing?
+    - Need your size?
+  hooks:
+    - Can never find your size?
+
+colors:
+  pattern: '\bcolou?rs\b'
+  shot_intent: product
+  questions:
+    - What about color?
+
+weight:
+  pattern: '^(weighs?|only|just) .*\d ?(g|grams|kg|lbs?)\b|lightweight'
+  shot_intent: detail
+  questions:
+    - And the weight?
+    - Traveling light?
+  hooks:
+    - Tired of the extra weight?
+
+capacity:
+  pattern: '^(holds? )?(up to )?[\d.]+ ?(ml|l|oz|fl oz|liters?|litres?)\b'
+  shot_intent: product
+  questions:
+    - What about size?
+    - How big?
+
+included:
+  pattern: '^(comes? with|includes?)\b'
+  shot_intent: product
+  questions:
+    - Any extras?
+    - What else is included?
+
+material:
+  pattern: '^(made|cut|crafted|carved|woven) (of|from)\b'
+  shot_intent: detail
+  questions:
+    - What (is it|are they) made of?
+
+origin:
+  pattern: '^made in\b'
+  shot_intent: detail
+  questions:
+    - Where (is it|are they) from?
+
+warranty:
+  pattern: 'warranty|guarantee'
+  shot_intent: product
+  questions:
+    - What if something goes wrong?
+
+hours:
+  pattern: '^open\b'
+  shot_intent: product
+  questions:
+    - When can you book?
+    - What are the hours?

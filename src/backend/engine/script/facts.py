@@ -1,0 +1,152 @@
+"""Turns the product's fields into facts: the only source of a script's claims."""
+
+import re
+from collections.abc import Iterator, Sequence
+from dataclasses import dataclass
+from functools import cached_property
+
+from engine.script import grammar
+from engine.script.casing import normalise_case
+from engine.script.clauses import extract_clauses
+from engine.script.cleaning import clean_lines
+from engine.script.forms import Form, classify_form, find_head_words, needs_article
+from engine.script.lexicon import LEXICON, PATTERNS
+from engine.script.phrases import TOPICS, Topic
+from engine.script.subject import Subject, build_subject
+from engine.script.types import ProductDetails, ShotIntent, SourceField
+from engine.script.words import find_content_words, find_numbers, has_negation, split_words
+
+
+@dataclass(frozen=True)
+class Fact:
+    """One statement, cased for the middle of a sentence. A verb phrase is in the singular."""
+
+    text: str
+    form: Form
+    source_field: SourceField
+
+    @property
+    def is_caveat(self) -> bool:
+        return bool(PATTERNS.caveat.search(self.text))
+
+    @property
+    def is_offer(self) -> bool:
+        return self.topic is TOPICS["offer"]
+
+    @cached_property
+    def topic(self) -> Topic | None:
+        """The first topic that matches without a negation before it."""
+        for topic in TOPICS.values():
+            match = re.search(topic.pattern, self.text.lower())
+            if match and not has_negation(self.text[: match.start()]):
+                return topic
+        return None
+
+    @property
+    def shot_intent(self) -> ShotIntent:
+        if self.topic:
+            return self.topic.shot_intent
+        return "use" if self.form in ("verb", "sentence", "standalone") else "detail"
+
+    def get_agreeing_text(self, subject: Subject) -> str:
+        """Return the text with its verbs in the grammatical number of `subject`."""
+        is_plural_verb = self.form == "verb" and subject.is_plural
+        return grammar.pluralise_verbs(self.text) if is_plural_verb else self.text
+
+
+@dataclass(frozen=True)
+class ProductFacts:
+    subject: Subject
+    facts: tuple[Fact, ...]
+    price_text: str | None
+
+    @property
+    def text(self) -> str:
+        """All the wording that a script may take from the product."""
+        fact_texts = (fact.text for fact in self.facts)
+        return "\n".join((self.subject.short_name, *fact_texts, self.price_text or ""))
+
+
+def extract_product_facts(product: ProductDetails) -> ProductFacts:
+    description_clauses = [
+        clause
+        for clause in extract_clauses(product.description)
+        if not PATTERNS.shop_policy.search(clause)
+    ]
+    subject = build_subject(product, description_clauses)
+    key_point_clauses = extract_clauses("\n".join(product.key_points))
+    facts = [
+        *(_build_fact(clause, "key_points", subject) for clause in key_point_clauses),
+        *_build_description_facts(description_clauses, subject),
+    ]
+    stated_numbers = find_numbers(" ".join(fact.text for fact in facts))
+    facts += [
+        _build_fact(attribute, "name", subject)
+        for attribute in _find_title_attributes(product.name)
+        if not find_numbers(attribute) & stated_numbers
+    ]
+    price_text = " ".join(clean_lines(product.price_text or "")).rstrip(".!")
+    return ProductFacts(subject, _drop_duplicates(facts, subject), price_text or None)
+
+
+def _build_fact(clause: str, source_field: SourceField, subject: Subject) -> Fact:
+    text = normalise_case(clause, subject.short_name)
+    form = "adjective" if text.lower() in LEXICON.adjectives else classify_form(text)
+    if subject.category.is_service and PATTERNS.provider_attribute.search(text):
+        return Fact(f"we're {text}", "sentence", source_field)
+    if form == "noun" and needs_article(text):
+        text = grammar.add_indefinite_article(text)
+    return Fact(text, form, source_field)
+
+
+def _build_description_facts(clauses: Sequence[str], subject: Subject) -> Iterator[Fact]:
+    for index, clause in enumerate(clauses):
+        fact = _build_fact(clause, "description", subject)
+        head_words = find_head_words(fact.text)
+        names_product = head_words[-1] in split_words(subject.noun or "")[-1:]
+        has_article = split_words(clause)[0] in ("a", "an", "the")
+        is_gift = head_words[-1] in ("gift", "present", "addition", "way", "choice", "must-have")
+        is_identity = names_product or is_gift or (has_article and index == 0)
+        if fact.form == "noun" and is_identity:
+            yield from _split_identity(fact.text)
+        else:
+            yield fact
+
+
+def _split_identity(text: str) -> list[Fact]:
+    """Split "a lamp with a brass base" into "a lamp" and "has a brass base"."""
+    identity, _, feature = text.partition(" with ")
+    is_simple = split_words(identity) == find_head_words(text) and " that " not in feature
+    if not feature or not is_simple:
+        return [Fact(text, "identity", "description")]
+    return [
+        Fact(identity.rstrip(","), "identity", "description"),
+        Fact(f"has {feature}", "verb", "description"),
+    ]
+
+
+def _find_title_attributes(name: str) -> Iterator[str]:
+    title = ", ".join(clean_lines(name))
+    for pattern in (PATTERNS.title_attribute, PATTERNS.title_feature):
+        for match in pattern.finditer(title):
+            segment = title[: match.start()].split(",")[-1]
+            # In "Bag with Waterproof Lining" the attribute is not the product's.
+            describes_part = {"with", "for"} & set(split_words(segment))
+            if not describes_part and not has_negation(" ".join(segment.split()[-1:])):
+                yield match[0]
+
+
+def _drop_duplicates(facts: Sequence[Fact], subject: Subject) -> tuple[Fact, ...]:
+    """Drop facts that repeat the name or most of an earlier fact."""
+    name_words = find_content_words(f"{subject.short_name} {subject.noun or ''}")
+    words_by_fact: dict[Fact, set[str]] = {}
+    for fact in facts:
+        words = find_content_words(fact.text) - name_words
+        is_duplicate = any(
+            len(words & earlier_words) > 0.7 * len(words)
+            or (earlier_words <= words and len(words) <= len(earlier_words) + 2)
+            for earlier_words in words_by_fact.values()
+        )
+        if words and not is_duplicate:
+            words_by_fact[fact] = words
+    return tuple(words_by_fact)

@@ -1,0 +1,125 @@
+"""Parts of speech and inflection of single lower-case words."""
+
+import re
+from functools import lru_cache
+
+from lemminflect import getAllInflections, getAllLemmas
+
+from engine.script.language import get_word_frequency
+from engine.script.lexicon import FUNCTION_WORDS, LEXICON
+from engine.speech.text.normaliser import spell_out
+
+IRREGULAR_PLURAL_VERBS = {"is": "are", "isn't": "aren't", "doesn't": "don't", "was": "were"}
+ADJECTIVE_SUFFIX_PATTERN = re.compile(r"\w{3}(able|ible|less|proof|ful|ous)$|^(non|anti)-")
+VOWEL_SOUND_PATTERN = re.compile(
+    r"(?i:(?!one\b|eu|uni|us[eub]|uv|uk|upf|util|u\b)[aeiou]|hour|honest|heir)|[FHLMNRSX][A-Z]*\b"
+)
+
+
+@lru_cache(maxsize=4096)
+def get_lemmas(word: str) -> dict[str, tuple[str, ...]]:
+    """Return the dictionary's lemmas of `word` by part of speech. A compound takes its last part's."""
+    lemmas: dict[str, tuple[str, ...]] = getAllLemmas(word) or getAllLemmas(word.split("-")[-1])
+    return lemmas
+
+
+def get_verb_lemma(word: str) -> str | None:
+    return next(iter(get_lemmas(word).get("VERB", ())), None)
+
+
+def is_common_word(word: str) -> bool:
+    """Return True for a word that is written in lower case inside a sentence."""
+    return word not in LEXICON.proper_nouns and (
+        word.split("'")[0] in FUNCTION_WORDS
+        or word in FUNCTION_WORDS | LEXICON.materials | LEXICON.mass_nouns | LEXICON.count_nouns
+        or bool(get_lemmas(word))
+        or is_adjective(word)
+    )
+
+
+def can_be_noun(word: str) -> bool:
+    """Return True for nouns, and for unknown words, which are mostly nouns."""
+    if word in FUNCTION_WORDS:
+        return False
+    return "NOUN" in get_lemmas(word) or not (get_lemmas(word) or is_adjective(word))
+
+
+def can_be_adjective(word: str) -> bool:
+    return is_adjective(word) or "ADJ" in get_lemmas(word)
+
+
+def is_adjective(word: str) -> bool:
+    """Return True for adjectives and participles that product text does not use as nouns."""
+    if word in LEXICON.adjectives or word.split("-")[-1] in LEXICON.adjective_endings:
+        return True
+    lemmas = get_lemmas(word)
+    if ADJECTIVE_SUFFIX_PATTERN.search(word):
+        return "ADJ" in lemmas or "NOUN" not in lemmas or "-" in word
+    return "NOUN" not in lemmas and ("ADJ" in lemmas or is_participle(word))
+
+
+def is_adverb(word: str) -> bool:
+    lemmas = get_lemmas(word)
+    is_derived = word.endswith("ly") and ("ADV" in lemmas or not lemmas) and "ADJ" not in lemmas
+    return word in LEXICON.adverbs or is_derived
+
+
+def is_participle(word: str) -> bool:
+    lemma = get_verb_lemma(word)
+    if lemma is None:
+        return word.endswith("ed") and "NOUN" not in get_lemmas(word)
+    inflections = getAllInflections(lemma, "VERB")
+    return word.split("-")[-1] in inflections.get("VBN", inflections.get("VBD", ()))
+
+
+def is_plural_noun(word: str) -> bool:
+    if not can_be_noun(word) or not re.search(r"[a-z][^\Wsiu\d]s$", word):
+        return False
+    # The dictionary gives "lens" the plural "lenses", but "jeans" no other form than itself.
+    return getAllInflections(word, "NOUN").get("NNS", (word,))[0] == word
+
+
+def is_count_noun(word: str) -> bool:
+    """Return True for a singular noun that needs an article."""
+    if word in LEXICON.count_nouns:
+        return True
+    # The dictionary lists a noun that can be uncountable as one of its own plurals.
+    plurals = getAllInflections(word, "NOUN").get("NNS", (word,))
+    return word not in plurals and word not in LEXICON.mass_nouns
+
+
+def is_third_person_verb(word: str) -> bool:
+    return word.endswith("s") and "-" not in word and get_verb_lemma(word) not in (None, word)
+
+
+def is_mostly_verb(word: str) -> bool:
+    """Return True when `word` is more often a verb than a noun, as "hydrates" is and "notes" is not."""
+    lemma = get_verb_lemma(word)
+    if lemma is None:
+        return False
+    if "NOUN" not in get_lemmas(word) or lemma in LEXICON.product_verbs:
+        return True
+    past_forms = getAllInflections(lemma, "VERB").get("VBD", ())
+    return any(get_word_frequency(form) > get_word_frequency(word) + 0.3 for form in past_forms)
+
+
+def add_indefinite_article(phrase: str) -> str:
+    """Prefix "a" or "an" by the spoken form: "an 8 oz jar", "a USB cable"."""
+    first_word = phrase.split()[0]
+    spoken_word = spell_out(first_word) if first_word[0].isdigit() else first_word
+    return f"{'an' if VOWEL_SOUND_PATTERN.match(spoken_word) else 'a'} {phrase}"
+
+
+def pluralise_verbs(verb_phrase: str) -> str:
+    """Turn "cleans and softens skin" into "clean and soften skin"."""
+    words = verb_phrase.split()
+    for index, word in enumerate(words):
+        verb = word.rstrip(",")
+        if verb in IRREGULAR_PLURAL_VERBS or is_third_person_verb(verb):
+            plural_verb = IRREGULAR_PLURAL_VERBS.get(verb) or get_verb_lemma(verb) or verb
+            words[index] = word.replace(verb, plural_verb)
+            if word == verb and words[index + 1 : index + 2] != ["and"]:
+                break
+        elif not is_adverb(verb) and verb != "and":
+            break
+    return " ".join(words)

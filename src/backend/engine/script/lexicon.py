@@ -1,0 +1,77 @@
+"""Word lists and text patterns from `data/lexicon.yaml`."""
+
+import re
+from typing import Annotated
+
+from pydantic import BeforeValidator
+
+from engine.script.data_files import DataModel, WordSet, read_data_file
+
+# A pattern is written as a list of case-insensitive alternatives.
+Pattern = Annotated[
+    re.Pattern[str], BeforeValidator(lambda parts: re.compile("|".join(parts), re.IGNORECASE))
+]
+
+
+class Patterns(DataModel):
+    boilerplate: Pattern
+    shop_policy: Pattern
+    instruction: Pattern
+    dependent: Pattern
+    caveat: Pattern
+    title_noise: Pattern
+    title_attribute: Pattern
+    title_feature: Pattern
+    claim: Pattern
+    provider_attribute: Pattern
+    elliptical: Pattern
+    chat: Pattern
+
+
+class Lexicon(DataModel):
+    determiners: WordSet
+    subject_pronouns: WordSet
+    object_pronouns: WordSet
+    prepositions: WordSet
+    conjunctions: WordSet
+    subordinators: WordSet
+    auxiliaries: WordSet
+    negations: WordSet
+    adverbs: WordSet
+    number_words: WordSet
+    product_verbs: WordSet
+    imperative_verbs: WordSet
+    maker_verbs: WordSet
+    adjectives: WordSet
+    adjective_endings: WordSet
+    materials: WordSet
+    count_nouns: WordSet
+    mass_nouns: WordSet
+    unit_words: WordSet
+    acronyms: WordSet
+    proper_nouns: WordSet
+    abbreviations: WordSet
+    patterns: Patterns
+    spelling_rewrites: dict[str, str]
+    clause_rewrites: dict[str, str]
+
+
+LEXICON = Lexicon.model_validate(read_data_file("lexicon.yaml"))
+PATTERNS = LEXICON.patterns
+FUNCTION_WORDS = (
+    LEXICON.determiners
+    | LEXICON.subject_pronouns
+    | LEXICON.object_pronouns
+    | LEXICON.prepositions
+    | LEXICON.conjunctions
+    | LEXICON.subordinators
+    | LEXICON.auxiliaries
+    | LEXICON.negations
+    | LEXICON.adverbs
+)
+
+
+def apply_rewrites(text: str, rewrites: dict[str, str]) -> str:
+    for pattern, replacement in rewrites.items():
+        text = re.sub(pattern, replacement, text, flags=re.IGNORECASE)
+    return text

@@ -1,0 +1,89 @@
+"""Derives the name that an ad says aloud from a shop's search title."""
+
+import textwrap
+
+import regex
+
+from engine.script.categories import find_final_noun
+from engine.script.cleaning import clean_lines
+from engine.script.language import NON_LATIN_LETTER_PATTERN, RARE_WORD_FREQUENCY, get_word_frequency
+from engine.script.lexicon import FUNCTION_WORDS, LEXICON, PATTERNS
+
+MAX_SHORT_NAME_LENGTH = 40
+MAX_WORD_COUNT = 4
+
+BRACKETS_PATTERN = regex.compile(r"\([^)]*\)|\[[^\]]*\]|\{[^}]*\}")
+SEGMENT_END_PATTERN = regex.compile(r"\s[-–—/\\~]+\s|[,:;!?](?!\d)|[–—\\(){}\[\]]")
+QUALIFIER_PATTERN = regex.compile(r"\s(?:with|w/|for|by|in|from|compatible)\s.*", regex.IGNORECASE)
+MODEL_NUMBER_PATTERN = regex.compile(r"(?=\S*\d)[\p{Lu}\d/-]{6,}|\d+[WV]")
+
+
+def derive_short_name(name: str) -> str:
+    """Return the few words of `name` that a person would call the product."""
+    segments = [
+        segment.strip(' ."')
+        for line in clean_lines(name)
+        for segment in SEGMENT_END_PATTERN.split(BRACKETS_PATTERN.sub(" ", line))
+    ]
+    words = next(filter(None, map(_shorten_segment, segments)), name.split())
+    short_name = " ".join(_repair_shouting(word) for word in words)
+    return next(iter(textwrap.wrap(short_name, MAX_SHORT_NAME_LENGTH)), "")
+
+
+def _shorten_segment(segment: str) -> list[str]:
+    segment = PATTERNS.title_noise.sub("", segment).strip()
+    if len(segment.split()) > MAX_WORD_COUNT:
+        segment = QUALIFIER_PATTERN.sub("", segment)
+    words = _drop_specifications(segment)
+    if len(words) <= MAX_WORD_COUNT:
+        return words
+    noun_end_index = _find_noun_end_index(words)
+    if noun_end_index:
+        return _keep_brand_and_noun(words[:noun_end_index])
+    if any(word.lower() in FUNCTION_WORDS for word in words):
+        # A title such as "The Art of Slow Living" has no part that can stand for the whole.
+        return _strip_final_function_words(words[: MAX_WORD_COUNT + 2])
+    return _keep_brand_and_noun(words)
+
+
+def _drop_specifications(segment: str) -> list[str]:
+    """Drop sizes, model numbers and non-Latin words, unless no name would be left."""
+    words = [
+        word
+        for word in PATTERNS.title_attribute.sub("", segment).split()
+        if not MODEL_NUMBER_PATTERN.fullmatch(word) and not NON_LATIN_LETTER_PATTERN.search(word)
+    ]
+    return words if len(words) > 1 or (words and len(segment.split()) > 2) else segment.split()
+
+
+def _find_noun_end_index(words: list[str]) -> int | None:
+    """Return the end of the first run of product nouns. Search keywords follow it."""
+    end_indexes = [index for index in range(2, len(words) + 1) if find_final_noun(words[:index])]
+    return next((index for index in end_indexes if index + 1 not in end_indexes), None)
+
+
+def _keep_brand_and_noun(words: list[str]) -> list[str]:
+    if len(words) <= MAX_WORD_COUNT:
+        return words
+    is_brand = words[0].isalpha() and get_word_frequency(words[0]) == RARE_WORD_FREQUENCY
+    tail = words[-2:] if is_brand else words[-3:]
+    while len(tail) > 1 and _is_word_fragment(tail[0].lower()):
+        tail = tail[1:]
+    return [words[0], *tail] if is_brand else tail
+
+
+def _is_word_fragment(word: str) -> bool:
+    """Return True for a word that needs the one before it, such as "Free" of "Sugar Free"."""
+    return word in FUNCTION_WORDS | LEXICON.adjective_endings | LEXICON.unit_words | {"&", "+"}
+
+
+def _strip_final_function_words(words: list[str]) -> list[str]:
+    while len(words) > 1 and words[-1].lower() in FUNCTION_WORDS:
+        words = words[:-1]
+    return words
+
+
+def _repair_shouting(word: str) -> str:
+    if not word.isupper() or word in LEXICON.acronyms or regex.search(r"\d", word):
+        return word
+    return word.capitalize() if len(word) > 3 or get_word_frequency(word) > 3.5 else word

@@ -1,0 +1,37 @@
+"""Words the seller's price text as a spoken line."""
+
+import regex
+
+from engine.script.facts import ProductFacts
+from engine.script.language import is_english
+from engine.script.phrases import FRAMES
+from engine.script.picker import PhrasePicker
+from engine.script.types import ScriptLine
+
+MAX_PRICE_WORD_COUNT = 8
+
+_CURRENCY = r"(?:[A-Z]{0,3} ?\p{Sc}|[A-Z]{3}|kr|zł|Rs\.?|dollars|euros|pounds|bucks)"
+_AMOUNT = rf"{_CURRENCY}? ?\d[\d.,' ]*{_CURRENCY}?(?: each|(?: per | an? | ?/ ?)\w+)?"
+AMOUNT_PATTERN = regex.compile(_AMOUNT)
+MINIMUM_PATTERN = regex.compile(
+    rf"(?i:from|start(?:s|ing) (?:at|from)):? ({_AMOUNT})|({_AMOUNT})\+"
+)
+
+
+def write_price_line(product_facts: ProductFacts, picker: PhrasePicker) -> ScriptLine | None:
+    """Return None when the price text has no amount, as in "Ask us"."""
+    price, subject = product_facts.price_text or "", product_facts.subject
+    if minimum_match := MINIMUM_PATTERN.fullmatch(price):
+        frame_name, price = "minimum", minimum_match[1] or minimum_match[2]
+    elif AMOUNT_PATTERN.fullmatch(price):
+        frame_name = "service" if subject.category.is_service else "goods"
+    elif (
+        regex.search(r"\d", price)
+        and len(price.split()) <= MAX_PRICE_WORD_COUNT
+        and is_english(price)
+    ):
+        frame_name = "other"
+    else:
+        return None
+    text = subject.fill_sentence(picker.pick_phrase(FRAMES.prices[frame_name]), price=price)
+    return ScriptLine(text, "body", "product", "price_text")

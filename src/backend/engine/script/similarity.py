@@ -1,0 +1,18 @@
+"""Measures how much wording two scripts share."""
+
+from engine.script.facts import ProductFacts
+from engine.script.types import Script
+from engine.script.words import Trigram, find_trigrams
+
+MAX_SHARED_TRIGRAM_RATIO = 0.3
+
+
+def find_own_trigrams(script: Script, product_facts: ProductFacts) -> set[Trigram]:
+    """Return the script's word trigrams that are not the product's own wording."""
+    script_text = " ".join(line.text for line in script.lines)
+    return find_trigrams(script_text) - find_trigrams(product_facts.text)
+
+
+def compute_shared_ratio(trigrams: set[Trigram], other_trigrams: set[Trigram]) -> float:
+    """Return the share of the smaller set that is also in the other."""
+    return len(trigrams & other_trigrams) / max(1, min(len(trigrams), len(other_trigrams)))

@@ -1,0 +1,145 @@
+"""How a script refers to the product: its name, noun, grammatical number and category."""
+
+import re
+from collections.abc import Sequence
+from dataclasses import dataclass
+from string import Template
+
+from engine.script import grammar
+from engine.script.categories import find_final_noun, get_noun_category
+from engine.script.cleaning import clean_lines
+from engine.script.forms import find_head_words
+from engine.script.language import NON_LATIN_LETTER_PATTERN, is_english
+from engine.script.lexicon import LEXICON
+from engine.script.names import derive_short_name
+from engine.script.phrases import (
+    CATEGORIES,
+    DEFAULT_CATEGORY,
+    GOODS_ANGLES,
+    SERVICE_ANGLES,
+    AnglePhrases,
+    Category,
+)
+from engine.script.types import Angle, ProductDetails
+from engine.script.words import capitalise_sentences, split_words
+
+NUMBER_CHOICE_PATTERN = re.compile(r"\(([^()|]*)\|([^()|]*)\)")
+OWNER_PATTERN = re.compile(r"(?!(?:wo)?men|kid|children|chef)\w+'s\b", re.IGNORECASE)
+COLLECTIVE_NOUNS = ("set", "kit", "bundle", "pack", "collection")
+
+
+@dataclass(frozen=True)
+class Subject:
+    short_name: str
+    # The name inside a sentence: "Halo", "the Halo Lamp" or "our desk lamp".
+    spoken_name: str
+    noun: str | None
+    is_plural: bool
+    category: Category
+
+    @property
+    def angles(self) -> dict[Angle, AnglePhrases]:
+        """The angles that suit this kind of product, with their phrases."""
+        angles = SERVICE_ANGLES if self.category.is_service else GOODS_ANGLES
+        return {
+            angle: phrases
+            for angle, phrases in angles.items()
+            if angle not in self.category.excluded_angles
+        }
+
+    def fill_clause(self, template: str, **values: str) -> str:
+        """Fill a template from `data/`. `values` are inserted literally."""
+        text = NUMBER_CHOICE_PATTERN.sub(r"\2" if self.is_plural else r"\1", template)
+        if self.is_plural:
+            this_product = f"these {self.noun}" if self.noun else "these"
+        else:
+            this_product = f"this {self.noun or 'one'}"
+        return Template(text).substitute(values, name=self.spoken_name, this_product=this_product)
+
+    def fill_sentence(self, template: str, **values: str) -> str:
+        return capitalise_sentences(self.fill_clause(template, **values))
+
+
+def build_subject(product: ProductDetails, description_clauses: Sequence[str]) -> Subject:
+    short_name = " ".join(product.short_name.split()) or derive_short_name(product.name)
+    name_words = " ".join(clean_lines(short_name)).strip(".!?").split()
+    name = " ".join(word for word in name_words if not NON_LATIN_LETTER_PATTERN.search(word))
+    if not split_words(name):
+        return Subject(short_name, "this one", None, False, DEFAULT_CATEGORY)
+
+    head_words = find_head_words(name) if is_english(name) else []
+    name_noun = (
+        find_final_noun(head_words)
+        or find_final_noun(split_words(name))
+        or _find_unlisted_noun(name, product)
+    )
+    title_words = find_head_words(derive_short_name(product.name))
+    noun = name_noun or find_final_noun(title_words) or _find_described_noun(description_clauses)
+    category = _find_category(noun, title_words, product.name)
+    head = split_words(name_noun)[-1] if name_noun else "".join(head_words[-1:])
+    is_plural = bool(head) and grammar.is_plural_noun(head)
+    if noun and not name_noun:
+        is_plural = grammar.is_plural_noun(noun.split()[-1])
+    spoken_name = _add_determiner(name, category) if name_noun else name
+    return Subject(short_name, spoken_name, noun, is_plural, category)
+
+
+def _find_unlisted_noun(name: str, product: ProductDetails) -> str | None:
+    """Return the name's head if the seller uses it as a common noun, unlike "Dream" of "Blue Dream"."""
+    head = find_head_words(name)[-1]
+    if not is_english(name) or not head.isalpha() or not grammar.can_be_noun(head):
+        return None
+    is_lower_case = head in name.split()
+    is_described = re.search(
+        rf"\b(?i:this|these|our|each) (\S+ ){{0,3}}{head}\b", product.description
+    )
+    is_tool = head.endswith(("er", "ers", "or")) and " " in name and grammar.is_common_word(head)
+    return head if is_lower_case or is_described or is_tool or head in COLLECTIVE_NOUNS else None
+
+
+def _find_described_noun(clauses: Sequence[str]) -> str | None:
+    """Return the noun of an opening such as "A light jacket for…" or a later "This jacket…"."""
+    related_nouns = {noun for category in CATEGORIES.values() for noun in category.related_nouns}
+    for index, clause in enumerate(clauses):
+        words = find_head_words(clause)
+        if words[0] in ("this", "these", "our"):
+            nouns = [find_final_noun(words[:end_index]) for end_index in range(5, 1, -1)]
+            noun = next(filter(None, nouns), None)
+        elif index == 0 and not grammar.is_third_person_verb(words[0]):
+            noun = words[-1] if words[-1] in related_nouns else find_final_noun(words)
+        else:
+            continue
+        if noun:
+            return noun
+    return None
+
+
+def _find_category(noun: str | None, title_words: list[str], full_name: str) -> Category:
+    if noun in COLLECTIVE_NOUNS:
+        noun = find_final_noun(title_words[:-1])
+    noun_category = get_noun_category(noun) if noun else None
+    if noun_category and noun_category.is_service:
+        return noun_category
+    audiences = {
+        *title_words[:-1],
+        *re.findall(r"\bfor (?:small |large )?(\w+)", full_name.lower()),
+    }
+    for category in CATEGORIES.values():
+        if noun in category.related_nouns:
+            return category
+        if audiences & category.audiences and not (noun_category and noun_category.has_motifs):
+            return category
+    return noun_category or DEFAULT_CATEGORY
+
+
+def _add_determiner(name: str, category: Category) -> str:
+    """Return a name that ends in a common noun with its determiner."""
+    first_word, *other_words = name.split()
+    if first_word.lower() in LEXICON.determiners or OWNER_PATTERN.match(name):
+        return name
+    if other_words and other_words[-1][0].isupper():
+        return name if category.is_service else f"the {name}"
+    is_common = grammar.is_common_word(first_word.lower()) or get_noun_category(first_word.lower())
+    if is_common and first_word[1:].islower():
+        first_word = first_word.lower()
+    return " ".join(["our", first_word, *other_words])

@@ -4,16 +4,23 @@ from collections.abc import Iterator
 from contextlib import suppress
 from dataclasses import dataclass
 from fractions import Fraction
+from itertools import chain
+from typing import BinaryIO
 
 import av
 import av.filter
 import numpy as np
 from numpy.typing import NDArray
 
+from engine.errors import EngineError
+
 FloatArray = NDArray[np.float64]
 
 # The rate of the Flite voices and of the recogniser's acoustic model.
 SPEECH_SAMPLE_RATE = 16_000
+INT16_FULL_SCALE = 32_767
+# None of these containers can make the decoder open another file or address.
+_CONTAINER_FORMATS = "aac,caf,flac,matroska,mov,mp3,ogg,wav"
 
 
 @dataclass(frozen=True)
@@ -40,6 +47,24 @@ class TimeRange:
 
     def shift(self, offset_ms: int) -> "TimeRange":
         return TimeRange(self.start_ms + offset_ms, self.end_ms + offset_ms)
+
+
+def decode_audio(file: BinaryIO, sample_rate: int, max_duration_ms: int) -> Audio:
+    """Decode `file` to mono, or raise `not_audio`. Decoding stops just after `max_duration_ms`."""
+    resampler = av.AudioResampler(format="s16", layout="mono", rate=sample_rate)
+    chunks = []
+    remaining_sample_count = (max_duration_ms + 1) * sample_rate // 1000
+    try:
+        with av.open(file, "r", options={"format_whitelist": _CONTAINER_FORMATS}) as container:
+            for frame in chain(container.decode(audio=0), [None]):
+                for resampled_frame in resampler.resample(frame):
+                    chunks.append(resampled_frame.to_ndarray()[0])
+                    remaining_sample_count -= resampled_frame.samples
+                if remaining_sample_count < 0:
+                    break
+        return Audio(np.concatenate(chunks) / INT16_FULL_SCALE, sample_rate)
+    except (av.FFmpegError, IndexError, ValueError) as error:
+        raise EngineError("not_audio", f"no decodable audio: {type(error).__name__}") from error
 
 
 def apply_filters(audio: Audio, *filters: str) -> Audio:

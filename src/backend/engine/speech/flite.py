@@ -16,6 +16,8 @@ from engine.speech.text.normaliser import SpokenWord
 _LEXICON_PATH = Path(__file__).with_name("lexicon.txt")
 _TIMEOUT_SEC = 30
 _SILENCE_PHONE = "pau"
+# Flite would look these up as the article "a" and as "were".
+_RESPELLINGS = {"A": "ay", "we're": "weir"}
 
 
 @dataclass(frozen=True)
@@ -65,8 +67,8 @@ def look_up_phones(words: Sequence[str]) -> list[list[str]]:
 
 
 def _format_word(word: str) -> str:
-    # Flite reads "a" as the article, and takes some capitals for Roman numerals or US states.
-    return "ay" if word == "A" else word.lower()
+    # Lower case, because Flite takes some capitals for Roman numerals or US states.
+    return _RESPELLINGS.get(word, word.lower())
 
 
 def _run_flite(*arguments: str) -> str:

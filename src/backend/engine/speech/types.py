@@ -3,9 +3,12 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 from pathlib import Path
-from typing import Protocol
+from typing import TYPE_CHECKING, Protocol
 
 from engine.timeline.types import WordTiming
+
+if TYPE_CHECKING:
+    from engine.speech.enrolment.reading import Reading
 
 # Takes are 16-bit mono PCM: sample-exact, and playable on iOS, Android and Chromium.
 TAKE_FILE_SUFFIX = ".wav"
@@ -55,8 +58,8 @@ class SpeechEngine(Protocol):
     ) -> Speech:
         """Write `text` to `output_path` as a mastered take."""
 
-    def enrol_clone(self, key: str, recording_path: Path, transcript: str) -> EngineVoice:
-        """Fit a clone to the speaker who reads `transcript` in `recording_path`."""
+    def enrol_clone(self, key: str, reading: "Reading") -> EngineVoice:
+        """Fit a clone to the speaker of `reading`."""
 
     def delete_clone(self, key: str) -> None:
         """Erase what the engine holds for the clone. An unknown `key` is not an error."""

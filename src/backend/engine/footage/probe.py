@@ -1,20 +1,14 @@
 """Decide whether a file is an acceptable clip. Runs ffprobe, so the caller loads no decoder."""
 
-import json
 import math
 import re
-import subprocess
 from pathlib import Path
 from typing import Any
 
 from engine.errors import EngineError
+from engine.footage.ffmpeg import run_ffprobe
 from engine.footage.types import MAX_CLIP_DURATION_MS, MIN_CLIP_DURATION_MS, ClipProbe
 
-# Every reader of an original passes these options. They admit self-contained formats only, so a
-# playlist or concat script cannot make the demuxer open another file or address.
-DEMUXER_OPTIONS = {"format_whitelist": "mov,matroska,avi,mpegts", "protocol_whitelist": "file"}
-
-PROBE_TIMEOUT_SEC = 60
 # The largest accepted difference between a declared duration and the end of the packets.
 DURATION_TOLERANCE_SEC = 0.5
 # 8K UHD, the largest size that phones record.
@@ -23,15 +17,9 @@ MAX_PIXEL_COUNT = 7680 * 4320
 Stream = dict[str, Any]
 
 
-def get_input_arguments(path: Path) -> list[str]:
-    """Return the ffmpeg or ffprobe arguments that open `path` with `DEMUXER_OPTIONS`."""
-    options = [part for name, value in DEMUXER_OPTIONS.items() for part in (f"-{name}", value)]
-    return [*options, "-i", f"file:{path}"]
-
-
 def probe_clip(path: Path) -> ClipProbe:
     """Describe the clip, or raise `EngineError` with code not_video, too_short or too_long."""
-    header = _run_ffprobe(path, "-show_format", "-show_streams")
+    header = run_ffprobe(path, "-show_format", "-show_streams")
     video = _find_video_stream(header["streams"])
     start_time_sec = float(header["format"].get("start_time", 0))
     duration_ms = _measure_duration_ms(path, header["format"], video, start_time_sec)
@@ -54,22 +42,6 @@ def probe_clip(path: Path) -> ClipProbe:
         video_stream_index=video["index"],
         start_time_sec=start_time_sec,
     )
-
-
-def _run_ffprobe(path: Path, *options: str) -> dict[str, Any]:
-    command = ["ffprobe", "-v", "error", "-of", "json=compact=1", *options]
-    try:
-        process = subprocess.run(
-            [*command, *get_input_arguments(path)],
-            capture_output=True,
-            check=True,
-            errors="replace",
-            timeout=PROBE_TIMEOUT_SEC,
-        )
-    except (subprocess.CalledProcessError, subprocess.TimeoutExpired) as error:
-        raise EngineError("not_video", "file is not a readable video container") from error
-    result: dict[str, Any] = json.loads(process.stdout)
-    return result
 
 
 def _find_video_stream(streams: list[Stream]) -> Stream:
@@ -95,7 +67,7 @@ def _measure_duration_ms(
 ) -> int:
     """Return the playable duration, and refuse still images and truncated files."""
     entries = "packet=stream_index,pts_time,dts_time,duration_time"
-    packets = _run_ffprobe(path, "-show_entries", entries).get("packets", [])
+    packets = run_ffprobe(path, "-show_entries", entries).get("packets", [])
     video_packets = [packet for packet in packets if packet["stream_index"] == video["index"]]
     if len(video_packets) < 2:
         raise EngineError("not_video", f"video stream has {len(video_packets)} frames")

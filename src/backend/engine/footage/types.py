@@ -4,9 +4,12 @@ Times count from the start of the clip. Positions and sizes are fractions of the
 uncropped frame.
 """
 
+import math
 from collections.abc import Callable
 from dataclasses import dataclass
 from pathlib import Path
+
+from engine.timeline.limits import FRAME_RATE
 
 MIN_CLIP_DURATION_MS = 1_000
 MAX_CLIP_DURATION_MS = 180_000
@@ -25,6 +28,15 @@ class ClipProbe:
     video_stream_index: int = 0
     # The container timestamp that is the clip's time 0.
     start_time_sec: float = 0.0
+
+    @property
+    def aspect_ratio(self) -> float:
+        return self.width / self.height
+
+    @property
+    def frame_count(self) -> int:
+        """The clip's length in frames at the output frame rate."""
+        return math.ceil(self.duration_ms * FRAME_RATE / 1000)
 
 
 @dataclass(frozen=True)
@@ -61,6 +73,11 @@ class FrameSample:
     focus_confidence: float = 0.0
     product_width: float = 0.0
     product_height: float = 0.0
+
+    @property
+    def quality(self) -> float:
+        """From 0 to 1. Any one of blur, bad exposure and shake is enough to make it low."""
+        return min(1, 0.1 + 1.5 * self.sharpness) * self.exposure * (1 - 0.9 * self.shake)
 
 
 @dataclass(frozen=True)

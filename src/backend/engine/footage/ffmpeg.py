@@ -1,0 +1,46 @@
+"""Run FFmpeg's programs on an original."""
+
+import json
+import subprocess
+from pathlib import Path
+from typing import Any
+
+from engine.errors import EngineError
+
+# Every reader of an original passes these options. They admit self-contained formats only, so a
+# playlist or concat script cannot make the demuxer open another file or address.
+DEMUXER_OPTIONS = {"format_whitelist": "mov,matroska,avi", "protocol_whitelist": "file"}
+
+FFPROBE_TIMEOUT_SEC = 60
+FFMPEG_TIMEOUT_SEC = 300
+
+
+def get_input_arguments(path: Path) -> list[str]:
+    """Return the arguments that open `path` with `DEMUXER_OPTIONS`."""
+    options = [part for name, value in DEMUXER_OPTIONS.items() for part in (f"-{name}", value)]
+    return [*options, "-i", f"file:{path}"]
+
+
+def run_ffprobe(path: Path, *options: str) -> dict[str, Any]:
+    arguments = ["-of", "json=compact=1", *options, *get_input_arguments(path)]
+    return dict(json.loads(_run_program("ffprobe", arguments, FFPROBE_TIMEOUT_SEC, "not_video")))
+
+
+def run_ffmpeg(*arguments: str) -> None:
+    _run_program("ffmpeg", ["-y", *arguments], FFMPEG_TIMEOUT_SEC, "render_failed")
+
+
+def _run_program(program: str, arguments: list[str], timeout_sec: int, error_code: str) -> str:
+    try:
+        return subprocess.run(
+            [program, "-v", "error", *arguments],
+            stdin=subprocess.DEVNULL,
+            capture_output=True,
+            check=True,
+            errors="replace",
+            timeout=timeout_sec,
+        ).stdout
+    except subprocess.CalledProcessError as error:
+        raise EngineError(error_code, f"{program} failed: {error.stderr[-500:]}") from error
+    except subprocess.TimeoutExpired as error:
+        raise EngineError(error_code, f"{program} exceeded {timeout_sec} s") from error

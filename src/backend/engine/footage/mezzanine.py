@@ -1,0 +1,70 @@
+"""The mezzanine: a clip's converted frames, cached in short chunks that are cheap to decode."""
+
+import math
+from collections.abc import Iterator
+from itertools import islice
+from pathlib import Path
+
+import av
+
+from engine.cache import FileCache
+from engine.footage.conversion import Size, scale_size
+from engine.footage.decoding import read_frames
+from engine.footage.encoding import write_video
+from engine.footage.types import ClipProbe, ClipSource
+from engine.timeline.limits import FRAME_RATE, OUTPUT_HEIGHT, OUTPUT_WIDTH
+
+# Part of every cache key that depends on these frames. Raise it when they change.
+MEZZANINE_VERSION = 1
+# The size of the 9:16 crop relative to the output, which leaves detail for zooming.
+MEZZANINE_SCALE = 1.2
+CHUNK_FRAME_COUNT = 60
+# The ultrafast preset has no CABAC, B-frames or deblocking, which also makes decoding cheapest.
+X264_OPTIONS = {"preset": "ultrafast", "crf": "19", "g": "15"}
+
+
+def get_mezzanine_size(probe: ClipProbe) -> Size:
+    cover_scale = max(OUTPUT_WIDTH / probe.width, OUTPUT_HEIGHT / probe.height)
+    return scale_size(probe, MEZZANINE_SCALE * cover_scale)
+
+
+def get_chunk_count(probe: ClipProbe) -> int:
+    return math.ceil(probe.frame_count / CHUNK_FRAME_COUNT)
+
+
+def get_mezzanine_chunk(source: ClipSource, chunk_index: int, cache: FileCache) -> Path:
+    def create_chunk(output_path: Path) -> None:
+        size = get_mezzanine_size(source.probe)
+        start_frame = chunk_index * CHUNK_FRAME_COUNT
+        end_frame = min(start_frame + CHUNK_FRAME_COUNT, source.probe.frame_count)
+        frames = read_frames(source.get_path(), source.probe, size, start_frame, end_frame)
+        write_video(frames, size, X264_OPTIONS, output_path)
+
+    key = f"clips/{source.clip_id}/mezzanine-v{MEZZANINE_VERSION}/{chunk_index:03}.mp4"
+    return cache.get_or_create(key, create_chunk)
+
+
+def read_mezzanine_frames(
+    source: ClipSource, start_frame: int, end_frame: int, cache: FileCache
+) -> Iterator[av.VideoFrame]:
+    """Yield frames `start_frame` to `end_frame` (exclusive), holding the clip's last frame."""
+    index = min(start_frame, source.probe.frame_count - 1)
+    remaining_count = end_frame - start_frame
+    while remaining_count > 0 and index < source.probe.frame_count:
+        chunk_index, offset = divmod(index, CHUNK_FRAME_COUNT)
+        chunk_path = get_mezzanine_chunk(source, chunk_index, cache)
+        for frame in islice(_read_chunk(chunk_path, offset), remaining_count):
+            remaining_count -= 1
+            yield frame
+        index = (chunk_index + 1) * CHUNK_FRAME_COUNT
+    for _ in range(remaining_count):
+        yield frame
+
+
+def _read_chunk(path: Path, start_frame: int) -> Iterator[av.VideoFrame]:
+    with av.open(str(path)) as container:
+        stream = container.streams.video[0]
+        stream.codec_context.thread_count = 1
+        start_pts = round(start_frame / FRAME_RATE / float(stream.time_base))
+        container.seek(start_pts, stream=stream)
+        yield from (frame for frame in container.decode(stream) if (frame.pts or 0) >= start_pts)

@@ -1,0 +1,59 @@
+"""Fit the spoken lines to the ad's length, by dropping lines or adding pauses."""
+
+from collections.abc import Sequence
+from dataclasses import replace
+
+from engine.errors import EngineError
+from engine.script.types import Script
+from engine.timeline.arithmetic import convert_ms_to_frames, count_take_frames
+from engine.timeline.limits import FRAME_RATE, LENGTH_TOLERANCE_PERCENT
+from engine.timeline.planning.cuts import MIN_SHOT_FRAMES
+from engine.timeline.planning.types import LineSpan, PlanRequest
+from engine.timeline.types import Take
+
+# A body line is worth running over the target by this much.
+ACCEPTED_EXCESS_PERCENT = 10
+# The end card stays this long after the last word, where the length allows.
+END_HOLD_FRAMES = 18
+
+
+def plan_spans(request: PlanRequest, script: Script, takes: Sequence[Take]) -> list[LineSpan]:
+    """Return spans that, with the talking clips, last the target length or slightly more."""
+    talking_frames = sum(
+        convert_ms_to_frames(clip.out_ms - clip.in_ms) for clip in request.clips if clip.has_speech
+    )
+    spans = [
+        LineSpan(line, take, max(MIN_SHOT_FRAMES, count_take_frames(take.duration_ms)))
+        for line, take in zip(script.lines, takes, strict=True)
+    ]
+
+    def count_spare_frames(excess_percent: int) -> int:
+        limit = request.target_length_sec * FRAME_RATE * (100 + excess_percent) // 100
+        return limit - talking_frames - sum(span.frame_count for span in spans)
+
+    while len(spans) > 3 and count_spare_frames(ACCEPTED_EXCESS_PERCENT) < 0:
+        del spans[-2]
+    # The first body line names the product, so it goes only when the ad would be invalid.
+    if len(spans) == 3 and count_spare_frames(LENGTH_TOLERANCE_PERCENT) < 0:
+        del spans[1]
+    if count_spare_frames(LENGTH_TOLERANCE_PERCENT) < 0:
+        code = "talking_too_long" if talking_frames else "script_too_long"
+        raise EngineError(code, f"speech exceeds target_length_sec {request.target_length_sec}")
+
+    hold_frames = min(END_HOLD_FRAMES, count_spare_frames(ACCEPTED_EXCESS_PERCENT))
+    spans[-1] = _extend_span(spans[-1], max(0, hold_frames))
+    return _spread_pauses(spans, max(0, count_spare_frames(0)))
+
+
+def _spread_pauses(spans: list[LineSpan], pause_frames: int) -> list[LineSpan]:
+    """Share `pause_frames` evenly among the body lines. The hook leads straight into the name."""
+    indices = range(1, len(spans) - 1) or range(1)
+    share, remainder = divmod(pause_frames, len(indices))
+    return [
+        _extend_span(span, share + (index in indices[:remainder])) if index in indices else span
+        for index, span in enumerate(spans)
+    ]
+
+
+def _extend_span(span: LineSpan, frame_count: int) -> LineSpan:
+    return replace(span, frame_count=span.frame_count + frame_count)

@@ -1,0 +1,152 @@
+"""Score every range of one clip for a slot, given the ranges that the ad already uses."""
+
+from dataclasses import dataclass
+
+import numpy as np
+from numpy.typing import NDArray
+
+from engine.footage.analysis.summary import get_crop_width
+from engine.script.types import ShotIntent
+from engine.timeline.limits import FRAME_RATE
+from engine.timeline.planning.types import SelectedClip, Shot
+
+# Weights in descending priority: a repeat is better than a bad range or a cut inside a shot, and
+# worse than any unused good range.
+BLACK_PENALTY = 200
+BAD_RANGE_PENALTY = 40
+SCENE_CUT_PENALTY = 30
+REPEAT_PENALTY = 8
+QUALITY_WEIGHT = 2
+OFF_CENTER_PENALTY = 1
+WASTE_PENALTY = 1.5
+
+# A frame is bad below this quality, or below this share of the quality that its clip reaches.
+MIN_QUALITY = 0.3
+MIN_RELATIVE_QUALITY = 0.55
+MAX_BLACK_EXPOSURE = 0.02
+# An unused stretch shorter than this is unlikely to fit a later slot.
+MIN_USEFUL_FRAMES = 60
+
+FrameValues = NDArray[np.float64]
+
+
+@dataclass(frozen=True)
+class Candidate:
+    shot: Shot
+    score: float
+
+
+class ClipScorer:
+    """Holds one value per frame of the clip's trim for each measurement."""
+
+    def __init__(self, clip: SelectedClip) -> None:
+        self.clip = clip
+        self._times_ms = np.array(clip.frames) * 1000 / FRAME_RATE
+        self._use_counts = np.zeros(len(clip.frames))
+        self._is_used_start = np.zeros(len(clip.frames), dtype=bool)
+
+        quality = self._interpolate_samples("quality")
+        threshold = max(MIN_QUALITY, MIN_RELATIVE_QUALITY * float(np.percentile(quality, 90)))
+        self._is_bad = self._mark_frames_below("quality", threshold)
+        self._is_black = self._mark_frames_below("exposure", MAX_BLACK_EXPOSURE)
+        self._is_cut = np.zeros(len(clip.frames))
+        for cut in clip.analysis.scene_cuts:
+            self._is_cut[(self._times_ms >= cut.start_ms) & (self._times_ms < cut.end_ms)] = 1
+        self._base_scores = QUALITY_WEIGHT * quality - OFF_CENTER_PENALTY * self._measure_offset()
+
+        closeness = self._interpolate_samples("closeness")
+        motion = self._interpolate_samples("motion")
+        confidence = self._interpolate_samples("focus_confidence")
+        full_view = (confidence + (1 - motion) + (1 - 1.5 * np.abs(closeness - 0.35))) / 3
+        self._intent_scores: dict[ShotIntent, FrameValues] = {
+            "hook": (motion + confidence) / 2,
+            "product": full_view,
+            "detail": closeness,
+            "use": motion,
+            "closing": full_view,
+        }
+
+    @property
+    def is_black(self) -> bool:
+        return bool(self._is_black.all())
+
+    @property
+    def used_frame_count(self) -> int:
+        return int(self._use_counts.sum())
+
+    def add_noise(self, generator: np.random.Generator, amplitude: float) -> None:
+        """Vary the scores slowly over time, so that variants choose differently among equals."""
+        knots_ms = np.arange(self._times_ms[0], self._times_ms[-1] + 3000, 3000)
+        noise = generator.uniform(0, amplitude, len(knots_ms))
+        self._base_scores += np.interp(self._times_ms, knots_ms, noise)
+
+    def find_best_range(self, frame_count: int, intent: ShotIntent) -> Candidate:
+        """Return the best `frame_count` frames, or the whole trim if it is shorter."""
+        length = min(frame_count, len(self.clip.frames))
+        scores = _average_windows(self._base_scores + self._intent_scores[intent], length)
+        for penalty, values in (
+            (BLACK_PENALTY, self._is_black),
+            (BAD_RANGE_PENALTY, self._is_bad),
+            (SCENE_CUT_PENALTY, self._is_cut),
+            (REPEAT_PENALTY, self._use_counts / (1 + self._use_counts)),
+        ):
+            share = _average_windows(values, length)
+            scores -= penalty * ((share > 1e-9) + share)
+        scores -= WASTE_PENALTY * self._measure_waste(length)
+        is_used_start = self._is_used_start[: len(scores)]
+        if not is_used_start.all():
+            scores[is_used_start] = -np.inf
+        start = int(scores.argmax())
+        return Candidate(Shot(self.clip, self.clip.frames[start : start + length]), scores[start])
+
+    def extend_shot(self, shot: Shot) -> Shot:
+        """Return `shot` continued up to the next bad frame, scene cut or end of the trim."""
+        end = shot.frames.stop - self.clip.frames.start
+        is_usable = np.append((self._is_bad + self._is_cut)[end:] == 0, False)
+        return Shot(self.clip, range(shot.frames.start, shot.frames.stop + is_usable.argmin()))
+
+    def mark_used(self, shot: Shot) -> None:
+        start = shot.frames.start - self.clip.frames.start
+        self._use_counts[start : start + len(shot.frames)] += 1
+        self._is_used_start[start] = True
+
+    def _interpolate_samples(self, field: str) -> FrameValues:
+        return self._interpolate([getattr(sample, field) for sample in self.clip.analysis.samples])
+
+    def _mark_frames_below(self, field: str, threshold: float) -> FrameValues:
+        """Mark the frames on both sides of a low sample, since the change can be anywhere there."""
+        is_low = [getattr(sample, field) < threshold for sample in self.clip.analysis.samples]
+        return np.ceil(self._interpolate(is_low))
+
+    def _interpolate(self, sample_values: list[float]) -> FrameValues:
+        times_ms = [sample.time_ms for sample in self.clip.analysis.samples]
+        return np.asarray(np.interp(self._times_ms, times_ms, sample_values))
+
+    def _measure_offset(self) -> FrameValues:
+        """Return how surely the product lies outside the centred crop, from 0 to 1."""
+        if self.clip.follow_product:
+            return np.zeros(len(self.clip.frames))
+        distance = np.abs(self._interpolate_samples("focus_x") - 0.5)
+        offset = np.minimum(2 * distance / get_crop_width(self.clip.probe.aspect_ratio), 1)
+        return np.asarray(offset**2 * self._interpolate_samples("focus_confidence"))
+
+    def _measure_waste(self, length: int) -> FrameValues:
+        """Return, for each range, the footage that it leaves too short to use on either side."""
+        is_free = self._use_counts + self._is_bad + self._is_cut == 0
+        free_before = _count_preceding_run(is_free)[: len(is_free) - length + 1]
+        free_after = _count_preceding_run(is_free[::-1])[::-1][length - 1 :]
+        remainders = np.array([free_before, free_after]) / MIN_USEFUL_FRAMES
+        return np.asarray(np.where(remainders < 1, remainders, 0).sum(axis=0))
+
+
+def _average_windows(values: FrameValues, length: int) -> FrameValues:
+    """Return the mean of `values[start : start + length]` for each start."""
+    sums = np.concatenate([[0], np.cumsum(values)])
+    return np.asarray((sums[length:] - sums[:-length]) / length)
+
+
+def _count_preceding_run(flags: NDArray[np.bool_]) -> NDArray[np.int64]:
+    """Return, for each index, the number of consecutive true values just before it."""
+    indices = np.arange(len(flags))
+    run_lengths = indices - np.maximum.accumulate(np.where(flags, -1, indices))
+    return np.concatenate([[0], run_lengths[:-1]])

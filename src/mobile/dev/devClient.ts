@@ -28,7 +28,7 @@ export function createDevClient(serverUrl: string) {
 
     async listPushMessages(token: string): Promise<PushMessage[]> {
       const response = await client.get<{ results: PushMessageResponse[] }>(
-        '/push-messages',
+        '/push-notifications',
         { params: { token } }
       )
       return response.data.results.map(({ data, ...message }) => ({

@@ -1,7 +1,7 @@
 import type { Services } from '@/services/types'
 import { unavailableBilling } from '@/services/unavailableBilling'
 
-import { version } from '../../../package.json'
+import { version } from '../../../app.json'
 import {
   createFakeAppState,
   createFakeNetwork,

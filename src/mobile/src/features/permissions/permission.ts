@@ -42,7 +42,11 @@ export async function requestPermission(
   permission: Permission
 ): Promise<PermissionStatus> {
   for (const name of getPermissionNames(permission)) {
-    const status = await service.request(name)
+    const currentStatus = await service.check(name)
+    // Under limited access, another request would open Android's picker.
+    const status = isPermissionGranted(currentStatus)
+      ? currentStatus
+      : await service.request(name)
     if (status !== 'granted') {
       return status
     }

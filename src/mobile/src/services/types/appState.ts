@@ -1,6 +1,6 @@
 import type { Unsubscribe } from './common'
 
-/** A system dialog over the app (a permission prompt) counts as foreground. */
+/** A permission prompt counts as foreground on iOS and as background on Android. */
 export interface AppStateService {
   isForeground: () => boolean
   /** Calls `listener` on changes only. */

@@ -1,0 +1,3 @@
+<resources>
+    <color name="brand_background">#0B0B0C</color>
+</resources>

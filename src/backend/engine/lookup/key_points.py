@@ -1,0 +1,62 @@
+"""Suggests key points from a page's feature lists and description."""
+
+import re
+from collections.abc import Iterator
+from itertools import islice
+
+from bs4 import BeautifulSoup
+
+from engine.lookup.visible_text import describe_element
+from engine.script.cleaning import split_sentences
+from engine.script.lexicon import PATTERNS
+
+MAX_KEY_POINT_COUNT = 5
+MAX_KEY_POINT_LENGTH = 80
+
+FEATURE_MARKER_PATTERN = re.compile(
+    r"\b(bullets?|features|descriptions?|highlights?|benefits?|key ?features?|product details?|rte)\b"
+)
+OTHER_LIST_MARKER_PATTERN = re.compile(
+    r"\b(nav|menu|footer|breadcrumbs?|reviews?|related|shipping|delivery|cookies?|swatch\w*|faq)\b"
+)
+# A long bullet often opens with its own summary: "【Quiet motor】…" or "QUIET MOTOR: …".
+SUMMARY_PATTERN = re.compile(r"\W*([^【】:\[\]]{8,60}?)(?:[】\]:]| [-–—] ).{50}")
+
+
+def suggest_key_points(document: BeautifulSoup, name: str, description: str) -> tuple[str, ...]:
+    candidates = [*_iterate_list_items(document), *split_sentences(description)]
+    key_points = {
+        text.casefold().rstrip(".!;"): text.rstrip(".!;")
+        for text in candidates
+        if _is_key_point(text) and text.casefold().rstrip(".") not in name.casefold()
+    }
+    return tuple(key_points.values())[:MAX_KEY_POINT_COUNT]
+
+
+def _iterate_list_items(document: BeautifulSoup) -> Iterator[str]:
+    for list_element in document.find_all("ul"):
+        ancestors = [list_element, *islice(list_element.parents, 4)]
+        markers = " ".join(describe_element(item) for item in ancestors if item.name != "body")
+        is_beside_title = list_element.find_previous_sibling("h1") is not None
+        is_feature_list = is_beside_title or FEATURE_MARKER_PATTERN.search(markers)
+        if not is_feature_list or OTHER_LIST_MARKER_PATTERN.search(markers):
+            continue
+        for item in list_element.find_all("li", recursive=False):
+            if not item.find(["a", "button", "input", "ul"]):
+                text = " ".join(item.get_text(" ").split())
+                summary_match = SUMMARY_PATTERN.match(text)
+                yield from split_sentences(summary_match[1] if summary_match else text)[:1]
+
+
+def _is_key_point(text: str) -> bool:
+    patterns = (
+        PATTERNS.boilerplate,
+        PATTERNS.shop_policy,
+        PATTERNS.instruction,
+        PATTERNS.dependent,
+    )
+    return (
+        5 <= len(text) <= MAX_KEY_POINT_LENGTH
+        and not text.endswith((":", "?", "...", "…"))
+        and not any(pattern.search(text) for pattern in patterns)
+    )

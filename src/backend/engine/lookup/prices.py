@@ -1,0 +1,66 @@
+"""Reconciles declared and shown prices. When they leave doubt, there is no price."""
+
+from collections.abc import Sequence
+from decimal import Decimal
+
+from babel.numbers import format_currency, is_currency
+
+from engine.lookup.shown_prices import ShownPrice
+from engine.lookup.structured_data import DeclaredPrice, DeclaredProduct
+
+# Some shops declare the price before tax. The highest VAT rate is 27%.
+MAX_TAX_FACTOR = Decimal("1.28")
+
+
+def choose_price_text(
+    products: Sequence[DeclaredProduct], shown_prices: Sequence[ShownPrice]
+) -> str | None:
+    declared_prices = [price for product in products for price in product.prices]
+    current_prices = [price for price in shown_prices if not price.is_former]
+    if not declared_prices:
+        return _choose_undeclared_price(current_prices)
+
+    currency_code = next(filter(None, (price.currency_code for price in declared_prices)), "")
+    declared_amounts = {price.amount for price in declared_prices}
+    for price in current_prices:
+        if price.amount in declared_amounts:
+            return _format_shown_price(price, currency_code)
+
+    marked_price = next((price for price in current_prices if price.is_marked), None)
+    if marked_price is None:
+        return _choose_unshown_price(products, currency_code)
+    is_reduced = any(price.amount in declared_amounts for price in shown_prices)
+    is_taxed = any(1 < marked_price.amount / amount < MAX_TAX_FACTOR for amount in declared_amounts)
+    return _format_shown_price(marked_price, currency_code) if is_reduced or is_taxed else None
+
+
+def _choose_undeclared_price(prices: Sequence[ShownPrice]) -> str | None:
+    """Accept the nearest price that is marked as one, or else the only amount near the title."""
+    is_unambiguous = len({price.amount for price in prices}) == 1
+    price = next((price for price in prices if price.is_marked or is_unambiguous), None)
+    return _format_shown_price(price, "") if price else None
+
+
+def _choose_unshown_price(products: Sequence[DeclaredProduct], currency_code: str) -> str | None:
+    """Accept the amounts on which all kinds of structured data agree."""
+    amount_sets = [{price.amount for price in item.prices} for item in products if item.prices]
+    amounts = set.intersection(*amount_sets)
+    if not amounts:
+        return None
+    text = _format_declared_price(DeclaredPrice(min(amounts), currency_code))
+    return f"From {text}" if len(amounts) > 1 else text
+
+
+def _format_shown_price(price: ShownPrice, currency_code: str) -> str:
+    """Name the declared currency, as in "A$" for "$", unless the page shows another one."""
+    declared_text = _format_declared_price(DeclaredPrice(price.amount, currency_code))
+    is_same_currency = price.currency[-1] in declared_text or price.currency == currency_code
+    text = declared_text if is_same_currency else price.text
+    return f"From {text}" if price.is_minimum else text
+
+
+def _format_declared_price(price: DeclaredPrice) -> str:
+    if not is_currency(price.currency_code):
+        return f"{price.amount:.2f}"
+    text = format_currency(price.amount, price.currency_code, locale="en_US")
+    return text.replace(price.currency_code, f"{price.currency_code} ")

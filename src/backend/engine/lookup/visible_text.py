@@ -1,0 +1,78 @@
+"""A page's text in reading order, with the element that each character came from."""
+
+import re
+from bisect import bisect_right
+from dataclasses import dataclass
+
+from bs4 import BeautifulSoup, Tag
+
+INLINE_TAGS = frozenset(
+    "a abbr b bdi del em font i ins label mark s small span strike strong sub sup u".split()
+)
+IGNORED_TAGS = ("head", "noscript", "select", "svg", "nav")
+CENTS_MARKER_PATTERN = re.compile(r"^sup\b|fraction|cents|decimal")
+
+
+@dataclass(frozen=True)
+class VisibleText:
+    # One line for each block of text.
+    text: str
+    # The start offset in `text` of each text node, and its parent element.
+    offsets: tuple[int, ...]
+    elements: tuple[Tag, ...]
+
+    def get_element(self, offset: int) -> Tag:
+        return self.elements[bisect_right(self.offsets, offset) - 1]
+
+    def find_title_offsets(self, title: str) -> list[int]:
+        """Return where the page shows `title`: in main headings if any do, else outside links."""
+        pattern = r"\W+".join(re.findall(r"\w+", title)[:8])
+        offsets = [match.start() for match in re.finditer(pattern, self.text, re.IGNORECASE)][:50]
+        heading_offsets = [offset for offset in offsets if self._is_inside_tag(offset, "h1")]
+        return (
+            heading_offsets or [item for item in offsets if not self._is_inside_tag(item, "a")][:2]
+        )
+
+    def _is_inside_tag(self, offset: int, tag_name: str) -> bool:
+        element = self.get_element(offset)
+        return element.name == tag_name or element.find_parent(tag_name) is not None
+
+
+def describe_element(element: Tag) -> str:
+    """Return the tag name, classes and id as lower-case words: "span old price"."""
+    names = " ".join(
+        [element.name, *element.get_attribute_list("class"), str(element.get("id", ""))]
+    )
+    return re.sub(r"(?<=[a-z])(?=[A-Z])|[\W_]+", " ", names).lower()
+
+
+def read_visible_text(document: BeautifulSoup) -> VisibleText:
+    ignored_ids = {id(text) for tag in document.find_all(IGNORED_TAGS) for text in tag.strings}
+    parts: list[str] = []
+    offsets: list[int] = []
+    elements: list[Tag] = []
+    length = 0
+    previous_block = None
+    for node in document.strings:
+        text = " ".join(node.split())
+        if not text or node.parent is None or id(node) in ignored_ids:
+            continue
+        block = next(parent for parent in node.parents if parent.name not in INLINE_TAGS)
+        is_same_line = block is previous_block
+        parts.append(
+            (_choose_separator(parts[-1], text, node.parent) if is_same_line else "\n") + text
+        )
+        offsets.append(length)
+        elements.append(node.parent)
+        length += len(parts[-1])
+        previous_block = block
+    return VisibleText("".join(parts), tuple(offsets), tuple(elements))
+
+
+def _choose_separator(previous_text: str, text: str, element: Tag) -> str:
+    """Rejoin an amount whose cents are in an element of their own."""
+    if previous_text[-1].isdigit() and re.match(r"[.,](\d\d|$)", text):
+        return ""
+    if re.fullmatch(r"\d\d", text) and CENTS_MARKER_PATTERN.search(describe_element(element)):
+        return "." if previous_text[-1].isdigit() else ""
+    return " "

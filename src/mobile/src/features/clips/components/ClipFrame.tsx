@@ -1,0 +1,53 @@
+import {
+  Image,
+  type StyleProp,
+  StyleSheet,
+  View,
+  type ViewStyle,
+} from 'react-native'
+import { useCachedMedia } from '@/api/mediaCache'
+import { useColors } from '@/components/useColors'
+import { computeSpriteLayout, type SpriteClip } from '../utils/spriteLayout'
+
+type ClipFrameProps = {
+  clip: SpriteClip
+  timeMs: number
+  width: number
+  height: number
+  style?: StyleProp<ViewStyle>
+}
+
+/** The filmstrip's frame at `timeMs`, centre-cropped to `width` and `height`. */
+export function ClipFrame({
+  clip,
+  timeMs,
+  width,
+  height,
+  style,
+}: ClipFrameProps) {
+  const backgroundColor = useColors().surfaceVariant
+  const { uri } = useCachedMedia(clip.filmstrip_url)
+  return (
+    <View
+      aria-hidden
+      style={[styles.viewport, { width, height, backgroundColor }, style]}
+    >
+      {uri ? (
+        <Image
+          source={{ uri }}
+          resizeMode="stretch"
+          fadeDuration={0}
+          style={[
+            styles.sprite,
+            computeSpriteLayout(clip, timeMs, { width, height }),
+          ]}
+        />
+      ) : null}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  viewport: { overflow: 'hidden', pointerEvents: 'none' },
+  sprite: { position: 'absolute' },
+})

@@ -1,0 +1,129 @@
+import Play from 'lucide-react-native/icons/play'
+import { type Ref, useImperativeHandle, useRef, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { useIsOnline } from '@/api/connectivity'
+import { useStableUrl } from '@/api/signedUrls'
+import { AppText } from '@/components/AppText'
+import { Spinner } from '@/components/Spinner'
+import { darkColors, radius, spacing } from '@/components/theme'
+import { Touchable } from '@/components/Touchable'
+import { useServices } from '@/services/ServicesContext'
+import type { VideoPlayerHandle } from '@/services/types'
+
+// The sheet's other content needs this much of the window's height.
+const RESERVED_HEIGHT = 440
+const MIN_HEIGHT = 170
+
+export type ClipPlayerHandle = { showFrame: (positionMs: number) => void }
+
+type ClipPlayerProps = {
+  /** A signed URL or a local URI. */
+  uri: string
+  /** Playback loops from `inMs` to `outMs`, or to the end when that is null. */
+  inMs?: number
+  outMs?: number | null
+  isMuted?: boolean
+  ref?: Ref<ClipPlayerHandle>
+}
+
+export function ClipPlayer({
+  uri,
+  inMs = 0,
+  outMs = null,
+  isMuted,
+  ref,
+}: ClipPlayerProps) {
+  const { t } = useTranslation(['common', 'clips'])
+  const { VideoPlayer } = useServices()
+  const isOnline = useIsOnline()
+  const windowHeight = useWindowDimensions().height
+  const { url, hasFailed, reportFailure, clearFailure } = useStableUrl(uri)
+  const playerRef = useRef<VideoPlayerHandle>(null)
+  const [isPaused, setIsPaused] = useState(false)
+  const [loadedUrl, setLoadedUrl] = useState<string | null>(null)
+  const height = Math.max(MIN_HEIGHT, windowHeight - RESERVED_HEIGHT)
+  const seekToStart = () => playerRef.current?.seek(inMs)
+
+  useImperativeHandle(ref, () => ({
+    showFrame: (positionMs) => {
+      setIsPaused(true)
+      playerRef.current?.seek(positionMs)
+    },
+  }))
+
+  if (hasFailed) {
+    return (
+      <Touchable onPress={clearFailure} style={[styles.frame, { height }]}>
+        <AppText color="onScrim" align="center" style={styles.message}>
+          {isOnline ? t('clips:playbackFailed') : t('needsInternet')}
+        </AppText>
+      </Touchable>
+    )
+  }
+  return (
+    <Touchable
+      aria-label={isPaused ? t('play') : t('pause')}
+      onPress={() => setIsPaused(!isPaused)}
+      style={[styles.frame, { height }]}
+    >
+      <VideoPlayer
+        ref={playerRef}
+        uri={url}
+        isPaused={isPaused}
+        isMuted={isMuted}
+        isLooping
+        resizeMode="contain"
+        onReady={() => {
+          setLoadedUrl(url)
+          seekToStart()
+        }}
+        onProgress={(positionMs) => {
+          if (!isPaused && isOutsideRange(positionMs, inMs, outMs)) {
+            seekToStart()
+          }
+        }}
+        onError={reportFailure}
+        style={StyleSheet.absoluteFill}
+      />
+      {loadedUrl !== url && <Spinner size={24} color="onScrim" />}
+      {loadedUrl === url && isPaused && (
+        <View style={styles.playBadge}>
+          <Play size={18} color={darkColors.text} fill={darkColors.text} />
+        </View>
+      )}
+    </Touchable>
+  )
+}
+
+// A player may report a position slightly before the one that it has sought.
+const SEEK_TOLERANCE_MS = 100
+
+function isOutsideRange(
+  positionMs: number,
+  inMs: number,
+  outMs: number | null
+): boolean {
+  return (
+    positionMs < inMs - SEEK_TOLERANCE_MS || positionMs >= (outMs ?? Infinity)
+  )
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.card,
+    backgroundColor: darkColors.background,
+    overflow: 'hidden',
+  },
+  message: { padding: spacing.xl },
+  playBadge: {
+    position: 'absolute',
+    left: spacing.md,
+    bottom: spacing.md,
+    padding: 11,
+    borderRadius: radius.pill,
+    backgroundColor: darkColors.surfaceVariant,
+  },
+})

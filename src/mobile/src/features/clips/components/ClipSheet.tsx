@@ -1,0 +1,49 @@
+import { useTranslation } from 'react-i18next'
+import type { Clip } from '@/api/generated/model'
+import { AppText } from '@/components/AppText'
+import { Sheet } from '@/components/Sheet'
+import { formatRelativeDate, formatSeconds } from '@/utils/formatTime'
+import { useUnsentLabels } from '../clipLabelStore'
+import { ClipLabelField } from './ClipLabelField'
+import { ClipPlayer } from './ClipPlayer'
+import { ClipSheetActions } from './ClipSheetActions'
+
+type ClipSheetProps = {
+  clip: Clip
+  isVisible: boolean
+  onDelete: () => void
+  onClose: () => void
+}
+
+/** Plays a clip of the library and offers to rename or delete it. */
+export function ClipSheet({
+  clip,
+  isVisible,
+  onDelete,
+  onClose,
+}: ClipSheetProps) {
+  const { t } = useTranslation(['clips', 'common'])
+  const label = useUnsentLabels()[clip.id] ?? clip.label
+  return (
+    <Sheet
+      isVisible={isVisible}
+      onClose={onClose}
+      title={t(`source.${clip.source}`)}
+      trailing={
+        <AppText variant="secondary" color="textSecondary" isTabular>
+          {`${formatSeconds(clip.duration_ms)} · ${formatRelativeDate(clip.created_at)}`}
+        </AppText>
+      }
+      footer={
+        <ClipSheetActions
+          removeLabel={t('common:delete')}
+          onRemove={onDelete}
+          onDone={onClose}
+        />
+      }
+    >
+      <ClipPlayer uri={clip.preview_url ?? clip.original_url} />
+      <ClipLabelField clipId={clip.id} initialLabel={label} />
+    </Sheet>
+  )
+}

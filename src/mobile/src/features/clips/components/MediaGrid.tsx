@@ -1,0 +1,75 @@
+import { FlashList, type FlashListProps } from '@shopify/flash-list'
+import type { UseInfiniteQueryResult } from '@tanstack/react-query'
+import type { ReactNode } from 'react'
+import { ScrollView, StyleSheet, View } from 'react-native'
+import { QueryFallback } from '@/components/QueryFallback'
+import { Skeleton } from '@/components/Skeleton'
+import { spacing } from '@/components/theme'
+import { COLUMN_COUNT, gridStyles } from './gridStyles'
+
+const SKELETON_ROW_COUNT = 4
+
+type MediaGridProps<Item> = FlashListProps<Item> & {
+  /** The paged query behind `data`. */
+  query: UseInfiniteQueryResult<unknown>
+  emptyState: ReactNode
+}
+
+/** A paged grid with its loading, error and empty states. */
+export function MediaGrid<Item>({
+  query,
+  emptyState,
+  ...listProps
+}: MediaGridProps<Item>) {
+  if (!listProps.data) {
+    return (
+      <View style={[styles.fallback, gridStyles.content]}>
+        <QueryFallback
+          query={query}
+          skeleton={<GridSkeleton rowCount={SKELETON_ROW_COUNT} />}
+        />
+      </View>
+    )
+  }
+  if (listProps.data.length === 0) {
+    return (
+      <ScrollView contentContainerStyle={styles.empty}>{emptyState}</ScrollView>
+    )
+  }
+  return (
+    <FlashList
+      numColumns={COLUMN_COUNT}
+      contentContainerStyle={gridStyles.content}
+      maintainVisibleContentPosition={{ disabled: true }}
+      onEndReachedThreshold={2}
+      onEndReached={() => {
+        if (query.hasNextPage && !query.isFetchingNextPage) {
+          void query.fetchNextPage()
+        }
+      }}
+      ListFooterComponent={
+        query.isFetchingNextPage ? <GridSkeleton rowCount={1} /> : null
+      }
+      {...listProps}
+    />
+  )
+}
+
+function GridSkeleton({ rowCount }: { rowCount: number }) {
+  return (
+    <View style={styles.skeleton}>
+      {Array.from({ length: rowCount * COLUMN_COUNT }, (_, index) => (
+        <View key={index} style={[gridStyles.cell, styles.skeletonCell]}>
+          <Skeleton style={gridStyles.picture} />
+        </View>
+      ))}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  fallback: { flex: 1, overflow: 'hidden' },
+  empty: { flexGrow: 1, paddingHorizontal: spacing.lg },
+  skeleton: { flexDirection: 'row', flexWrap: 'wrap' },
+  skeletonCell: { width: '33.3%' },
+})

@@ -1,0 +1,58 @@
+import { useMutation, useQuery } from '@tanstack/react-query'
+import { deleteClip, getClipUsage } from '@/api/generated/endpoints'
+import { invalidateUrls } from '@/api/queryClient'
+import { ignoreNotFound } from '@/features/uploads/utils/ignoreNotFound'
+import { updateListedClips } from '../clipCache'
+
+export type DeletionPlan = {
+  deletableClipIds: string[]
+  /** Whether a finished ad uses one of the deletable clips. */
+  affectsFinishedAds: boolean
+  /** The clips that an unfinished ad uses, which cannot be deleted. */
+  blockedClipCount: number
+  unfinishedAdCount: number
+  unfinishedProjectId: string | null
+}
+
+async function fetchDeletionPlan(clipIds: string[]): Promise<DeletionPlan> {
+  const usages = await Promise.all(
+    clipIds.map(async (clipId) => ({ clipId, ...(await getClipUsage(clipId)) }))
+  )
+  const deletable = usages.filter((usage) => usage.unfinished_ad_count === 0)
+  const blocked = usages.filter((usage) => usage.unfinished_ad_count > 0)
+  return {
+    deletableClipIds: deletable.map((usage) => usage.clipId),
+    affectsFinishedAds: deletable.some((usage) => usage.finished_ad_count > 0),
+    blockedClipCount: blocked.length,
+    unfinishedAdCount: blocked.at(0)?.unfinished_ad_count ?? 0,
+    unfinishedProjectId: blocked.at(0)?.unfinished_project_id ?? null,
+  }
+}
+
+/** While `isEnabled`, checks which of `clipIds` can be deleted, and deletes them. */
+export function useClipDeletion(
+  clipIds: string[],
+  isEnabled: boolean,
+  onClipDeleted: (clipId: string) => void
+) {
+  const planQuery = useQuery({
+    queryKey: ['clipDeletionPlan', clipIds],
+    queryFn: () => fetchDeletionPlan(clipIds),
+    enabled: isEnabled,
+    staleTime: 0,
+    gcTime: 0,
+    meta: { isLocal: true },
+  })
+  const deletion = useMutation({
+    mutationFn: async ({ deletableClipIds }: DeletionPlan) => {
+      for (const clipId of deletableClipIds) {
+        await deleteClip(clipId).catch(ignoreNotFound)
+        updateListedClips((clips) => clips.filter(({ id }) => id !== clipId))
+        onClipDeleted(clipId)
+      }
+    },
+    // The lists are refetched too, because a deletion shifts their cursors.
+    onSettled: () => void invalidateUrls('/clips', '/products', '/account'),
+  })
+  return { planQuery, deletion }
+}

@@ -1,0 +1,33 @@
+import type { Clip } from '@/api/generated/model'
+
+export type SpriteClip = Pick<
+  Clip,
+  'duration_ms' | 'width' | 'height' | 'filmstrip_url' | 'filmstrip_frame_count'
+>
+
+type Size = { width: number; height: number }
+
+/** Positions the sprite so that its frame at `timeMs` covers `viewport`. */
+export function computeSpriteLayout(
+  clip: SpriteClip,
+  timeMs: number,
+  viewport: Size
+): Size & { left: number; top: number } {
+  const frameCount = clip.filmstrip_frame_count
+  const frameIndex = Math.min(
+    frameCount - 1,
+    Math.max(0, Math.floor((timeMs / clip.duration_ms) * frameCount))
+  )
+  const scale = Math.max(
+    viewport.width / clip.width,
+    viewport.height / clip.height
+  )
+  const frameWidth = clip.width * scale
+  const frameHeight = clip.height * scale
+  return {
+    width: frameWidth * frameCount,
+    height: frameHeight,
+    left: (viewport.width - frameWidth) / 2 - frameIndex * frameWidth,
+    top: (viewport.height - frameHeight) / 2,
+  }
+}

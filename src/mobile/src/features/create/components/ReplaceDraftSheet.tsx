@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next'
+import { AppText } from '@/components/AppText'
+import { Button } from '@/components/Button'
+import { Sheet } from '@/components/Sheet'
+import { useDraft } from '../draftStore'
+import type { ReplaceDraftSheetProps } from '../hooks/useDraftReplacement'
+import { isSubmitting } from '../utils/draftStatus'
+import { openDraft } from '../utils/draftNavigation'
+
+export function ReplaceDraftSheet({
+  isVisible,
+  onReplace,
+  onClose,
+}: ReplaceDraftSheetProps) {
+  const { t } = useTranslation('create')
+  const isWaiting = useDraft(isSubmitting)
+  return (
+    <Sheet
+      isVisible={isVisible}
+      onClose={onClose}
+      title={t('draft.replace.title')}
+      footer={
+        <>
+          <Button
+            label={t('draft.replace.continue')}
+            onPress={() => {
+              onClose()
+              openDraft()
+            }}
+          />
+          <Button
+            label={t('draft.replace.confirm')}
+            variant="danger"
+            onPress={onReplace}
+          />
+        </>
+      }
+    >
+      <AppText color="textSecondary">
+        {t(isWaiting ? 'draft.lossWhileWaiting' : 'draft.loss')}
+      </AppText>
+    </Sheet>
+  )
+}

@@ -1,0 +1,50 @@
+import { zodResolver } from '@hookform/resolvers/zod'
+import { useIsFocused } from '@react-navigation/native'
+import { useEffect, useMemo } from 'react'
+import { useForm, type UseFormReturn } from 'react-hook-form'
+import { useConfig } from '@/api/useConfig'
+import { queueProductEdit } from '@/features/products/productEditStore'
+import {
+  buildProductSchema,
+  type ProductValues,
+} from '@/features/products/productValues'
+import { updateDraft } from '../draftActions'
+import { getDraft, useDraft } from '../draftStore'
+
+/** The product form. Each change goes to the draft and, if valid, to the server. */
+export function useDraftProductForm(): UseFormReturn<ProductValues> {
+  const { limits } = useConfig()
+  const isFocused = useIsFocused()
+  const productId = useDraft((draft) => draft.productId)
+  const schema = useMemo(() => buildProductSchema(limits), [limits])
+  const form = useForm<ProductValues>({
+    defaultValues: getDraft().productValues,
+    resolver: zodResolver(schema),
+    mode: 'onChange',
+  })
+
+  // Steps 1 and 3 each hold a form, and the focused one owns the values.
+  useEffect(() => {
+    if (!isFocused) {
+      return
+    }
+    form.reset(getDraft().productValues)
+    return form.subscribe({
+      formState: { values: true },
+      callback: ({ values }) => {
+        const { productValues } = getDraft()
+        if (JSON.stringify(values) === JSON.stringify(productValues)) {
+          return
+        }
+        const validValues = schema.safeParse(values).data
+        if (validValues) {
+          queueProductEdit(productId, { values: validValues })
+          updateDraft({ isProductSaved: true })
+        }
+        updateDraft({ productValues: { ...values } })
+      },
+    })
+  }, [form, isFocused, productId, schema])
+
+  return form
+}

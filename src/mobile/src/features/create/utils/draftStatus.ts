@@ -1,0 +1,22 @@
+import type { Draft } from '../draftStore'
+
+export function isSubmitting({ submission }: Draft): boolean {
+  return submission.status === 'waiting' || submission.status === 'sending'
+}
+
+export function hasProductText({ productValues }: Draft): boolean {
+  return Object.values(productValues).flat().some(Boolean)
+}
+
+export function hasUnsavedProductText(draft: Draft): boolean {
+  return hasProductText(draft) && !draft.isProductSaved
+}
+
+export function isDraftEmpty(draft: Draft): boolean {
+  return !hasProductText(draft) && !draft.linkText && draft.clips.length === 0
+}
+
+/** Whether replacing the draft would lose more than a saved product. */
+export function hasUnsavedWork(draft: Draft): boolean {
+  return draft.clips.length > 0 || hasUnsavedProductText(draft)
+}

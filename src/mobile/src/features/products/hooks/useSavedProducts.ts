@@ -1,0 +1,41 @@
+import type { Product } from '@/api/generated/model'
+import { useProductEdits } from '../productEditStore'
+import { getProductImage, type ProductImageSource } from '../productImage'
+import { getProductValues, type ProductValues } from '../productValues'
+import { useProducts } from './useProducts'
+
+export type SavedProduct = {
+  id: string
+  values: ProductValues
+  image: ProductImageSource
+  /** Undefined while the product exists only on this device. */
+  record: Product | undefined
+}
+
+/** Lists the products whose name contains `search`, with unsent edits applied. */
+export function useSavedProducts(search = '') {
+  const query = useProducts({ search })
+  const edits = useProductEdits()
+  const records = query.data ?? []
+
+  const editedProducts = edits.flatMap((edit): SavedProduct[] => {
+    const record = records.find(({ id }) => id === edit.productId)
+    const { productId: id, values } = edit
+    return values
+      ? [{ id, values, record, image: getProductImage(record, edit) }]
+      : []
+  })
+  const otherProducts = records
+    .filter((record) => !editedProducts.some(({ id }) => id === record.id))
+    .map((record) => ({
+      id: record.id,
+      values: getProductValues(record),
+      image: getProductImage(record, undefined),
+      record,
+    }))
+  // Offline, the query still holds the results of the previous search.
+  const products = [...editedProducts, ...otherProducts].filter(({ values }) =>
+    values.name.toLowerCase().includes(search.toLowerCase())
+  )
+  return { products, query }
+}

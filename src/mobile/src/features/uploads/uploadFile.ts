@@ -1,0 +1,77 @@
+import { hasErrorCode } from '@/api/ApiError'
+import {
+  completeUpload,
+  createUpload,
+  getUpload,
+  sendUploadChunk,
+} from '@/api/generated/endpoints'
+import type { Upload, UploadKind } from '@/api/generated/model'
+import type { FileService, LocalFile } from '@/services/types'
+import { ignoreNotFound } from './utils/ignoreNotFound'
+
+const CHUNK_SIZE_BYTES = 1024 * 1024
+const CHUNK_TIMEOUT_MS = 120_000
+
+export type UploadProgress = { uploadId: string; sentBytes: number }
+
+type UploadFileOptions = LocalFile & {
+  files: FileService
+  kind: UploadKind
+  /** The id from an earlier attempt, to resume at the server's offset. */
+  uploadId?: string | null
+  signal?: AbortSignal
+  /** Called once the upload is open, and after each confirmed chunk. */
+  onProgress?: (progress: UploadProgress) => void
+}
+
+/**
+ * Sends the file at `path` and returns the id of the completed upload. Holds
+ * one chunk in memory at a time.
+ */
+export async function uploadFile(options: UploadFileOptions): Promise<string> {
+  const { sizeBytes, signal, onProgress } = options
+  let upload = await openUpload(options)
+  onProgress?.({ uploadId: upload.id, sentBytes: upload.offset_bytes })
+  while (upload.offset_bytes < sizeBytes) {
+    upload = await sendNextChunk(upload, options)
+    onProgress?.({ uploadId: upload.id, sentBytes: upload.offset_bytes })
+  }
+  await completeUpload(upload.id, { signal })
+  return upload.id
+}
+
+/** Returns the upload with `uploadId`, or a new one if that has expired. */
+async function openUpload({
+  uploadId,
+  kind,
+  sizeBytes,
+  signal,
+}: UploadFileOptions): Promise<Upload> {
+  const existingUpload = uploadId
+    ? await getUpload(uploadId, { signal }).catch(ignoreNotFound)
+    : null
+  return (
+    existingUpload ?? createUpload({ kind, size_bytes: sizeBytes }, { signal })
+  )
+}
+
+async function sendNextChunk(
+  { id, offset_bytes }: Upload,
+  { files, path, sizeBytes, signal }: UploadFileOptions
+): Promise<Upload> {
+  const lengthBytes = Math.min(CHUNK_SIZE_BYTES, sizeBytes - offset_bytes)
+  const chunk = await files.readChunk(path, offset_bytes, lengthBytes)
+  try {
+    return await sendUploadChunk(id, { offset_bytes }, chunk as Blob, {
+      signal,
+      timeout: CHUNK_TIMEOUT_MS,
+      transformRequest: [],
+    })
+  } catch (error) {
+    // A chunk of an aborted attempt can reach the server after this one began.
+    if (hasErrorCode(error, 'offset_mismatch')) {
+      return getUpload(id, { signal })
+    }
+    throw error
+  }
+}

@@ -1472,6 +1472,190 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+    post:
+      operationId: createVoice
+      description: |-
+        Starts a clone from the spoken consent phrase, and deletes an unfinished one.
+
+        The status becomes `recording` once the phrase is verified, or `failed`.
+        Errors: 400 `consent_required`, 409 `too_many_voices` or `upload_incomplete`.
+      tags:
+      - voices
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewVoiceRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Voice'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Server failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /voices/{voice_id}:
+    get:
+      operationId: getVoice
+      parameters:
+      - in: path
+        name: voice_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - voices
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Voice'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Server failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    delete:
+      operationId: deleteVoice
+      description: Erases a clone's recordings and model. Its ads keep their takes.
+      parameters:
+      - in: path
+        name: voice_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - voices
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Server failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /voices/{voice_id}/preview:
+    post:
+      operationId: previewPronunciation
+      description: |-
+        Says a "Say it like" spelling, for free.
+
+        Errors: 400 `nothing_to_say`, 409 `voice_not_ready` or `voice_deleted`, 503 `speech_failed`.
+      parameters:
+      - in: path
+        name: voice_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - voices
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PronunciationPreviewRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PronunciationPreview'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Server failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /voices/{voice_id}/sample:
+    post:
+      operationId: submitVoiceSample
+      description: |-
+        Takes the reading of the passage. The status becomes `ready`, or `failed`.
+
+        Errors: 409 `consent_required`, `voice_has_sample` or `upload_incomplete`.
+      parameters:
+      - in: path
+        name: voice_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - voices
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/VoiceSampleRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '202':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Voice'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Server failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
 components:
   schemas:
     Account:
@@ -2413,6 +2597,27 @@ components:
       required:
       - kind
       - size_bytes
+    NewVoiceRequest:
+      type: object
+      description: '`has_consent` is the checkbox. A repeat with the same `id` returns
+        the existing clone.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 60
+        has_consent:
+          type: boolean
+        consent_upload_id:
+          type: string
+          format: uuid
+      required:
+      - consent_upload_id
+      - has_consent
+      - name
     OverlayPosition:
       enum:
       - top
@@ -2620,6 +2825,8 @@ components:
         image_url:
           type: string
           nullable: true
+        has_uploaded_image:
+          type: boolean
         suggested_short_name:
           type: string
         non_english_fields:
@@ -2640,6 +2847,7 @@ components:
       - clip_count
       - created_at
       - description
+      - has_uploaded_image
       - id
       - image_url
       - is_archived
@@ -2817,6 +3025,23 @@ components:
       - clip_id
       - in_ms
       - out_ms
+    PronunciationPreview:
+      type: object
+      properties:
+        audio_url:
+          type: string
+      required:
+      - audio_url
+    PronunciationPreviewRequest:
+      type: object
+      properties:
+        text:
+          type: string
+          writeOnly: true
+          minLength: 1
+          maxLength: 300
+      required:
+      - text
     Rectangle:
       type: object
       description: In pixels of the 1080x1920 frame.
@@ -3342,10 +3567,6 @@ components:
           maxLength: 300
         role:
           $ref: '#/components/schemas/LineRole'
-        source_field:
-          allOf:
-          - $ref: '#/components/schemas/ProductField'
-          nullable: true
       required:
       - id
       - segment_id
@@ -3357,6 +3578,14 @@ components:
       - failed
       - unvoiced
       type: string
+    VoiceSampleRequest:
+      type: object
+      properties:
+        upload_id:
+          type: string
+          format: uuid
+      required:
+      - upload_id
     VoiceStatus:
       enum:
       - recording

@@ -186,12 +186,23 @@ CELERY_IMPORTS = [
     "core.tasks.jobs",
     "core.tasks.maintenance",
     "core.tasks.notifications",
+    "core.tasks.voices",
 ]
 CELERY_BEAT_SCHEDULE = {
     "recover-lost-work": {
         "task": "core.tasks.maintenance.recover_lost_work",
         "schedule": 15,
         "options": {"queue": "interactive", "expires": 15},
+    },
+    "prepare-studio-voices": {
+        "task": "core.tasks.voices.prepare_studio_voices",
+        "schedule": 300,
+        "options": {"expires": 300},
+    },
+    "delete-server-clones": {
+        "task": "core.tasks.voices.delete_server_clones",
+        "schedule": 300,
+        "options": {"expires": 300},
     },
     "delete-expired-data": {
         "task": "core.tasks.maintenance.delete_expired_data",
@@ -211,6 +222,7 @@ STALL_TIMEOUT = timedelta(minutes=5)
 TERMS_URL = environment.terms_url
 PRIVACY_URL = environment.privacy_url
 
+APPLE_KEY_PROVIDER = "core.services.apple.fetch_public_key"
 APPLE_BUNDLE_ID = environment.apple_bundle_id
 APPLE_TEAM_ID = environment.apple_team_id
 APPLE_KEY_ID = environment.apple_key_id

@@ -5,10 +5,10 @@ from core.models.ads import Ad, Segment, Take, VoiceLine
 from core.models.clips import Clip
 from core.models.credits import IdempotencyRecord, LedgerEntry, Purchase
 from core.models.files import ScheduledDeletion, Upload
-from core.models.jobs import Job
+from core.models.jobs import Job, QueueTurn
 from core.models.products import Product
 from core.models.projects import Project, ProjectClip
-from core.models.voices import Voice
+from core.models.voices import ScheduledCloneDeletion, Voice
 
 __all__ = [
     "Ad",
@@ -21,6 +21,8 @@ __all__ = [
     "Project",
     "ProjectClip",
     "Purchase",
+    "QueueTurn",
+    "ScheduledCloneDeletion",
     "ScheduledDeletion",
     "Segment",
     "SignInCode",

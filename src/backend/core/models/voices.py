@@ -4,7 +4,7 @@ from django.db import models
 
 from core.enums import VoiceEngine, VoiceKind, VoiceStatus
 from core.models.accounts import User
-from core.models.base import LeasedModel
+from core.models.base import BaseModel, LeasedModel
 
 
 class Voice(LeasedModel):
@@ -38,3 +38,9 @@ class Voice(LeasedModel):
     @property
     def is_usable(self) -> bool:
         return self.status == VoiceStatus.READY and self.deleted_at is None
+
+
+class ScheduledCloneDeletion(BaseModel):
+    """A clone that the speech server has yet to erase. The row outlives the voice and its user."""
+
+    engine_key = models.CharField()

@@ -8,10 +8,11 @@ from django.conf import settings
 from core.enums import VoiceEngine
 from core.models import Voice
 from core.storage.backends import get_storage
+from core.storage.scratch import create_scratch_directory
 from engine.errors import EngineError
 from engine.speech.builtin import BuiltInSpeechEngine
 from engine.speech.server import ServerSpeechEngine
-from engine.speech.types import EngineVoice, Pronunciation, Speech, SpeechEngine
+from engine.speech.types import TAKE_FILE_SUFFIX, EngineVoice, Pronunciation, Speech, SpeechEngine
 
 Synthesizer = Callable[[str, Path], Speech]
 
@@ -37,6 +38,18 @@ def create_synthesizer(voice: Voice, pronunciations: Sequence[Pronunciation]) ->
         return engine.synthesize(text, engine_voice, pronunciations, output_path)
 
     return synthesize
+
+
+def store_preview(
+    voice: Voice, text: str, prefix: str, pronunciations: Sequence[Pronunciation] = ()
+) -> str:
+    """Store a preview of `text` in the storage directory `prefix`, and return its key."""
+    with create_scratch_directory() as directory:
+        path = directory / f"preview{TAKE_FILE_SUFFIX}"
+        create_synthesizer(voice, pronunciations)(text, path)
+        key = f"{prefix}/{path.name}"
+        get_storage().upload(path, key)
+    return key
 
 
 def _read_model(voice: Voice) -> bytes | None:

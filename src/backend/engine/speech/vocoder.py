@@ -28,6 +28,14 @@ class VoiceFrames:
     pitch_hz: FloatArray
     cepstra: FloatArray
 
+    @property
+    def voiced_pitch_hz(self) -> FloatArray:
+        return self.pitch_hz[self.pitch_hz > 0]
+
+    @property
+    def median_pitch_hz(self) -> float:
+        return float(np.median(self.voiced_pitch_hz))
+
 
 def _build_cosine_basis(alpha: float) -> FloatArray:
     """Return the matrix that takes a cepstrum warped by `alpha` to log amplitudes."""

@@ -18,6 +18,10 @@ class Reading:
     recognised_words: list[RecognisedWord]
     word_ranges: dict[int, TimeRange]
 
+    @property
+    def heard_fraction(self) -> float:
+        return len(self.word_ranges) / len(self.words)
+
     @cached_property
     def frames(self) -> VoiceFrames:
         return analyse_voice(self.audio)

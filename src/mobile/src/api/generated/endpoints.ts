@@ -39,6 +39,7 @@ import type {
   NewProductRequest,
   NewProjectRequest,
   NewUploadRequest,
+  NewVoiceRequest,
   PaginatedClipList,
   PaginatedLedgerEntryList,
   PaginatedProductList,
@@ -52,6 +53,8 @@ import type {
   ProductLookupRequest,
   ProductPage,
   Project,
+  PronunciationPreview,
+  PronunciationPreviewRequest,
   RenderRequest,
   RevoiceRequest,
   SendUploadChunkParams,
@@ -60,7 +63,9 @@ import type {
   SignInEmailRequest,
   TimelineRequest,
   Upload,
-  VoiceChangeRequest
+  Voice,
+  VoiceChangeRequest,
+  VoiceSampleRequest
 } from './model.ts';
 
 import { sendRequest } from '../sendRequest.ts';
@@ -3116,3 +3121,380 @@ export function useListVoices<TData = Awaited<ReturnType<typeof listVoices>>, TE
 
   return withQueryKey(query, queryOptions.queryKey);
 }
+
+
+
+
+
+
+
+/**
+ * Starts a clone from the spoken consent phrase, and deletes an unfinished one.
+ *
+ * The status becomes `recording` once the phrase is verified, or `failed`.
+ * Errors: 400 `consent_required`, 409 `too_many_voices` or `upload_incomplete`.
+ */
+export const createVoice = (
+    newVoiceRequest: NewVoiceRequest,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<Voice>(
+      {url: `/voices`, method: 'POST',
+      headers: {'Content-Type': 'application/json', },
+      data: newVoiceRequest, signal
+    },
+      options);
+    }
+
+
+
+
+export const getCreateVoiceMutationKey = () => ['createVoice'] as const;
+
+export const getCreateVoiceMutationOptions = <TError = ErrorType<ErrorResponse>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof createVoice>>, TError,CreateVoiceMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof createVoice>>, TError,CreateVoiceMutationVariables, TContext> => {
+
+const mutationKey = getCreateVoiceMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof createVoice>>, CreateVoiceMutationVariables> = (props) => {
+          const {data} = props ?? {};
+
+          return  createVoice(data,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type CreateVoiceMutationResult = NonNullable<Awaited<ReturnType<typeof createVoice>>>
+    export type CreateVoiceMutationBody = NewVoiceRequest
+    export type CreateVoiceMutationError = ErrorType<ErrorResponse>
+    export type CreateVoiceMutationVariables = {data: NewVoiceRequest}
+
+    /**
+ * Starts a clone from the spoken consent phrase, and deletes an unfinished one.
+ *
+ * The status becomes `recording` once the phrase is verified, or `failed`.
+ * Errors: 400 `consent_required`, 409 `too_many_voices` or `upload_incomplete`.
+ */
+export const useCreateVoice = <TError = ErrorType<ErrorResponse>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof createVoice>>, TError,CreateVoiceMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof createVoice>>,
+        TError,
+        CreateVoiceMutationVariables,
+        TContext
+      > => {
+      return useMutation(getCreateVoiceMutationOptions(options), queryClient);
+    }
+
+export const getVoice = (
+    voiceId: string,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<Voice>(
+      {url: `/voices/${voiceId}`, method: 'GET', signal
+    },
+      options);
+    }
+
+
+
+
+export const getGetVoiceQueryKey = (voiceId: string,) => {
+    const queryKey = [
+    `/voices/${voiceId}`
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, Awaited<ReturnType<typeof getVoice>>, ErrorType<ErrorResponse>>;
+    }
+
+
+export const getGetVoiceQueryOptions = <TData = Awaited<ReturnType<typeof getVoice>>, TError = ErrorType<ErrorResponse>>(voiceId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getVoice>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getGetVoiceQueryKey(voiceId);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof getVoice>>> = ({ signal }) => getVoice(voiceId, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, enabled: voiceId !== null && voiceId !== undefined, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof getVoice>>, TError, TData> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getVoice>>, TError> }
+}
+
+export type GetVoiceQueryResult = NonNullable<Awaited<ReturnType<typeof getVoice>>>
+export type GetVoiceQueryError = ErrorType<ErrorResponse>
+
+
+export function useGetVoice<TData = Awaited<ReturnType<typeof getVoice>>, TError = ErrorType<ErrorResponse>>(
+ voiceId: string, options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof getVoice>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof getVoice>>,
+          TError,
+          Awaited<ReturnType<typeof getVoice>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getVoice>>, TError> }
+export function useGetVoice<TData = Awaited<ReturnType<typeof getVoice>>, TError = ErrorType<ErrorResponse>>(
+ voiceId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getVoice>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof getVoice>>,
+          TError,
+          Awaited<ReturnType<typeof getVoice>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getVoice>>, TError> }
+export function useGetVoice<TData = Awaited<ReturnType<typeof getVoice>>, TError = ErrorType<ErrorResponse>>(
+ voiceId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getVoice>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getVoice>>, TError> }
+export function useGetVoice<TData = Awaited<ReturnType<typeof getVoice>>, TError = ErrorType<ErrorResponse>>(
+ voiceId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getVoice>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getVoice>>, TError> } {
+
+  const queryOptions = getGetVoiceQueryOptions(voiceId,options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof getVoice>>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
+
+/**
+ * Erases a clone's recordings and model. Its ads keep their takes.
+ */
+export const deleteVoice = (
+    voiceId: string,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<void>(
+      {url: `/voices/${voiceId}`, method: 'DELETE', signal
+    },
+      options);
+    }
+
+
+
+
+export const getDeleteVoiceMutationKey = () => ['deleteVoice'] as const;
+
+export const getDeleteVoiceMutationOptions = <TError = ErrorType<ErrorResponse>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof deleteVoice>>, TError,DeleteVoiceMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof deleteVoice>>, TError,DeleteVoiceMutationVariables, TContext> => {
+
+const mutationKey = getDeleteVoiceMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof deleteVoice>>, DeleteVoiceMutationVariables> = (props) => {
+          const {voiceId} = props ?? {};
+
+          return  deleteVoice(voiceId,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type DeleteVoiceMutationResult = NonNullable<Awaited<ReturnType<typeof deleteVoice>>>
+
+    export type DeleteVoiceMutationError = ErrorType<ErrorResponse>
+    export type DeleteVoiceMutationVariables = {voiceId: string}
+
+    /** Erases a clone's recordings and model. Its ads keep their takes. */
+export const useDeleteVoice = <TError = ErrorType<ErrorResponse>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof deleteVoice>>, TError,DeleteVoiceMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof deleteVoice>>,
+        TError,
+        DeleteVoiceMutationVariables,
+        TContext
+      > => {
+      return useMutation(getDeleteVoiceMutationOptions(options), queryClient);
+    }
+
+/**
+ * Says a "Say it like" spelling, for free.
+ *
+ * Errors: 400 `nothing_to_say`, 409 `voice_not_ready` or `voice_deleted`, 503 `speech_failed`.
+ */
+export const previewPronunciation = (
+    voiceId: string,
+    pronunciationPreviewRequest: PronunciationPreviewRequest,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<PronunciationPreview>(
+      {url: `/voices/${voiceId}/preview`, method: 'POST',
+      headers: {'Content-Type': 'application/json', },
+      data: pronunciationPreviewRequest, signal
+    },
+      options);
+    }
+
+
+
+
+export const getPreviewPronunciationMutationKey = () => ['previewPronunciation'] as const;
+
+export const getPreviewPronunciationMutationOptions = <TError = ErrorType<ErrorResponse>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof previewPronunciation>>, TError,PreviewPronunciationMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof previewPronunciation>>, TError,PreviewPronunciationMutationVariables, TContext> => {
+
+const mutationKey = getPreviewPronunciationMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof previewPronunciation>>, PreviewPronunciationMutationVariables> = (props) => {
+          const {voiceId,data} = props ?? {};
+
+          return  previewPronunciation(voiceId,data,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type PreviewPronunciationMutationResult = NonNullable<Awaited<ReturnType<typeof previewPronunciation>>>
+    export type PreviewPronunciationMutationBody = PronunciationPreviewRequest
+    export type PreviewPronunciationMutationError = ErrorType<ErrorResponse>
+    export type PreviewPronunciationMutationVariables = {voiceId: string;data: PronunciationPreviewRequest}
+
+    /**
+ * Says a "Say it like" spelling, for free.
+ *
+ * Errors: 400 `nothing_to_say`, 409 `voice_not_ready` or `voice_deleted`, 503 `speech_failed`.
+ */
+export const usePreviewPronunciation = <TError = ErrorType<ErrorResponse>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof previewPronunciation>>, TError,PreviewPronunciationMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof previewPronunciation>>,
+        TError,
+        PreviewPronunciationMutationVariables,
+        TContext
+      > => {
+      return useMutation(getPreviewPronunciationMutationOptions(options), queryClient);
+    }
+
+/**
+ * Takes the reading of the passage. The status becomes `ready`, or `failed`.
+ *
+ * Errors: 409 `consent_required`, `voice_has_sample` or `upload_incomplete`.
+ */
+export const submitVoiceSample = (
+    voiceId: string,
+    voiceSampleRequest: VoiceSampleRequest,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<Voice>(
+      {url: `/voices/${voiceId}/sample`, method: 'POST',
+      headers: {'Content-Type': 'application/json', },
+      data: voiceSampleRequest, signal
+    },
+      options);
+    }
+
+
+
+
+export const getSubmitVoiceSampleMutationKey = () => ['submitVoiceSample'] as const;
+
+export const getSubmitVoiceSampleMutationOptions = <TError = ErrorType<ErrorResponse>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof submitVoiceSample>>, TError,SubmitVoiceSampleMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof submitVoiceSample>>, TError,SubmitVoiceSampleMutationVariables, TContext> => {
+
+const mutationKey = getSubmitVoiceSampleMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof submitVoiceSample>>, SubmitVoiceSampleMutationVariables> = (props) => {
+          const {voiceId,data} = props ?? {};
+
+          return  submitVoiceSample(voiceId,data,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type SubmitVoiceSampleMutationResult = NonNullable<Awaited<ReturnType<typeof submitVoiceSample>>>
+    export type SubmitVoiceSampleMutationBody = VoiceSampleRequest
+    export type SubmitVoiceSampleMutationError = ErrorType<ErrorResponse>
+    export type SubmitVoiceSampleMutationVariables = {voiceId: string;data: VoiceSampleRequest}
+
+    /**
+ * Takes the reading of the passage. The status becomes `ready`, or `failed`.
+ *
+ * Errors: 409 `consent_required`, `voice_has_sample` or `upload_incomplete`.
+ */
+export const useSubmitVoiceSample = <TError = ErrorType<ErrorResponse>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof submitVoiceSample>>, TError,SubmitVoiceSampleMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof submitVoiceSample>>,
+        TError,
+        SubmitVoiceSampleMutationVariables,
+        TContext
+      > => {
+      return useMutation(getSubmitVoiceSampleMutationOptions(options), queryClient);
+    }

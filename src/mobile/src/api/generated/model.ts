@@ -824,6 +824,20 @@ export interface NewUploadRequest {
   size_bytes: number;
 }
 
+/**
+ * `has_consent` is the checkbox. A repeat with the same `id` returns the existing clone.
+ */
+export interface NewVoiceRequest {
+  id?: string;
+  /**
+     * @minLength 1
+     * @maxLength 60
+     */
+  name: string;
+  has_consent: boolean;
+  consent_upload_id: string;
+}
+
 export interface PaginatedClipList {
   results: Clip[];
   /**
@@ -872,6 +886,7 @@ export interface Product {
   price_text: string | null;
   /** @nullable */
   image_url: string | null;
+  has_uploaded_image: boolean;
   suggested_short_name: string;
   non_english_fields: ProductField[];
   clip_count: number;
@@ -1066,6 +1081,18 @@ export interface ProductPage {
   suggested_key_points: string[];
 }
 
+export interface PronunciationPreview {
+  audio_url: string;
+}
+
+export interface PronunciationPreviewRequest {
+  /**
+     * @minLength 1
+     * @maxLength 300
+     */
+  text: string;
+}
+
 export interface RenderRequest {
   /** When given, the render is refused if this version is stale. */
   timeline_version?: number;
@@ -1166,7 +1193,6 @@ export interface VoiceLineInputRequest {
      */
   text: string;
   role?: LineRole;
-  source_field?: ProductField | null;
 }
 
 /**
@@ -1204,6 +1230,10 @@ export interface Upload {
 
 export interface VoiceChangeRequest {
   voice_id: string;
+}
+
+export interface VoiceSampleRequest {
+  upload_id: string;
 }
 
 export type ListClipsParams = {

@@ -1,6 +1,7 @@
 import axios, { type AxiosAdapter } from 'axios'
 
-import type { NotificationTarget } from '@/services/types'
+import type { AppleSignInRequest } from '@/api/generated/model'
+import type { AppleCredential, NotificationTarget } from '@/services/types'
 
 export interface PushMessage {
   id: string
@@ -24,6 +25,18 @@ export function createDevClient(serverUrl: string) {
         params: { email },
       })
       return response.data.code
+    },
+
+    async createAppleCredential(): Promise<AppleCredential> {
+      const { data } = await client.post<Required<AppleSignInRequest>>(
+        '/apple-credential',
+        {}
+      )
+      return {
+        identityToken: data.identity_token,
+        nonce: data.nonce,
+        authorizationCode: data.authorization_code,
+      }
     },
 
     async listPushMessages(token: string): Promise<PushMessage[]> {

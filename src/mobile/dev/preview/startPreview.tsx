@@ -1,5 +1,4 @@
-import type { ApiSettings } from '@/api/httpClient'
-
+import type { Backend } from './phone/startPhone'
 import { renderPage } from './renderPage'
 
 const WORKBENCH_MIN_WIDTH = 800
@@ -9,13 +8,13 @@ const WORKBENCH_MIN_WIDTH = 800
  * page again. A narrow window, such as that frame, runs the app.
  */
 export async function startPreview(
-  connectApi: () => Promise<ApiSettings>
+  connectBackend: () => Backend
 ): Promise<void> {
   if (window.innerWidth >= WORKBENCH_MIN_WIDTH) {
     const { Workbench } = await import('./panel/Workbench')
     renderPage(<Workbench />)
   } else {
     const { startPhone } = await import('./phone/startPhone')
-    await startPhone(await connectApi())
+    await startPhone(connectBackend())
   }
 }

@@ -65,6 +65,7 @@ export function createFakeServices(overrides: Partial<Services> = {}) {
     ),
     photoLibrary,
     push,
+    screenLock: { preventLock: () => () => {} },
     share: {
       shareVideo: async (path) => {
         sharedPaths.push(path)

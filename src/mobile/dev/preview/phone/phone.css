@@ -14,6 +14,10 @@
   outline: none;
 }
 
+.phone-app textarea {
+  field-sizing: content;
+}
+
 /* A frame has no safe-area insets, so this overrides the padding that reads them. */
 body:has(.system-bars) > [style*='safe-area-inset-top'] {
   padding-top: 47px !important;

@@ -1,6 +1,7 @@
 import axios from 'axios'
 
 import type { ApiSettings } from '@/api/httpClient'
+import type { AppleCredential } from '@/services/types'
 
 import { App } from '../../../App'
 import { usePhoneSettings } from '../previewStore'
@@ -12,6 +13,10 @@ import {
 import { acceptDroppedFiles } from '../services/browserPhotoLibrary'
 import { createBrowserServices } from '../services/createBrowserServices'
 import { Phone } from './Phone'
+
+export interface Backend extends ApiSettings {
+  createAppleCredential: () => Promise<AppleCredential>
+}
 
 /** Reloads the document when the app is closed, so that no state in memory survives. */
 function reloadOnAppClose(): void {
@@ -26,8 +31,9 @@ function reloadOnAppClose(): void {
 export async function startPhone({
   baseUrl,
   adapter,
-}: ApiSettings): Promise<void> {
-  const services = await createBrowserServices()
+  createAppleCredential,
+}: Backend): Promise<void> {
+  const services = await createBrowserServices(createAppleCredential)
   const api = { baseUrl, adapter: simulateNetwork(axios.getAdapter(adapter)) }
   acceptDroppedFiles()
   followBrowserConnectivity()

@@ -1,4 +1,4 @@
-import type { Services } from '@/services/types'
+import type { AppleCredential, Services } from '@/services/types'
 import { unavailableBilling } from '@/services/unavailableBilling'
 
 import { version } from '../../../app.json'
@@ -7,9 +7,9 @@ import {
   createFakeNetwork,
   createFakePermissions,
 } from '../../services/deviceState'
-import { FakeAppleButton } from '../../services/fakeComponents'
 import { createFakeTokenStorage } from '../../services/fakeStorage'
 import { moveAppToBackground, usePhoneSettings } from '../previewStore'
+import { BrowserAppleButton } from './BrowserAppleButton'
 import { createBrowserAudioRecorder } from './browserAudioRecorder'
 import { loadBrowserFiles } from './browserFiles'
 import { createBrowserPhotoLibrary } from './browserPhotoLibrary'
@@ -19,13 +19,15 @@ import { BrowserVideoPlayer } from './BrowserVideoPlayer'
 import { createBrowserCamera } from './createBrowserCamera'
 import { addMediaItem } from './mediaCollections'
 
-export async function createBrowserServices(): Promise<Services> {
+export async function createBrowserServices(
+  createAppleCredential: () => Promise<AppleCredential>
+): Promise<Services> {
   const files = await loadBrowserFiles()
   return {
     appleAuth: {
-      isSupported: false,
-      signIn: async () => null,
-      Button: FakeAppleButton,
+      isSupported: true,
+      signIn: createAppleCredential,
+      Button: BrowserAppleButton,
     },
     appState: createFakeAppState(usePhoneSettings),
     appVersion: version,
@@ -41,6 +43,7 @@ export async function createBrowserServices(): Promise<Services> {
     permissions: createFakePermissions(usePhoneSettings, moveAppToBackground),
     photoLibrary: createBrowserPhotoLibrary(files),
     push: startBrowserPush(),
+    screenLock: { preventLock: () => () => {} },
     share: {
       shareVideo: async (path) => {
         await addMediaItem('shared', files.getBlob(path), 'hookline-ad.mp4')

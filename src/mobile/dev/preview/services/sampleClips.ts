@@ -1,29 +1,33 @@
 import { createMediaItem, type MediaItem } from './mediaCollections'
 
-const SAMPLE_URLS_BY_PATH = import.meta.glob<string>('../../samples/*.mp4', {
+const URLS_BY_PATH = import.meta.glob<string>('../../samples/*.{jpg,mp4}', {
   eager: true,
   import: 'default',
-  query: '?url',
+  query: '?url&no-inline',
 })
 
-interface SampleClip extends MediaItem {
-  url: string
-}
+export const SAMPLE_CLIPS = [
+  'mug-wide',
+  'mug-orbit',
+  'mug-close-up',
+  'mug-box',
+].map((name) => ({
+  fileName: `${name}.mp4`,
+  videoUrl: URLS_BY_PATH[`../../samples/${name}.mp4`],
+  posterUrl: URLS_BY_PATH[`../../samples/${name}.jpg`],
+  filmstripUrl: URLS_BY_PATH[`../../samples/${name}-filmstrip.jpg`],
+  durationMs: 5000,
+}))
 
-let sampleClips: Promise<SampleClip[]> | undefined
+let sampleItems: Promise<MediaItem[]> | undefined
 
-async function loadSampleClip(path: string, url: string): Promise<SampleClip> {
-  const fileName = path.slice(path.lastIndexOf('/') + 1)
-  const response = await fetch(url)
-  const item = await createMediaItem(await response.blob(), fileName)
-  return { ...item, id: fileName, url }
-}
-
-export function loadSampleClips(): Promise<SampleClip[]> {
-  sampleClips ??= Promise.all(
-    Object.entries(SAMPLE_URLS_BY_PATH).map(([path, url]) =>
-      loadSampleClip(path, url)
-    )
+export function loadSampleClips(): Promise<MediaItem[]> {
+  sampleItems ??= Promise.all(
+    SAMPLE_CLIPS.map(async ({ fileName, videoUrl }) => {
+      const response = await fetch(videoUrl)
+      const item = await createMediaItem(await response.blob(), fileName)
+      return { ...item, id: fileName }
+    })
   )
-  return sampleClips
+  return sampleItems
 }

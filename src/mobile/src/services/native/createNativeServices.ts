@@ -15,6 +15,7 @@ import { createNetwork } from './network'
 import { createPermissions } from './permissions'
 import { createPhotoLibrary } from './photoLibrary'
 import { createPush } from './push'
+import { createScreenLock } from './screenLock'
 import { share } from './share'
 import { createStorage } from './storage'
 import { tokenStorage } from './tokenStorage'
@@ -37,6 +38,7 @@ export function createNativeServices(): Services {
     permissions,
     photoLibrary: createPhotoLibrary(permissions, appState),
     push: createPush(),
+    screenLock: createScreenLock(),
     share,
     splash: { hide: () => BootSplash.hide({ fade: true }) },
     storage: createStorage('app'),

@@ -12,6 +12,7 @@ import type { NetworkService } from './network'
 import type { PermissionService } from './permissions'
 import type { PhotoLibraryService } from './photoLibrary'
 import type { PushService } from './push'
+import type { ScreenLockService } from './screenLock'
 import type { ShareService } from './share'
 import type { SplashService } from './splash'
 import type { KeyValueStorage } from './storage'
@@ -31,6 +32,7 @@ export type * from './network'
 export type * from './permissions'
 export type * from './photoLibrary'
 export type * from './push'
+export type * from './screenLock'
 export type * from './share'
 export type * from './splash'
 export type * from './storage'
@@ -51,6 +53,7 @@ export interface Services {
   permissions: PermissionService
   photoLibrary: PhotoLibraryService
   push: PushService
+  screenLock: ScreenLockService
   share: ShareService
   splash: SplashService
   storage: KeyValueStorage

@@ -1,0 +1,27 @@
+import { useEffect } from 'react'
+
+import { usePermission } from '@/features/permissions/usePermission'
+import { useRunningProjects } from '@/features/projects/hooks/useProjects'
+
+import { useNotificationTaps } from './useNotificationTaps'
+import { usePushRegistration } from './usePushRegistration'
+import { useRenderReminders } from './useRenderReminders'
+
+/** Mount it inside the navigation container while an account is signed in. */
+export function NotificationHandler() {
+  const runningProjects = useRunningProjects()
+  const { hasRemoteToken } = usePushRegistration()
+  const { status, request } = usePermission('notifications')
+  useRenderReminders(hasRemoteToken ? [] : runningProjects)
+  useNotificationTaps()
+
+  // The prompt waits for the first render, when its purpose is evident.
+  const shouldPrompt = status === 'undetermined' && runningProjects.length > 0
+  useEffect(() => {
+    if (shouldPrompt) {
+      void request()
+    }
+  }, [request, shouldPrompt])
+
+  return null
+}

@@ -1,0 +1,76 @@
+import { useRef, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { showToast } from '@/components/toast'
+import { useHardwareBack } from '@/components/useHardwareBack'
+import { useAddRecordedClip } from '@/features/create/hooks/useAddRecordedClip'
+import { useFootage } from '@/features/create/hooks/useFootage'
+import type { Recording } from '@/features/uploads/clipUploads'
+import type { CameraHandle } from '@/services/types'
+
+import { useRecordingSession } from '../hooks/useRecordingSession'
+import { useShotList } from '../hooks/useShotList'
+import { KeptClipsButton } from './KeptClipsButton'
+import { RecordingReview } from './RecordingReview'
+import { type CameraSettings, Viewfinder } from './Viewfinder'
+
+/** Records clips one after another and adds the kept ones to the Create draft. */
+export function ClipRecorder({ onClose }: { onClose: () => void }) {
+  const { t } = useTranslation('recording')
+  const cameraRef = useRef<CameraHandle>(null)
+  const [settings, setSettings] = useState<CameraSettings>({
+    position: 'back',
+    isTorchOn: false,
+  })
+  const [keptCount, setKeptCount] = useState(0)
+  const { addRecordedClip, remainingClipCount } = useAddRecordedClip()
+  const thumbnailUrl = useFootage().at(-1)?.clip?.thumbnail_url
+  const shotList = useShotList()
+
+  async function keepRecording(recording: Recording): Promise<void> {
+    await addRecordedClip({ ...recording, label: shotList.clipLabel })
+    setKeptCount((count) => count + 1)
+    shotList.advance()
+    if (remainingClipCount <= 1) {
+      showToast(t('lastClipKept'))
+      onClose()
+    }
+  }
+
+  const session = useRecordingSession(cameraRef, keepRecording)
+  const { pendingRecording } = session
+  const isRecording = session.recorderState.status !== 'idle'
+  useHardwareBack(isRecording, session.stop)
+
+  // The player and the camera are never mounted together: each takes the iOS audio session.
+  if (pendingRecording) {
+    return (
+      <RecordingReview
+        recording={pendingRecording}
+        label={shotList.clipLabel}
+        onKeep={() => void session.keep(pendingRecording)}
+        onDiscard={() => void session.discard(pendingRecording)}
+      />
+    )
+  }
+  return (
+    <Viewfinder
+      cameraRef={cameraRef}
+      session={session}
+      shotList={shotList}
+      settings={settings}
+      keptClipsButton={
+        keptCount > 0 && (
+          <KeptClipsButton
+            clipCount={keptCount}
+            thumbnailUrl={thumbnailUrl}
+            onPress={onClose}
+          />
+        )
+      }
+      onChangeSettings={setSettings}
+      onFocus={(point) => void cameraRef.current?.focusAt(point)}
+      onClose={isRecording ? session.stop : onClose}
+    />
+  )
+}

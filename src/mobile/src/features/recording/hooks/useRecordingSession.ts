@@ -1,0 +1,122 @@
+import {
+  type RefObject,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+} from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { useConfig } from '@/api/useConfig'
+import { showToast } from '@/components/toast'
+import type { Recording } from '@/features/uploads/clipUploads'
+import { DiskFullError } from '@/services/errors'
+import { useServices } from '@/services/ServicesContext'
+import type { CameraHandle } from '@/services/types'
+import { formatSeconds } from '@/utils/formatTime'
+
+import { useVideoRecorder } from './useVideoRecorder'
+
+/** The file's length differs from the timer's by a few frames, and the server measures the file. */
+const DURATION_MARGIN_MS = 250
+
+export type RecordingSession = ReturnType<typeof useRecordingSession>
+
+/**
+ * Records and holds the result for review. Only `discard` deletes a recording
+ * of valid length: a call, backgrounding or leaving the screen keeps it.
+ */
+export function useRecordingSession(
+  cameraRef: RefObject<CameraHandle | null>,
+  onKeep: (recording: Recording) => Promise<void>
+) {
+  const { t } = useTranslation('recording')
+  const { appState, files, haptics } = useServices()
+  const { limits } = useConfig()
+  const recorder = useVideoRecorder(cameraRef)
+  const [pendingRecording, setPendingRecording] = useState<Recording | null>(
+    null
+  )
+  const wasInterruptedRef = useRef(false)
+  const maxDurationMs = limits.clip_max_duration_ms - DURATION_MARGIN_MS
+
+  async function keep(recording: Recording): Promise<void> {
+    setPendingRecording(null)
+    try {
+      await onKeep(recording)
+    } catch {
+      setPendingRecording(recording)
+      showToast(t('errors.keepFailed'), 'error')
+    }
+  }
+
+  async function keepAfterInterruption(recording: Recording): Promise<void> {
+    showToast(t('keptAfterInterruption'), 'info')
+    await keep(recording)
+  }
+
+  async function handleRecording(recording: Recording): Promise<void> {
+    if (
+      recording.durationMs <
+      limits.clip_min_duration_ms + DURATION_MARGIN_MS
+    ) {
+      const duration = formatSeconds(limits.clip_min_duration_ms)
+      showToast(t('errors.tooShort', { duration }), 'error')
+      await files.remove(recording.file.path)
+    } else if (wasInterruptedRef.current) {
+      await keepAfterInterruption(recording)
+    } else {
+      setPendingRecording(recording)
+    }
+  }
+
+  async function start(): Promise<void> {
+    wasInterruptedRef.current = false
+    haptics.trigger('impact')
+    try {
+      await handleRecording(await recorder.record(maxDurationMs))
+    } catch (error) {
+      const isDiskFull = error instanceof DiskFullError
+      showToast(
+        t(isDiskFull ? 'errors.diskFull' : 'errors.recordingFailed'),
+        'error'
+      )
+    }
+  }
+
+  async function discard(recording: Recording): Promise<void> {
+    setPendingRecording(null)
+    await files.remove(recording.file.path)
+  }
+
+  function interrupt(): void {
+    wasInterruptedRef.current = true
+    recorder.stop()
+    if (pendingRecording) {
+      void keepAfterInterruption(pendingRecording)
+    }
+  }
+
+  const handleInterruption = useEffectEvent(interrupt)
+  useEffect(() => {
+    const unsubscribe = appState.subscribe((isForeground) => {
+      if (!isForeground) {
+        handleInterruption()
+      }
+    })
+    return () => {
+      unsubscribe()
+      handleInterruption()
+    }
+  }, [appState])
+
+  return {
+    recorderState: recorder.state,
+    pendingRecording,
+    start,
+    stop: recorder.stop,
+    interrupt,
+    keep,
+    discard,
+  }
+}

@@ -28,10 +28,9 @@ export function createDevClient(serverUrl: string) {
     },
 
     async createAppleCredential(): Promise<AppleCredential> {
-      const { data } = await client.post<Required<AppleSignInRequest>>(
-        '/apple-credential',
-        {}
-      )
+      const { data } = await client.post<
+        Record<keyof AppleSignInRequest, string>
+      >('/apple-credential', {})
       return {
         identityToken: data.identity_token,
         nonce: data.nonce,

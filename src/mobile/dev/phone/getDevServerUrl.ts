@@ -7,8 +7,8 @@ const API_PORT = 8000
  * assets of a debug build, so an asset's URL holds that computer's host name.
  */
 export function getDevServerUrl(): string {
-  // eslint-disable-next-line @typescript-eslint/no-require-imports -- Metro resolves assets through `require`.
   const asset =
+    // eslint-disable-next-line @typescript-eslint/no-require-imports -- Metro resolves assets through `require`.
     require('../../android/app/src/main/res/mipmap-mdpi/ic_launcher.png') as number
   const { hostname } = new URL(Image.resolveAssetSource(asset)?.uri ?? '')
   return `http://${hostname}:${API_PORT}`

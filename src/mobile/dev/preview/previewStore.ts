@@ -1,7 +1,11 @@
 import { create } from 'zustand'
 import { persist } from 'zustand/middleware'
 
-import type { LocalNotification } from '@/services/types'
+import type {
+  LocalNotification,
+  PermissionName,
+  PermissionStatus,
+} from '@/services/types'
 
 import type { PushMessage } from '../devClient'
 import { createDeviceState, type DeviceState } from '../services/deviceState'
@@ -11,6 +15,7 @@ interface PhoneSettings extends DeviceState {
   isUploadThrottled: boolean
   isDiskFull: boolean
   hasRemotePush: boolean
+  permissionEditCount: number
 }
 
 interface PhoneActivity {
@@ -41,6 +46,7 @@ export const usePhoneSettings = createSharedStore<PhoneSettings>(
     isUploadThrottled: false,
     isDiskFull: false,
     hasRemotePush: true,
+    permissionEditCount: 0,
   }
 )
 
@@ -58,6 +64,16 @@ export const usePhoneActivity = createSharedStore<PhoneActivity>(
 
 export function showSignInCode(email: string, code: string): void {
   usePhoneActivity.setState({ signIn: { email, code } })
+}
+
+export function editPermission(
+  name: PermissionName,
+  status: PermissionStatus
+): void {
+  usePhoneSettings.setState(({ permissions, permissionEditCount }) => ({
+    permissions: { ...permissions, [name]: status },
+    permissionEditCount: permissionEditCount + 1,
+  }))
 }
 
 export function openApp(): void {

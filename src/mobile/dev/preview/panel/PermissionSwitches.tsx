@@ -1,7 +1,6 @@
 import type { PermissionName } from '@/services/types'
 
-import { setPermission } from '../../services/deviceState'
-import { usePhoneSettings } from '../previewStore'
+import { editPermission, usePhoneSettings } from '../previewStore'
 import { Switch } from './Switch'
 
 const PERMISSIONS: { name: PermissionName; label: string }[] = [
@@ -20,20 +19,14 @@ export function PermissionSwitches() {
           key={name}
           label={label}
           isOn={statuses[name] !== 'denied'}
-          onChange={(isOn) =>
-            setPermission(usePhoneSettings, name, isOn ? 'granted' : 'denied')
-          }
+          onChange={(isOn) => editPermission(name, isOn ? 'granted' : 'denied')}
         />
       ))}
       <Switch
         label="Limited library"
         isOn={statuses.photoLibrary === 'limited'}
         onChange={(isOn) =>
-          setPermission(
-            usePhoneSettings,
-            'photoLibrary',
-            isOn ? 'limited' : 'granted'
-          )
+          editPermission('photoLibrary', isOn ? 'limited' : 'granted')
         }
       />
     </div>

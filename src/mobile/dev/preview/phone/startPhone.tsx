@@ -4,7 +4,7 @@ import type { ApiSettings } from '@/api/httpClient'
 import type { AppleCredential } from '@/services/types'
 
 import { App } from '../../../App'
-import { usePhoneSettings } from '../previewStore'
+import { moveAppToBackground, openApp, usePhoneSettings } from '../previewStore'
 import { renderPage } from '../renderPage'
 import {
   followBrowserConnectivity,
@@ -28,6 +28,19 @@ function reloadOnAppClose(): void {
   })
 }
 
+/** On a phone, a permission changes only outside the app, which rechecks on return. */
+function reopenOnPermissionChange(): void {
+  usePhoneSettings.subscribe((settings, previousSettings) => {
+    if (
+      settings.isForeground &&
+      settings.permissionEditCount !== previousSettings.permissionEditCount
+    ) {
+      moveAppToBackground()
+      openApp()
+    }
+  })
+}
+
 export async function startPhone({
   baseUrl,
   adapter,
@@ -38,6 +51,7 @@ export async function startPhone({
   acceptDroppedFiles()
   followBrowserConnectivity()
   reloadOnAppClose()
+  reopenOnPermissionChange()
   renderPage(
     <Phone>
       <App services={services} api={api} />

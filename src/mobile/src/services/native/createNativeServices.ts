@@ -7,7 +7,7 @@ import { unavailableBilling } from '../unavailableBilling'
 import { appleAuth } from './appleAuth'
 import { appState } from './appState'
 import { createAudioRecorder } from './audioRecorder'
-import { files } from './files'
+import { files, removeAbandonedFiles } from './files'
 import { haptics } from './haptics'
 import { NativeCamera } from './NativeCamera'
 import { NativeVideoPlayer } from './NativeVideoPlayer'
@@ -21,6 +21,7 @@ import { createStorage } from './storage'
 import { tokenStorage } from './tokenStorage'
 
 export function createNativeServices(): Services {
+  void removeAbandonedFiles()
   const permissions = createPermissions(createStorage('permission-refusals'))
   return {
     appleAuth,

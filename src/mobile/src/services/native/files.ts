@@ -16,7 +16,12 @@ import {
   describeFile,
   removePath,
 } from './fileWriting'
-import { createUniquePath, getFileUri, resolvePath } from './paths'
+import {
+  createUniquePath,
+  getFileUri,
+  RECORDINGS_DIRECTORY,
+  resolvePath,
+} from './paths'
 import { runCancellable } from './runCancellable'
 
 const PARTIAL_DOWNLOADS_DIRECTORY = 'cache/downloads'
@@ -56,6 +61,13 @@ function startDownload(
       .then(resolve, reject)
       .finally(() => signal?.removeEventListener('abort', stopJob))
   })
+}
+
+/** Removes the recordings and partial downloads that a killed app left behind. */
+export async function removeAbandonedFiles(): Promise<void> {
+  await Promise.allSettled(
+    [PARTIAL_DOWNLOADS_DIRECTORY, RECORDINGS_DIRECTORY].map(removePath)
+  )
 }
 
 export const files: FileService = {

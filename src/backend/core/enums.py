@@ -128,3 +128,6 @@ class LedgerReason(TextChoices):
 
 UNFINISHED_AD_STATES = (AdState.QUEUED, AdState.SCRIPTING, AdState.VOICING, AdState.RENDERING)
 ACTIVE_JOB_STATES = (JobState.QUEUED, JobState.RUNNING)
+VIDEO_JOB_KINDS = (JobKind.GENERATE, JobKind.RENDER)
+# A line whose re-voice failed has its previous text and take again.
+SPOKEN_LINE_STATES = (VoiceLineState.READY, VoiceLineState.FAILED)

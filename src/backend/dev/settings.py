@@ -17,6 +17,7 @@ ENVIRONMENT_DEFAULTS = {
     "PROXY_COUNT": "0",
     "EMAIL_HOST": "localhost",
     "EMAIL_FROM": "Hookline <hookline@example.com>",
+    "APPLE_BUNDLE_ID": "com.hookline.app",
     "SCRATCH_DIRECTORY": str(DATA_DIRECTORY / "scratch"),
 }
 for name, value in ENVIRONMENT_DEFAULTS.items():
@@ -34,7 +35,7 @@ CORS_ALLOW_HEADERS = ["authorization", "content-type", "idempotency-key", "range
 CORS_EXPOSE_HEADERS = ["content-length", "content-range", "retry-after"]
 
 EMAIL_BACKEND = "dev.mail.CacheEmailBackend"
+APPLE_KEY_PROVIDER = "dev.apple.get_public_key"
 PUSH_SENDER = "dev.push.store_notification"
 LOOKUP_ALLOWED_ADDRESSES = ["127.0.0.1:8099"]
 REST_FRAMEWORK["DEFAULT_THROTTLE_RATES"] |= {"sign_in": "6000/min", "lookup": "600/min"}
-CELERY_BEAT_SCHEDULER = "celery.beat:Scheduler"

@@ -50,10 +50,10 @@ class Environment(BaseSettings):
     terms_url: str | None = None
     privacy_url: str | None = None
 
-    apple_bundle_id: str | None = None
-    apple_team_id: str | None = None
-    apple_key_id: str | None = None
-    apple_private_key: str | None = None
+    apple_bundle_id: str = ""
+    apple_team_id: str = ""
+    apple_key_id: str = ""
+    apple_private_key: str = ""
 
     push_gateway_url: str | None = None
     push_gateway_token: str | None = None

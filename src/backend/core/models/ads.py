@@ -50,6 +50,7 @@ class Ad(BaseModel):
     duration_ms = models.PositiveIntegerField(null=True)
     checks = models.JSONField(null=True)
     exported_at = models.DateTimeField(null=True)
+    notification_due_at = models.DateTimeField(null=True, db_index=True)
 
     class Meta:
         ordering = ["index"]

@@ -24,6 +24,8 @@ class BaseModel(models.Model):
 class LeasedModel(BaseModel):
     """A row that one worker at a time processes. See `core.services.leases`."""
 
+    user_id: Any
+
     lease_id = models.UUIDField(null=True)
     # While no worker holds the lease, this is the time of the last message to the broker.
     heartbeat_at = models.DateTimeField(auto_now_add=True)

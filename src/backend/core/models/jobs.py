@@ -6,7 +6,7 @@ from django.db import models
 from core.enums import ACTIVE_JOB_STATES, JobKind, JobState, Queue
 from core.models.accounts import User
 from core.models.ads import Ad
-from core.models.base import LeasedModel
+from core.models.base import BaseModel, LeasedModel
 from core.models.voices import Voice
 
 
@@ -36,7 +36,11 @@ class Job(LeasedModel):
                 fields=["queue", "created_at"],
                 condition=models.Q(state__in=ACTIVE_JOB_STATES),
             ),
-            models.Index(name="job_last_claim", fields=["user", "queue", "-claimed_at"]),
+            models.Index(
+                name="job_recent_generation",
+                fields=["-updated_at"],
+                condition=models.Q(kind=JobKind.GENERATE, state=JobState.SUCCEEDED),
+            ),
         ]
         constraints = [
             models.UniqueConstraint(
@@ -45,3 +49,13 @@ class Job(LeasedModel):
                 condition=models.Q(kind=JobKind.GENERATE, state__in=ACTIVE_JOB_STATES),
             )
         ]
+
+
+class QueueTurn(BaseModel):
+    """`updated_at` is when a worker of `queue` last took one of the user's jobs."""
+
+    user = models.ForeignKey(User, models.CASCADE, related_name="queue_turns")
+    queue = models.CharField(choices=Queue)
+
+    class Meta:
+        constraints = [models.UniqueConstraint(name="queue_turn_unique", fields=["user", "queue"])]

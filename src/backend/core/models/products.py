@@ -6,6 +6,7 @@ from django.db import models
 from core import limits
 from core.models.accounts import User
 from core.models.base import BaseModel
+from engine.script.types import ProductDetails
 
 
 class Product(BaseModel):
@@ -48,3 +49,18 @@ class Product(BaseModel):
     @property
     def display_name(self) -> str:
         return self.short_name or self.suggested_short_name or self.name
+
+    @property
+    def details(self) -> ProductDetails:
+        return ProductDetails(
+            name=self.name,
+            short_name=self.short_name,
+            description=self.description,
+            key_points=tuple(self.key_points),
+            price_text=self.price_text or None,
+        )
+
+    @property
+    def pronunciations(self) -> dict[str, str]:
+        """Spoken spellings by written form."""
+        return {self.display_name: self.spoken_name} if self.spoken_name else {}

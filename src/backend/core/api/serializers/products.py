@@ -20,6 +20,7 @@ TEXT_FIELDS = [
 
 class ProductSerializer(serializers.ModelSerializer):
     image_url = serializers.SerializerMethodField()
+    has_uploaded_image = serializers.SerializerMethodField()
     non_english_fields = serializers.ListField(child=serializers.ChoiceField(ProductField.choices))
     clip_count = serializers.IntegerField()
     is_archived = serializers.SerializerMethodField()
@@ -30,6 +31,7 @@ class ProductSerializer(serializers.ModelSerializer):
             "id",
             *TEXT_FIELDS,
             "image_url",
+            "has_uploaded_image",
             "suggested_short_name",
             "non_english_fields",
             "clip_count",
@@ -40,6 +42,9 @@ class ProductSerializer(serializers.ModelSerializer):
 
     def get_image_url(self, product: Product) -> str | None:
         return build_signed_url(self, product.image_key) if product.image_key else product.image_url
+
+    def get_has_uploaded_image(self, product: Product) -> bool:
+        return product.image_key is not None
 
     def get_is_archived(self, product: Product) -> bool:
         return product.archived_at is not None

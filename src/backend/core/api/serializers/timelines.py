@@ -74,6 +74,11 @@ class SegmentSerializer(serializers.ModelSerializer):
             "focus_y": {"min_value": 0, "max_value": 1},
         }
 
+    def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
+        if attrs["out_ms"] <= attrs["in_ms"]:
+            raise serializers.ValidationError({"out_ms": "Must be greater than in_ms."})
+        return attrs
+
 
 class VoiceLineInputSerializer(serializers.ModelSerializer):
     """The server attaches the ad's take that has this text in the ad's voice."""
@@ -83,7 +88,7 @@ class VoiceLineInputSerializer(serializers.ModelSerializer):
 
     class Meta:
         model = VoiceLine
-        fields = ["id", "segment_id", "text", "role", "source_field"]
+        fields = ["id", "segment_id", "text", "role"]
 
 
 class VoiceLineSerializer(VoiceLineInputSerializer):
@@ -92,7 +97,7 @@ class VoiceLineSerializer(VoiceLineInputSerializer):
     take = TakeSerializer(allow_null=True)
 
     class Meta(VoiceLineInputSerializer.Meta):
-        fields = [*VoiceLineInputSerializer.Meta.fields, "state", "take"]
+        fields = [*VoiceLineInputSerializer.Meta.fields, "source_field", "state", "take"]
 
 
 class TimelineSerializer(serializers.Serializer):

@@ -69,8 +69,8 @@ def open_video(path: Path, probe: ClipProbe) -> Iterator[VideoReader]:
     try:
         with av.open(f"file:{path}", container_options=dict(DEMUXER_OPTIONS)) as container:
             yield VideoReader(container, probe)
-    except av.InvalidDataError as error:
-        raise EngineError("not_video", f"container is damaged: {error.strerror}") from error
+    except (av.InvalidDataError, av.ArgumentError) as error:
+        raise EngineError("not_video", f"container is unreadable: {error.strerror}") from error
 
 
 def read_frames(

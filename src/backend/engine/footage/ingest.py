@@ -9,7 +9,7 @@ from cv2.typing import MatLike
 
 from engine.errors import EngineError
 from engine.footage.analysis.movement import measure_movement
-from engine.footage.analysis.product import locate_product
+from engine.footage.analysis.product import locate_product, measure_closeness
 from engine.footage.analysis.quality import measure_exposure, measure_sharpness
 from engine.footage.analysis.sampling import Burst, read_bursts
 from engine.footage.analysis.scenes import find_scene_cuts
@@ -71,7 +71,7 @@ def _measure_burst(burst: Burst) -> FrameSample:
         exposure=round(measure_exposure(grays[0]), 3),
         shake=round(movement.shake, 3),
         motion=round(movement.motion, 3),
-        closeness=round(product.closeness, 3),
+        closeness=round(measure_closeness(grays[0], product), 3),
         focus_x=round(product.center_x, 3),
         focus_y=round(product.center_y, 3),
         focus_confidence=round(product.confidence, 3),

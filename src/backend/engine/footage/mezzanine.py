@@ -20,7 +20,8 @@ MEZZANINE_VERSION = 1
 MEZZANINE_SCALE = 1.2
 CHUNK_FRAME_COUNT = 60
 # The ultrafast preset has no CABAC, B-frames or deblocking, which also makes decoding cheapest.
-X264_OPTIONS = {"preset": "ultrafast", "crf": "19", "g": "15"}
+# A constant quantiser skips the lookahead, and `zerolatency` holds the fewest frames in memory.
+X264_OPTIONS = {"preset": "ultrafast", "tune": "zerolatency", "qp": "20", "g": "15"}
 
 
 def get_mezzanine_size(probe: ClipProbe) -> Size:

@@ -9,7 +9,7 @@ from numpy.typing import NDArray
 
 SALIENCY_MAP_LENGTH = 64
 # Cells above this share of the highest saliency can belong to the product.
-SALIENCY_THRESHOLD = 0.3
+SALIENCY_THRESHOLD = 0.25
 
 SaliencyMap = NDArray[np.float32]
 
@@ -23,10 +23,6 @@ class ProductBox:
     width: float = 0.0
     height: float = 0.0
     confidence: float = 0.0
-
-    @property
-    def closeness(self) -> float:
-        return float(np.interp(np.sqrt(self.width * self.height), (0.25, 0.85), (0, 1)))
 
 
 def locate_product(image: MatLike) -> ProductBox:
@@ -50,6 +46,20 @@ def locate_product(image: MatLike) -> ProductBox:
         height=height / row_count,
         confidence=max(0.0, float(mass_share - area_share) / max(1 - area_share, 0.5)),
     )
+
+
+def measure_closeness(gray: MatLike, product: ProductBox) -> float:
+    """Return 1 for a close-up and 0 for a wide shot.
+
+    In a close-up the product is large or runs out of the frame. A busy wide shot also gives a
+    large box, but has edges everywhere.
+    """
+    size = np.interp(np.sqrt(product.width * product.height), (0.25, 0.85), (0, 1))
+    is_cut_by_frame = abs(product.center_x - 0.5) + product.width / 2 > 0.49
+    edges = cv2.Canny(cv2.GaussianBlur(gray, (0, 0), 1), 40, 90)
+    edge_coverage = np.mean(cv2.resize(edges, (24, 24), interpolation=cv2.INTER_AREA) > 8)
+    simplicity = np.interp(edge_coverage, (0.35, 0.65), (1, 0.4))
+    return float(min(1, size + 0.3 * is_cut_by_frame) * simplicity)
 
 
 def _compute_saliency(image: MatLike) -> SaliencyMap:

@@ -23,19 +23,24 @@ class Focus:
 
 
 def summarize_focus(samples: Sequence[FrameSample]) -> Focus:
-    """Return the median box. Confidence falls when the samples disagree about the position."""
+    """Return the box that holds the product in most samples.
+
+    Confidence falls when the samples disagree about the position.
+    """
     located = [sample for sample in samples if sample.focus_confidence > 0] or samples
-    x = median(sample.focus_x for sample in located)
-    y = median(sample.focus_y for sample in located)
+    x, width = _enclose_extents([(sample.focus_x, sample.product_width) for sample in located])
+    y, height = _enclose_extents([(sample.focus_y, sample.product_height) for sample in located])
     deviation = median(abs(sample.focus_x - x) + abs(sample.focus_y - y) for sample in located)
     confidence = fmean(sample.focus_confidence for sample in samples) * max(0, 1 - 2 * deviation)
-    return Focus(
-        x=round(x, 3),
-        y=round(y, 3),
-        width=median(sample.product_width for sample in located),
-        height=median(sample.product_height for sample in located),
-        confidence=round(confidence, 3),
-    )
+    return Focus(round(x, 3), round(y, 3), width, height, round(confidence, 3))
+
+
+def _enclose_extents(extents: Sequence[tuple[float, float]]) -> tuple[float, float]:
+    """Enclose (centre, size) pairs, ignoring the outermost fifth of the edges on each side."""
+    outlier_count = len(extents) // 5
+    start = sorted(center - size / 2 for center, size in extents)[outlier_count]
+    end = sorted(center + size / 2 for center, size in extents)[-1 - outlier_count]
+    return (start + end) / 2, end - start
 
 
 def get_crop_width(aspect_ratio: float) -> float:

@@ -15,6 +15,8 @@ MAX_SHOT_FRAMES = 3 * FRAME_RATE
 # The pace of an ad that has more clips than it can show.
 FAST_SHOT_FRAMES = 42
 PACE_STEP_FRAMES = 4
+# The end card takes longer to read than a subtitle.
+END_CARD_LENGTH_FACTOR = 1.5
 
 # Costs, on a scale where 1 is a shot of twice the preferred length.
 MID_CUE_COST = 0.08
@@ -34,10 +36,12 @@ def plan_slots(
     def divide_spans(shot_frames: int) -> list[Slot]:
         costs = _compute_length_costs(shot_frames, longest_frames)
         opening_costs = _compute_length_costs(shot_frames, len(opening.frames))
+        closing_costs = _compute_length_costs(shot_frames * END_CARD_LENGTH_FACTOR, longest_frames)
+        hook, *body, call_to_action = spans
         return [
-            slot
-            for index, span in enumerate(spans)
-            for slot in _divide_span(span, costs if index else opening_costs, costs)
+            *_divide_span(hook, opening_costs, costs),
+            *(slot for span in body for slot in _divide_span(span, costs, costs)),
+            *_divide_span(call_to_action, closing_costs, closing_costs),
         ]
 
     other_clips = [clip for clip in clips if clip is not opening.clip]
@@ -58,7 +62,7 @@ def _can_show_all(clips: Sequence[SelectedClip], slots: Sequence[Slot]) -> bool:
     return len(slots) >= len(clips) and all(map(can_fill_slot, sorted_clips, sorted_slots))
 
 
-def _compute_length_costs(preferred_frames: int, source_frames: int) -> Costs:
+def _compute_length_costs(preferred_frames: float, source_frames: int) -> Costs:
     """Return the cost of each shot length, when `source_frames` of footage are available."""
     lengths = np.arange(MAX_SHOT_FRAMES + 1)
     costs: Costs = (lengths / preferred_frames - 1) ** 2

@@ -7,7 +7,7 @@ from engine.errors import EngineError
 from engine.script.types import Script
 from engine.timeline.arithmetic import convert_ms_to_frames, count_take_frames
 from engine.timeline.limits import FRAME_RATE, LENGTH_TOLERANCE_PERCENT
-from engine.timeline.planning.cuts import MIN_SHOT_FRAMES
+from engine.timeline.planning.cuts import MAX_SHOT_FRAMES, MIN_SHOT_FRAMES
 from engine.timeline.planning.types import LineSpan, PlanRequest
 from engine.timeline.types import Take
 
@@ -41,6 +41,9 @@ def plan_spans(request: PlanRequest, script: Script, takes: Sequence[Take]) -> l
         raise EngineError(code, f"speech exceeds target_length_sec {request.target_length_sec}")
 
     hold_frames = min(END_HOLD_FRAMES, count_spare_frames(ACCEPTED_EXCESS_PERCENT))
+    if spans[-1].frame_count <= MAX_SHOT_FRAMES - END_HOLD_FRAMES // 3:
+        # A shorter hold keeps the end card on one shot.
+        hold_frames = min(hold_frames, MAX_SHOT_FRAMES - spans[-1].frame_count)
     spans[-1] = _extend_span(spans[-1], max(0, hold_frames))
     return _spread_pauses(spans, max(0, count_spare_frames(0)))
 

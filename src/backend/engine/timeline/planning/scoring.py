@@ -18,12 +18,15 @@ SCENE_CUT_PENALTY = 30
 REPEAT_PENALTY = 8
 QUALITY_WEIGHT = 2
 OFF_CENTER_PENALTY = 1
+CLIP_END_PENALTY = 1
 WASTE_PENALTY = 1.5
 
 # A frame is bad below this quality, or below this share of the quality that its clip reaches.
 MIN_QUALITY = 0.3
-MIN_RELATIVE_QUALITY = 0.55
+MIN_RELATIVE_QUALITY = 0.45
 MAX_BLACK_EXPOSURE = 0.02
+# The phone often moves while the seller starts and stops the recording.
+CLIP_END_MS = 700
 # An unused stretch shorter than this is unlikely to fit a later slot.
 MIN_USEFUL_FRAMES = 60
 
@@ -39,8 +42,10 @@ class Candidate:
 class ClipScorer:
     """Holds one value per frame of the clip's trim for each measurement."""
 
-    def __init__(self, clip: SelectedClip) -> None:
+    def __init__(self, clip: SelectedClip, scarcity: float = 0) -> None:
+        """`scarcity` is the share of all selected footage that the ad needs, at most 1."""
         self.clip = clip
+        self._waste_penalty = WASTE_PENALTY * scarcity**2
         self._times_ms = np.array(clip.frames) * 1000 / FRAME_RATE
         self._use_counts = np.zeros(len(clip.frames))
         self._is_used_start = np.zeros(len(clip.frames), dtype=bool)
@@ -53,6 +58,8 @@ class ClipScorer:
         for cut in clip.analysis.scene_cuts:
             self._is_cut[(self._times_ms >= cut.start_ms) & (self._times_ms < cut.end_ms)] = 1
         self._base_scores = QUALITY_WEIGHT * quality - OFF_CENTER_PENALTY * self._measure_offset()
+        end_distances_ms = np.minimum(self._times_ms, clip.probe.duration_ms - self._times_ms)
+        self._base_scores -= CLIP_END_PENALTY * np.maximum(1 - end_distances_ms / CLIP_END_MS, 0)
 
         closeness = self._interpolate_samples("closeness")
         motion = self._interpolate_samples("motion")
@@ -92,7 +99,7 @@ class ClipScorer:
         ):
             share = _average_windows(values, length)
             scores -= penalty * ((share > 1e-9) + share)
-        scores -= WASTE_PENALTY * self._measure_waste(length)
+        scores -= self._waste_penalty * self._measure_waste(length)
         is_used_start = self._is_used_start[: len(scores)]
         if not is_used_start.all():
             scores[is_used_start] = -np.inf
@@ -109,6 +116,14 @@ class ClipScorer:
         start = shot.frames.start - self.clip.frames.start
         self._use_counts[start : start + len(shot.frames)] += 1
         self._is_used_start[start] = True
+
+    def list_free_stretches(self) -> list[range]:
+        """Return the runs of frames that are unused, good and within one scene."""
+        edges = np.flatnonzero(np.diff(self._mark_free_frames(), prepend=False, append=False))
+        return [self.clip.frames[start:end] for start, end in edges.reshape(-1, 2).tolist()]
+
+    def _mark_free_frames(self) -> NDArray[np.bool_]:
+        return np.asarray(self._use_counts + self._is_bad + self._is_cut == 0)
 
     def _interpolate_samples(self, field: str) -> FrameValues:
         return self._interpolate([getattr(sample, field) for sample in self.clip.analysis.samples])
@@ -132,7 +147,7 @@ class ClipScorer:
 
     def _measure_waste(self, length: int) -> FrameValues:
         """Return, for each range, the footage that it leaves too short to use on either side."""
-        is_free = self._use_counts + self._is_bad + self._is_cut == 0
+        is_free = self._mark_free_frames()
         free_before = _count_preceding_run(is_free)[: len(is_free) - length + 1]
         free_after = _count_preceding_run(is_free[::-1])[::-1][length - 1 :]
         remainders = np.array([free_before, free_after]) / MIN_USEFUL_FRAMES

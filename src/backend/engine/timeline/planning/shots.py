@@ -7,12 +7,13 @@ from scipy.optimize import linear_sum_assignment
 
 from engine.timeline.planning.cuts import can_fill_slot
 from engine.timeline.planning.labels import find_labeled_clips
+from engine.timeline.planning.packing import separate_shots
 from engine.timeline.planning.scoring import Candidate, ClipScorer
 from engine.timeline.planning.types import SelectedClip, Shot, Slot
 
 # On the scale of scoring.py, where the fit to a line's intent is worth up to 1.
 LABEL_BONUS = 2.5
-SAME_CLIP_PENALTY = 1.2
+SAME_CLIP_PENALTY = 0.7
 SLOW_MOTION_PENALTY = 3
 SCREEN_TIME_PENALTY = 2
 VARIANT_NOISE = 0.3
@@ -31,7 +32,14 @@ def select_shots(
     selector.fill_labeled_slots()
     selector.assign_unused_clips()
     selector.fill_remaining_slots()
-    return [selector.shots[index] for index in range(len(slots))]
+    shots = [selector.shots[index] for index in range(len(slots))]
+    for clip in clips:
+        scorer = ClipScorer(clip)
+        if clip is opening.clip:
+            scorer.mark_used(shots[0])
+        for stretch in scorer.list_free_stretches():
+            shots = separate_shots(shots, clip, stretch)
+    return shots
 
 
 class _ShotSelector:
@@ -43,7 +51,8 @@ class _ShotSelector:
         self._clips = clips
         self._total_frames = sum(slot.frame_count for slot in slots)
         self._labeled_clips = [find_labeled_clips(slot.span.line.text, clips) for slot in slots]
-        self._scorers = {clip: ClipScorer(clip) for clip in clips}
+        scarcity = min(1, self._total_frames / sum(len(clip.frames) for clip in clips))
+        self._scorers = {clip: ClipScorer(clip, scarcity) for clip in clips}
         for scorer in self._scorers.values():
             scorer.add_noise(generator, VARIANT_NOISE)
 
@@ -70,20 +79,22 @@ class _ShotSelector:
         scores = np.array(
             [[self._find_candidate(index, clip).score for index in indices] for clip in self._clips]
         )
-        weights = [2 if self._is_key_slot(index) else 1 for index in indices]
+        weights = [self._get_importance(index) for index in indices]
         losses = (scores.max(axis=0) - scores[unused_rows]) * weights
         for row, column in zip(*linear_sum_assignment(losses), strict=True):
             self._fill_slot(indices[column], [self._clips[unused_rows[row]]])
 
     def fill_remaining_slots(self) -> None:
-        for index in sorted(self._list_empty_indices(), key=self._is_key_slot, reverse=True):
+        for index in sorted(self._list_empty_indices(), key=self._get_importance, reverse=True):
             self._fill_slot(index, self._clips)
 
-    def _is_key_slot(self, index: int) -> bool:
-        """The shots under the product's name and the end card matter most."""
+    def _get_importance(self, index: int) -> int:
+        """The shots under the name and the end card matter most, then each line's first shot."""
         slot = self._slots[index]
         is_name_shot = slot.span.line.shot_intent == "product" and slot.offset == 0
-        return is_name_shot or index == len(self._slots) - 1
+        if is_name_shot or index == len(self._slots) - 1:
+            return 3
+        return 2 if slot.offset == 0 else 1
 
     def _list_empty_indices(self) -> list[int]:
         return [index for index in range(len(self._slots)) if index not in self.shots]

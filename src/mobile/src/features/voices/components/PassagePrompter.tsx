@@ -1,0 +1,107 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check'
+import {
+  type ComponentRef,
+  type PropsWithChildren,
+  useEffect,
+  useRef,
+  useState,
+} from 'react'
+import { useTranslation } from 'react-i18next'
+import { ScrollView, StyleSheet, View } from 'react-native'
+import { useReducedMotion } from 'react-native-reanimated'
+import { useConfig } from '@/api/useConfig'
+import { AppText } from '@/components/AppText'
+import { fonts, spacing } from '@/components/theme'
+import { useColors } from '@/components/useColors'
+import { getPassagePosition } from '../utils/passage'
+
+// The share of the viewport kept above the current sentence, for slower readers.
+const READ_TEXT_SHARE = 0.35
+
+type PassagePrompterProps = PropsWithChildren<{ elapsedMs: number }>
+
+/** The passage, which scrolls at a reading pace until the user scrolls it. `children` go above it. */
+export function PassagePrompter({ elapsedMs, children }: PassagePrompterProps) {
+  const { t } = useTranslation('voices')
+  const colors = useColors()
+  const passage = useConfig().enrolment_passage
+  const isMotionReduced = useReducedMotion()
+  const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null)
+  const isScrolledByUser = useRef(false)
+  const [contentHeight, setContentHeight] = useState(0)
+  const [viewportHeight, setViewportHeight] = useState(0)
+  const { readText, currentText, unreadText } = getPassagePosition(
+    passage,
+    elapsedMs
+  )
+  const hasStarted = elapsedMs > 0
+  const scrollOffset = Math.max(
+    0,
+    (contentHeight * readText.length) / passage.length -
+      viewportHeight * READ_TEXT_SHARE
+  )
+
+  useEffect(() => {
+    isScrolledByUser.current = false
+  }, [hasStarted])
+
+  useEffect(() => {
+    if (!isScrolledByUser.current) {
+      scrollRef.current?.scrollTo({
+        y: scrollOffset,
+        animated: hasStarted && !isMotionReduced,
+      })
+    }
+  }, [scrollOffset, hasStarted, isMotionReduced])
+
+  return (
+    <View style={styles.container}>
+      {children ?? (
+        <View style={styles.instruction}>
+          <CircleCheck size={16} color={colors.accent} />
+          <AppText
+            variant="secondary"
+            color="textSecondary"
+            style={styles.instructionText}
+          >
+            {t('passage.instruction')}
+          </AppText>
+        </View>
+      )}
+      <ScrollView
+        ref={scrollRef}
+        focusable
+        onLayout={({ nativeEvent }) =>
+          setViewportHeight(nativeEvent.layout.height)
+        }
+        onContentSizeChange={(_, height) => setContentHeight(height)}
+        onScrollBeginDrag={() => {
+          isScrolledByUser.current = true
+        }}
+      >
+        <AppText color="textSecondary" style={styles.passage}>
+          {readText}
+          <AppText style={styles.passage}>{currentText}</AppText>
+          {unreadText}
+        </AppText>
+      </ScrollView>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flex: 1,
+    gap: spacing.lg,
+    paddingTop: spacing.xs,
+    paddingHorizontal: spacing.xl,
+  },
+  instruction: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  instructionText: { flex: 1 },
+  passage: {
+    fontFamily: fonts.semiBold,
+    fontSize: 24,
+    lineHeight: 35,
+    letterSpacing: -0.3,
+  },
+})

@@ -1,0 +1,98 @@
+import { useEffect, useEffectEvent, useRef, useState } from 'react'
+import { usePermission } from '@/features/permissions/usePermission'
+import { useServices } from '@/services/ServicesContext'
+import type { AudioRecorderProgress, LocalFile } from '@/services/types'
+import { useKeepAwake } from '@/services/useKeepAwake'
+
+type RecorderState =
+  | { status: 'idle' | 'starting' | 'recording' | 'stopping' | 'failed' }
+  | { status: 'recorded'; file: LocalFile }
+
+const NO_PROGRESS = { elapsedMs: 0, levels: [] as number[] }
+
+export type VoiceRecorder = ReturnType<typeof useVoiceRecorder>
+
+/** Records one take at a time. It stops at `maxDurationMs` or when the app is left. */
+export function useVoiceRecorder(maxDurationMs: number) {
+  const { appState, audioRecorder, files } = useServices()
+  const microphone = usePermission('microphone')
+  const [state, setState] = useState<RecorderState>({ status: 'idle' })
+  const [progress, setProgress] = useState(NO_PROGRESS)
+  // A tap, the time limit and leaving the app can all ask to stop before a re-render.
+  const canStop = useRef(false)
+  const isRecording = state.status === 'recording'
+  const file = state.status === 'recorded' ? state.file : null
+  useKeepAwake(isRecording)
+
+  function addProgress({ elapsedMs, level }: AudioRecorderProgress) {
+    setProgress(({ levels }) => ({ elapsedMs, levels: [...levels, level] }))
+    if (elapsedMs >= maxDurationMs) {
+      void stopRecording()
+    }
+  }
+
+  async function startRecording() {
+    setState({ status: 'starting' })
+    setProgress(NO_PROGRESS)
+    try {
+      if (!(await microphone.request())) {
+        setState({ status: 'idle' })
+        return
+      }
+      await audioRecorder.startRecording(addProgress)
+      canStop.current = true
+      setState({ status: 'recording' })
+    } catch {
+      setState({ status: 'failed' })
+    }
+  }
+
+  async function stopRecording() {
+    if (!canStop.current) {
+      return
+    }
+    canStop.current = false
+    setState({ status: 'stopping' })
+    try {
+      setState({
+        status: 'recorded',
+        file: await audioRecorder.stopRecording(),
+      })
+    } catch {
+      setState({ status: 'failed' })
+    }
+  }
+
+  function discardRecording() {
+    setState({ status: 'idle' })
+    setProgress(NO_PROGRESS)
+  }
+
+  const stopAutomatically = useEffectEvent(() => void stopRecording())
+  useEffect(
+    () =>
+      appState.subscribe((isForeground) => {
+        if (!isForeground) {
+          stopAutomatically()
+        }
+      }),
+    [appState]
+  )
+
+  useEffect(() => () => void audioRecorder.cancelRecording(), [audioRecorder])
+  useEffect(
+    () => (file ? () => void files.remove(file.path) : undefined),
+    [file, files]
+  )
+
+  return {
+    status: state.status,
+    hasRecording: state.status !== 'idle' && state.status !== 'failed',
+    file,
+    ...progress,
+    isMicrophoneDenied: microphone.isDenied,
+    startRecording,
+    stopRecording,
+    discardRecording,
+  }
+}

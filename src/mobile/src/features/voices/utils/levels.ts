@@ -1,0 +1,35 @@
+// The recorder reports ten levels a second, from 0 (-60 dBFS) to 1 (full scale).
+const VERDICT_LEVEL_COUNT = 15
+const MIN_GOOD_LEVEL = 0.35
+const CLIPPING_LEVEL = 0.99
+
+export type LevelVerdict = 'quiet' | 'good' | 'loud'
+
+/** Judges the last moments of a recording. Returns null until there are enough. */
+export function judgeLevels(levels: number[]): LevelVerdict | null {
+  if (levels.length < VERDICT_LEVEL_COUNT) {
+    return null
+  }
+  const peakLevel = Math.max(...levels.slice(-VERDICT_LEVEL_COUNT))
+  if (peakLevel >= CLIPPING_LEVEL) {
+    return 'loud'
+  }
+  return peakLevel < MIN_GOOD_LEVEL ? 'quiet' : 'good'
+}
+
+/** Returns the newest `count` levels, padded at the start with silence. */
+export function getRecentLevels(levels: number[], count: number): number[] {
+  return [...Array<number>(count).fill(0), ...levels].slice(levels.length)
+}
+
+/** A speech-like shape for artwork and playback indicators. */
+export const DECORATIVE_LEVELS = Array.from(
+  { length: 67 },
+  (_, index) =>
+    0.12 + 0.88 * Math.abs(Math.sin(index * 1.7) * Math.cos(index * 0.37))
+)
+
+/** Levels are in decibels, which would draw speech as a nearly flat block. */
+export function getBarHeight(level: number): number {
+  return level ** 3
+}

@@ -14,6 +14,7 @@ const MAX_PAGE_COUNT = 4
 const WRITE_INTERVAL_MS = 500
 
 type Storage = Pick<KeyValueStorage, 'getItem' | 'setItem' | 'removeItem'>
+type PersistedQuery = PersistedClient['clientState']['queries'][number]
 
 function isPaged(data: unknown): data is InfiniteData<unknown> {
   return typeof data === 'object' && data !== null && 'pageParams' in data
@@ -29,9 +30,14 @@ function truncatePages(data: unknown): unknown {
   }
 }
 
+function getLastUseTimeMs({ queryHash, state }: PersistedQuery): number {
+  const isInUse = queryClient.getQueryCache().get(queryHash)?.isActive()
+  return isInUse ? Number.MAX_SAFE_INTEGER : state.dataUpdatedAt
+}
+
 function serializeRecentQueries(client: PersistedClient): string {
   const queries = [...client.clientState.queries]
-    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+    .sort((a, b) => getLastUseTimeMs(b) - getLastUseTimeMs(a))
     .slice(0, MAX_QUERY_COUNT)
     .map((query) => ({
       ...query,

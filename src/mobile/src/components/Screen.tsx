@@ -18,6 +18,7 @@ type ScreenProps = PropsWithChildren<{
   header?: ReactNode
   /** Pinned at the bottom, above the keyboard. Holds the primary action. */
   footer?: ReactNode
+  hasFooterDivider?: boolean
   /** Set to false for a list or a fixed layout, which then gets no margins. */
   isScrollable?: boolean
   contentStyle?: StyleProp<ViewStyle>
@@ -27,6 +28,7 @@ type ScreenProps = PropsWithChildren<{
 export function Screen({
   header,
   footer,
+  hasFooterDivider = true,
   isScrollable = true,
   contentStyle,
   children,
@@ -65,7 +67,13 @@ export function Screen({
             <View style={[styles.fill, contentStyle]}>{children}</View>
           )}
           {footer ? (
-            <View style={[styles.footer, { borderColor: colors.border }]}>
+            <View
+              style={[
+                styles.footer,
+                hasFooterDivider && styles.divider,
+                { borderColor: colors.border },
+              ]}
+            >
               {footer}
             </View>
           ) : null}
@@ -88,6 +96,6 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
-    borderTopWidth: 1,
   },
+  divider: { borderTopWidth: 1 },
 })

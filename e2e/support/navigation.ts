@@ -1,0 +1,31 @@
+import type { Locator, Page } from '@playwright/test'
+import { SAMPLE_PRODUCT, type Seller } from './seller'
+
+export function getButton(
+  scope: Page | Locator,
+  name: string | RegExp
+): Locator {
+  return scope.getByRole('button', { name, exact: true })
+}
+
+export function getAdCard(page: Page, adNumber = 1): Locator {
+  return page.getByRole('group', { name: `Ad ${adNumber}` })
+}
+
+/** Signs in through the app's own screens and waits for Home. */
+export async function signIn(page: Page, seller: Seller): Promise<void> {
+  await page.goto('/')
+  await page.getByRole('textbox', { name: 'Email address' }).fill(seller.email)
+  await getButton(page, 'Email me a code').click()
+  const codeInput = page.getByRole('textbox', { name: 'Six-digit code' })
+  await codeInput.waitFor()
+  await codeInput.fill(await seller.getSignInCode())
+  await getButton(page, 'Create an ad').waitFor()
+}
+
+export async function openProject(
+  page: Page,
+  productName = SAMPLE_PRODUCT.name
+): Promise<void> {
+  await getButton(page, new RegExp(`${productName} \\d ads? ·`)).click()
+}

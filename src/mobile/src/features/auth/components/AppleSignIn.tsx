@@ -1,0 +1,40 @@
+import { useMutation } from '@tanstack/react-query'
+import { signInWithApple } from '@/api/generated/endpoints'
+import { ErrorBanner } from '@/components/ErrorBanner'
+import { useServices } from '@/services/ServicesContext'
+import type { Services } from '@/services/types'
+import { startSession } from '../session'
+
+async function runAppleSignIn(services: Services): Promise<void> {
+  const credential = await services.appleAuth.signIn()
+  if (!credential) {
+    return
+  }
+  const session = await signInWithApple({
+    identity_token: credential.identityToken,
+    nonce: credential.nonce,
+    authorization_code: credential.authorizationCode,
+  })
+  await startSession(services, session)
+}
+
+export function AppleSignIn() {
+  const services = useServices()
+  const signIn = useMutation({ mutationFn: () => runAppleSignIn(services) })
+  if (!services.appleAuth.isSupported) {
+    return null
+  }
+
+  function handlePress(): void {
+    if (!signIn.isPending) {
+      signIn.mutate()
+    }
+  }
+
+  return (
+    <>
+      <services.appleAuth.Button onPress={handlePress} />
+      <ErrorBanner error={signIn.error} />
+    </>
+  )
+}

@@ -1,0 +1,92 @@
+import {
+  getGetAccountQueryKey,
+  getGetConfigQueryKey,
+} from '@/api/generated/endpoints'
+import type { Session } from '@/api/generated/model'
+import { persistQueries } from '@/api/persistQueries'
+import { queryClient } from '@/api/queryClient'
+import { setCredentials } from '@/api/sendRequest'
+import type { Services, Unsubscribe } from '@/services/types'
+import { openAccountStorage } from './accountStorage'
+import { loadAccountStores } from './accountStore'
+import { useSessionStore } from './sessionStore'
+
+export const ACCOUNT_ID_KEY = 'accountId'
+
+let stopPersistingQueries: Unsubscribe | undefined
+
+async function openAccount(
+  services: Services,
+  token: string,
+  accountId: string
+): Promise<void> {
+  const accountStorage = openAccountStorage(services.storage, accountId)
+  loadAccountStores(accountStorage)
+  stopPersistingQueries = await persistQueries(
+    accountStorage,
+    services.appVersion
+  )
+  setCredentials({
+    token,
+    onUnauthorized: () => void endSession(services, { hasExpired: true }),
+  })
+}
+
+/** Removes the account from memory. Its stored data stays on the device. */
+function closeAccount(): void {
+  setCredentials(null)
+  stopPersistingQueries?.()
+  loadAccountStores(null)
+  const [configUrl] = getGetConfigQueryKey()
+  queryClient.removeQueries({
+    predicate: ({ queryKey }) => queryKey[0] !== configUrl,
+  })
+}
+
+export async function restoreSession(services: Services): Promise<void> {
+  // The keychain outlives a reinstall, so a token counts only with its account id.
+  const accountId = services.storage.getItem(ACCOUNT_ID_KEY)
+  // A Keystore entry becomes unreadable when the device is restored from a backup.
+  const token = await services.tokenStorage.getToken().catch(() => null)
+  if (!token || !accountId) {
+    useSessionStore.setState({
+      session: { status: 'signedOut', hasExpired: false },
+    })
+    return
+  }
+  await openAccount(services, token, accountId)
+  useSessionStore.setState({ session: { status: 'signedIn', accountId } })
+}
+
+/** Undoes `restoreSession` when the root component unmounts. */
+export function suspendSession(): void {
+  useSessionStore.setState({ session: { status: 'restoring' } })
+  closeAccount()
+}
+
+export async function startSession(
+  services: Services,
+  { token, user }: Session
+): Promise<void> {
+  await services.tokenStorage.setToken(token)
+  services.storage.setItem(ACCOUNT_ID_KEY, user.id)
+  await openAccount(services, token, user.id)
+  queryClient.setQueryData(getGetAccountQueryKey(), user)
+  useSessionStore.setState({
+    session: { status: 'signedIn', accountId: user.id },
+  })
+}
+
+/** Returns to Sign-in. Queued footage and drafts wait for the same account. */
+export async function endSession(
+  services: Services,
+  { hasExpired = false } = {}
+): Promise<void> {
+  useSessionStore.setState({ session: { status: 'signedOut', hasExpired } })
+  closeAccount()
+  services.storage.removeItem(ACCOUNT_ID_KEY)
+  await Promise.all([
+    services.tokenStorage.clearToken(),
+    services.push.unregister(),
+  ])
+}

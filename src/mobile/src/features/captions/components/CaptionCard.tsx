@@ -1,0 +1,109 @@
+import Copy from 'lucide-react-native/icons/copy'
+import Sparkles from 'lucide-react-native/icons/sparkles'
+import Undo2 from 'lucide-react-native/icons/undo-2'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, TextInput, View } from 'react-native'
+import type { Ad } from '@/api/generated/model'
+import { useConfig } from '@/api/useConfig'
+import { AppText, typography } from '@/components/AppText'
+import { Banner } from '@/components/Banner'
+import { Card } from '@/components/Card'
+import { ErrorBanner } from '@/components/ErrorBanner'
+import { IconButton } from '@/components/IconButton'
+import { spacing } from '@/components/theme'
+import { showToast } from '@/components/toast'
+import { useColors } from '@/components/useColors'
+import { ChargeButton } from '@/features/credits/components/ChargeButton'
+import { useServices } from '@/services/ServicesContext'
+import { useCaption } from '../hooks/useCaption'
+
+export function CaptionCard({ ad }: { ad: Ad }) {
+  const { t } = useTranslation('finish')
+  const colors = useColors()
+  const { clipboard } = useServices()
+  const { limits, prices } = useConfig()
+  const caption = useCaption(ad)
+
+  function copyCaption(): void {
+    clipboard.setText(caption.text)
+    showToast(t('caption.copied'))
+  }
+
+  return (
+    <Card style={styles.card}>
+      <TextInput
+        aria-label={t('caption.label')}
+        value={caption.text}
+        onChangeText={caption.setText}
+        readOnly={caption.isGenerating}
+        placeholder={t('caption.placeholder')}
+        placeholderTextColor={colors.textSecondary}
+        maxLength={limits.caption_max_length}
+        keyboardAppearance="dark"
+        multiline
+        style={[typography.body, styles.input, { color: colors.text }]}
+      />
+      {caption.hasJobFailed && (
+        <Banner tone="error" message={t('caption.failed')} />
+      )}
+      <ErrorBanner error={caption.error} />
+      <View style={styles.toolbar}>
+        <AppText
+          variant="secondary"
+          color="textSecondary"
+          isTabular
+          style={styles.counter}
+        >
+          {t('caption.length', {
+            length: caption.text.length,
+            maxLength: limits.caption_max_length,
+          })}
+        </AppText>
+        {caption.undoGeneration && (
+          <IconButton
+            icon={Undo2}
+            variant="tonal"
+            label={t('caption.undo')}
+            onPress={caption.undoGeneration}
+          />
+        )}
+        <IconButton
+          icon={Copy}
+          variant="tonal"
+          label={t('caption.copy')}
+          onPress={copyCaption}
+          isDisabled={!caption.text}
+        />
+        <ChargeButton
+          label={t('caption.generate')}
+          icon={Sparkles}
+          variant="secondary"
+          size="small"
+          creditAmount={prices.caption_credits}
+          onPress={caption.generateText}
+          isLoading={caption.isGenerating}
+        />
+      </View>
+    </Card>
+  )
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.sm },
+  input: {
+    minHeight: 60,
+    maxHeight: 140,
+    padding: 0,
+    textAlignVertical: 'top',
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  toolbar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: spacing.xs,
+  },
+  counter: { flexGrow: 1 },
+})

@@ -1,0 +1,24 @@
+import { useTranslation } from 'react-i18next'
+import { Button, type ButtonProps } from '@/components/Button'
+import { useAccount } from '@/features/auth/useAccount'
+import { useAppNavigation } from '@/navigation/useAppNavigation'
+
+/** A priced action. When the balance does not cover it, it opens the Store. */
+export function ChargeButton(props: ButtonProps & { creditAmount: number }) {
+  const { t } = useTranslation()
+  const navigation = useAppNavigation()
+  const balance = useAccount().credit_balance
+  if (props.isLoading || props.creditAmount <= balance) {
+    return <Button {...props} requiresNetwork />
+  }
+  return (
+    <Button
+      {...props}
+      label={t('getCredits')}
+      onPress={() =>
+        navigation.navigate('Store', { requiredCredits: props.creditAmount })
+      }
+      requiresNetwork
+    />
+  )
+}

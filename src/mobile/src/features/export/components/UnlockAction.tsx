@@ -1,0 +1,82 @@
+import { useTranslation } from 'react-i18next'
+import type { Ad } from '@/api/generated/model'
+import { AppText } from '@/components/AppText'
+import { Button } from '@/components/Button'
+import { ErrorBanner } from '@/components/ErrorBanner'
+import { ChargeButton } from '@/features/credits/components/ChargeButton'
+import type { AdRender } from '@/features/editor/hooks/useAdRender'
+import { AdProgress } from '@/features/projects/components/AdProgress'
+import { isAdRunning } from '@/features/projects/utils/adStatus'
+import { useAppNavigation } from '@/navigation/useAppNavigation'
+
+type UnlockActionProps = { ad: Ad; render: AdRender }
+
+/** Says why the ad cannot be exported yet and offers the next step. */
+export function UnlockAction({ ad, render }: UnlockActionProps) {
+  const { t } = useTranslation(['finish', 'projects'])
+  const navigation = useAppNavigation()
+
+  if (isAdRunning(ad)) {
+    return <AdProgress ad={ad} />
+  }
+  if (render.hasUnrenderedEdits) {
+    return (
+      <>
+        <AppText
+          variant="secondary"
+          color={ad.error_code ? 'error' : 'textSecondary'}
+          align="center"
+        >
+          {ad.error_code
+            ? t('projects:rerenderFailed', { errorCode: ad.error_code })
+            : t('outdated')}
+        </AppText>
+        <ErrorBanner error={render.error} />
+        <RenderAction ad={ad} render={render} />
+      </>
+    )
+  }
+  return (
+    <>
+      <AppText variant="secondary" color="textSecondary" align="center">
+        {t('lockedUntilApproved')}
+      </AppText>
+      <Button
+        label={t('reviewScript')}
+        onPress={() =>
+          navigation.navigate('ScriptReview', { adId: ad.id }, { pop: true })
+        }
+      />
+    </>
+  )
+}
+
+function RenderAction({ ad, render }: UnlockActionProps) {
+  const { t } = useTranslation('finish')
+  const navigation = useAppNavigation()
+  const buttonProps = {
+    onPress: render.startRender,
+    isLoading: render.isStarting,
+  }
+
+  if (!render.canRender) {
+    return (
+      <Button
+        label={t('openEditor')}
+        onPress={() =>
+          navigation.navigate('Editor', { adId: ad.id }, { pop: true })
+        }
+      />
+    )
+  }
+  if (render.creditAmount > 0) {
+    return (
+      <ChargeButton
+        {...buttonProps}
+        label={t('render')}
+        creditAmount={render.creditAmount}
+      />
+    )
+  }
+  return <Button {...buttonProps} label={t('renderFree')} requiresNetwork />
+}

@@ -1,0 +1,53 @@
+import { queryOptions } from '@tanstack/react-query'
+import { hasErrorCode } from '@/api/ApiError'
+import { getGetProjectQueryKey, getProject } from '@/api/generated/endpoints'
+import type { Project } from '@/api/generated/model'
+import { invalidateUrls, queryClient } from '@/api/queryClient'
+import { isProjectRunning } from '../utils/adStatus'
+import {
+  findListedProject,
+  projectListQueryOptions,
+  updateListedProjects,
+} from './projectList'
+
+export const POLL_INTERVAL_MS = 1500
+
+/** Fetches a project and brings the other cached records in line with it. */
+async function fetchProject(projectId: string): Promise<Project> {
+  const project = await getProject(projectId)
+  const listedProject = findListedProject(projectId)
+  if (!listedProject) {
+    void queryClient.invalidateQueries(projectListQueryOptions, {
+      cancelRefetch: false,
+    })
+    void invalidateUrls('/account')
+    return project
+  }
+  updateListedProjects((projects) =>
+    projects.map((other) => (other.id === projectId ? project : other))
+  )
+  const changedAds = project.ads.filter(
+    (ad, index) => ad.state !== listedProject.ads[index].state
+  )
+  if (changedAds.length > 0) {
+    // A failed ad changes the balance.
+    void invalidateUrls('/account', ...changedAds.map((ad) => `/ads/${ad.id}`))
+  }
+  return project
+}
+
+/** Polls while an ad of the project is running and the app is in the foreground. */
+export function getProjectQueryOptions(projectId: string) {
+  return queryOptions({
+    queryKey: getGetProjectQueryKey(projectId),
+    queryFn: () => fetchProject(projectId),
+    initialData: () => findListedProject(projectId),
+    staleTime: 0,
+    refetchInterval: ({ state }) =>
+      state.data &&
+      isProjectRunning(state.data) &&
+      !hasErrorCode(state.error, 'not_found')
+        ? POLL_INTERVAL_MS
+        : false,
+  })
+}

@@ -1,0 +1,36 @@
+import { infiniteQueryOptions } from '@tanstack/react-query'
+import {
+  getListProjectsQueryKey,
+  listProjects,
+} from '@/api/generated/endpoints'
+import type { Project } from '@/api/generated/model'
+import { cursorPagination, flattenPages } from '@/api/pagination'
+import { queryClient } from '@/api/queryClient'
+
+export const projectListQueryOptions = infiniteQueryOptions({
+  ...cursorPagination,
+  queryKey: getListProjectsQueryKey(),
+  queryFn: ({ pageParam }) => listProjects({ cursor: pageParam }),
+})
+
+export function findListedProject(projectId: string): Project | undefined {
+  const data = queryClient.getQueryData(projectListQueryOptions.queryKey)
+  return data && flattenPages(data).find(({ id }) => id === projectId)
+}
+
+/** Changes the cached list in place, which avoids refetching all its pages. */
+export function updateListedProjects(
+  update: (projects: Project[]) => Project[]
+): void {
+  queryClient.setQueryData(
+    projectListQueryOptions.queryKey,
+    (data) =>
+      data && {
+        ...data,
+        pages: data.pages.map((page) => ({
+          ...page,
+          results: update(page.results),
+        })),
+      }
+  )
+}

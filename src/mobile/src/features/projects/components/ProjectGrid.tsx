@@ -1,0 +1,83 @@
+import { FlashList } from '@shopify/flash-list'
+import Play from 'lucide-react-native/icons/play'
+import { type PropsWithChildren, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { invalidateUrls } from '@/api/queryClient'
+import { EmptyState } from '@/components/EmptyState'
+import { QueryFallback } from '@/components/QueryFallback'
+import { SectionHeader } from '@/components/SectionHeader'
+import { Spinner } from '@/components/Spinner'
+import { spacing } from '@/components/theme'
+import { useProjects } from '../hooks/useProjects'
+import { ProjectGridSkeleton, ProjectTile, TILE_MARGIN } from './ProjectTile'
+
+/** The paged list of projects. `children` scroll with it, above the first row. */
+export function ProjectGrid({ children }: PropsWithChildren) {
+  const { t } = useTranslation('projects')
+  const query = useProjects()
+  const [isRefreshing, setIsRefreshing] = useState(false)
+  const hasRows = Boolean(query.data?.length) || query.isLoading
+
+  async function refreshProjects(): Promise<void> {
+    setIsRefreshing(true)
+    await invalidateUrls('/projects', '/account')
+    setIsRefreshing(false)
+  }
+
+  return (
+    <FlashList
+      data={query.data}
+      numColumns={2}
+      keyExtractor={(project) => project.id}
+      renderItem={({ item }) => <ProjectTile project={item} />}
+      onEndReached={() =>
+        query.hasNextPage &&
+        query.fetchNextPage({ cancelRefetch: !query.isFetchingNextPage })
+      }
+      onEndReachedThreshold={2}
+      onRefresh={refreshProjects}
+      refreshing={isRefreshing}
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={styles.content}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          {children}
+          {hasRows && (
+            <SectionHeader
+              variant="title"
+              title={t('home.projects')}
+              style={styles.title}
+            />
+          )}
+        </View>
+      }
+      ListEmptyComponent={
+        <View style={!hasRows && styles.emptyState}>
+          {query.data ? (
+            <EmptyState
+              icon={Play}
+              title={t('home.emptyTitle')}
+              message={t('home.emptyMessage')}
+            />
+          ) : (
+            <QueryFallback query={query} skeleton={<ProjectGridSkeleton />} />
+          )}
+        </View>
+      }
+      ListFooterComponent={query.isFetchingNextPage ? <Spinner /> : null}
+    />
+  )
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.lg - TILE_MARGIN },
+  header: {
+    gap: spacing.md,
+    paddingHorizontal: TILE_MARGIN,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.md,
+  },
+  title: { marginTop: spacing.xs },
+  emptyState: { paddingTop: '12%' },
+})

@@ -1,0 +1,78 @@
+import Check from 'lucide-react-native/icons/check'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import type { AdSummary } from '@/api/generated/model'
+import { AppText } from '@/components/AppText'
+import { Badge } from '@/components/Badge'
+import { Button } from '@/components/Button'
+import { FadeIn } from '@/components/FadeIn'
+import { useAppNavigation } from '@/navigation/useAppNavigation'
+import { formatRelativeDate } from '@/utils/formatTime'
+
+export function ReadyAdActions({ ad }: { ad: AdSummary }) {
+  const { t } = useTranslation(['projects', 'common'])
+  const navigation = useAppNavigation()
+  const params = { adId: ad.id }
+
+  return (
+    <FadeIn style={styles.container}>
+      {ad.error_code ? (
+        <AppText variant="secondary" color="error">
+          {t('rerenderFailed', { errorCode: ad.error_code })}
+        </AppText>
+      ) : null}
+      {ad.exported_at ? (
+        <AppText variant="secondary" color="textSecondary">
+          {t('exported', { date: formatRelativeDate(ad.exported_at) })}
+        </AppText>
+      ) : null}
+      <View style={styles.row}>
+        <ReadyAdBadge ad={ad} />
+        <View style={styles.buttons}>
+          <Button
+            label={t('common:edit')}
+            variant="secondary"
+            size="small"
+            onPress={() => navigation.navigate('Editor', params)}
+          />
+          {ad.script_approved ? (
+            <Button
+              label={t('share')}
+              size="small"
+              onPress={() => navigation.navigate('Finish', params)}
+            />
+          ) : (
+            <Button
+              label={t('reviewScript')}
+              size="small"
+              onPress={() => navigation.navigate('ScriptReview', params)}
+            />
+          )}
+        </View>
+      </View>
+    </FadeIn>
+  )
+}
+
+function ReadyAdBadge({ ad }: { ad: AdSummary }) {
+  const { t } = useTranslation('projects')
+  if (ad.is_render_outdated) {
+    return <Badge tone="warning" label={t('edited')} />
+  }
+  if (ad.script_approved) {
+    return <Badge tone="accent" icon={Check} label={t('approved')} />
+  }
+  return <Badge label={t('states.ready')} />
+}
+
+const styles = StyleSheet.create({
+  container: { gap: 6 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: 6,
+  },
+  buttons: { flexDirection: 'row', flexShrink: 1, gap: 6 },
+})

@@ -1,0 +1,30 @@
+import type { UseQueryResult } from '@tanstack/react-query'
+import { hasErrorCode } from '@/api/ApiError'
+import { useGetAd } from '@/api/generated/endpoints'
+import type { Ad } from '@/api/generated/model'
+import { POLL_INTERVAL_MS } from '../api/projectDetail'
+import { isAdRunning } from '../utils/adStatus'
+
+function hasRunningJob(ad: Ad): boolean {
+  return (
+    isAdRunning(ad) ||
+    ad.caption_state === 'queued' ||
+    ad.caption_state === 'running' ||
+    ad.voice_lines.some((line) => line.state === 'pending')
+  )
+}
+
+/** Polls while a job of the ad is running and the app is in the foreground. */
+export function useAd(adId: string): UseQueryResult<Ad> {
+  return useGetAd(adId, {
+    query: {
+      staleTime: 0,
+      refetchInterval: ({ state }) =>
+        state.data &&
+        hasRunningJob(state.data) &&
+        !hasErrorCode(state.error, 'not_found')
+          ? POLL_INTERVAL_MS
+          : false,
+    },
+  })
+}

@@ -1,0 +1,70 @@
+import Clapperboard from 'lucide-react-native/icons/clapperboard'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
+import type { Ad } from '@/api/generated/model'
+import { Button } from '@/components/Button'
+import { EmptyState } from '@/components/EmptyState'
+import { QueryFallback } from '@/components/QueryFallback'
+import { Screen } from '@/components/Screen'
+import { ScreenHeader } from '@/components/ScreenHeader'
+import { Skeleton } from '@/components/Skeleton'
+import { RenderedAd } from '@/features/export/components/RenderedAd'
+import { AdProgress } from '@/features/projects/components/AdProgress'
+import { useAd } from '@/features/projects/hooks/useAd'
+import { isAdRunning } from '@/features/projects/utils/adStatus'
+import type { ScreenProps } from '@/navigation/types'
+import { useAppNavigation } from '@/navigation/useAppNavigation'
+
+export function FinishScreen({ route }: ScreenProps<'Finish'>) {
+  const { t } = useTranslation('finish')
+  const query = useAd(route.params.adId)
+  const ad = query.data
+  if (ad?.video_url) {
+    return <RenderedAd key={ad.id} ad={ad} videoUrl={ad.video_url} />
+  }
+  const skeleton = (
+    <>
+      <Skeleton style={styles.playerSkeleton} />
+      <Skeleton style={styles.captionSkeleton} />
+    </>
+  )
+  return (
+    <Screen
+      header={<ScreenHeader title={t('titleLocked')} />}
+      footer={ad && isAdRunning(ad) && <AdProgress ad={ad} />}
+    >
+      {ad ? (
+        <MissingVideo ad={ad} />
+      ) : (
+        <QueryFallback query={query} skeleton={skeleton} />
+      )}
+    </Screen>
+  )
+}
+
+function MissingVideo({ ad }: { ad: Ad }) {
+  const { t } = useTranslation('finish', { keyPrefix: 'noVideo' })
+  const navigation = useAppNavigation()
+  const status = isAdRunning(ad) ? 'running' : 'failed'
+  return (
+    <EmptyState
+      icon={Clapperboard}
+      title={t(`${status}Title`)}
+      message={t(`${status}Message`)}
+    >
+      <Button
+        label={t('action')}
+        variant="secondary"
+        size="small"
+        onPress={() =>
+          navigation.popTo('Project', { projectId: ad.project_id })
+        }
+      />
+    </EmptyState>
+  )
+}
+
+const styles = StyleSheet.create({
+  playerSkeleton: { alignSelf: 'center', width: '66%', aspectRatio: 9 / 16 },
+  captionSkeleton: { height: 136 },
+})

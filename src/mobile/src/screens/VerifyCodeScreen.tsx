@@ -1,0 +1,103 @@
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
+import { getErrorMessage } from '@/api/errorMessages'
+import {
+  useRequestSignInCode,
+  useVerifySignInCode,
+} from '@/api/generated/endpoints'
+import { AppText } from '@/components/AppText'
+import { Button } from '@/components/Button'
+import { ErrorBanner } from '@/components/ErrorBanner'
+import { Screen } from '@/components/Screen'
+import { ScreenHeader } from '@/components/ScreenHeader'
+import { spacing } from '@/components/theme'
+import { showToast } from '@/components/toast'
+import { CODE_LENGTH, CodeInput } from '@/features/auth/components/CodeInput'
+import { startSession } from '@/features/auth/session'
+import type { ScreenProps } from '@/navigation/types'
+import { useServices } from '@/services/ServicesContext'
+import { useCountdown } from '@/utils/useCountdown'
+
+const RESEND_DELAY_SEC = 30
+
+export function VerifyCodeScreen({ route }: ScreenProps<'VerifyCode'>) {
+  const { email } = route.params
+  const { t } = useTranslation('auth')
+  const services = useServices()
+  const [code, setCode] = useState('')
+  const { remainingSec, restart } = useCountdown(RESEND_DELAY_SEC)
+
+  const verification = useVerifySignInCode({
+    mutation: {
+      onSuccess: (session) => startSession(services, session),
+      onError: () => services.haptics.trigger('error'),
+    },
+  })
+  const codeRequest = useRequestSignInCode({
+    mutation: {
+      onSuccess: () => {
+        changeCode('')
+        restart()
+        showToast(t('codeResent'))
+      },
+    },
+  })
+
+  function changeCode(newCode: string): void {
+    if (verification.isPending || newCode === code) {
+      return
+    }
+    setCode(newCode)
+    verification.reset()
+    if (newCode.length === CODE_LENGTH) {
+      verification.mutate({ data: { email, code: newCode } })
+    }
+  }
+
+  return (
+    <Screen
+      header={<ScreenHeader />}
+      hasFooterDivider={false}
+      footer={
+        <Button
+          label={t('signIn')}
+          onPress={() => verification.mutate({ data: { email, code } })}
+          isDisabled={code.length < CODE_LENGTH}
+          isLoading={verification.isPending}
+          requiresNetwork
+        />
+      }
+    >
+      <AppText role="heading" variant="title">
+        {t('checkEmail')}
+      </AppText>
+      <AppText color="textSecondary" style={styles.instruction}>
+        {t('codeSent', { email })}
+      </AppText>
+      <CodeInput
+        code={code}
+        onChange={changeCode}
+        hasError={verification.isError}
+      />
+      {verification.isError && (
+        <AppText role="alert" aria-live="polite" color="error">
+          {getErrorMessage(verification.error)}
+        </AppText>
+      )}
+      <Button
+        label={remainingSec > 0 ? t('resendIn', { remainingSec }) : t('resend')}
+        variant="text"
+        size="small"
+        onPress={() => codeRequest.mutate({ data: { email } })}
+        isDisabled={remainingSec > 0}
+        isLoading={codeRequest.isPending}
+      />
+      <ErrorBanner error={codeRequest.error} />
+    </Screen>
+  )
+}
+
+const styles = StyleSheet.create({
+  instruction: { marginBottom: spacing.md },
+})

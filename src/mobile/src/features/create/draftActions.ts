@@ -1,4 +1,6 @@
 import { v4 as createUuid } from 'uuid'
+import type { Clip } from '@/api/generated/model'
+import { cacheClip } from '@/features/clips/clipCache'
 import { removeProductEdit } from '@/features/products/productEditStore'
 import { setUnsentImage } from '@/features/products/productImage'
 import {
@@ -77,6 +79,12 @@ export function addDraftClips(clipIds: string[]): void {
       followProduct: false,
     }))
   updateDraft({ clips: [...clips, ...newClips] })
+}
+
+/** Adds clips that the server has, and caches them for offline use. */
+export function addLibraryClips(clips: Clip[]): void {
+  clips.forEach(cacheClip)
+  addDraftClips(clips.map((clip) => clip.id))
 }
 
 export function updateDraftClip(

@@ -1,12 +1,14 @@
 import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
 import type { Clip } from '@/api/generated/model'
 import { AppText } from '@/components/AppText'
+import { Button } from '@/components/Button'
 import { Sheet } from '@/components/Sheet'
+import { spacing } from '@/components/theme'
 import { formatRelativeDate, formatSeconds } from '@/utils/formatTime'
 import { useUnsentLabels } from '../clipLabelStore'
 import { ClipLabelField } from './ClipLabelField'
 import { ClipPlayer } from './ClipPlayer'
-import { ClipSheetActions } from './ClipSheetActions'
 
 type ClipSheetProps = {
   clip: Clip
@@ -35,11 +37,19 @@ export function ClipSheet({
         </AppText>
       }
       footer={
-        <ClipSheetActions
-          removeLabel={t('common:delete')}
-          onRemove={onDelete}
-          onDone={onClose}
-        />
+        <View style={styles.actions}>
+          <Button
+            label={t('common:delete')}
+            variant="danger"
+            onPress={onDelete}
+            style={styles.action}
+          />
+          <Button
+            label={t('common:done')}
+            onPress={onClose}
+            style={styles.action}
+          />
+        </View>
       }
     >
       <ClipPlayer uri={clip.preview_url ?? clip.original_url} />
@@ -47,3 +57,8 @@ export function ClipSheet({
     </Sheet>
   )
 }
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', gap: spacing.sm },
+  action: { flex: 1 },
+})

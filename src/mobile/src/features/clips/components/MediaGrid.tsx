@@ -2,7 +2,7 @@ import { FlashList, type FlashListProps } from '@shopify/flash-list'
 import type { UseInfiniteQueryResult } from '@tanstack/react-query'
 import type { ReactNode } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
-import { QueryFallback } from '@/components/QueryFallback'
+import { ErrorState } from '@/components/ErrorState'
 import { Skeleton } from '@/components/Skeleton'
 import { spacing } from '@/components/theme'
 import { COLUMN_COUNT, gridStyles } from './gridStyles'
@@ -22,12 +22,15 @@ export function MediaGrid<Item>({
   ...listProps
 }: MediaGridProps<Item>) {
   if (!listProps.data) {
+    // The photo library also loads offline, where only server queries pause.
+    const isLoading = !query.isPaused && !query.isError
     return (
       <View style={[styles.fallback, gridStyles.content]}>
-        <QueryFallback
-          query={query}
-          skeleton={<GridSkeleton rowCount={SKELETON_ROW_COUNT} />}
-        />
+        {isLoading ? (
+          <GridSkeleton rowCount={SKELETON_ROW_COUNT} />
+        ) : (
+          <ErrorState error={query.error} onRetry={query.refetch} />
+        )}
       </View>
     )
   }

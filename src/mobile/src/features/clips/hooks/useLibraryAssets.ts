@@ -15,7 +15,6 @@ export function useLibraryAssets<Asset>(
   isEnabled: boolean
 ): UseInfiniteQueryResult<Asset[]> {
   const { photoLibrary } = useServices()
-  // eslint-disable-next-line @tanstack/query/exhaustive-deps -- `kind` identifies `listAssets`.
   const query = useInfiniteQuery({
     queryKey: ['photoLibrary', kind],
     queryFn: ({ pageParam }) =>

@@ -8,15 +8,17 @@ import { getDraft } from '../draftStore'
 import { useRemainingClipCount } from './useRemainingClipCount'
 
 export function useAddRecordedClip(): {
-  /** Moves the file into the upload queue and adds its clip to the draft. */
-  addRecordedClip: (recording: Recording) => Promise<void>
+  /** Queues the file's upload, adds its clip to the draft and returns its id. */
+  addRecordedClip: (recording: Recording) => Promise<string>
   remainingClipCount: number
 } {
   const { files } = useServices()
   return {
     addRecordedClip: async (recording) => {
       const { productId } = getDraft()
-      addDraftClips([await queueRecordedClip(files, productId, recording)])
+      const clipId = await queueRecordedClip(files, productId, recording)
+      addDraftClips([clipId])
+      return clipId
     },
     remainingClipCount: useRemainingClipCount(),
   }

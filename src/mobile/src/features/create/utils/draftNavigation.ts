@@ -7,7 +7,7 @@ export function resetAboveHome(
   routes: { name: RouteName; params?: object }[]
 ): void {
   const { key } =
-    navigationRef.getRootState().routes.find(({ name }) => name === 'Home') ??
+    navigationRef.getRootState()?.routes.find(({ name }) => name === 'Home') ??
     {}
   navigationRef.reset({
     index: routes.length,

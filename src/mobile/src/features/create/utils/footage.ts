@@ -1,5 +1,6 @@
-import type { Clip, Config, TargetLength } from '@/api/generated/model'
+import type { Clip } from '@/api/generated/model'
 import type { ClipUpload } from '@/features/uploads/uploadStore'
+import { measureUploads } from '@/features/uploads/utils/uploadProgress'
 import type { DraftClip } from '../draftStore'
 import type { TrimBounds, TrimRange } from './trimRange'
 
@@ -26,39 +27,19 @@ export function isTalkingClip(item: FootageItem): boolean {
   return item.selection.isTalking && keepsOriginalSound(item)
 }
 
-export function sumTrimmedDurations(items: FootageItem[]): number {
-  return items.reduce(
-    (totalMs, { trim }) => totalMs + (trim ? trim.outMs - trim.inMs : 0),
-    0
-  )
-}
-
 export function listActiveUploads(items: FootageItem[]): ClipUpload[] {
   return items.flatMap(({ upload }) =>
     upload && !upload.errorCode ? [upload] : []
   )
 }
 
-/** Whether even the shortest ad within the length tolerance must repeat footage. */
-export function isFootageShort(
-  items: FootageItem[],
-  targetLengthSec: number,
-  { limits }: Config
-): boolean {
-  const minShare = 1 - limits.length_tolerance_percent / 100
-  return (
-    items.every((item) => item.trim) &&
-    sumTrimmedDurations(items) < targetLengthSec * 1000 * minShare
+/** Returns the fraction of all the items' bytes that the server has. */
+export function computeUploadProgress(items: FootageItem[]): number {
+  const { sizeBytes, remainingBytes } = measureUploads(listActiveUploads(items))
+  const totalBytes = items.reduce(
+    (sumBytes, { clip, upload }) =>
+      sumBytes + (clip && !upload ? clip.size_bytes : 0),
+    sizeBytes
   )
-}
-
-/** Returns the lengths with room for the talking clips, which play whole. */
-export function listFittingLengths(
-  items: FootageItem[],
-  { target_lengths }: Config
-): TargetLength[] {
-  const talkingDurationMs = sumTrimmedDurations(items.filter(isTalkingClip))
-  return target_lengths.filter(
-    (length) => talkingDurationMs <= length.max_talking_duration_ms
-  )
+  return totalBytes > 0 ? 1 - remainingBytes / totalBytes : 0
 }

@@ -1,4 +1,6 @@
+import { useIsOnline } from '@/api/connectivity'
 import { useServices } from '@/services/ServicesContext'
+import { useKeepAwake } from '@/services/useKeepAwake'
 import {
   type CopiedUpload,
   copyClipFile,
@@ -23,6 +25,9 @@ function markUploadFailed(upload: ClipUpload, errorCode: string): void {
 export function useUploadQueue(unsentProductIds: string[]): void {
   const { files, photoLibrary } = useServices()
   const uploads = useUploads().filter((upload) => !upload.errorCode)
+
+  // A locked screen would suspend the app, and the upload with it.
+  useKeepAwake(useIsOnline() && uploads.length > 0)
 
   useBackgroundTask({
     item: uploads.find((upload): upload is UncopiedUpload => !upload.file),

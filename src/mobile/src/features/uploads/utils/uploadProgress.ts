@@ -9,8 +9,9 @@ function getSizeBytes({ file, asset }: ClipUpload): number {
   return file?.sizeBytes ?? asset?.sizeBytes ?? 0
 }
 
-/** Returns the bytes left to send, and the sent fraction from 0 to 1. */
+/** Sums `uploads`. `progress` is the sent fraction, from 0 to 1. */
 export function measureUploads(uploads: ClipUpload[]): {
+  sizeBytes: number
   remainingBytes: number
   progress: number
 } {
@@ -21,6 +22,7 @@ export function measureUploads(uploads: ClipUpload[]): {
     sentBytes += upload.sentBytes
   }
   return {
+    sizeBytes,
     remainingBytes: sizeBytes - sentBytes,
     progress: sizeBytes > 0 ? sentBytes / sizeBytes : 0,
   }

@@ -1,0 +1,87 @@
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { useIsOnline } from '@/api/connectivity'
+import { useConfig } from '@/api/useConfig'
+import { AppText } from '@/components/AppText'
+import { Button } from '@/components/Button'
+import { spacing } from '@/components/theme'
+import { useAccount } from '@/features/auth/useAccount'
+import { ChargeButton } from '@/features/credits/components/ChargeButton'
+import { updateOptions } from '../draftActions'
+import { useDraftOptions } from '../draftStore'
+import { computeAdCredits, findAffordableBatch } from '../utils/estimate'
+
+type CreateFooterProps = {
+  isClonedVoice: boolean
+  isDisabled: boolean
+  onCreate: () => void
+}
+
+/** The live estimate with Create, or with the ways out of a low balance. */
+export function CreateFooter({
+  isClonedVoice,
+  isDisabled,
+  onCreate,
+}: CreateFooterProps) {
+  const { t } = useTranslation('create')
+  const config = useConfig()
+  const isOnline = useIsOnline()
+  const balance = useAccount().credit_balance
+  const options = useDraftOptions()
+  const count = options.variantCount
+  const adCredits = computeAdCredits(
+    config.prices,
+    options.targetLengthSec,
+    isClonedVoice
+  )
+  const remainingCredits = balance - count * adCredits
+  const affordableBatch =
+    remainingCredits < 0 && isOnline
+      ? findAffordableBatch(config, options, isClonedVoice, balance)
+      : null
+
+  return (
+    <>
+      <View aria-live="polite" style={styles.estimate}>
+        <AppText variant="secondary" color="textSecondary" isTabular>
+          {t('options.breakdown', { count, adCredits })}
+        </AppText>
+        {remainingCredits < 0 ? (
+          <AppText variant="secondaryStrong" color="error" isTabular>
+            {t('options.creditsMissing', { credits: -remainingCredits })}
+          </AppText>
+        ) : (
+          <AppText variant="secondary" color="textSecondary" isTabular>
+            {t('options.creditsLeft', { credits: remainingCredits })}
+          </AppText>
+        )}
+      </View>
+      <ChargeButton
+        label={t('options.create', { count })}
+        creditAmount={count * adCredits}
+        isDisabled={isDisabled}
+        onPress={onCreate}
+      />
+      {affordableBatch && (
+        <Button
+          label={t('options.affordable', {
+            count: affordableBatch.variantCount,
+            seconds: affordableBatch.targetLengthSec,
+          })}
+          variant="secondary"
+          size="small"
+          onPress={() => updateOptions(affordableBatch)}
+        />
+      )}
+    </>
+  )
+}
+
+const styles = StyleSheet.create({
+  estimate: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
+})

@@ -1,0 +1,92 @@
+import Video from 'lucide-react-native/icons/video'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { useConfig } from '@/api/useConfig'
+import { AppText } from '@/components/AppText'
+import { Button } from '@/components/Button'
+import { Card } from '@/components/Card'
+import { Illustration } from '@/components/Illustration'
+import { RemoteImage } from '@/components/RemoteImage'
+import { Skeleton } from '@/components/Skeleton'
+import { radius, spacing } from '@/components/theme'
+import { useClips } from '@/features/clips/hooks/useClips'
+import { addLibraryClips } from '../draftActions'
+import { useDraftProduct } from '../hooks/useDraftProduct'
+
+const THUMBNAIL_COUNT = 4
+
+/** Step 2 without clips: offers the product's earlier clips, else advice. */
+export function FootagePlaceholder() {
+  const { record } = useDraftProduct()
+  return record?.clip_count ? (
+    <SavedClipsOffer productId={record.id} />
+  ) : (
+    <FootageAdvice />
+  )
+}
+
+function SavedClipsOffer({ productId }: { productId: string }) {
+  const { t } = useTranslation('create')
+  const maxCount = useConfig().limits.project_clip_max_count
+  const { data = [], isLoading } = useClips(productId)
+  const clips = data
+    .filter((clip) => clip.ingest_state !== 'failed')
+    .slice(0, maxCount)
+  if (isLoading) {
+    return <Skeleton style={styles.skeleton} />
+  }
+  if (clips.length === 0) {
+    return <FootageAdvice />
+  }
+  return (
+    <Card style={styles.offer}>
+      <AppText variant="bodyStrong">{t('footage.saved.title')}</AppText>
+      <View style={styles.thumbnails}>
+        {clips.slice(0, THUMBNAIL_COUNT).map((clip) => (
+          <RemoteImage
+            key={clip.id}
+            url={clip.thumbnail_url}
+            style={styles.thumbnail}
+          />
+        ))}
+      </View>
+      <Button
+        label={t('footage.saved.action', { count: clips.length })}
+        variant="accent"
+        onPress={() => addLibraryClips([...clips].reverse())}
+      />
+    </Card>
+  )
+}
+
+function FootageAdvice() {
+  const { t } = useTranslation('create')
+  return (
+    <View style={styles.advice}>
+      <Illustration icon={Video} />
+      <AppText color="textSecondary" align="center" style={styles.adviceText}>
+        {t('footage.advice')}
+      </AppText>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  skeleton: { height: 226 },
+  offer: { gap: spacing.md },
+  thumbnails: { flexDirection: 'row', gap: 6 },
+  thumbnail: {
+    flex: 1,
+    maxWidth: '33%',
+    height: 104,
+    borderRadius: radius.thumbnail,
+  },
+  advice: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xl,
+    paddingVertical: spacing.lg,
+  },
+  adviceText: { maxWidth: 290 },
+})

@@ -1,0 +1,94 @@
+import Link from 'lucide-react-native/icons/link'
+import type { UseFormReturn } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+import { Keyboard, StyleSheet } from 'react-native'
+import { useIsOnline } from '@/api/connectivity'
+import { getErrorMessage } from '@/api/errorMessages'
+import { AppText } from '@/components/AppText'
+import { Button } from '@/components/Button'
+import { Sheet } from '@/components/Sheet'
+import { TextField } from '@/components/TextField'
+import { radius } from '@/components/theme'
+import type { ProductValues } from '@/features/products/productValues'
+import { updateDraft } from '../draftActions'
+import { useDraft } from '../draftStore'
+import { useProductLookup } from '../hooks/useProductLookup'
+
+export function ProductLookup({
+  form,
+}: {
+  form: UseFormReturn<ProductValues>
+}) {
+  const { t } = useTranslation(['products', 'common'])
+  const isOnline = useIsOnline()
+  const linkText = useDraft((draft) => draft.linkText)
+  const lookup = useProductLookup(form)
+  const canLookUp = isOnline && linkText.trim() !== ''
+  const conflictNames = lookup.conflicts.map((field) => t(`fields.${field}`))
+
+  function submitLink(): void {
+    if (canLookUp) {
+      Keyboard.dismiss()
+      lookup.lookUpLink(linkText)
+    }
+  }
+
+  return (
+    <>
+      <TextField
+        label={t('link.label')}
+        isLabelHidden
+        icon={Link}
+        placeholder={t('link.placeholder')}
+        inputMode="url"
+        autoCapitalize="none"
+        autoCorrect={false}
+        selectTextOnFocus
+        returnKeyType="go"
+        value={linkText}
+        onChangeText={(text) => updateDraft({ linkText: text })}
+        onSubmitEditing={submitLink}
+        error={
+          lookup.error && isOnline ? getErrorMessage(lookup.error) : undefined
+        }
+        hint={isOnline ? undefined : t('common:needsInternet')}
+        trailing={
+          <Button
+            label={t('link.lookUp')}
+            size="small"
+            isDisabled={!canLookUp}
+            isLoading={lookup.isPending}
+            onPress={submitLink}
+            style={styles.button}
+          />
+        }
+      />
+      <Sheet
+        isVisible={lookup.isAsking}
+        onClose={lookup.discardPage}
+        title={t('overwrite.title')}
+        footer={
+          <>
+            <Button
+              label={t('overwrite.keep')}
+              onPress={() => lookup.resolveConflicts(false)}
+            />
+            <Button
+              label={t('overwrite.replace')}
+              variant="danger"
+              onPress={() => lookup.resolveConflicts(true)}
+            />
+          </>
+        }
+      >
+        <AppText color="textSecondary">
+          {t('overwrite.message', { fields: conflictNames.join(', ') })}
+        </AppText>
+      </Sheet>
+    </>
+  )
+}
+
+const styles = StyleSheet.create({
+  button: { flexShrink: 0, borderRadius: radius.input - 3 },
+})

@@ -1,0 +1,45 @@
+import Check from 'lucide-react-native/icons/check'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { useIsOnline } from '@/api/connectivity'
+import { AppText } from '@/components/AppText'
+import { MAX_CONTROL_FONT_SCALE, spacing } from '@/components/theme'
+import { useColors } from '@/components/useColors'
+import { useDraft } from '../draftStore'
+import { useDraftProduct } from '../hooks/useDraftProduct'
+
+/** Says whether the product form is saved. Offline, the queued edit counts. */
+export function SaveStatus({ hasErrors }: { hasErrors: boolean }) {
+  const { t } = useTranslation('products')
+  const colors = useColors()
+  const isOnline = useIsOnline()
+  const isProductSaved = useDraft((draft) => draft.isProductSaved)
+  const { unsentEdit } = useDraftProduct()
+  if (!isProductSaved) {
+    return null
+  }
+  const validStatus = unsentEdit && isOnline ? 'saving' : 'saved'
+  const status = hasErrors || unsentEdit?.errorCode ? 'failed' : validStatus
+
+  return (
+    <View style={styles.row}>
+      {status === 'saved' && <Check size={14} color={colors.textSecondary} />}
+      <AppText
+        variant="secondary"
+        color={status === 'failed' ? 'error' : 'textSecondary'}
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+      >
+        {t(`saveStatus.${status}`)}
+      </AppText>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingRight: spacing.md,
+  },
+})

@@ -1,0 +1,95 @@
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { TextStyleName } from '@/api/generated/model'
+import { AppText } from '@/components/AppText'
+import { RemoteImage } from '@/components/RemoteImage'
+import { darkColors, radius, spacing } from '@/components/theme'
+import { Touchable } from '@/components/Touchable'
+import { useColors } from '@/components/useColors'
+import { AdText } from '@/features/editor/components/AdText'
+
+const TEXT_SCALE = 0.2
+
+type SubtitleStylePickerProps = {
+  value: TextStyleName
+  /** A frame of the user's footage to draw the samples on. */
+  thumbnailUrl: string | null | undefined
+  onChange: (styleName: TextStyleName) => void
+}
+
+export function SubtitleStylePicker({
+  value,
+  thumbnailUrl,
+  onChange,
+}: SubtitleStylePickerProps) {
+  const { t } = useTranslation('create')
+  const colors = useColors()
+  return (
+    <View
+      role="radiogroup"
+      aria-label={t('options.subtitleStyle')}
+      style={styles.row}
+    >
+      {Object.values(TextStyleName).map((styleName) => {
+        const isSelected = styleName === value
+        const label = t(`options.subtitleStyles.${styleName}`)
+        return (
+          <Touchable
+            key={styleName}
+            role="radio"
+            aria-checked={isSelected}
+            aria-label={label}
+            onPress={() => onChange(styleName)}
+            style={styles.option}
+          >
+            <View
+              style={[
+                styles.ring,
+                isSelected && { borderColor: colors.primary },
+              ]}
+            >
+              <View aria-hidden style={styles.sample}>
+                {thumbnailUrl ? (
+                  <RemoteImage url={thumbnailUrl} style={styles.picture} />
+                ) : null}
+                <AdText
+                  text={t('options.subtitleSample')}
+                  styleName={styleName}
+                  scale={TEXT_SCALE}
+                  highlightedWordIndex={1}
+                />
+              </View>
+            </View>
+            <AppText
+              variant={isSelected ? 'secondaryStrong' : 'secondary'}
+              color={isSelected ? 'text' : 'textSecondary'}
+              align="center"
+            >
+              {label}
+            </AppText>
+          </Touchable>
+        )
+      })}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', marginHorizontal: -spacing.xs },
+  option: { flex: 1, gap: 2 },
+  ring: {
+    padding: 2,
+    borderWidth: 2,
+    borderColor: 'transparent',
+    borderRadius: radius.card,
+  },
+  sample: {
+    height: 76,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.input,
+    backgroundColor: darkColors.outline,
+    overflow: 'hidden',
+  },
+  picture: { position: 'absolute', inset: 0, opacity: 0.7 },
+})

@@ -1,0 +1,83 @@
+import { useState } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { radius } from '@/components/theme'
+import { useColors } from '@/components/useColors'
+import {
+  Filmstrip,
+  FILMSTRIP_FRAME_ASPECT_RATIO,
+} from '@/features/clips/components/Filmstrip'
+import { AssetThumbnail } from '@/features/uploads/components/AssetThumbnail'
+import { useServices } from '@/services/ServicesContext'
+import { updateDraftClip } from '../draftActions'
+import type { FootageItem } from '../utils/footage'
+import type { TrimEdge, TrimRange } from '../utils/trimRange'
+import { TrimOverlay } from './TrimOverlay'
+
+const HEIGHT = 52
+const FRAME_WIDTH = Math.round(HEIGHT * FILMSTRIP_FRAME_ASPECT_RATIO)
+
+export type TrimDrag = { range: TrimRange; edge: TrimEdge }
+
+type TrimBarProps = {
+  item: FootageItem
+  width: number
+  /** Receives null when the drag ends and its range is stored in the draft. */
+  onDrag: (drag: TrimDrag | null) => void
+}
+
+export function TrimBar({ item, width, onDrag }: TrimBarProps) {
+  const { haptics } = useServices()
+  const backgroundColor = useColors().surfaceVariant
+  const { clip, trim } = item
+  // The library's thumbnail stands in until the server has made the filmstrip.
+  const [asset] = useState(item.upload?.asset)
+
+  function storeRange(range: TrimRange): void {
+    haptics.trigger('selection')
+    updateDraftClip(item.selection.clipId, {
+      inMs: range.inMs,
+      outMs: range.outMs === trim?.durationMs ? null : range.outMs,
+    })
+    onDrag(null)
+  }
+
+  return (
+    <View style={{ width }}>
+      <View style={[styles.strip, { backgroundColor }]}>
+        {clip?.filmstrip_url ? (
+          <Filmstrip
+            clip={clip}
+            inMs={0}
+            outMs={clip.duration_ms}
+            width={width}
+            height={HEIGHT}
+          />
+        ) : (
+          asset &&
+          Array.from({ length: Math.ceil(width / FRAME_WIDTH) }, (_, index) => (
+            <AssetThumbnail key={index} asset={asset} style={styles.frame} />
+          ))
+        )}
+      </View>
+      {trim && (
+        <TrimOverlay
+          clipName={item.name}
+          trim={trim}
+          width={width}
+          onDrag={(range, edge) => onDrag({ range, edge })}
+          onChange={storeRange}
+        />
+      )}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  strip: {
+    flexDirection: 'row',
+    height: HEIGHT,
+    borderRadius: radius.thumbnail,
+    overflow: 'hidden',
+  },
+  frame: { width: FRAME_WIDTH, opacity: 0.6 },
+})

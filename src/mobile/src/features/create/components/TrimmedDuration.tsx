@@ -1,0 +1,23 @@
+import { useTranslation } from 'react-i18next'
+import { AppText } from '@/components/AppText'
+import { formatSeconds } from '@/utils/formatTime'
+import type { FootageItem } from '../utils/footage'
+import type { TrimDrag } from './TrimBar'
+
+type TrimmedDurationProps = { trim: FootageItem['trim']; drag: TrimDrag | null }
+
+export function TrimmedDuration({ trim, drag }: TrimmedDurationProps) {
+  const { t } = useTranslation('create')
+  if (!trim) {
+    return null
+  }
+  const { inMs, outMs } = drag?.range ?? trim
+  return (
+    <AppText variant="secondary" color="textSecondary" isTabular>
+      {t('footage.trimmedDuration', {
+        trimmed: formatSeconds(outMs - inMs),
+        total: formatSeconds(trim.durationMs),
+      })}
+    </AppText>
+  )
+}

@@ -1,0 +1,113 @@
+import ImagePlus from 'lucide-react-native/icons/image-plus'
+import Images from 'lucide-react-native/icons/images'
+import Pencil from 'lucide-react-native/icons/pencil'
+import Trash from 'lucide-react-native/icons/trash'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Keyboard, StyleSheet, View } from 'react-native'
+import { getErrorMessage } from '@/api/errorMessages'
+import { ListRow } from '@/components/ListRow'
+import { Sheet } from '@/components/Sheet'
+import { radius } from '@/components/theme'
+import { showToast } from '@/components/toast'
+import { Touchable } from '@/components/Touchable'
+import { useColors } from '@/components/useColors'
+import { getAccountDirectory } from '@/features/auth/accountDirectories'
+import { usePermission } from '@/features/permissions/usePermission'
+import { useServices } from '@/services/ServicesContext'
+import type { LibraryAsset } from '@/services/types'
+import { type ProductImageSource, setUnsentImage } from '../productImage'
+import { PhotoPickerSheet } from './PhotoPickerSheet'
+import { ProductImage } from './ProductImage'
+
+type ProductImageFieldProps = { productId: string; image: ProductImageSource }
+
+export function ProductImageField({
+  productId,
+  image,
+}: ProductImageFieldProps) {
+  const { t } = useTranslation(['products', 'common'])
+  const colors = useColors()
+  const { files, photoLibrary } = useServices()
+  const permission = usePermission('photoLibrary')
+  const [openSheet, setOpenSheet] = useState<'menu' | 'picker' | null>(null)
+  const hasImage = image.type !== 'none'
+  const closeSheet = () => setOpenSheet(null)
+
+  async function openPicker(): Promise<void> {
+    await permission.request()
+    setOpenSheet('picker')
+  }
+
+  async function replaceImage(photo: LibraryAsset): Promise<void> {
+    closeSheet()
+    try {
+      const directory = `${getAccountDirectory()}/product-images`
+      const file = await photoLibrary.copyPhoto(photo, directory)
+      setUnsentImage(files, productId, { type: 'local', file })
+    } catch (error) {
+      showToast(getErrorMessage(error), 'error')
+    }
+  }
+
+  function removeImage(): void {
+    closeSheet()
+    setUnsentImage(files, productId, { type: 'none' })
+  }
+
+  return (
+    <>
+      <Touchable
+        aria-label={t(hasImage ? 'image.change' : 'image.add')}
+        onPressIn={Keyboard.dismiss}
+        onPress={hasImage ? () => setOpenSheet('menu') : openPicker}
+      >
+        <ProductImage
+          image={image}
+          placeholderIcon={ImagePlus}
+          style={styles.image}
+        />
+        {hasImage && (
+          <View style={[styles.badge, { backgroundColor: colors.scrim }]}>
+            <Pencil size={13} color={colors.onScrim} />
+          </View>
+        )}
+      </Touchable>
+      <Sheet
+        isVisible={openSheet === 'menu'}
+        onClose={closeSheet}
+        title={t('image.title')}
+      >
+        <View>
+          <ListRow
+            icon={Images}
+            title={t('image.replace')}
+            onPress={openPicker}
+          />
+          <ListRow
+            icon={Trash}
+            title={t('common:remove')}
+            isDestructive
+            onPress={removeImage}
+          />
+        </View>
+      </Sheet>
+      <PhotoPickerSheet
+        isVisible={openSheet === 'picker'}
+        onSelect={replaceImage}
+        onClose={closeSheet}
+      />
+    </>
+  )
+}
+
+const styles = StyleSheet.create({
+  image: { width: 104, height: 112, borderRadius: radius.input },
+  badge: {
+    position: 'absolute',
+    right: 6,
+    bottom: 6,
+    padding: 6,
+    borderRadius: radius.pill,
+  },
+})

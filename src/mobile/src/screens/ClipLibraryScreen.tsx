@@ -1,0 +1,127 @@
+import Film from 'lucide-react-native/icons/film'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
+import type { Clip } from '@/api/generated/model'
+import { Button } from '@/components/Button'
+import { EmptyState } from '@/components/EmptyState'
+import { OfflineBanner } from '@/components/OfflineBanner'
+import { Screen } from '@/components/Screen'
+import { ScreenHeader } from '@/components/ScreenHeader'
+import { spacing } from '@/components/theme'
+import { useHardwareBack } from '@/components/useHardwareBack'
+import { ClipGrid } from '@/features/clips/components/ClipGrid'
+import { ClipSheet } from '@/features/clips/components/ClipSheet'
+import { DeleteClipsSheet } from '@/features/clips/components/DeleteClipsSheet'
+import { useClips } from '@/features/clips/hooks/useClips'
+import { useSelection } from '@/features/clips/hooks/useSelection'
+import { ReplaceDraftSheet } from '@/features/create/components/ReplaceDraftSheet'
+import { UploadStatusStrip } from '@/features/create/components/UploadStatusStrip'
+import { removeDraftClip } from '@/features/create/draftActions'
+import { useStartNewDraft } from '@/features/create/hooks/useStartNewDraft'
+
+// `clips` outlives `name`, so that a closing sheet keeps its content.
+type SheetState = { name: 'clip' | 'deletion' | null; clips: Clip[] }
+
+export function ClipLibraryScreen() {
+  const { t } = useTranslation(['clips', 'common'])
+  const query = useClips()
+  const { startNewDraft, sheetProps } = useStartNewDraft()
+  const selection = useSelection<Clip>()
+  const [isSelecting, setIsSelecting] = useState(false)
+  const [sheet, setSheet] = useState<SheetState>({ name: null, clips: [] })
+  const closeSheet = () => setSheet({ ...sheet, name: null })
+
+  function stopSelecting(): void {
+    selection.clear()
+    setIsSelecting(false)
+  }
+
+  useHardwareBack(isSelecting, stopSelecting)
+
+  return (
+    <Screen
+      isScrollable={false}
+      header={
+        <ScreenHeader
+          title={t('title')}
+          trailing={
+            query.data?.length ? (
+              <Button
+                label={isSelecting ? t('common:cancel') : t('select')}
+                variant="text"
+                size="small"
+                onPress={
+                  isSelecting ? stopSelecting : () => setIsSelecting(true)
+                }
+              />
+            ) : null
+          }
+        />
+      }
+      footer={
+        isSelecting && (
+          <Button
+            label={t('deletion.confirm', { count: selection.items.length })}
+            variant="danger"
+            isDisabled={selection.items.length === 0}
+            onPress={() =>
+              setSheet({ name: 'deletion', clips: selection.items })
+            }
+          />
+        )
+      }
+    >
+      <OfflineBanner message={t('offline')} style={styles.banner} />
+      <UploadStatusStrip style={styles.banner} />
+      <ClipGrid
+        query={query}
+        selectedClipIds={isSelecting ? selection.ids : undefined}
+        onPressClip={(clip) =>
+          isSelecting
+            ? selection.toggleItem(clip)
+            : setSheet({ name: 'clip', clips: [clip] })
+        }
+        emptyState={
+          <EmptyState
+            icon={Film}
+            title={t('empty.title')}
+            message={t('empty.message')}
+          >
+            <Button
+              label={t('empty.action')}
+              onPress={startNewDraft}
+              style={styles.emptyAction}
+            />
+          </EmptyState>
+        }
+      />
+      {sheet.clips.length > 0 && (
+        <>
+          <ClipSheet
+            key={sheet.clips[0].id}
+            clip={sheet.clips[0]}
+            isVisible={sheet.name === 'clip'}
+            onDelete={() => setSheet({ ...sheet, name: 'deletion' })}
+            onClose={closeSheet}
+          />
+          <DeleteClipsSheet
+            clips={sheet.clips}
+            isVisible={sheet.name === 'deletion'}
+            onClipDeleted={(clipId) => {
+              removeDraftClip(clipId)
+              stopSelecting()
+            }}
+            onClose={closeSheet}
+          />
+        </>
+      )}
+      <ReplaceDraftSheet {...sheetProps} />
+    </Screen>
+  )
+}
+
+const styles = StyleSheet.create({
+  banner: { marginHorizontal: spacing.lg, marginBottom: spacing.xs },
+  emptyAction: { paddingHorizontal: spacing.xl },
+})

@@ -1,0 +1,66 @@
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { AppText } from '@/components/AppText'
+import { MAX_CONTROL_FONT_SCALE, spacing } from '@/components/theme'
+import { formatClockTime } from '@/utils/formatTime'
+import type { Playback } from '../hooks/usePlayback'
+import { useWorkletState } from '../hooks/useWorkletState'
+import { convertFramesToMs, FRAME_RATE } from '../timeline/frames'
+import { buildAccessibilityActions } from './accessibilityActions'
+
+const TIME_STEP_MS = 100
+
+/** Formats 7_260 as "0:07.2". */
+function formatPreciseTime(timeMs: number): string {
+  return `${formatClockTime(timeMs)}.${Math.floor((timeMs % 1000) / TIME_STEP_MS)}`
+}
+
+type PlayheadTimeProps = { playback: Playback; frameCount: number }
+
+/** Screen readers scrub the timeline through this label. */
+export function PlayheadTime({
+  playback: { playhead, seek },
+  frameCount,
+}: PlayheadTimeProps) {
+  const { t } = useTranslation('editor')
+  const durationMs = convertFramesToMs(frameCount)
+  const timeMs = useWorkletState(() => {
+    'worklet'
+    const positionMs = convertFramesToMs(Math.max(0, playhead.get()))
+    return positionMs - (positionMs % TIME_STEP_MS)
+  }, 0)
+
+  return (
+    <View
+      accessible
+      role="slider"
+      aria-label={t('timeline.playhead')}
+      aria-valuemin={0}
+      aria-valuemax={durationMs}
+      aria-valuenow={timeMs}
+      aria-valuetext={formatPreciseTime(timeMs)}
+      {...buildAccessibilityActions([
+        { name: 'increment', run: () => seek(playhead.get() + FRAME_RATE / 2) },
+        { name: 'decrement', run: () => seek(playhead.get() - FRAME_RATE / 2) },
+      ])}
+      style={styles.time}
+    >
+      <AppText
+        variant="secondary"
+        color="textSecondary"
+        isTabular
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+      >
+        <AppText variant="secondaryStrong" isTabular>
+          {formatPreciseTime(timeMs)}
+        </AppText>
+        {` / ${formatPreciseTime(durationMs)}`}
+      </AppText>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  time: { paddingLeft: spacing.md },
+})

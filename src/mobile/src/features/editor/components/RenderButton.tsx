@@ -1,0 +1,73 @@
+import { useEffect, useRef } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { Button } from '@/components/Button'
+import { Spinner } from '@/components/Spinner'
+import { spacing } from '@/components/theme'
+import { showToast } from '@/components/toast'
+import { isAdRunning } from '@/features/projects/utils/adStatus'
+import { useAppNavigation } from '@/navigation/useAppNavigation'
+import type { AdDraft } from '../hooks/useAdDraft'
+import type { AdRender } from '../hooks/useAdRender'
+import { useHapticTrigger } from '../hooks/useHapticTrigger'
+import { PricedButton } from './PricedButton'
+
+type RenderButtonProps = { draft: AdDraft; render: AdRender }
+
+/** Offers Render while there are new edits; otherwise it leads to the video. */
+export function RenderButton({ draft: { ad }, render }: RenderButtonProps) {
+  const { t } = useTranslation(['editor', 'common'])
+  const navigation = useAppNavigation()
+  const triggerHaptic = useHapticTrigger()
+  const announcedVersion = useRef(ad.render_version)
+
+  useEffect(() => {
+    if (
+      ad.render_version > announcedVersion.current &&
+      navigation.isFocused()
+    ) {
+      triggerHaptic('success')
+      showToast(t('render.finished'))
+    }
+    announcedVersion.current = ad.render_version
+  }, [ad.render_version, navigation, t, triggerHaptic])
+
+  if (render.hasUnrenderedEdits) {
+    return (
+      <PricedButton
+        label={t('render.action')}
+        size="small"
+        creditAmount={render.creditAmount}
+        isDisabled={!render.canRender}
+        isLoading={render.isStarting}
+        onPress={render.startRender}
+        style={styles.control}
+      />
+    )
+  }
+  const isRunning = isAdRunning(ad)
+  return (
+    <View style={[styles.control, styles.row]}>
+      {isRunning && <Spinner color="primary" />}
+      <Button
+        label={
+          isRunning
+            ? t('render.progress', { percent: ad.progress_percent })
+            : t('common:next')
+        }
+        variant={isRunning ? 'secondary' : 'primary'}
+        size="small"
+        onPress={() =>
+          navigation.navigate('Finish', { adId: ad.id }, { pop: true })
+        }
+        style={styles.nextButton}
+      />
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  control: { marginRight: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  nextButton: { paddingHorizontal: spacing.xl },
+})

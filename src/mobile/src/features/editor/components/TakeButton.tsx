@@ -1,0 +1,39 @@
+import MicOff from 'lucide-react-native/icons/mic-off'
+import Pause from 'lucide-react-native/icons/pause'
+import Play from 'lucide-react-native/icons/play'
+import { useTranslation } from 'react-i18next'
+import { IconButton } from '@/components/IconButton'
+import type { TakePlayback } from '../hooks/useTakePlayback'
+import type { ScheduledLine } from '../timeline/schedule'
+
+type TakeButtonProps = {
+  line: ScheduledLine['line']
+  isPending: boolean
+  playback: TakePlayback
+}
+
+export function TakeButton({ line, isPending, playback }: TakeButtonProps) {
+  const { t } = useTranslation('editor')
+  if (!line.take) {
+    return (
+      <IconButton
+        variant="tonal"
+        icon={MicOff}
+        label={t(isPending ? 'line.pending' : 'line.unvoiced')}
+        isLoading={isPending}
+        isDisabled={!isPending}
+        onPress={playback.stop}
+      />
+    )
+  }
+  const isPlaying = playback.lineId === line.id
+  return (
+    <IconButton
+      isFilled
+      variant={isPlaying ? 'primary' : 'tonal'}
+      icon={isPlaying ? Pause : Play}
+      label={t(isPlaying ? 'line.pause' : 'line.play', { text: line.text })}
+      onPress={isPlaying ? playback.stop : () => playback.playLine(line)}
+    />
+  )
+}

@@ -1,0 +1,42 @@
+import type { LucideIcon } from 'lucide-react-native'
+import { StyleSheet } from 'react-native'
+import { AppText } from '@/components/AppText'
+import {
+  fonts,
+  MAX_CONTROL_FONT_SCALE,
+  MIN_TOUCH_SIZE,
+  spacing,
+} from '@/components/theme'
+import { Touchable } from '@/components/Touchable'
+import { useColors } from '@/components/useColors'
+
+type ToolButtonProps = { icon: LucideIcon; label: string; onPress: () => void }
+
+export function ToolButton({ icon: Icon, label, onPress }: ToolButtonProps) {
+  const colors = useColors()
+  return (
+    <Touchable onPress={() => onPress()} style={styles.button}>
+      <Icon size={22} color={colors.text} />
+      <AppText
+        variant="label"
+        color="textSecondary"
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+        style={styles.label}
+      >
+        {label}
+      </AppText>
+    </Touchable>
+  )
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexGrow: 1,
+    minWidth: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: 2,
+  },
+  label: { fontFamily: fonts.medium },
+})

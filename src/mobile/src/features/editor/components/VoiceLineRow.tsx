@@ -1,0 +1,100 @@
+import Pencil from 'lucide-react-native/icons/pencil'
+import Plus from 'lucide-react-native/icons/plus'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
+import { AppText } from '@/components/AppText'
+import { Button } from '@/components/Button'
+import { Card } from '@/components/Card'
+import { MAX_CONTROL_FONT_SCALE, spacing } from '@/components/theme'
+import { Touchable } from '@/components/Touchable'
+import { useColors } from '@/components/useColors'
+import type { AdDraft } from '../hooks/useAdDraft'
+import type { LineTarget } from '../hooks/useLineForm'
+import { useLineIndex } from '../hooks/useLineIndex'
+import type { Playback } from '../hooks/usePlayback'
+import type { TakePlayback } from '../hooks/useTakePlayback'
+import { TakeButton } from './TakeButton'
+
+export const VOICE_LINE_ROW_HEIGHT = 62
+
+type VoiceLineRowProps = {
+  draft: AdDraft
+  playback: Playback
+  takePlayback: TakePlayback
+  onEdit: (target: LineTarget) => void
+  onAdd: () => void
+}
+
+/** Shows the last line that has started at the playhead. */
+export function VoiceLineRow({
+  draft,
+  playback,
+  takePlayback,
+  onEdit,
+  onAdd,
+}: VoiceLineRowProps) {
+  const { t } = useTranslation('editor')
+  const colors = useColors()
+  const lineIndex = useLineIndex(playback, draft.schedule)
+
+  if (lineIndex === -1) {
+    return (
+      <Card style={styles.row}>
+        <Button
+          label={t('line.addHere')}
+          icon={Plus}
+          variant="text"
+          size="small"
+          onPress={onAdd}
+          style={styles.text}
+        />
+      </Card>
+    )
+  }
+  const { line } = draft.schedule.lines[lineIndex]
+  return (
+    <Card style={styles.row}>
+      <TakeButton
+        line={line}
+        isPending={draft.pendingLineIds.includes(line.id)}
+        playback={takePlayback}
+      />
+      <Touchable
+        aria-label={t('line.edit', { text: line.text })}
+        onPress={() => onEdit(line)}
+        style={styles.editButton}
+      >
+        <AppText
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+          style={styles.text}
+        >
+          {line.text}
+        </AppText>
+        <Pencil size={18} color={colors.textSecondary} />
+      </Touchable>
+    </Card>
+  )
+}
+
+const styles = StyleSheet.create({
+  row: {
+    height: VOICE_LINE_ROW_HEIGHT - spacing.sm,
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginTop: spacing.sm,
+    marginHorizontal: spacing.md,
+    paddingHorizontal: spacing.xs,
+    paddingVertical: 0,
+  },
+  editButton: {
+    flex: 1,
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingLeft: spacing.sm,
+    paddingRight: spacing.md,
+  },
+  text: { flex: 1 },
+})

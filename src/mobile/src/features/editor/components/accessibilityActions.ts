@@ -1,0 +1,15 @@
+import type { ViewProps } from 'react-native'
+
+/** The system names `activate`, `increment` and `decrement` itself, so they need no `label`. */
+type AccessibilityAction = { name: string; label?: string; run: () => void }
+
+/** Returns the view props that offer `actions` to screen readers. */
+export function buildAccessibilityActions(
+  actions: AccessibilityAction[]
+): Pick<ViewProps, 'accessibilityActions' | 'onAccessibilityAction'> {
+  return {
+    accessibilityActions: actions.map(({ name, label }) => ({ name, label })),
+    onAccessibilityAction: ({ nativeEvent }) =>
+      actions.find(({ name }) => name === nativeEvent.actionName)?.run(),
+  }
+}

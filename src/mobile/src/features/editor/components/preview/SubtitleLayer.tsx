@@ -1,0 +1,66 @@
+import { useMemo } from 'react'
+import type { Segment, TextStyleName } from '@/api/generated/model'
+import { useConfig } from '@/api/useConfig'
+import type { Playback } from '../../hooks/usePlayback'
+import { useWorkletState } from '../../hooks/useWorkletState'
+import { findStartedIndex } from '../../timeline/frames'
+import type { Schedule } from '../../timeline/schedule'
+import { scheduleCues } from '../../timeline/subtitles'
+import { fitTextBlock, getSubtitlePosition } from '../../timeline/textLayout'
+import { TextStack } from './TextStack'
+
+type SubtitleLayerProps = {
+  schedule: Schedule
+  segment: Segment
+  styleName: TextStyleName
+  playback: Playback
+  scale: number
+}
+
+export function SubtitleLayer({
+  schedule,
+  segment,
+  styleName,
+  playback: { playhead },
+  scale,
+}: SubtitleLayerProps) {
+  const { text_styles: textStyles, text_boxes: textBoxes } = useConfig()
+  const cues = useMemo(() => scheduleCues(schedule), [schedule])
+  const changeFrames = useMemo(
+    () =>
+      cues.flatMap((cue) => [
+        cue.startFrame,
+        ...cue.wordStartFrames,
+        cue.endFrame,
+      ]),
+    [cues]
+  )
+  const frame = useWorkletState(() => {
+    'worklet'
+    return changeFrames[findStartedIndex(changeFrames, playhead.get())] ?? -1
+  }, -1)
+
+  const cue = cues.find(
+    ({ startFrame, endFrame }) => startFrame <= frame && frame < endFrame
+  )
+  if (!cue) {
+    return null
+  }
+  return (
+    <TextStack
+      blocks={[
+        fitTextBlock(
+          cue.words.join(' '),
+          textStyles[styleName],
+          textBoxes.bottom
+        ),
+      ]}
+      box={textBoxes[getSubtitlePosition(segment)]}
+      scale={scale}
+      highlightedWordIndex={Math.max(
+        0,
+        findStartedIndex(cue.wordStartFrames, frame)
+      )}
+    />
+  )
+}

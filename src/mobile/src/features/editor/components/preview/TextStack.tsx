@@ -1,0 +1,53 @@
+import { StyleSheet, View } from 'react-native'
+import type { TextBox } from '@/api/generated/model'
+import { useConfig } from '@/api/useConfig'
+import type { TextBlock } from '../../timeline/textLayout'
+import { StyledText } from '../StyledText'
+
+type TextStackProps = {
+  blocks: TextBlock[]
+  box: TextBox
+  /** View pixels per output pixel. */
+  scale: number
+  highlightedWordIndex?: number
+}
+
+export function TextStack({
+  blocks,
+  box,
+  scale,
+  highlightedWordIndex,
+}: TextStackProps) {
+  const { gap } = useConfig().end_card_style
+  return (
+    <View
+      style={[
+        styles.box,
+        box.anchor === 'bottom' && styles.anchoredAtBottom,
+        {
+          left: box.x * scale,
+          top: box.y * scale,
+          width: box.width * scale,
+          height: box.height * scale,
+          gap: gap * scale,
+        },
+      ]}
+    >
+      {blocks.map((block, index) => (
+        <StyledText
+          key={index}
+          text={block.text}
+          textStyle={block.style}
+          scale={block.scale * scale}
+          maxWidth={box.width * scale}
+          highlightedWordIndex={highlightedWordIndex}
+        />
+      ))}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  box: { position: 'absolute', alignItems: 'center' },
+  anchoredAtBottom: { justifyContent: 'flex-end' },
+})

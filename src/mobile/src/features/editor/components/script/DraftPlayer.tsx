@@ -1,0 +1,29 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { spacing } from '@/components/theme'
+import type { AdDraft } from '../../hooks/useAdDraft'
+import { usePlayback } from '../../hooks/usePlayback'
+import { Preview } from '../preview/Preview'
+import { TransportBar } from '../TransportBar'
+
+const WINDOW_HEIGHT_SHARE = 0.62
+
+/** Plays the ad from its start with the edits that have not been rendered yet. */
+export function DraftPlayer({ draft }: { draft: AdDraft }) {
+  const window = useWindowDimensions()
+  const { frameCount } = draft.schedule
+  const playback = usePlayback({ startFrame: 0, endFrame: frameCount })
+  return (
+    <View style={styles.player}>
+      <Preview
+        draft={draft}
+        playback={playback}
+        height={window.height * WINDOW_HEIGHT_SHARE}
+      />
+      <TransportBar playback={playback} frameCount={frameCount} />
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  player: { gap: spacing.xs },
+})

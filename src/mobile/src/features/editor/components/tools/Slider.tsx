@@ -1,0 +1,156 @@
+import { useEffect, useState } from 'react'
+import { StyleSheet, View } from 'react-native'
+import {
+  GestureDetector,
+  useCompetingGestures,
+  usePanGesture,
+  useTapGesture,
+} from 'react-native-gesture-handler'
+import Animated, {
+  clamp,
+  useAnimatedStyle,
+  useSharedValue,
+} from 'react-native-reanimated'
+import { scheduleOnRN } from 'react-native-worklets'
+import { AppText } from '@/components/AppText'
+import { MIN_TOUCH_SIZE, radius, spacing } from '@/components/theme'
+import { useColors } from '@/components/useColors'
+import { useHapticTrigger } from '../../hooks/useHapticTrigger'
+import { useWorkletState } from '../../hooks/useWorkletState'
+import { buildAccessibilityActions } from '../accessibilityActions'
+
+const THUMB_SIZE = 24
+const STEPS_PER_UNIT = 20
+
+type SliderProps = {
+  label: string
+  value: number
+  min: number
+  max: number
+  formatValue: (value: number) => string
+  /** Called once, when a drag ends. */
+  onChange: (value: number) => void
+}
+
+export function Slider({
+  label,
+  value,
+  min,
+  max,
+  formatValue,
+  onChange,
+}: SliderProps) {
+  const colors = useColors()
+  const triggerHaptic = useHapticTrigger()
+  const [travelWidth, setTravelWidth] = useState(0)
+  const thumbValue = useSharedValue(value)
+  useEffect(() => thumbValue.set(value), [thumbValue, value])
+  const shownValue = useWorkletState(() => {
+    'worklet'
+    return thumbValue.get()
+  }, value)
+
+  const roundToStep = (exactValue: number) => {
+    'worklet'
+    return clamp(
+      Math.round(exactValue * STEPS_PER_UNIT) / STEPS_PER_UNIT,
+      min,
+      max
+    )
+  }
+  const moveThumb = ({ x }: { x: number }) => {
+    'worklet'
+    const steppedValue = roundToStep(
+      min + ((x - THUMB_SIZE / 2) / travelWidth) * (max - min)
+    )
+    if (steppedValue !== thumbValue.get()) {
+      thumbValue.set(steppedValue)
+      scheduleOnRN(triggerHaptic, 'selection')
+    }
+  }
+  const commitValue = () => {
+    'worklet'
+    scheduleOnRN(onChange, thumbValue.get())
+  }
+  const dragGesture = usePanGesture({
+    activeOffsetX: [-4, 4],
+    onUpdate: moveThumb,
+    onDeactivate: commitValue,
+  })
+  const tapGesture = useTapGesture({
+    maxDistance: 8,
+    onActivate: moveThumb,
+    onDeactivate: commitValue,
+  })
+  const gesture = useCompetingGestures(dragGesture, tapGesture)
+
+  const fillStyle = useAnimatedStyle(() => ({
+    width: ((thumbValue.get() - min) / (max - min)) * travelWidth,
+  }))
+
+  return (
+    <View style={styles.row}>
+      <AppText aria-hidden>{label}</AppText>
+      <GestureDetector gesture={gesture}>
+        <View
+          accessible
+          role="slider"
+          aria-label={label}
+          aria-valuemin={min * 100}
+          aria-valuemax={max * 100}
+          aria-valuenow={Math.round(value * 100)}
+          aria-valuetext={formatValue(value)}
+          {...buildAccessibilityActions([
+            {
+              name: 'increment',
+              run: () => onChange(roundToStep(value + 1 / STEPS_PER_UNIT)),
+            },
+            {
+              name: 'decrement',
+              run: () => onChange(roundToStep(value - 1 / STEPS_PER_UNIT)),
+            },
+          ])}
+          onLayout={({ nativeEvent }) =>
+            setTravelWidth(nativeEvent.layout.width - THUMB_SIZE)
+          }
+          style={styles.control}
+        >
+          <View
+            style={[
+              styles.bar,
+              styles.track,
+              { backgroundColor: colors.outline },
+            ]}
+          />
+          <Animated.View
+            style={[styles.bar, { backgroundColor: colors.primary }, fillStyle]}
+          />
+          <View style={[styles.thumb, { backgroundColor: colors.text }]} />
+        </View>
+      </GestureDetector>
+      <AppText
+        aria-hidden
+        variant="bodyStrong"
+        align="right"
+        isTabular
+        style={styles.value}
+      >
+        {formatValue(shownValue)}
+      </AppText>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  control: {
+    flex: 1,
+    height: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+  },
+  bar: { height: 4, borderRadius: radius.pill },
+  track: { position: 'absolute', left: 0, right: 0 },
+  thumb: { width: THUMB_SIZE, height: THUMB_SIZE, borderRadius: radius.pill },
+  value: { minWidth: 46 },
+})

@@ -1,0 +1,52 @@
+import { useTranslation } from 'react-i18next'
+import { AppText } from '@/components/AppText'
+import { SegmentedControl } from '@/components/SegmentedControl'
+import { formatSeconds } from '@/utils/formatTime'
+import { setSegmentSpeed } from '../../edits/segmentEdits'
+import { convertFramesToMs, countSegmentFrames } from '../../timeline/frames'
+import { Slider } from './Slider'
+import type { SegmentToolProps } from './types'
+
+const SPEED_PRESETS = [0.5, 0.75, 1, 1.5, 2]
+
+export function SpeedTool({ draft, segment, onReplay }: SegmentToolProps) {
+  const { t } = useTranslation('editor')
+  const { limits } = draft.context
+  const formatSpeed = (speed: number) => t('multiplier', { value: speed })
+  const changeSpeed = (speed: number) => {
+    draft.applyEdit((timeline) =>
+      setSegmentSpeed(timeline, draft.context, segment.id, speed)
+    )
+    onReplay()
+  }
+
+  return (
+    <>
+      <SegmentedControl
+        label={t('speed.presets')}
+        options={SPEED_PRESETS.map((speed) => ({
+          value: speed,
+          label: formatSpeed(speed),
+        }))}
+        value={segment.speed}
+        onChange={changeSpeed}
+      />
+      <Slider
+        label={t('speed.custom')}
+        value={segment.speed}
+        min={limits.min_speed}
+        max={limits.max_speed}
+        formatValue={formatSpeed}
+        onChange={changeSpeed}
+      />
+      <AppText variant="secondary" color="textSecondary" isTabular>
+        {t('speed.result', {
+          duration: formatSeconds(
+            convertFramesToMs(countSegmentFrames(segment))
+          ),
+          total: formatSeconds(convertFramesToMs(draft.schedule.frameCount)),
+        })}
+      </AppText>
+    </>
+  )
+}

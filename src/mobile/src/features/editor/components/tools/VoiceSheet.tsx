@@ -1,0 +1,65 @@
+import VolumeX from 'lucide-react-native/icons/volume-x'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { useConfig } from '@/api/useConfig'
+import { Banner } from '@/components/Banner'
+import { SwitchRow } from '@/components/SwitchRow'
+import { VoiceList } from '@/features/voices/components/VoiceList'
+import { requestVoiceChange } from '../../drafts/speechRequestStore'
+import type { AdDraft } from '../../hooks/useAdDraft'
+import { countMissingTakes } from '../../timeline/takes'
+import { PricedButton } from '../PricedButton'
+import { ToolSheet } from './ToolSheet'
+
+type VoiceSheetProps = { draft: AdDraft; onClose: () => void }
+
+export function VoiceSheet({ draft, onClose }: VoiceSheetProps) {
+  const { t } = useTranslation('editor')
+  const { prices } = useConfig()
+  const { timeline } = draft
+  const [chosenVoiceId, setChosenVoiceId] = useState<string | null>(null)
+  const voiceId = chosenVoiceId ?? timeline.voice_id
+  const takeCount = countMissingTakes(
+    { ...timeline, voice_id: voiceId },
+    draft.takes
+  )
+
+  const changeVoice = () => {
+    requestVoiceChange(draft.ad, voiceId)
+    onClose()
+  }
+
+  return (
+    <ToolSheet
+      title={t('tools.voice')}
+      onClose={onClose}
+      footer={
+        voiceId !== timeline.voice_id && (
+          <PricedButton
+            label={t('voice.change')}
+            creditAmount={takeCount * prices.revoice_credits}
+            onPress={changeVoice}
+          />
+        )
+      }
+    >
+      <SwitchRow
+        icon={VolumeX}
+        label={t('voice.mute')}
+        description={t('voice.muteDescription')}
+        value={timeline.is_voiceover_muted}
+        onChange={(isMuted) =>
+          draft.applyEdit((current) => ({
+            ...current,
+            is_voiceover_muted: isMuted,
+          }))
+        }
+      />
+      {draft.isVoiceDeleted && <Banner message={t('line.voiceDeleted')} />}
+      <VoiceList
+        selectedVoiceId={voiceId}
+        onSelect={(voice) => setChosenVoiceId(voice.id)}
+      />
+    </ToolSheet>
+  )
+}

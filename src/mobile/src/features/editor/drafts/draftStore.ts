@@ -1,0 +1,118 @@
+import { isPlainObject, keyBy, omit, uniqBy } from 'es-toolkit'
+import { z } from 'zod'
+import type { Ad, Clip, Config, Take } from '@/api/generated/model'
+import { defineAccountStore } from '@/features/auth/accountStore'
+import type { Timeline, TimelineContext } from '../timeline/types'
+
+const timelineSchema = z.custom<Timeline>(
+  (value) =>
+    isPlainObject(value) &&
+    Array.isArray(value.segments) &&
+    Array.isArray(value.voice_lines)
+)
+
+const draftSchema = z.object({
+  timeline: timelineSchema,
+  status: z.enum(['saved', 'unsent', 'conflict']),
+  /** The server's `timeline_version` that `timeline` was edited from. */
+  baseVersion: z.number(),
+  /** The `timeline_version` of the last render request. */
+  renderRequestVersion: z.number(),
+  /** A timeline that was sent without a response, so the server may have it. */
+  unconfirmedTimeline: timelineSchema.nullable(),
+  saveErrorCode: z.string().nullable(),
+  /** Takes and clips that undo may need after the ad has stopped listing them. */
+  takes: z.array(z.custom<Take>(isPlainObject)),
+  clips: z.array(z.custom<Clip>(isPlainObject)),
+})
+
+export type Draft = z.infer<typeof draftSchema>
+
+export const useDraftStore = defineAccountStore<{
+  drafts: Partial<Record<string, Draft>>
+}>({
+  name: 'timelineDrafts',
+  schema: z.object({ drafts: z.record(z.string(), draftSchema) }),
+  initialState: { drafts: {} },
+})
+
+export function extractTimeline(ad: Ad): Timeline {
+  return {
+    segments: ad.segments,
+    voice_lines: ad.voice_lines.map((line) => omit(line, ['take', 'state'])),
+    subtitle_style: ad.subtitle_style,
+    is_voiceover_muted: ad.is_voiceover_muted,
+    voice_id: ad.voice_id,
+  }
+}
+
+/** Combines the server's `ad` with the device's edits, which win until they are saved. */
+export function resolveDraft(ad: Ad, storedDraft: Draft | undefined): Draft {
+  const adTakes = ad.voice_lines.flatMap((line) => line.take ?? [])
+  // The ad lists every live clip of its own segments, so any other is deleted.
+  const storedClips = (storedDraft?.clips ?? []).filter(
+    (clip) => !ad.segments.some((segment) => segment.clip_id === clip.id)
+  )
+  const media = {
+    takes: uniqBy([...adTakes, ...(storedDraft?.takes ?? [])], ({ id }) => id),
+    clips: uniqBy([...ad.clips, ...storedClips], ({ id }) => id),
+  }
+  const isSuperseded =
+    storedDraft?.status === 'saved' &&
+    storedDraft.baseVersion < ad.timeline_version
+  if (storedDraft && !isSuperseded) {
+    return { ...storedDraft, ...media }
+  }
+  return {
+    ...media,
+    timeline: extractTimeline(ad),
+    status: 'saved',
+    baseVersion: ad.timeline_version,
+    renderRequestVersion: ad.timeline_version,
+    unconfirmedTimeline: null,
+    saveErrorCode: null,
+  }
+}
+
+export function buildTimelineContext(
+  ad: Ad,
+  draft: Draft,
+  config: Config
+): TimelineContext {
+  return {
+    clips: keyBy(draft.clips, (clip) => clip.id),
+    takes: draft.takes,
+    limits: config.limits,
+    targetLengthSec: ad.target_length_sec,
+  }
+}
+
+export function getStoredDraft(adId: string): Draft | undefined {
+  return useDraftStore.getState().drafts[adId]
+}
+
+export function getDraft(ad: Ad): Draft {
+  return resolveDraft(ad, getStoredDraft(ad.id))
+}
+
+export function storeDraft(adId: string, draft: Draft): void {
+  useDraftStore.setState(({ drafts }) => ({
+    drafts: { ...drafts, [adId]: draft },
+  }))
+}
+
+export function updateStoredDraft(adId: string, changes: Partial<Draft>): void {
+  const draft = getStoredDraft(adId)
+  if (draft) {
+    storeDraft(adId, { ...draft, ...changes })
+  }
+}
+
+export function removeDrafts(adIds: string[]): void {
+  useDraftStore.setState(({ drafts }) => ({ drafts: omit(drafts, adIds) }))
+}
+
+export function listAdIds(status: Draft['status']): string[] {
+  const { drafts } = useDraftStore.getState()
+  return Object.keys(drafts).filter((adId) => drafts[adId]?.status === status)
+}

@@ -1,0 +1,79 @@
+import { isEqual } from 'es-toolkit'
+import { create } from 'zustand'
+import type { Ad, Clip, Take } from '@/api/generated/model'
+import {
+  EMPTY_HISTORY,
+  type History,
+  type HistoryStep,
+  recordEdit,
+} from '../edits/history'
+import type { Timeline } from '../timeline/types'
+import { getDraft, listAdIds, removeDrafts, storeDraft } from './draftStore'
+
+export type TimelineEdit = (timeline: Timeline) => Timeline
+
+type HistoryState = { adId: string | null; history: History }
+
+/** Holds, in memory, the undo history of the ad that was edited last. */
+export const useHistoryStore = create<HistoryState>(() => ({
+  adId: null,
+  history: EMPTY_HISTORY,
+}))
+
+export function selectHistory(state: HistoryState, adId: string): History {
+  return state.adId === adId ? state.history : EMPTY_HISTORY
+}
+
+/** Changes the timeline without an undo step, and returns whether it changed. */
+export function amendDraft(ad: Ad, edit: TimelineEdit): boolean {
+  const draft = getDraft(ad)
+  const timeline = edit(draft.timeline)
+  if (isEqual(timeline, draft.timeline)) {
+    return false
+  }
+  const status = draft.status === 'conflict' ? 'conflict' : 'unsent'
+  storeDraft(ad.id, { ...draft, timeline, status, saveErrorCode: null })
+  return true
+}
+
+export function editDraft(ad: Ad, edit: TimelineEdit, mergeKey?: string): void {
+  const previousTimeline = getDraft(ad).timeline
+  if (!amendDraft(ad, edit)) {
+    return
+  }
+  const state = useHistoryStore.getState()
+  if (state.adId !== ad.id) {
+    // A saved draft only serves the history that is replaced here.
+    removeDrafts(listAdIds('saved'))
+  }
+  const history = selectHistory(state, ad.id)
+  useHistoryStore.setState({
+    adId: ad.id,
+    history: recordEdit(history, previousTimeline, mergeKey),
+  })
+}
+
+/** Undoes or redoes one edit, given `stepBackward` or `stepForward`. */
+export function applyHistoryStep(
+  ad: Ad,
+  takeStep: (step: HistoryStep) => HistoryStep
+): void {
+  const { history, timeline } = takeStep({
+    history: selectHistory(useHistoryStore.getState(), ad.id),
+    timeline: getDraft(ad).timeline,
+  })
+  amendDraft(ad, () => timeline)
+  useHistoryStore.setState({ adId: ad.id, history })
+}
+
+export function addDraftMedia(
+  ad: Ad,
+  { takes = [], clips = [] }: { takes?: Take[]; clips?: Clip[] }
+): void {
+  const draft = getDraft(ad)
+  storeDraft(ad.id, {
+    ...draft,
+    takes: [...takes, ...draft.takes],
+    clips: [...clips, ...draft.clips],
+  })
+}

@@ -1,0 +1,130 @@
+import { isEqual, Mutex, omit } from 'es-toolkit'
+import { hasErrorCode } from '@/api/ApiError'
+import { getErrorCode } from '@/api/errorMessages'
+import {
+  getAd,
+  getGetAdQueryKey,
+  saveTimeline,
+} from '@/api/generated/endpoints'
+import type { Ad } from '@/api/generated/model'
+import { invalidateUrls, queryClient } from '@/api/queryClient'
+import type { Timeline } from '../timeline/types'
+import {
+  extractTimeline,
+  getStoredDraft,
+  removeDrafts,
+  updateStoredDraft,
+} from './draftStore'
+import { editDraft } from './editDraft'
+
+export const CONFLICT_ERROR_CODE = 'timeline_conflict'
+
+// Each request carries the version that the previous one returned.
+const requestMutex = new Mutex()
+
+export async function cacheAd(ad: Ad): Promise<void> {
+  const queryKey = getGetAdQueryKey(ad.id)
+  await queryClient.cancelQueries({ queryKey })
+  queryClient.setQueryData(queryKey, ad)
+  void invalidateUrls(`/projects/${ad.project_id}`)
+}
+
+function omitDerivedFields(timeline: Timeline) {
+  const lines = timeline.voice_lines.map((line) => omit(line, ['source_field']))
+  return { ...timeline, voice_lines: lines }
+}
+
+async function sendDraft(adId: string): Promise<void> {
+  const draft = getStoredDraft(adId)
+  if (!draft || draft.status === 'saved') {
+    return
+  }
+  const { timeline, unconfirmedTimeline } = draft
+  let { baseVersion } = draft
+  if (unconfirmedTimeline) {
+    // A save whose response was lost must not look like another device's edit.
+    const serverAd = await getAd(adId)
+    if (
+      isEqual(
+        omitDerivedFields(extractTimeline(serverAd)),
+        omitDerivedFields(unconfirmedTimeline)
+      )
+    ) {
+      baseVersion = serverAd.timeline_version
+    }
+  }
+  updateStoredDraft(adId, { baseVersion, unconfirmedTimeline: timeline })
+
+  const ad = await saveTimeline(adId, {
+    ...omitDerivedFields(timeline),
+    timeline_version: baseVersion,
+  })
+  await cacheAd(ad)
+  updateStoredDraft(adId, {
+    status: getStoredDraft(adId)?.timeline === timeline ? 'saved' : 'unsent',
+    baseVersion: ad.timeline_version,
+    unconfirmedTimeline: null,
+    saveErrorCode: null,
+  })
+}
+
+async function isAdDeleted(adId: string): Promise<boolean> {
+  return getAd(adId).then(
+    () => false,
+    (error: unknown) => hasErrorCode(error, 'not_found')
+  )
+}
+
+async function recordSaveFailure(adId: string, error: unknown): Promise<void> {
+  const errorCode = getErrorCode(error)
+  if (errorCode === CONFLICT_ERROR_CODE) {
+    await cacheAd(await getAd(adId))
+    updateStoredDraft(adId, {
+      status: 'conflict',
+      unconfirmedTimeline: null,
+      saveErrorCode: null,
+    })
+  } else if (errorCode === 'not_found' && (await isAdDeleted(adId))) {
+    removeDrafts([adId])
+  } else {
+    updateStoredDraft(adId, { saveErrorCode: errorCode })
+  }
+}
+
+/** Sends the ad's unsent edits, then runs `sendRequest` before any later save. */
+export async function runAfterSave<Result>(
+  adId: string,
+  sendRequest: () => Promise<Result>
+): Promise<Result> {
+  await requestMutex.acquire()
+  try {
+    await sendDraft(adId).catch(async (error: unknown) => {
+      await recordSaveFailure(adId, error)
+      throw error
+    })
+    return await sendRequest()
+  } finally {
+    requestMutex.release()
+  }
+}
+
+export function saveDraft(adId: string): Promise<void> {
+  return runAfterSave(adId, () => Promise.resolve())
+}
+
+/** Resolves a conflict by sending this device's timeline over the server's. */
+export function keepLocalTimeline(ad: Ad): void {
+  updateStoredDraft(ad.id, {
+    status: 'unsent',
+    baseVersion: ad.timeline_version,
+  })
+}
+
+/** Resolves a conflict in favour of the server. Undo brings the local edits back. */
+export function keepServerTimeline(ad: Ad): void {
+  editDraft(ad, () => extractTimeline(ad))
+  updateStoredDraft(ad.id, {
+    status: 'saved',
+    baseVersion: ad.timeline_version,
+  })
+}

@@ -1,0 +1,48 @@
+import type { Timeline } from '../timeline/types'
+
+const MAX_UNDO_COUNT = 200
+
+export type History = {
+  past: Timeline[]
+  future: Timeline[]
+  /** Consecutive edits with the same key, such as keystrokes, undo as one. */
+  mergeKey?: string
+}
+
+export type HistoryStep = { history: History; timeline: Timeline }
+
+export const EMPTY_HISTORY: History = { past: [], future: [] }
+
+export function recordEdit(
+  history: History,
+  previousTimeline: Timeline,
+  mergeKey?: string
+): History {
+  if (mergeKey !== undefined && mergeKey === history.mergeKey) {
+    return history
+  }
+  const past = [...history.past, previousTimeline].slice(-MAX_UNDO_COUNT)
+  return { past, future: [], mergeKey }
+}
+
+export function stepBackward(step: HistoryStep): HistoryStep {
+  const { past, future } = step.history
+  if (past.length === 0) {
+    return step
+  }
+  return {
+    history: { past: past.slice(0, -1), future: [step.timeline, ...future] },
+    timeline: past[past.length - 1],
+  }
+}
+
+export function stepForward(step: HistoryStep): HistoryStep {
+  const { past, future } = step.history
+  if (future.length === 0) {
+    return step
+  }
+  return {
+    history: { past: [...past, step.timeline], future: future.slice(1) },
+    timeline: future[0],
+  }
+}

@@ -1,0 +1,61 @@
+import { useMutation } from '@tanstack/react-query'
+import { v4 as createUuid } from 'uuid'
+import { renderAd } from '@/api/generated/endpoints'
+import type { Ad } from '@/api/generated/model'
+import { invalidateUrls, shouldRetryRequest } from '@/api/queryClient'
+import { buildIdempotentOptions } from '@/api/sendRequest'
+import { useConfig } from '@/api/useConfig'
+import { isAdRunning } from '@/features/projects/utils/adStatus'
+import { getDraft, updateStoredDraft } from '../drafts/draftStore'
+import { cacheAd, runAfterSave } from '../drafts/saveDraft'
+import { countMissingTakes } from '../timeline/takes'
+import type { AdDraft } from './useAdDraft'
+
+export type AdRender = {
+  /** Whether an edit is in neither the video nor the render that is running. */
+  hasUnrenderedEdits: boolean
+  creditAmount: number
+  /** False while the timeline breaks a rule or a line is being re-voiced. */
+  canRender: boolean
+  /** Saves the unsent edits, then starts the render. */
+  startRender: () => void
+  isStarting: boolean
+  error: unknown
+}
+
+export function saveAndRender(ad: Ad, idempotencyKey: string): Promise<void> {
+  return runAfterSave(ad.id, async () => {
+    const version = getDraft(ad).baseVersion
+    const options = buildIdempotentOptions(idempotencyKey)
+    await cacheAd(await renderAd(ad.id, { timeline_version: version }, options))
+    updateStoredDraft(ad.id, { renderRequestVersion: version })
+    void invalidateUrls('/account', '/credits', '/projects')
+  })
+}
+
+export function useAdRender(draft: AdDraft): AdRender {
+  const { ad, timeline, takes } = draft
+  const { prices } = useConfig()
+  const mutation = useMutation({
+    mutationFn: (idempotencyKey: string) => saveAndRender(ad, idempotencyKey),
+    retry: shouldRetryRequest,
+    onError: () => void invalidateUrls('/account', `/ads/${ad.id}`),
+  })
+
+  const isSavedTimelineUnrendered = isAdRunning(ad)
+    ? draft.baseVersion !== draft.renderRequestVersion
+    : ad.is_render_outdated
+  const unpaidLines = timeline.voice_lines.filter(
+    ({ id }) => !draft.pendingLineIds.includes(id)
+  )
+  return {
+    hasUnrenderedEdits: draft.status !== 'saved' || isSavedTimelineUnrendered,
+    creditAmount:
+      countMissingTakes({ ...timeline, voice_lines: unpaidLines }, takes) *
+      prices.revoice_credits,
+    canRender: draft.issues.length === 0 && draft.pendingLineIds.length === 0,
+    startRender: () => mutation.mutate(createUuid()),
+    isStarting: mutation.isPending,
+    error: mutation.error,
+  }
+}

@@ -1,0 +1,22 @@
+import { useMemo } from 'react'
+import { findStartedIndex } from '../timeline/frames'
+import type { Schedule } from '../timeline/schedule'
+import type { Playback } from './usePlayback'
+import { useWorkletState } from './useWorkletState'
+
+/** Returns the index of the last line that has started at the playhead, or -1. */
+export function useLineIndex(
+  { playhead }: Playback,
+  { lines }: Schedule
+): number {
+  const startFrames = useMemo(
+    () => lines.map(({ startFrame }) => startFrame),
+    [lines]
+  )
+  const index = useWorkletState(() => {
+    'worklet'
+    return findStartedIndex(startFrames, playhead.get())
+  }, -1)
+  // The index follows an edit one frame late.
+  return Math.min(index, lines.length - 1)
+}

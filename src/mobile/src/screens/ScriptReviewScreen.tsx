@@ -1,0 +1,41 @@
+import { useTranslation } from 'react-i18next'
+import { Button } from '@/components/Button'
+import { Screen } from '@/components/Screen'
+import { ScreenHeader } from '@/components/ScreenHeader'
+import { AdFallback } from '@/features/editor/components/AdFallback'
+import { ScriptReview } from '@/features/editor/components/script/ScriptReview'
+import { ScriptSkeleton } from '@/features/editor/components/script/ScriptSkeleton'
+import { useAd } from '@/features/projects/hooks/useAd'
+import type { ScreenProps } from '@/navigation/types'
+
+export function ScriptReviewScreen({
+  navigation,
+  route,
+}: ScreenProps<'ScriptReview'>) {
+  const { t } = useTranslation(['editor', 'common'])
+  const { adId } = route.params
+  const query = useAd(adId)
+
+  if (!query.data?.render_version) {
+    return (
+      <Screen header={<ScreenHeader title={t('review.title')} />}>
+        <AdFallback query={query} skeleton={<ScriptSkeleton />} />
+      </Screen>
+    )
+  }
+  const editButton = (
+    <Button
+      label={t('common:edit')}
+      variant="text"
+      size="small"
+      onPress={() => navigation.navigate('Editor', { adId }, { pop: true })}
+    />
+  )
+  return (
+    <ScriptReview
+      key={adId}
+      ad={query.data}
+      header={<ScreenHeader title={t('review.title')} trailing={editButton} />}
+    />
+  )
+}

@@ -21,6 +21,7 @@ const deviceImports = {
     '@react-native-camera-roll/camera-roll',
     '@react-native-clipboard/clipboard',
     '@react-native-community/netinfo',
+    '@sayem314/react-native-keep-awake',
     'react-native-bootsplash',
     'react-native-haptic-feedback',
     'react-native-keychain',

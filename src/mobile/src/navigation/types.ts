@@ -11,7 +11,7 @@ export type RootStackParamList = {
   CreateFootage: undefined
   ImportClips: undefined
   ReuseClips: undefined
-  Record: { productId: string }
+  Record: undefined
   CreateOptions: undefined
   Project: { projectId: string }
   ScriptReview: { adId: string }

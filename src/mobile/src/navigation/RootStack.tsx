@@ -4,11 +4,19 @@ import {
 } from '@react-navigation/native-stack'
 import type { ReactElement } from 'react'
 import { DarkTheme } from '@/components/DarkTheme'
+import { ClipLibraryScreen } from '@/screens/ClipLibraryScreen'
+import { CreateFootageScreen } from '@/screens/CreateFootageScreen'
+import { CreateOptionsScreen } from '@/screens/CreateOptionsScreen'
+import { CreateProductScreen } from '@/screens/CreateProductScreen'
 import { CreateVoiceScreen } from '@/screens/CreateVoiceScreen'
+import { EditorScreen } from '@/screens/EditorScreen'
 import { FinishScreen } from '@/screens/FinishScreen'
 import { HomeScreen } from '@/screens/HomeScreen'
+import { ImportClipsScreen } from '@/screens/ImportClipsScreen'
 import { ProjectScreen } from '@/screens/ProjectScreen'
 import { RecordScreen } from '@/screens/RecordScreen'
+import { ReuseClipsScreen } from '@/screens/ReuseClipsScreen'
+import { ScriptReviewScreen } from '@/screens/ScriptReviewScreen'
 import { SignInScreen } from '@/screens/SignInScreen'
 import { VerifyCodeScreen } from '@/screens/VerifyCodeScreen'
 import { VoicesScreen } from '@/screens/VoicesScreen'
@@ -34,12 +42,24 @@ export function RootStack({ isSignedIn }: { isSignedIn: boolean }) {
       {isSignedIn ? (
         <>
           <Stack.Screen name="Home" component={HomeScreen} />
+          <Stack.Screen name="CreateProduct" component={CreateProductScreen} />
+          <Stack.Screen name="CreateFootage" component={CreateFootageScreen} />
+          <Stack.Screen name="ImportClips" component={ImportClipsScreen} />
+          <Stack.Screen name="ReuseClips" component={ReuseClipsScreen} />
+          <Stack.Screen name="CreateOptions" component={CreateOptionsScreen} />
           <Stack.Screen name="Project" component={ProjectScreen} />
+          <Stack.Screen name="ScriptReview" component={ScriptReviewScreen} />
+          <Stack.Screen name="ClipLibrary" component={ClipLibraryScreen} />
           <Stack.Screen name="Voices" component={VoicesScreen} />
           <Stack.Group screenLayout={renderDarkScreen}>
             <Stack.Screen
               name="Record"
               component={RecordScreen}
+              options={MODAL_OPTIONS}
+            />
+            <Stack.Screen
+              name="Editor"
+              component={EditorScreen}
               options={MODAL_OPTIONS}
             />
             <Stack.Screen name="Finish" component={FinishScreen} />

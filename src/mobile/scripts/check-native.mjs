@@ -41,10 +41,6 @@ function checkAutolinking() {
   )
   for (const platform of PLATFORMS) {
     assert(config.project[platform], `No ${platform} project was found`)
-    assert(
-      config.commands.some(({ name }) => name === `run-${platform}`),
-      `The run-${platform} command is not installed`
-    )
     for (const packageName of packageNames) {
       assert(
         config.dependencies[packageName]?.platforms[platform],

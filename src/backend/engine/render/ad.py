@@ -1,7 +1,9 @@
 """Renders a timeline to the finished MP4, encoding only what is absent from the cache."""
 
 import hashlib
+import threading
 from collections.abc import Callable, Mapping
+from contextlib import nullcontext
 from dataclasses import dataclass, field
 from functools import partial
 from pathlib import Path
@@ -11,7 +13,13 @@ import cv2
 
 from engine.cache import FileCache
 from engine.errors import EngineError
-from engine.footage.mezzanine import MEZZANINE_VERSION
+from engine.footage.mezzanine import (
+    CHUNK_FRAME_COUNT,
+    MEZZANINE_VERSION,
+    get_chunk_count,
+    get_mezzanine_chunk,
+    read_mezzanine_frames,
+)
 from engine.footage.types import ClipSource
 from engine.render.encoder import ENCODER_OPTIONS, encode_video
 from engine.render.frames import compose_frames
@@ -26,7 +34,9 @@ from engine.timeline.types import Timeline
 # Increment when the same plan gives other pixels or samples, to invalidate the cache.
 RENDERER_VERSION = 1
 # Bounds memory. Each encoder has threads of its own, so more cores than this are still used.
-MAX_PARALLEL_SEGMENTS = 4
+MAX_PARALLEL_SEGMENTS = 3
+# Converting a larger clip takes up to 500 MB, so a render converts one chunk of it at a time.
+LARGE_CLIP_PIXEL_COUNT = 1440 * 2560
 STALL_TIMEOUT_SEC = 120
 # Progress is counted in encoded frames; these are the other steps' costs in that unit.
 AUDIO_WORK = 20
@@ -87,10 +97,14 @@ class _Render:
     cache: FileCache
     pool: SupervisedPool
     encoded_plans: set[SegmentPlan] = field(default_factory=set)
+    large_clip_lock: threading.Lock = field(default_factory=threading.Lock)
 
     def get_segment(self, plan: SegmentPlan) -> Path:
         def create_segment(path: Path) -> None:
-            frames = compose_frames(plan, self.sources[plan.clip_id], self.cache)
+            source = self.sources[plan.clip_id]
+            self._prepare_chunks(plan, source)
+            source_frames = read_mezzanine_frames(source, *plan.source_range, self.cache)
+            frames = compose_frames(plan, source_frames)
             encode_video(frames, plan.frame_count, path, on_frame=self.pool.advance)
             self.encoded_plans.add(plan)
 
@@ -118,6 +132,16 @@ class _Render:
     def write_output(self, segment_paths: list[Path], audio_path: Path, output_path: Path) -> None:
         mux_ad(segment_paths, audio_path, output_path)
         self.pool.advance(MUX_WORK)
+
+    def _prepare_chunks(self, plan: SegmentPlan, source: ClipSource) -> None:
+        """Cache the segment's mezzanine chunks before its encoder allocates memory."""
+        is_large = source.probe.width * source.probe.height > LARGE_CLIP_PIXEL_COUNT
+        last_index = get_chunk_count(source.probe) - 1
+        indexes = {min(frame // CHUNK_FRAME_COUNT, last_index) for frame in plan.source_indexes}
+        for chunk_index in sorted(indexes):
+            with self.large_clip_lock if is_large else nullcontext():
+                get_mezzanine_chunk(source, chunk_index, self.cache)
+            self.pool.advance(0)
 
 
 def _compute_digest(*inputs: object) -> str:

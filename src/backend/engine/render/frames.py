@@ -1,4 +1,4 @@
-"""Composes a segment's uncompressed frames: mezzanine, sub-pixel crop, then text."""
+"""Composes a segment's uncompressed frames: a sub-pixel crop, then text."""
 
 from collections.abc import Iterator
 
@@ -7,9 +7,6 @@ import cv2
 import numpy as np
 from cv2.typing import MatLike
 
-from engine.cache import FileCache
-from engine.footage.mezzanine import read_mezzanine_frames
-from engine.footage.types import ClipSource
 from engine.render.plan import SegmentPlan
 from engine.render.sprites import SpritePlane, blend_sprite, build_sprite
 from engine.timeline.limits import OUTPUT_HEIGHT, OUTPUT_WIDTH
@@ -20,18 +17,19 @@ cv2.setNumThreads(0)
 
 
 def compose_frames(
-    plan: SegmentPlan, source: ClipSource, cache: FileCache
+    plan: SegmentPlan, source_frames: Iterator[av.VideoFrame]
 ) -> Iterator[av.VideoFrame]:
-    """Yield the segment's frames. Each one overwrites the buffer of the previous one."""
-    start_frame, end_frame = plan.source_frames[0], plan.source_frames[-1] + 1
-    source_frames = read_mezzanine_frames(source, start_frame, end_frame, cache)
+    """Yield the segment's frames, given the clip's frames in `plan.source_range`.
+
+    Each frame overwrites the buffer of the previous one.
+    """
     output_frame = av.VideoFrame(OUTPUT_WIDTH, OUTPUT_HEIGHT, "yuv420p")
     output_planes = get_planes(output_frame)
     is_static = plan.crops[0] == plan.crops[-1]
     sprites_with_end_frames: list[tuple[list[SpritePlane], int]] = []
-    next_source_index = start_frame
+    next_source_index = plan.source_indexes[0]
 
-    for index, (source_index, crop) in enumerate(zip(plan.source_frames, plan.crops, strict=True)):
+    for index, (source_index, crop) in enumerate(zip(plan.source_indexes, plan.crops, strict=True)):
         while next_source_index <= source_index:
             source_planes = get_planes(next(source_frames))
             next_source_index += 1
@@ -54,7 +52,9 @@ def compose_frames(
 def get_planes(frame: av.VideoFrame) -> list[MatLike]:
     """Return views of the frame's planes, without copying."""
     return [
-        np.frombuffer(plane, np.uint8).reshape(plane.height, plane.line_size)[:, : plane.width]
+        np.asarray(memoryview(plane), np.uint8).reshape(plane.height, plane.line_size)[
+            :, : plane.width
+        ]
         for plane in frame.planes
     ]
 

@@ -1,15 +1,13 @@
 """Brings a mix to the platforms' loudness and encodes it as AAC."""
 
-import math
 from pathlib import Path
 
 import av
 import numpy as np
 
+from engine.footage.audio import SAMPLE_RATE
 from engine.render.mix import fade_edges
 from engine.render.sound import (
-    SAMPLE_RATE,
-    SILENCE_LUFS,
     Samples,
     build_audio_frame,
     convert_db_to_gain,
@@ -19,45 +17,63 @@ from engine.render.sound import (
 )
 
 TARGET_LUFS = -14.0
-LOUDNESS_TOLERANCE_LU = 0.4
+LIMITED_TOLERANCE_LU = 0.3
+ENCODED_TOLERANCE_LU = 0.7
+# A quieter mix holds only noise, and is left at its own level.
+NOISE_FLOOR_LUFS = -55.0
 MAX_TRUE_PEAK_DB = -1.1
 INITIAL_CEILING_DB = -2.2
+CEILING_MARGIN_DB = 0.5
+# Bounds the gain step when the limiter removes nearly all added gain.
+MIN_LOUDNESS_PER_DB = 0.2
 MAX_GAIN_ATTEMPTS = 8
-MAX_ENCODE_ATTEMPTS = 4
+MAX_ENCODE_ATTEMPTS = 5
 # The encoder's delay. With no edit list to hide it, as many samples are dropped from the start.
 AAC_PRIMING_SAMPLE_COUNT = 1024
-AAC_OPTIONS = {"b": "192k", "aac_coder": "fast", "aac_pns": "0"}
+# At this bit rate, joint stereo and noise substitution only double the encoding time.
+AAC_OPTIONS = {"b": "192k", "aac_coder": "fast", "aac_ms": "0", "aac_is": "0", "aac_pns": "0"}
 
 
 def master_audio(mix: Samples, output_path: Path) -> None:
     """Write `mix` to an M4A file at the target loudness.
 
-    AAC raises peaks by an amount that depends on the signal, so the true peak is measured on the
-    decoded file, which is encoded again with a lower limiter ceiling if it is too high.
+    AAC raises peaks and removes treble by amounts that depend on the signal. The levels are
+    therefore measured on the decoded file, which is encoded again if they are out of bounds.
     """
     samples = mix[AAC_PRIMING_SAMPLE_COUNT:].copy()
     fade_edges(samples)
-    ceiling_db = INITIAL_CEILING_DB
+    mix_lufs = measure_loudness(samples)
+    if mix_lufs <= NOISE_FLOOR_LUFS:
+        _encode_aac(samples, output_path)
+        return
+
+    target_lufs, ceiling_db = TARGET_LUFS, INITIAL_CEILING_DB
     for _ in range(MAX_ENCODE_ATTEMPTS):
-        _encode_aac(_normalize_loudness(samples, ceiling_db), output_path)
-        excess = measure_true_peak(_decode_aac(output_path)) / convert_db_to_gain(MAX_TRUE_PEAK_DB)
-        if excess <= 1:
+        _encode_aac(_normalize_loudness(samples, mix_lufs, target_lufs, ceiling_db), output_path)
+        decoded = _decode_aac(output_path)
+        excess_peak_db = measure_true_peak(decoded) - MAX_TRUE_PEAK_DB
+        missing_loudness_lu = TARGET_LUFS - measure_loudness(decoded)
+        if excess_peak_db <= 0 and abs(missing_loudness_lu) <= ENCODED_TOLERANCE_LU:
             return
-        ceiling_db -= 20 * math.log10(excess) + 0.5
+        target_lufs += missing_loudness_lu
+        if excess_peak_db > 0:
+            ceiling_db -= excess_peak_db + CEILING_MARGIN_DB
 
 
-def _normalize_loudness(samples: Samples, ceiling_db: float) -> Samples:
+def _normalize_loudness(
+    samples: Samples, loudness_lufs: float, target_lufs: float, ceiling_db: float
+) -> Samples:
     """Apply gain and limit, raising the gain until it makes up for what the limiter removes."""
-    loudness_lufs = measure_loudness(samples)
-    if loudness_lufs <= SILENCE_LUFS:
-        return samples
     gain_db = 0.0
+    loudness_per_db = 1.0
     for _ in range(MAX_GAIN_ATTEMPTS):
-        gain_db += TARGET_LUFS - loudness_lufs
+        step_db = (target_lufs - loudness_lufs) / loudness_per_db
+        gain_db += step_db
         limited = limit_peaks(samples * np.float32(convert_db_to_gain(gain_db)), ceiling_db)
-        loudness_lufs = measure_loudness(limited)
-        if abs(loudness_lufs - TARGET_LUFS) <= LOUDNESS_TOLERANCE_LU:
+        previous_lufs, loudness_lufs = loudness_lufs, measure_loudness(limited)
+        if abs(loudness_lufs - target_lufs) <= LIMITED_TOLERANCE_LU:
             break
+        loudness_per_db = max(MIN_LOUDNESS_PER_DB, (loudness_lufs - previous_lufs) / (step_db or 1))
     return limited
 
 

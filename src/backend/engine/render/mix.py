@@ -8,10 +8,9 @@ import numpy as np
 import soundfile
 
 from engine.cache import FileCache
-from engine.footage.audio import read_clip_audio
+from engine.footage.audio import SAMPLE_RATE, read_clip_audio
 from engine.footage.types import ClipSource
 from engine.render.sound import (
-    SAMPLE_RATE,
     Samples,
     change_tempo,
     convert_db_to_gain,

@@ -9,7 +9,7 @@ import av
 from av.container import OutputContainer
 from av.stream import Stream
 
-from engine.render.sound import SAMPLE_RATE
+from engine.footage.audio import SAMPLE_RATE
 from engine.timeline.limits import FRAME_RATE
 
 AAC_PACKET_SAMPLE_COUNT = 1024

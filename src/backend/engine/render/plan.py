@@ -39,17 +39,22 @@ class PlannedText(FrameRange):
 class SegmentPlan:
     """Everything that determines a segment's pixels, and nothing else, so it is the cache key.
 
-    `source_frames` and `crops` have one entry per output frame.
+    `source_indexes` and `crops` have one entry per output frame.
     """
 
     clip_id: str
-    source_frames: tuple[int, ...]
+    source_indexes: tuple[int, ...]
     crops: tuple[Rectangle, ...]
     texts: tuple[PlannedText, ...]
 
     @property
     def frame_count(self) -> int:
-        return len(self.source_frames)
+        return len(self.source_indexes)
+
+    @property
+    def source_range(self) -> tuple[int, int]:
+        """The start and the exclusive end of the clip's frames that the segment spans."""
+        return self.source_indexes[0], self.source_indexes[-1] + 1
 
 
 def plan_segments(timeline: Timeline, sources: Mapping[str, ClipSource]) -> list[SegmentPlan]:
@@ -62,7 +67,7 @@ def plan_segments(timeline: Timeline, sources: Mapping[str, ClipSource]) -> list
         in_frame = convert_ms_to_frames(segment.in_ms)
         plan = SegmentPlan(
             clip_id=segment.clip_id,
-            source_frames=tuple(in_frame + math.floor(frame * segment.speed) for frame in frames),
+            source_indexes=tuple(in_frame + math.floor(frame * segment.speed) for frame in frames),
             crops=tuple(
                 compute_crop(segment, probe.width / probe.height, frame / max(1, frames[-1]))
                 for frame in frames

@@ -1,5 +1,6 @@
 """Filters and measures 48 kHz stereo samples with libavfilter."""
 
+import math
 from collections.abc import Iterator
 from fractions import Fraction
 from typing import cast
@@ -9,7 +10,8 @@ import av.filter
 import numpy as np
 from numpy.typing import NDArray
 
-SAMPLE_RATE = 48_000
+from engine.footage.audio import SAMPLE_RATE
+
 # The absolute gate of ITU-R BS.1770, which is also the loudness reported for silence.
 SILENCE_LUFS = -70.0
 
@@ -37,9 +39,9 @@ def measure_loudness(samples: Samples) -> float:
 
 
 def measure_true_peak(samples: Samples) -> float:
-    """Return the highest amplitude of the signal, oversampled four times."""
+    """Return the peak level in dBTP, from the signal oversampled four times."""
     frames = _run_filter(samples, "aresample", str(4 * SAMPLE_RATE))
-    return max(float(np.abs(frame.to_ndarray()).max()) for frame in frames)
+    return 20 * math.log10(max(np.abs(frame.to_ndarray()).max() for frame in frames))
 
 
 def change_tempo(samples: Samples, speed: float) -> Samples:

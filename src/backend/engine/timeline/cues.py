@@ -1,12 +1,14 @@
 """Groups the words of a take into subtitle cues."""
 
+import textwrap
 from collections.abc import Sequence
 from dataclasses import dataclass
 
 from engine.timeline.types import WordTiming
 
 MAX_CUE_WORD_COUNT = 4
-# About two lines of the bottom text box.
+# The characters that fit on one line of the bottom text box.
+LINE_LENGTH = 11
 PREFERRED_MAX_CUE_LENGTH = 18
 SENTENCE_ENDINGS = (".", "?", "!", "…")
 CLAUSE_ENDINGS = (",", ":", ";", "–", "—")
@@ -58,9 +60,11 @@ def _group_words(words: tuple[WordTiming, ...]) -> list[tuple[WordTiming, ...]]:
 
 def _compute_cost(group: tuple[WordTiming, ...]) -> float:
     *inner_texts, last_text = texts = [word.text for word in group]
+    line_count = len(textwrap.wrap(" ".join(texts), LINE_LENGTH, break_long_words=False))
     return (
         1
         + 0.6 * max(0, len(" ".join(texts)) - PREFERRED_MAX_CUE_LENGTH)
+        + 3 * (line_count > 2)
         + 8 * sum(text.endswith(SENTENCE_ENDINGS) for text in inner_texts)
         + 3 * sum(text.endswith(CLAUSE_ENDINGS) for text in inner_texts)
         + 2 * (last_text.lower() in LEADING_WORDS)

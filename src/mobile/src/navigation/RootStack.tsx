@@ -44,8 +44,16 @@ export function RootStack({ isSignedIn }: { isSignedIn: boolean }) {
           <Stack.Screen name="Home" component={HomeScreen} />
           <Stack.Screen name="CreateProduct" component={CreateProductScreen} />
           <Stack.Screen name="CreateFootage" component={CreateFootageScreen} />
-          <Stack.Screen name="ImportClips" component={ImportClipsScreen} />
-          <Stack.Screen name="ReuseClips" component={ReuseClipsScreen} />
+          <Stack.Screen
+            name="ImportClips"
+            component={ImportClipsScreen}
+            options={MODAL_OPTIONS}
+          />
+          <Stack.Screen
+            name="ReuseClips"
+            component={ReuseClipsScreen}
+            options={MODAL_OPTIONS}
+          />
           <Stack.Screen name="CreateOptions" component={CreateOptionsScreen} />
           <Stack.Screen name="Project" component={ProjectScreen} />
           <Stack.Screen name="ScriptReview" component={ScriptReviewScreen} />

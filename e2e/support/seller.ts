@@ -120,7 +120,7 @@ export class Seller {
     const product = await this.createProduct()
     const clips = [
       await this.createClip(product),
-      await this.createClip(product, 'mug-close-up.mp4'),
+      await this.createClip(product, 'mug-orbit.mp4'),
     ]
     const voices = await this.callApi('GET', '/voices')
     return this.callApi('POST', '/projects', {

@@ -2543,8 +2543,8 @@ components:
           nullable: true
           oneOf:
           - type: string
-            format: uri
             maxLength: 2048
+            pattern: ^https?://
           - type: string
             maxLength: 0
         image_upload_id:
@@ -2753,8 +2753,8 @@ components:
           nullable: true
           oneOf:
           - type: string
-            format: uri
             maxLength: 2048
+            pattern: ^https?://
           - type: string
             maxLength: 0
         image_upload_id:

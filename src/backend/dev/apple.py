@@ -3,7 +3,6 @@
 import secrets
 import time
 from functools import cache
-from typing import Any
 
 from django.conf import settings
 
@@ -27,12 +26,15 @@ def create_credential(email: str) -> dict[str, str]:
         "email_verified": True,
         "nonce": apple.hash_nonce(nonce),
     }
-    identity_token = jwt.encode(claims, _get_private_key(), "RS256", headers={"kid": KEY_ID})
+    private_key = jwt.Key.load(_get_private_key(), "RS256")
+    identity_token = jwt.encode(claims, private_key, "RS256", headers={"kid": KEY_ID})
     return {"identity_token": identity_token, "nonce": nonce, "authorization_code": "dev"}
 
 
-def get_public_key(key_id: str) -> Any:
-    return _get_private_key().public_key() if key_id == KEY_ID else apple.fetch_public_key(key_id)
+def get_public_key(key_id: str) -> jwt.Key | jwt.PyJWK:
+    if key_id == KEY_ID:
+        return jwt.Key.load(_get_private_key().public_key(), "RS256")
+    return apple.fetch_public_key(key_id)
 
 
 @cache

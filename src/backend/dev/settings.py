@@ -34,6 +34,8 @@ CORS_ALLOWED_ORIGIN_REGEXES = [r"^http://(127\.0\.0\.1|localhost):\d+$"]
 CORS_ALLOW_HEADERS = ["authorization", "content-type", "idempotency-key", "range"]
 CORS_EXPOSE_HEADERS = ["content-length", "content-range", "retry-after"]
 
+CELERY_BEAT_SCHEDULE_FILENAME = str(DATA_DIRECTORY / "celerybeat")
+
 EMAIL_BACKEND = "dev.mail.CacheEmailBackend"
 APPLE_KEY_PROVIDER = "dev.apple.get_public_key"
 PUSH_SENDER = "dev.push.store_notification"

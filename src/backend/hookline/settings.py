@@ -101,7 +101,6 @@ if environment.s3_bucket:
             "region_name": environment.s3_region,
             "access_key": environment.s3_access_key_id,
             "secret_key": environment.s3_secret_access_key,
-            "signature_version": "s3v4",
             "querystring_expire": SIGNED_URL_WINDOW_SEC,
         },
     }

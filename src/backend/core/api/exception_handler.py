@@ -3,6 +3,7 @@
 from collections.abc import Iterator
 from typing import Any
 
+from django.conf import settings
 from django.core import exceptions as django_exceptions
 from django.http import Http404, HttpRequest, JsonResponse
 
@@ -26,6 +27,9 @@ def handle_exception(error: Exception, context: dict[str, Any]) -> Response | No
         return Response({"code": error.code, "message": error.message}, status=400)
     if isinstance(error, Http404 | django_exceptions.ObjectDoesNotExist):
         return Response(NOT_FOUND_BODY, status=404)
+    if isinstance(error, django_exceptions.RequestDataTooBig):
+        message = f"The body exceeds {settings.DATA_UPLOAD_MAX_MEMORY_SIZE} bytes."
+        return Response({"code": "request_too_large", "message": message}, status=413)
 
     response = exception_handler(error, context)
     if response is not None and isinstance(error, exceptions.APIException):

@@ -57,10 +57,10 @@ def hash_nonce(nonce: str) -> str:
     return hashlib.sha256(nonce.encode()).hexdigest()
 
 
-def fetch_public_key(key_id: str) -> Any:
+def fetch_public_key(key_id: str) -> jwt.PyJWK:
     """Raises KeyError if Apple publishes no such key."""
     key_set: Any = cache.get_or_set("apple-key-set", _fetch_key_set, KEY_SET_LIFETIME_SEC)
-    return jwt.PyJWKSet.from_dict(key_set)[key_id].key
+    return jwt.PyJWKSet.from_dict(key_set)[key_id]
 
 
 def exchange_authorization_code(authorization_code: str) -> str | None:
@@ -85,9 +85,8 @@ def post_as_client(path: str, form: dict[str, str]) -> requests.Response:
         "iat": now,
         "exp": now + CLIENT_SECRET_LIFETIME_SEC,
     }
-    client_secret = jwt.encode(
-        claims, settings.APPLE_PRIVATE_KEY, "ES256", headers={"kid": settings.APPLE_KEY_ID}
-    )
+    private_key = jwt.Key.load(settings.APPLE_PRIVATE_KEY, "ES256")
+    client_secret = jwt.encode(claims, private_key, "ES256", headers={"kid": settings.APPLE_KEY_ID})
     response = requests.post(
         f"{APPLE_URL}{path}",
         data={**form, "client_id": settings.APPLE_BUNDLE_ID, "client_secret": client_secret},

@@ -2,6 +2,7 @@
 
 from collections.abc import Iterator
 from contextlib import contextmanager, suppress
+from datetime import timedelta
 from pathlib import Path
 
 from django.db.models import QuerySet
@@ -23,6 +24,8 @@ from engine.footage import ingest, mezzanine, preview
 
 # Ads use most of a short clip, and little of a long one.
 PREFETCH_MAX_DURATION_MS = 20_000
+# A preview reports no progress, and runs at a low priority beside renders.
+PREVIEW_TIMEOUT = timedelta(minutes=20)
 
 
 def ingest_clip(clip_id: str) -> None:
@@ -70,7 +73,8 @@ def create_preview(clip_id: str) -> None:
     if clip is None:
         return
     source = build_clip_source(clip)
-    with _handle_deletion(clip), Heartbeat(clip), create_scratch_directory() as directory:
+    heartbeat = Heartbeat(clip, PREVIEW_TIMEOUT)
+    with _handle_deletion(clip), heartbeat, create_scratch_directory() as directory:
         path = directory / "preview.mp4"
         preview.create_preview(source.get_path(), source.probe, path)
         preview_key = _store_file(clip, path)

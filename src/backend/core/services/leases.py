@@ -9,6 +9,7 @@ import threading
 import uuid
 from collections.abc import Iterator
 from contextlib import contextmanager
+from datetime import timedelta
 from typing import Self, TypeVar
 
 from django.conf import settings
@@ -66,9 +67,10 @@ def release_stale_leases(queryset: QuerySet[Row]) -> list[Row]:
 
 
 class Heartbeat:
-    """Renews a lease from a thread, until the work ends or stalls for STALL_TIMEOUT."""
+    """Renews a lease from a thread, until the work ends or stalls for `stall_timeout`."""
 
-    def __init__(self, row: LeasedModel) -> None:
+    def __init__(self, row: LeasedModel, stall_timeout: timedelta | None = None) -> None:
+        self._stall_timeout = stall_timeout or settings.STALL_TIMEOUT
         self._leased_row = _select_leased_row(row)
         self._progress_at = timezone.now()
         self._is_lease_lost = False
@@ -89,13 +91,15 @@ class Heartbeat:
             raise LeaseLostError
         self._progress_at = timezone.now()
 
+    def renew_lease(self) -> None:
+        now = timezone.now()
+        if now - self._progress_at < self._stall_timeout:
+            self._is_lease_lost = self._leased_row.update(heartbeat_at=now) == 0
+
     def _renew_until_stopped(self) -> None:
         while not self._stop_event.wait(settings.HEARTBEAT_INTERVAL.total_seconds()):
-            now = timezone.now()
-            if now - self._progress_at > settings.STALL_TIMEOUT:
-                continue
             try:
-                self._is_lease_lost = self._leased_row.update(heartbeat_at=now) == 0
+                self.renew_lease()
             except DatabaseError:
                 logger.warning("A heartbeat failed; reconnecting to the database")
                 connection.close()

@@ -5,10 +5,12 @@ import shutil
 from contextlib import suppress
 from pathlib import Path
 from tempfile import TemporaryDirectory
-from typing import cast
+from typing import Any, cast
 
 from django.core.files.storage import FileSystemStorage, storages
 
+from botocore.config import Config
+from botocore.exceptions import ClientError
 from storages.backends.s3 import S3Storage
 
 
@@ -32,8 +34,24 @@ class LocalStorage(FileSystemStorage):
 
 
 class BucketStorage(S3Storage):
+    """`download` and `upload` share one client; the inherited methods make one per thread."""
+
+    def __init__(self, **options: Any) -> None:
+        client_config = Config(
+            signature_version="s3v4",
+            connect_timeout=5,
+            read_timeout=30,
+            retries={"mode": "standard"},
+        )
+        super().__init__(client_config=client_config, **options)
+
     def download(self, key: str, destination_path: Path) -> None:
-        self.bucket.meta.client.download_file(self.bucket_name, key, str(destination_path))
+        try:
+            self.bucket.meta.client.download_file(self.bucket_name, key, str(destination_path))
+        except ClientError as error:
+            if error.response["ResponseMetadata"]["HTTPStatusCode"] == 404:
+                raise FileNotFoundError(key) from error
+            raise
 
     def upload(self, source_path: Path, key: str) -> None:
         content_type = mimetypes.guess_type(key)[0] or self.default_content_type

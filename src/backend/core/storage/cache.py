@@ -22,9 +22,9 @@ class BucketCache:
         storage_key = f"{self.prefix}/{key}"
 
         def download_or_create(path: Path) -> None:
-            if storage.exists(storage_key):
+            try:
                 storage.download(storage_key, path)
-            else:
+            except FileNotFoundError:
                 create(path)
                 storage.upload(path, storage_key)
 

@@ -58,6 +58,13 @@ class ProductInputSerializer(serializers.ModelSerializer):
         max_length=limits.KEY_POINT_MAX_COUNT,
         required=False,
     )
+    image_url = serializers.RegexField(
+        r"^https?://",
+        max_length=limits.URL_MAX_LENGTH,
+        allow_null=True,
+        allow_blank=True,
+        required=False,
+    )
     image_upload_id = serializers.UUIDField(
         required=False, help_text="A complete `product_image` upload. It overrides `image_url`."
     )

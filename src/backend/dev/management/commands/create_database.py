@@ -28,7 +28,7 @@ class Command(BaseCommand):
             raise CommandError(f"PostgreSQL is not usable at DATABASE_URL: {reason}") from error
 
     def _create_database(self, name: str) -> None:
-        parameters = connection.get_connection_params() | {"dbname": "postgres"}
+        parameters: dict[str, Any] = connection.get_connection_params() | {"dbname": "postgres"}
         with psycopg.connect(**parameters, autocommit=True) as server:
             if not server.execute("SELECT FROM pg_database WHERE datname = %s", [name]).rowcount:
                 server.execute(sql.SQL("CREATE DATABASE {}").format(sql.Identifier(name)))

@@ -1,0 +1,32 @@
+from core.factories import ClipFactory
+from core.tests.helpers import fetch_ad, get_error, list_stored_keys, start_project
+
+
+def test_delete_clip_removes_every_file(client, worker, clip_url):
+    worker.run_all()
+
+    client.delete(clip_url)
+    worker.run_all()
+
+    assert client.get(clip_url).status_code == 404
+    assert list_stored_keys() == []
+
+
+def test_delete_clip_is_refused_while_an_ad_is_generated(user, client):
+    clip = ClipFactory(user=user)
+    start_project(user, clip=clip)
+
+    assert get_error(client.delete(f"/api/v1/clips/{clip.id}")) == (409, "clip_in_use")
+
+
+def test_delete_clip_is_refused_during_a_rerender(user, client, ad):
+    client.post(f"/api/v1/ads/{ad.id}/render")
+
+    assert get_error(client.delete(f"/api/v1/clips/{user.clips.get().id}")) == (409, "clip_in_use")
+
+
+def test_delete_clip_keeps_a_finished_ad(user, client, ad):
+    client.delete(f"/api/v1/clips/{user.clips.get().id}")
+
+    body = fetch_ad(client, ad)
+    assert (len(body["segments"]), body["clips"], body["is_render_outdated"]) == (3, [], False)

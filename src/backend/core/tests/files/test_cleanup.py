@@ -1,0 +1,65 @@
+from datetime import timedelta
+from unittest.mock import Mock
+
+from django.core.files.base import ContentFile
+from django.db.models import F
+
+import pytest
+
+from core.factories import ClipFactory
+from core.models import ScheduledDeletion, Upload
+from core.services.clip_sources import extend_cache_lifetime
+from core.services.deletions import schedule_deletion
+from core.storage.backends import LocalStorage, get_storage
+from core.storage.cache import get_file_cache
+from core.tasks.maintenance import delete_expired_data
+from core.tests.helpers import list_stored_keys, upload_file
+
+
+def clean_up_after(**duration):
+    ScheduledDeletion.objects.update(due_at=F("due_at") - timedelta(**duration))
+    Upload.objects.update(updated_at=F("updated_at") - timedelta(**duration))
+    delete_expired_data()
+
+
+@pytest.mark.parametrize(("hours", "file_count"), [(23, 1), (25, 0)])
+def test_upload_is_deleted_after_a_day_without_activity(user, hours, file_count):
+    upload_file(user, b"abc")
+
+    clean_up_after(hours=hours)
+
+    assert len(list_stored_keys()) == file_count
+
+
+@pytest.mark.parametrize(("days", "file_count"), [(6, 1), (8, 0)])
+def test_cache_entry_is_deleted_after_a_week_without_use(user, days, file_count):
+    clip = ClipFactory(user=user)
+    extend_cache_lifetime(clip)
+    get_file_cache(user.id).get_or_create(f"clips/{clip.id}/entry", lambda path: path.touch())
+
+    clean_up_after(days=days)
+
+    assert len(list_stored_keys()) == file_count
+
+
+def test_superseded_render_is_deleted_and_the_current_one_kept(client, ad, worker, renderer):
+    get_storage().save(ad.output_key, ContentFile(b"old video"))
+    client.post(f"/api/v1/ads/{ad.id}/render")
+    worker.run_all()
+
+    clean_up_after(hours=3)
+
+    ad.refresh_from_db()
+    assert list_stored_keys() == [ad.thumbnail_key, ad.output_key]
+
+
+def test_deletion_is_repeated_after_a_storage_failure(monkeypatch):
+    get_storage().save("first/file", ContentFile(b"abc"))
+    schedule_deletion("first")
+    with monkeypatch.context() as patch:
+        patch.setattr(LocalStorage, "delete_directory", Mock(side_effect=OSError))
+        delete_expired_data()
+
+    delete_expired_data()
+
+    assert list_stored_keys() == []

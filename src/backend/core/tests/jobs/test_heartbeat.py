@@ -1,0 +1,44 @@
+import time
+from datetime import timedelta
+
+import pytest
+
+from core.factories import ClipFactory
+from core.models import Clip
+from core.services.leases import Heartbeat, LeaseLostError, acquire_lease
+
+
+@pytest.fixture
+def clip():
+    ClipFactory()
+    return acquire_lease(Clip.objects.all())
+
+
+@pytest.mark.django_db(transaction=True)
+def test_heartbeat_thread_renews_the_lease(clip, settings):
+    settings.HEARTBEAT_INTERVAL = timedelta(milliseconds=1)
+    renewed_clips = Clip.objects.filter(heartbeat_at__gt=clip.heartbeat_at)
+    deadline = time.monotonic() + 60
+
+    with Heartbeat(clip):
+        while not renewed_clips.exists() and time.monotonic() < deadline:
+            time.sleep(0.01)
+
+    assert renewed_clips.exists()
+
+
+def test_stalled_work_stops_renewing_its_lease(clip, settings):
+    settings.STALL_TIMEOUT = timedelta(seconds=-1)
+
+    Heartbeat(clip).renew_lease()
+
+    assert Clip.objects.get().heartbeat_at == clip.heartbeat_at
+
+
+def test_progress_after_a_lost_lease_stops_the_work(clip):
+    heartbeat = Heartbeat(clip)
+    Clip.objects.update(lease_id=None)
+    heartbeat.renew_lease()
+
+    with pytest.raises(LeaseLostError):
+        heartbeat.record_progress()

@@ -13,6 +13,7 @@ from engine.footage.types import MAX_CLIP_DURATION_MS, MIN_CLIP_DURATION_MS, Cli
 DURATION_TOLERANCE_SEC = 0.5
 # 8K UHD, the largest size that phones record.
 MAX_PIXEL_COUNT = 7680 * 4320
+MIN_SIDE_LENGTH = 16
 
 Stream = dict[str, Any]
 
@@ -29,7 +30,7 @@ def probe_clip(path: Path) -> ClipProbe:
         raise EngineError("too_long", f"duration_ms {duration_ms} > {MAX_CLIP_DURATION_MS}")
 
     rotation_clockwise, is_mirrored = _get_orientation(video)
-    width, height = round(video["width"] * _get_pixel_aspect_ratio(video)), video["height"]
+    width, height = _get_square_pixel_size(video)
     if rotation_clockwise in {90, 270}:
         width, height = height, width
     return ClipProbe(
@@ -51,8 +52,6 @@ def _find_video_stream(streams: list[Stream]) -> Stream:
             continue
         if "codec_name" not in stream or "pix_fmt" not in stream:
             raise EngineError("not_video", f"video stream {stream['index']} cannot be decoded")
-        if not 0 < stream["width"] * stream["height"] <= MAX_PIXEL_COUNT:
-            raise EngineError("not_video", f"unsupported size {stream['width']}x{stream['height']}")
         return stream
     raise EngineError("not_video", "file has no video stream")
 
@@ -96,9 +95,14 @@ def _get_end_sec(packets: list[dict[str, Any]]) -> float:
     )
 
 
-def _get_pixel_aspect_ratio(video: Stream) -> float:
+def _get_square_pixel_size(video: Stream) -> tuple[int, int]:
     numerator, denominator = map(int, video.get("sample_aspect_ratio", "1:1").split(":"))
-    return numerator / denominator if numerator and denominator else 1.0
+    pixel_aspect_ratio = numerator / denominator if numerator and denominator else 1
+    width, height = round(video["width"] * pixel_aspect_ratio), video["height"]
+    pixel_count = max(width, video["width"]) * height
+    if min(width, height) < MIN_SIDE_LENGTH or pixel_count > MAX_PIXEL_COUNT:
+        raise EngineError("not_video", f"unsupported frame size {width}x{height}")
+    return width, height
 
 
 def _get_orientation(video: Stream) -> tuple[int, bool]:

@@ -6,6 +6,7 @@ from itertools import islice
 from pathlib import Path
 
 from av import VideoFrame
+from av.video.reformatter import VideoReformatter
 from cv2.typing import MatLike
 
 from engine.footage.conversion import FrameConverter, fit_size
@@ -24,6 +25,7 @@ MAX_FULL_DECODE_DURATION_MS = 45_000
 # A long clip whose keyframes are further apart than this, on average, is decoded in full.
 MAX_KEYFRAME_INTERVAL_MS = 12_000
 MAX_BURST_COUNT = 180
+MAX_BLACK_LEVEL = 24
 
 
 @dataclass(frozen=True)
@@ -48,25 +50,35 @@ def read_bursts(path: Path, probe: ClipProbe) -> Iterator[Burst]:
 
 
 def _can_skip_frames(path: Path, probe: ClipProbe) -> bool:
-    pixel_count = probe.width * probe.height * probe.frame_count
+    with open_video(path, probe) as reader:
+        keyframe_flags = [packet.is_keyframe for packet in reader.read_packets()]
+    pixel_count = probe.width * probe.height * len(keyframe_flags)
     if pixel_count <= PIXEL_BUDGET and probe.duration_ms <= MAX_FULL_DECODE_DURATION_MS:
         return False
-    with open_video(path, probe) as reader:
-        keyframe_count = sum(packet.is_keyframe for packet in reader.read_packets())
-    return keyframe_count >= max(5, probe.duration_ms / MAX_KEYFRAME_INTERVAL_MS)
+    return sum(keyframe_flags) >= max(5, probe.duration_ms / MAX_KEYFRAME_INTERVAL_MS)
 
 
 def _select_from_all(reader: VideoReader, probe: ClipProbe) -> Iterator[list[VideoFrame]]:
     interval_sec = max(MIN_BURST_INTERVAL_SEC, probe.duration_ms / 1000 / MAX_BURST_COUNT)
+    reformatter = VideoReformatter()
     frames: list[VideoFrame] = []
+    is_burst_black = False
     for frame in reader.decode_packets(reader.read_packets()):
         time_sec = reader.get_time_sec(frame)
-        if not frames or time_sec - reader.get_time_sec(frames[0]) >= interval_sec:
+        is_due = not frames or time_sec - reader.get_time_sec(frames[0]) >= interval_sec
+        # A black frame starts its own burst, since even one of them must stay out of an ad.
+        is_black = _is_black(frame, reformatter)
+        if is_due or (is_black and not is_burst_black):
             yield frames
-            frames = [frame]
+            frames, is_burst_black = [frame], is_black
         elif time_sec - reader.get_time_sec(frames[-1]) >= MIN_FRAME_INTERVAL_SEC:
             frames = [*frames, frame][:BURST_FRAME_COUNT]
     yield frames
+
+
+def _is_black(frame: VideoFrame, reformatter: VideoReformatter) -> bool:
+    grid = reformatter.reformat(frame, 32, 32, "gray", interpolation="POINT", threads=1)
+    return bool(grid.to_ndarray().max() <= MAX_BLACK_LEVEL)
 
 
 def _select_at_keyframes(reader: VideoReader, probe: ClipProbe) -> Iterator[list[VideoFrame]]:

@@ -31,6 +31,14 @@ def test_faulty_frames_have_low_quality(tmp_path, faulty_frame):
     assert [sample.quality < 0.3 for sample in analysis.samples] == [False, False, True, True]
 
 
+def test_single_black_frame_between_samples_is_found(tmp_path):
+    frames = [draw_texture()] * 12 + [draw_texture() * 0] + [draw_texture()] * 20
+
+    samples = analyze_frames(tmp_path, frames).samples
+
+    assert [sample.time_ms for sample in samples if sample.exposure == 0] == [400]
+
+
 def test_oscillating_camera_is_shake(tmp_path):
     frames = move_camera(round(50 + 10 * math.sin(index)) for index in range(45))
 

@@ -33,6 +33,12 @@ def test_non_square_pixels_widen_the_reported_size(tmp_path):
     assert probe_clip(path).width == 360
 
 
+def test_pixel_aspect_ratio_that_inflates_the_frame_past_8k_is_refused(tmp_path):
+    path = build_video(tmp_path / "clip.mp4", video_filter="setsar=1000:max=1000")
+
+    assert get_error_code(path) == "not_video"
+
+
 def test_duration_comes_from_packets_when_the_container_has_none(tmp_path):
     path = build_video(tmp_path / "clip.mkv", frame_rate=25, output_options=("-live", "1"))
 

@@ -34,7 +34,9 @@ def test_non_square_pixels_widen_the_reported_size(tmp_path):
 
 
 def test_pixel_aspect_ratio_that_inflates_the_frame_past_8k_is_refused(tmp_path):
-    path = build_video(tmp_path / "clip.mp4", video_filter="setsar=1000:max=1000")
+    path = build_video(
+        tmp_path / "clip.mp4", size=(640, 640), frame_rate=2, video_filter="setsar=100"
+    )
 
     assert get_error_code(path) == "not_video"
 

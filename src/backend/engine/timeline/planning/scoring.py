@@ -60,18 +60,7 @@ class ClipScorer:
         self._base_scores = QUALITY_WEIGHT * quality - OFF_CENTER_PENALTY * self._measure_offset()
         end_distances_ms = np.minimum(self._times_ms, clip.probe.duration_ms - self._times_ms)
         self._base_scores -= CLIP_END_PENALTY * np.maximum(1 - end_distances_ms / CLIP_END_MS, 0)
-
-        closeness = self._interpolate_samples("closeness")
-        motion = self._interpolate_samples("motion")
-        confidence = self._interpolate_samples("focus_confidence")
-        full_view = (confidence + (1 - motion) + (1 - 1.5 * np.abs(closeness - 0.35))) / 3
-        self._intent_scores: dict[ShotIntent, FrameValues] = {
-            "hook": (motion + confidence) / 2,
-            "product": full_view,
-            "detail": closeness,
-            "use": motion,
-            "closing": full_view,
-        }
+        self._intent_scores = self._compute_intent_scores()
 
     @property
     def is_black(self) -> bool:
@@ -121,6 +110,24 @@ class ClipScorer:
         """Return the runs of frames that are unused, good and within one scene."""
         edges = np.flatnonzero(np.diff(self._mark_free_frames(), prepend=False, append=False))
         return [self.clip.frames[start:end] for start, end in edges.reshape(-1, 2).tolist()]
+
+    def _compute_intent_scores(self) -> dict[ShotIntent, FrameValues]:
+        closeness = self._interpolate_samples("closeness")
+        motion = self._interpolate_samples("motion")
+        confidence = self._interpolate_samples("focus_confidence")
+        crop_width = get_crop_width(self.clip.probe.aspect_ratio)
+        product_width = self._interpolate_samples("product_width")
+        visible_share = crop_width / np.maximum(product_width, crop_width)
+        medium_shot = 1 - 1.5 * np.abs(closeness - 0.35)
+        full_view = visible_share * (confidence + (1 - motion) + medium_shot) / 3
+        return {
+            "hook": (motion + confidence) / 2,
+            "product": full_view,
+            "detail": closeness,
+            "use": motion,
+            # A clip of a process shows its result at the end.
+            "closing": 0.8 * full_view + 0.2 * np.linspace(0, 1, len(full_view)),
+        }
 
     def _mark_free_frames(self) -> NDArray[np.bool_]:
         return np.asarray(self._use_counts + self._is_bad + self._is_cut == 0)

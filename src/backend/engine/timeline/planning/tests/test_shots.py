@@ -77,6 +77,10 @@ def test_line_gets_the_clip_that_fits_its_intent(line, expected_clip_id):
     assert find_line_segment(timeline, line).clip_id == expected_clip_id
 
 
+def test_end_card_shows_the_late_part_of_a_clip():
+    assert plan_ad([build_clip(duration_ms=60_000)]).segments[-1].in_ms > 30_000
+
+
 @pytest.mark.parametrize("label", ["The pour", "POURING", " drips "])
 def test_line_gets_the_clip_whose_label_shares_its_words(label):
     clips = [*build_clips(4), build_clip("labeled", label=label)]

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 import { AppText } from '@/components/AppText'
 import { Button } from '@/components/Button'
@@ -10,9 +11,10 @@ import type { AdDraft } from '../hooks/useAdDraft'
 export function ConflictSheet({ draft }: { draft: AdDraft }) {
   const { t } = useTranslation('editor')
   const navigation = useAppNavigation()
+  const isFocused = useIsFocused()
   return (
     <Sheet
-      isVisible={draft.status === 'conflict'}
+      isVisible={isFocused && draft.status === 'conflict'}
       title={t('conflict.title')}
       onClose={navigation.goBack}
       footer={

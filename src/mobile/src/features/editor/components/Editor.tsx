@@ -8,6 +8,7 @@ import type { LineInput } from '../edits/lineEdits'
 import { useAdDraft } from '../hooks/useAdDraft'
 import { useAdRender } from '../hooks/useAdRender'
 import { useEditorMode } from '../hooks/useEditorMode'
+import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible'
 import { useMediaPrefetch } from '../hooks/useMediaPrefetch'
 import { usePlayback } from '../hooks/usePlayback'
 import { useTakePlayback } from '../hooks/useTakePlayback'
@@ -39,6 +40,7 @@ export function Editor({ ad }: { ad: Ad }) {
   )
   const takePlayback = useTakePlayback(draft.schedule)
   const runCommand = useToolbarCommands(draft, playback, setMode)
+  const isKeyboardVisible = useIsKeyboardVisible()
   useMediaPrefetch(draft)
 
   // The timeline and a single take never play together.
@@ -86,9 +88,11 @@ export function Editor({ ad }: { ad: Ad }) {
           }
         />
       </EditorStage>
-      <TransportBar playback={playback} frameCount={frameCount}>
-        <HistoryButtons ad={ad} />
-      </TransportBar>
+      {!isKeyboardVisible && (
+        <TransportBar playback={playback} frameCount={frameCount}>
+          <HistoryButtons ad={ad} />
+        </TransportBar>
+      )}
 
       {mode.tool && (
         <View
@@ -151,6 +155,8 @@ const styles = StyleSheet.create({
   toolArea: {
     height: TIMELINE_HEIGHT + VOICE_LINE_ROW_HEIGHT + TOOLBAR_HEIGHT,
     maxHeight: '62%',
+    // Leaves a text field and its buttons usable above the keyboard.
+    minHeight: 184,
   },
   hidden: { display: 'none' },
   tallToolArea: { height: '58%' },

@@ -4,7 +4,7 @@ import { useConfig } from '@/api/useConfig'
 import { TextField } from '@/components/TextField'
 import type { LineForm } from '../hooks/useLineForm'
 
-export function LineField({ form }: { form: LineForm }) {
+export function LineField({ form, hint }: { form: LineForm; hint?: string }) {
   const { t } = useTranslation('editor')
   const { limits } = useConfig()
   return (
@@ -17,6 +17,7 @@ export function LineField({ form }: { form: LineForm }) {
       value={form.text}
       onChangeText={form.setText}
       error={form.error}
+      hint={hint}
       maxLength={limits.voice_line_max_length}
       submitBehavior="blurAndSubmit"
       returnKeyType="done"
@@ -26,5 +27,5 @@ export function LineField({ form }: { form: LineForm }) {
 }
 
 const styles = StyleSheet.create({
-  input: { height: 88 },
+  input: { height: 80 },
 })

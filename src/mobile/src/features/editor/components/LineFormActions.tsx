@@ -9,6 +9,8 @@ import { PricedButton } from './PricedButton'
 export function LineFormActions({ form }: { form: LineForm }) {
   const { t } = useTranslation(['editor', 'common'])
   const isOnline = useIsOnline()
+  // Offline, the buttons fill two rows.
+  const buttonStyle = !isOnline && styles.wideButton
   return (
     <View style={styles.row}>
       <Button
@@ -16,6 +18,7 @@ export function LineFormActions({ form }: { form: LineForm }) {
         variant="secondary"
         size="small"
         onPress={form.cancel}
+        style={buttonStyle}
       />
       {!isOnline && (
         <Button
@@ -23,14 +26,16 @@ export function LineFormActions({ form }: { form: LineForm }) {
           size="small"
           isDisabled={!form.canSubmit}
           onPress={form.saveUnvoiced}
+          style={buttonStyle}
         />
       )}
       <PricedButton
-        label={t('line.revoice')}
+        label={t(form.isNewLine ? 'line.voiceNew' : 'line.revoice')}
         size="small"
         creditAmount={form.creditAmount}
         isDisabled={!form.canSubmit}
         onPress={form.revoice}
+        style={buttonStyle}
       />
     </View>
   )
@@ -43,4 +48,5 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     gap: spacing.sm,
   },
+  wideButton: { flexGrow: 1 },
 })

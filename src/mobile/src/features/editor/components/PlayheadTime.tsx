@@ -28,7 +28,7 @@ export function PlayheadTime({
     'worklet'
     const positionMs = convertFramesToMs(Math.max(0, playhead.get()))
     return positionMs - (positionMs % TIME_STEP_MS)
-  }, 0)
+  })
 
   return (
     <View

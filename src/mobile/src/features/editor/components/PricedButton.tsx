@@ -1,41 +1,20 @@
 import { useTranslation } from 'react-i18next'
 import { Button, type ButtonProps } from '@/components/Button'
-import { useAccount } from '@/features/auth/useAccount'
-import { useAppNavigation } from '@/navigation/useAppNavigation'
+import { ChargeButton } from '@/features/credits/components/ChargeButton'
 
 type PricedButtonProps = ButtonProps & { creditAmount: number }
 
-/** Shows the price in its label, and leads to the Store when the balance is too low. */
-export function PricedButton({
-  label,
-  creditAmount,
-  ...buttonProps
-}: PricedButtonProps) {
-  const { t } = useTranslation(['editor', 'common'])
-  const navigation = useAppNavigation()
-  const account = useAccount()
-
-  if (creditAmount > account.credit_balance && !buttonProps.isDisabled) {
-    return (
-      <Button
-        {...buttonProps}
-        requiresNetwork
-        label={t('common:getCredits')}
-        onPress={() =>
-          navigation.navigate('Store', { requiredCredits: creditAmount })
-        }
-      />
-    )
+/** A `ChargeButton` for an action that can also be free. */
+export function PricedButton({ creditAmount, ...props }: PricedButtonProps) {
+  const { t } = useTranslation('editor')
+  if (creditAmount > 0) {
+    return <ChargeButton {...props} creditAmount={creditAmount} />
   }
-  const price =
-    creditAmount > 0
-      ? t('common:creditCount', { count: creditAmount })
-      : t('free')
   return (
     <Button
-      {...buttonProps}
+      {...props}
       requiresNetwork
-      label={t('pricedAction', { action: label, price })}
+      label={t('freeAction', { action: props.label })}
     />
   )
 }

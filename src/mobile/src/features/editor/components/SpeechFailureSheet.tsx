@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 import { getErrorCodeMessage } from '@/api/errorMessages'
 import { useConfig } from '@/api/useConfig'
@@ -17,8 +18,9 @@ import { PricedButton } from './PricedButton'
 export function SpeechFailureSheet({ draft }: { draft: AdDraft }) {
   const { t } = useTranslation(['editor', 'common'])
   const { prices } = useConfig()
+  const isFocused = useIsFocused()
   const request = draft.failedSpeechRequest
-  if (!request?.errorCode) {
+  if (!isFocused || !request?.errorCode) {
     return null
   }
 

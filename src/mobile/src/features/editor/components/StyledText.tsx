@@ -1,12 +1,17 @@
-import { Fragment, useState } from 'react'
-import { StyleSheet, Text, View } from 'react-native'
+import { Fragment, type ReactNode, useState } from 'react'
+import {
+  type StyleProp,
+  StyleSheet,
+  Text,
+  type TextStyle as NativeTextStyle,
+  View,
+} from 'react-native'
 import type { TextStyle } from '@/api/generated/model'
 import { fonts } from '@/components/theme'
 import { LineWidthProbe } from './LineWidthProbe'
 
 const LINE_HEIGHT_EM = 1.21
-// React Native cannot stroke text, so copies offset at these angles draw the outline.
-const OUTLINE_ANGLES = [0, 1, 2, 3, 4, 5, 6, 7].map((i) => (i * Math.PI) / 4)
+const OUTLINE_COPY_COUNT = 8
 
 export type StyledTextProps = {
   text: string
@@ -18,6 +23,53 @@ export type StyledTextProps = {
   maxWidth?: number
 }
 
+/** React Native cannot stroke text, so offset copies under it draw the outline. */
+function buildUnderlayStyles(
+  style: TextStyle,
+  scale: number
+): NativeTextStyle[] {
+  const underlays: NativeTextStyle[] = []
+  if (!style.background_color) {
+    underlays.push({
+      color: style.shadow_color,
+      textShadowColor: style.shadow_color,
+      textShadowOffset: { width: 0, height: style.shadow_offset_y * scale },
+      textShadowRadius: style.shadow_blur * scale,
+    })
+  }
+  if (style.outline_color) {
+    const distance = style.outline_width * scale
+    for (let index = 0; index < OUTLINE_COPY_COUNT; index += 1) {
+      const angle = (2 * Math.PI * index) / OUTLINE_COPY_COUNT
+      underlays.push({
+        color: style.outline_color,
+        transform: [
+          { translateX: Math.cos(angle) * distance },
+          { translateY: Math.sin(angle) * distance },
+        ],
+      })
+    }
+  }
+  return underlays
+}
+
+function highlightWord(
+  text: string,
+  wordIndex: number,
+  style: TextStyle
+): ReactNode {
+  const highlight = {
+    color: style.highlight_color ?? style.color,
+    backgroundColor: style.highlight_background_color ?? undefined,
+  }
+  return text.split(' ').map((word, index) => (
+    <Fragment key={index}>
+      {index > 0 && ' '}
+      {index === wordIndex ? <Text style={highlight}>{word}</Text> : word}
+    </Fragment>
+  ))
+}
+
 export function StyledText({
   text,
   textStyle,
@@ -26,32 +78,33 @@ export function StyledText({
   maxWidth,
 }: StyledTextProps) {
   const [measured, setMeasured] = useState({ layoutKey: '', lineWidth: 0 })
-  const { background_color: backgroundColor, outline_color: outlineColor } =
-    textStyle
-  const fontSize = textStyle.font_size * scale
+  const backgroundColor = textStyle.background_color
+  const paddingHorizontal = textStyle.padding_x * scale
+  const paddingVertical = textStyle.padding_y * scale
   const font = {
     fontFamily: textStyle.font_weight > 700 ? fonts.extraBold : fonts.bold,
-    fontSize,
-    lineHeight: fontSize * LINE_HEIGHT_EM,
+    fontSize: textStyle.font_size * scale,
   }
-  const paddingHorizontal = textStyle.padding_x * scale
-  const outlineWidth = textStyle.outline_width * scale
-  const shadowOffset = textStyle.shadow_offset_y * scale
-  const shadowBlur = textStyle.shadow_blur * scale
-  const layoutKey = [text, fontSize, maxWidth].join()
+  const layoutKey = [text, font.fontSize, maxWidth].join()
+  const buildTextProps = (style: StyleProp<NativeTextStyle>) => ({
+    allowFontScaling: false,
+    textBreakStrategy: 'simple' as const,
+    style: [
+      styles.text,
+      font,
+      { lineHeight: font.fontSize * LINE_HEIGHT_EM },
+      style,
+    ],
+  })
 
   return (
     <View
       style={[
-        {
-          paddingHorizontal,
-          paddingVertical: textStyle.padding_y * scale,
-          maxWidth,
-        },
+        { paddingHorizontal, paddingVertical, maxWidth },
         backgroundColor !== null && {
           backgroundColor,
           borderRadius: textStyle.corner_radius * scale,
-          boxShadow: `0 ${shadowOffset}px ${shadowBlur}px ${textStyle.shadow_color}`,
+          boxShadow: `0 ${textStyle.shadow_offset_y * scale}px ${textStyle.shadow_blur * scale}px ${textStyle.shadow_color}`,
         },
       ]}
     >
@@ -69,63 +122,19 @@ export function StyledText({
           measured.layoutKey === layoutKey && { maxWidth: measured.lineWidth }
         }
       >
-        {outlineColor !== null &&
-          OUTLINE_ANGLES.map((angle) => (
-            <Text
-              key={angle}
-              aria-hidden
-              allowFontScaling={false}
-              textBreakStrategy="simple"
-              style={[
-                StyleSheet.absoluteFill,
-                styles.text,
-                font,
-                {
-                  color: outlineColor,
-                  transform: [
-                    { translateX: Math.cos(angle) * outlineWidth },
-                    { translateY: Math.sin(angle) * outlineWidth },
-                  ],
-                },
-              ]}
-            >
-              {text}
-            </Text>
-          ))}
-        <Text
-          allowFontScaling={false}
-          textBreakStrategy="simple"
-          style={[
-            styles.text,
-            styles.foreground,
-            font,
-            { color: textStyle.color },
-            !backgroundColor &&
-              !outlineColor && {
-                textShadowColor: textStyle.shadow_color,
-                textShadowOffset: { width: 0, height: shadowOffset },
-                textShadowRadius: shadowBlur,
-              },
-          ]}
-        >
-          {text.split(' ').map((word, index) => (
-            <Fragment key={index}>
-              {index > 0 && ' '}
-              {index === highlightedWordIndex ? (
-                <Text
-                  style={{
-                    color: textStyle.highlight_color ?? textStyle.color,
-                    backgroundColor:
-                      textStyle.highlight_background_color ?? undefined,
-                  }}
-                >
-                  {word}
-                </Text>
-              ) : (
-                word
-              )}
-            </Fragment>
-          ))}
+        {buildUnderlayStyles(textStyle, scale).map((style, index) => (
+          <Text
+            key={index}
+            aria-hidden
+            {...buildTextProps([StyleSheet.absoluteFill, style])}
+          >
+            {text}
+          </Text>
+        ))}
+        <Text {...buildTextProps({ color: textStyle.color })}>
+          {highlightedWordIndex === undefined
+            ? text
+            : highlightWord(text, highlightedWordIndex, textStyle)}
         </Text>
       </View>
     </View>
@@ -134,5 +143,4 @@ export function StyledText({
 
 const styles = StyleSheet.create({
   text: { textAlign: 'center', includeFontPadding: false },
-  foreground: { position: 'relative' },
 })

@@ -18,7 +18,7 @@ import { spacing } from '@/components/theme'
 import type { ToolbarCommandName } from '../hooks/useToolbarCommands'
 import { ToolButton } from './ToolButton'
 
-export const TOOLBAR_HEIGHT = 60
+export const TOOLBAR_HEIGHT = 64
 
 const ICONS: Record<ToolbarCommandName, LucideIcon> = {
   select: Scissors,
@@ -100,5 +100,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingLeft: spacing.sm,
   },
-  buttons: { flexGrow: 1, height: TOOLBAR_HEIGHT, paddingRight: spacing.sm },
+  buttons: { flexGrow: 1, height: TOOLBAR_HEIGHT, paddingRight: spacing.xs },
 })

@@ -1,9 +1,8 @@
-import { useMutation } from '@tanstack/react-query'
-import { v4 as createUuid } from 'uuid'
+import type { AxiosRequestConfig } from 'axios'
 import { renderAd } from '@/api/generated/endpoints'
 import type { Ad } from '@/api/generated/model'
-import { invalidateUrls, shouldRetryRequest } from '@/api/queryClient'
-import { buildIdempotentOptions } from '@/api/sendRequest'
+import { invalidateUrls } from '@/api/queryClient'
+import { useChargingMutation } from '@/api/useChargingMutation'
 import { useConfig } from '@/api/useConfig'
 import { isAdRunning } from '@/features/projects/utils/adStatus'
 import { getDraft, updateStoredDraft } from '../drafts/draftStore'
@@ -23,24 +22,25 @@ export type AdRender = {
   error: unknown
 }
 
-export function saveAndRender(ad: Ad, idempotencyKey: string): Promise<void> {
+export function saveAndRender(
+  ad: Ad,
+  options?: AxiosRequestConfig
+): Promise<void> {
   return runAfterSave(ad.id, async () => {
     const version = getDraft(ad).baseVersion
-    const options = buildIdempotentOptions(idempotencyKey)
     await cacheAd(await renderAd(ad.id, { timeline_version: version }, options))
     updateStoredDraft(ad.id, { renderRequestVersion: version })
-    void invalidateUrls('/account', '/credits', '/projects')
+    void invalidateUrls('/projects')
   })
 }
 
 export function useAdRender(draft: AdDraft): AdRender {
   const { ad, timeline, takes } = draft
   const { prices } = useConfig()
-  const mutation = useMutation({
-    mutationFn: (idempotencyKey: string) => saveAndRender(ad, idempotencyKey),
-    retry: shouldRetryRequest,
-    onError: () => void invalidateUrls('/account', `/ads/${ad.id}`),
-  })
+  const mutation = useChargingMutation(
+    (options) => saveAndRender(ad, options),
+    () => void invalidateUrls('/credits')
+  )
 
   const isSavedTimelineUnrendered = isAdRunning(ad)
     ? draft.baseVersion !== draft.renderRequestVersion
@@ -54,7 +54,7 @@ export function useAdRender(draft: AdDraft): AdRender {
       countMissingTakes({ ...timeline, voice_lines: unpaidLines }, takes) *
       prices.revoice_credits,
     canRender: draft.issues.length === 0 && draft.pendingLineIds.length === 0,
-    startRender: () => mutation.mutate(createUuid()),
+    startRender: () => mutation.mutate(),
     isStarting: mutation.isPending,
     error: mutation.error,
   }

@@ -1,5 +1,4 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query'
-import { v4 as createUuid } from 'uuid'
 import { approveAd } from '@/api/generated/endpoints'
 import { cacheAd, runAfterSave } from '../drafts/saveDraft'
 import type { AdDraft } from './useAdDraft'
@@ -15,7 +14,7 @@ export function useApproveScript(
     mutationFn: async () => {
       await runAfterSave(ad.id, () => approveAd(ad.id).then(cacheAd))
       if (hasUnrenderedEdits && canRender && creditAmount === 0) {
-        await saveAndRender(ad, createUuid())
+        await saveAndRender(ad)
       }
     },
   })

@@ -18,6 +18,7 @@ export type LineForm = {
   text: string
   setText: (text: string) => void
   error: string | undefined
+  isNewLine: boolean
   canSubmit: boolean
   creditAmount: number
   revoice: () => void
@@ -59,6 +60,7 @@ export function useLineForm(
     text,
     setText: (typedText) => setTypedText(key, typedText),
     error: normalizedText && !hasWords ? t('line.noWords') : undefined,
+    isNewLine: target.id === undefined,
     canSubmit: hasWords && !isUnchanged,
     creditAmount: take && !isUnchanged ? 0 : prices.revoice_credits,
     revoice: () => {

@@ -16,7 +16,7 @@ export function useLineIndex(
   const index = useWorkletState(() => {
     'worklet'
     return findStartedIndex(startFrames, playhead.get())
-  }, -1)
+  })
   // The index follows an edit one frame late.
   return Math.min(index, lines.length - 1)
 }

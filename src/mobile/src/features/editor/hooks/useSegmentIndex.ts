@@ -17,7 +17,7 @@ export function useSegmentIndex(
   const index = useWorkletState(() => {
     'worklet'
     return trim.get()?.index ?? findStartedIndex(startFrames, playhead.get())
-  }, 0)
+  })
   // The index follows an edit one frame late.
   return clamp(index, 0, segments.length - 1)
 }

@@ -2,6 +2,7 @@ import { clamp } from 'es-toolkit'
 import { useMemo } from 'react'
 import { scheduleOnUI } from 'react-native-worklets'
 import { moveSegment } from '../edits/sequenceEdits'
+import { findRangeIndex } from '../timeline/frames'
 import { scheduleSegments } from '../timeline/schedule'
 import type { FrameRange } from '../timeline/types'
 import type { AdDraft } from './useAdDraft'
@@ -17,6 +18,7 @@ export type TimelineCommands = {
   selectSegment: (index: number) => void
   moveSegment: (fromIndex: number, toIndex: number) => void
   editOverlay: (segmentIndex: number) => void
+  /** Moves the playhead to the line, or edits the line when it is there already. */
   selectLine: (index: number) => void
 }
 
@@ -54,7 +56,14 @@ export function useTimelineCommands(
         setMode({
           tool: { name: 'text', segmentId: timeline.segments[segmentIndex].id },
         }),
-      selectLine: (index) => revealRange(schedule.lines[index]),
+      selectLine: (index) => {
+        const scheduledLine = schedule.lines[index]
+        if (findRangeIndex(schedule.lines, playhead.get()) === index) {
+          setMode({ tool: { name: 'line', target: scheduledLine.line } })
+        } else {
+          revealRange(scheduledLine)
+        }
+      },
     }
   }, [schedule, timeline, applyEdit, playhead, jumpTo, setMode])
 }

@@ -41,7 +41,7 @@ export function useTimelineZoom(): TimelineZoom {
   const drawnFrameWidth = useWorkletState(() => {
     'worklet'
     return roundToZoomStep(frameWidth.get())
-  }, DEFAULT_FRAME_WIDTH)
+  })
 
   const zoomBy = (ratio: number) => {
     'worklet'

@@ -27,9 +27,8 @@ export function SafeAreaGuide() {
           points={[...rightPoints, ...leftPoints.reverse()].join(' ')}
           fill="none"
           stroke={colors.onScrim}
-          strokeWidth={5}
-          strokeDasharray="16 14"
-          strokeLinejoin="round"
+          strokeDasharray="4 3"
+          vectorEffect="non-scaling-stroke"
         />
       </Svg>
     </View>

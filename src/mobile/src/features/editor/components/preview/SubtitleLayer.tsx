@@ -21,7 +21,7 @@ export function SubtitleLayer({
   schedule,
   segment,
   styleName,
-  playback: { playhead },
+  playback: { playhead, trim },
   scale,
 }: SubtitleLayerProps) {
   const { text_styles: textStyles, text_boxes: textBoxes } = useConfig()
@@ -37,8 +37,10 @@ export function SubtitleLayer({
   )
   const frame = useWorkletState(() => {
     'worklet'
-    return changeFrames[findStartedIndex(changeFrames, playhead.get())] ?? -1
-  }, -1)
+    // During a trim, the picture is not the one at the playhead.
+    const position = trim.get() ? -1 : playhead.get()
+    return changeFrames[findStartedIndex(changeFrames, position)] ?? -1
+  })
 
   const cue = cues.find(
     ({ startFrame, endFrame }) => startFrame <= frame && frame < endFrame

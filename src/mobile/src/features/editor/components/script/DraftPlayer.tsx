@@ -1,3 +1,4 @@
+import { useEffect, useEffectEvent } from 'react'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { spacing } from '@/components/theme'
 import type { AdDraft } from '../../hooks/useAdDraft'
@@ -6,12 +7,21 @@ import { Preview } from '../preview/Preview'
 import { TransportBar } from '../TransportBar'
 
 const WINDOW_HEIGHT_SHARE = 0.62
+// Lets the sheet open and the first files load.
+const AUTOPLAY_DELAY_MS = 500
 
 /** Plays the ad from its start with the edits that have not been rendered yet. */
 export function DraftPlayer({ draft }: { draft: AdDraft }) {
   const window = useWindowDimensions()
   const { frameCount } = draft.schedule
   const playback = usePlayback({ startFrame: 0, endFrame: frameCount })
+
+  const startPlayback = useEffectEvent(playback.play)
+  useEffect(() => {
+    const timer = setTimeout(() => startPlayback(), AUTOPLAY_DELAY_MS)
+    return () => clearTimeout(timer)
+  }, [])
+
   return (
     <View style={styles.player}>
       <Preview

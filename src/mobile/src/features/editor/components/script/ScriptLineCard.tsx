@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native'
 import Pencil from 'lucide-react-native/icons/pencil'
 import Trash2 from 'lucide-react-native/icons/trash-2'
 import { useTranslation } from 'react-i18next'
@@ -5,7 +6,7 @@ import { StyleSheet, TextInput, View } from 'react-native'
 import { AppText, typography } from '@/components/AppText'
 import { Card } from '@/components/Card'
 import { IconButton } from '@/components/IconButton'
-import { spacing } from '@/components/theme'
+import { MIN_TOUCH_SIZE, spacing } from '@/components/theme'
 import { showToast } from '@/components/toast'
 import { Touchable } from '@/components/Touchable'
 import { useColors } from '@/components/useColors'
@@ -25,6 +26,7 @@ type ScriptLineCardProps = {
   draft: AdDraft
   scheduledLine: ScheduledLine
   takePlayback: TakePlayback
+  onFocus: () => void
   onRemove: () => void
 }
 
@@ -32,11 +34,14 @@ export function ScriptLineCard({
   draft,
   scheduledLine: { line, startFrame },
   takePlayback,
+  onFocus,
   onRemove,
 }: ScriptLineCardProps) {
   const { t } = useTranslation('editor')
   const colors = useColors()
-  const isEditing = useTypedLineStore((state) => line.id in state.texts)
+  const hasTypedText = useTypedLineStore((state) => line.id in state.texts)
+  // The editor, on top of this screen, types into the same store.
+  const isEditing = useIsFocused() && hasTypedText
   const form = useLineForm(draft, line, { onRevoice: takePlayback.playLine })
   const { segment } = findSegmentAt(draft.schedule, startFrame)
   const isPending = draft.pendingLineIds.includes(line.id)
@@ -75,6 +80,7 @@ export function ScriptLineCard({
                 aria-label={t('line.field')}
                 value={form.text}
                 onChangeText={form.setText}
+                onFocus={onFocus}
                 maxLength={draft.context.limits.voice_line_max_length}
                 submitBehavior="blurAndSubmit"
                 returnKeyType="done"
@@ -111,7 +117,9 @@ export function ScriptLineCard({
                 )}
               </View>
               <AppText variant="bodyMedium">{line.text}</AppText>
-              <LineNote line={line} isPending={isPending} />
+              <View style={styles.note}>
+                <LineNote line={line} isPending={isPending} />
+              </View>
             </Touchable>
             <TakeButton
               line={line}
@@ -131,6 +139,8 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   text: { flex: 1, gap: 2, marginLeft: spacing.md, marginRight: spacing.xs },
   heading: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  // The note extends under the play button.
+  note: { marginRight: -MIN_TOUCH_SIZE },
   input: {
     minHeight: 60,
     padding: 0,

@@ -1,5 +1,6 @@
 import Trash2 from 'lucide-react-native/icons/trash-2'
 import { useTranslation } from 'react-i18next'
+import { useIsOnline } from '@/api/connectivity'
 import { AppText } from '@/components/AppText'
 import { Banner } from '@/components/Banner'
 import { Button } from '@/components/Button'
@@ -27,6 +28,7 @@ export function LineSheet({
   onClose,
 }: LineSheetProps) {
   const { t } = useTranslation(['editor', 'common'])
+  const isOnline = useIsOnline()
   const form = useLineForm(draft, target, { onRevoice, onClose })
   const lineId = target.id
   const removeButton = lineId !== undefined && (
@@ -68,12 +70,12 @@ export function LineSheet({
           />
         </>
       ) : (
-        <>
-          <LineField form={form} />
-          <AppText variant="secondary" color="textSecondary">
-            {t('line.spokenBy', { voice: draft.ad.voice.name })}
-          </AppText>
-        </>
+        <LineField
+          form={form}
+          hint={t(isOnline ? 'line.spokenBy' : 'line.spokenAtRender', {
+            voice: draft.ad.voice.name,
+          })}
+        />
       )}
     </ToolSheet>
   )

@@ -78,10 +78,9 @@ export function OpenTool({
         draft={draft}
         segment={segment}
         clip={draft.context.clips[segment.clip_id]}
-        onChange={(settings, mergeKey) =>
-          draft.applyEdit(
-            (timeline) => setSegmentSettings(timeline, segment.id, settings),
-            mergeKey
+        onChange={(settings) =>
+          draft.applyEdit((timeline) =>
+            setSegmentSettings(timeline, segment.id, settings)
           )
         }
         onReplay={() => {

@@ -48,7 +48,7 @@ export function Slider({
   const shownValue = useWorkletState(() => {
     'worklet'
     return thumbValue.get()
-  }, value)
+  })
 
   const roundToStep = (exactValue: number) => {
     'worklet'

@@ -6,22 +6,47 @@ import { OverlayPosition } from '@/api/generated/model'
 import { IconButton } from '@/components/IconButton'
 import { SegmentedControl } from '@/components/SegmentedControl'
 import { TextField } from '@/components/TextField'
+import {
+  type SegmentSettings,
+  setSegmentSettings,
+} from '../../edits/segmentEdits'
 import { isEndCard } from '../../timeline/textLayout'
 import { TextStylePicker } from './TextStylePicker'
 import type { SegmentToolProps } from './types'
 
-export function TextTool({ draft, segment, clip, onChange }: SegmentToolProps) {
+export function TextTool({ draft, segment, clip }: SegmentToolProps) {
   const { t } = useTranslation('editor')
   const typingKey = useId()
   const savedText = segment.overlay_text ?? ''
   // The segment holds the trimmed text, and undo can replace it while typing.
   const [typedText, setTypedText] = useState(savedText)
   const text = typedText.trim() === savedText ? typedText : savedText
-  const hasEndCard = isEndCard(draft.timeline.segments, segment)
+  const { segments } = draft.timeline
+  const hasEndCard = isEndCard(segments, segment)
 
+  // An end card may span several segments, which change together.
+  const [segmentIds] = useState(() =>
+    (hasEndCard
+      ? segments.filter((item) => isEndCard(segments, item))
+      : [segment]
+    ).map(({ id }) => id)
+  )
+
+  const changeOverlay = (
+    settings: Partial<SegmentSettings>,
+    mergeKey?: string
+  ) =>
+    draft.applyEdit(
+      (timeline) =>
+        segmentIds.reduce(
+          (result, id) => setSegmentSettings(result, id, settings),
+          timeline
+        ),
+      mergeKey
+    )
   const changeText = (newText: string) => {
     setTypedText(newText)
-    onChange({ overlay_text: newText.trim() || null }, typingKey)
+    changeOverlay({ overlay_text: newText.trim() || null }, typingKey)
   }
 
   return (
@@ -54,11 +79,11 @@ export function TextTool({ draft, segment, clip, onChange }: SegmentToolProps) {
           label: t(`text.positions.${position}`),
         }))}
         value={segment.overlay_position}
-        onChange={(position) => onChange({ overlay_position: position })}
+        onChange={(position) => changeOverlay({ overlay_position: position })}
       />
       <TextStylePicker
         value={segment.overlay_style}
-        onChange={(styleName) => onChange({ overlay_style: styleName })}
+        onChange={(styleName) => changeOverlay({ overlay_style: styleName })}
         backgroundClip={clip}
         tileHeight={56}
       />

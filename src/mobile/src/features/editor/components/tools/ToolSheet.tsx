@@ -3,11 +3,11 @@ import Check from 'lucide-react-native/icons/check'
 import type { PropsWithChildren, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, StyleSheet, View } from 'react-native'
-import Animated, { FadeInDown } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { AppText } from '@/components/AppText'
+import { FadeIn } from '@/components/FadeIn'
 import { IconButton } from '@/components/IconButton'
-import { MOTION_DURATION_MS, radius, spacing } from '@/components/theme'
+import { radius, spacing } from '@/components/theme'
 import { useColors } from '@/components/useColors'
 import { useHardwareBack } from '@/components/useHardwareBack'
 
@@ -33,53 +33,54 @@ export function ToolSheet({
   useHardwareBack(useIsFocused(), onClose)
 
   return (
-    <Animated.View
-      role="dialog"
-      aria-label={title}
-      onAccessibilityEscape={onClose}
-      entering={FadeInDown.duration(MOTION_DURATION_MS)}
-      style={[
-        styles.sheet,
-        {
-          backgroundColor: colors.surface,
-          marginBottom: -bottomInset,
-          paddingBottom: bottomInset,
-        },
-      ]}
-    >
-      <View style={styles.header}>
-        <AppText
-          role="heading"
-          variant="heading"
-          numberOfLines={1}
-          style={styles.title}
-        >
-          {title}
-        </AppText>
-        {trailing ?? (
-          <IconButton
-            icon={Check}
-            variant="tonal"
-            label={t('done')}
-            onPress={onClose}
-          />
-        )}
-      </View>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
+    <FadeIn style={styles.fill}>
+      <View
+        role="dialog"
+        aria-label={title}
+        onAccessibilityEscape={onClose}
+
+        style={[
+          styles.sheet,
+          {
+            backgroundColor: colors.surface,
+            marginBottom: -bottomInset,
+            paddingBottom: bottomInset,
+          },
+        ]}
       >
-        {children}
-      </ScrollView>
-      {footer ? <View style={styles.footer}>{footer}</View> : null}
-    </Animated.View>
+        <View style={styles.header}>
+          <AppText
+            role="heading"
+            variant="heading"
+            numberOfLines={1}
+            style={styles.fill}
+          >
+            {title}
+          </AppText>
+          {trailing ?? (
+            <IconButton
+              icon={Check}
+              variant="tonal"
+              label={t('done')}
+              onPress={onClose}
+            />
+          )}
+        </View>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        >
+          {children}
+        </ScrollView>
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
+      </View>
+    </FadeIn>
   )
 }
 
 const styles = StyleSheet.create({
   sheet: {
-    flexGrow: 1,
-    flexShrink: 1,
+    flex: 1,
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
   },
@@ -90,7 +91,7 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.lg,
     paddingRight: spacing.md,
   },
-  title: { flex: 1 },
+  fill: { flex: 1 },
   content: {
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,

@@ -3,6 +3,7 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useConfig } from '@/api/useConfig'
 import { Banner } from '@/components/Banner'
+import { Button } from '@/components/Button'
 import { SwitchRow } from '@/components/SwitchRow'
 import { VoiceList } from '@/features/voices/components/VoiceList'
 import { requestVoiceChange } from '../../drafts/speechRequestStore'
@@ -14,7 +15,7 @@ import { ToolSheet } from './ToolSheet'
 type VoiceSheetProps = { draft: AdDraft; onClose: () => void }
 
 export function VoiceSheet({ draft, onClose }: VoiceSheetProps) {
-  const { t } = useTranslation('editor')
+  const { t } = useTranslation(['editor', 'common'])
   const { prices } = useConfig()
   const { timeline } = draft
   const [chosenVoiceId, setChosenVoiceId] = useState<string | null>(null)
@@ -23,6 +24,8 @@ export function VoiceSheet({ draft, onClose }: VoiceSheetProps) {
     { ...timeline, voice_id: voiceId },
     draft.takes
   )
+
+  const isOtherVoice = voiceId !== timeline.voice_id
 
   const changeVoice = () => {
     requestVoiceChange(draft.ad, voiceId)
@@ -33,8 +36,18 @@ export function VoiceSheet({ draft, onClose }: VoiceSheetProps) {
     <ToolSheet
       title={t('tools.voice')}
       onClose={onClose}
+      trailing={
+        isOtherVoice ? (
+          <Button
+            label={t('common:cancel')}
+            variant="secondary"
+            size="small"
+            onPress={onClose}
+          />
+        ) : undefined
+      }
       footer={
-        voiceId !== timeline.voice_id && (
+        isOtherVoice && (
           <PricedButton
             label={t('voice.change')}
             creditAmount={takeCount * prices.revoice_credits}

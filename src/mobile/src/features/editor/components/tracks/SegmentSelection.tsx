@@ -34,7 +34,7 @@ export function SegmentSelection({
 }: SegmentSelectionProps) {
   const { t } = useTranslation('editor')
   const colors = useColors()
-  const { playhead, trim, seek } = trimOptions.playback
+  const { playhead, trim } = trimOptions.playback
   const { originX } = trimOptions.viewport
   const index = useSegmentIndex(trimOptions.playback, draft.schedule)
   const scheduledSegment = draft.schedule.segments[index]
@@ -42,7 +42,7 @@ export function SegmentSelection({
   const frameCount = useWorkletState(() => {
     'worklet'
     return countSegmentFrames(trim.get()?.segment ?? segment)
-  }, countSegmentFrames(segment))
+  })
   const scrollStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: originX.get() }],
   }))
@@ -56,7 +56,7 @@ export function SegmentSelection({
       sourceMs
     )
     const endFrame = startFrame + countSegmentFrames(timeline.segments[index])
-    seek(Math.min(playhead.get(), getLastPosition(endFrame)))
+    playhead.set(Math.min(playhead.get(), getLastPosition(endFrame)))
     draft.applyEdit(() => timeline)
   }
   const handleProps = {

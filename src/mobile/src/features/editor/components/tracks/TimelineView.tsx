@@ -153,7 +153,15 @@ export function TimelineView({
             timelineGesture={timelineGesture}
           />
         )}
-        <View style={[styles.playhead, { backgroundColor: colors.onScrim }]} />
+        <View
+          style={[
+            styles.playhead,
+            {
+              backgroundColor: colors.onScrim,
+              boxShadow: `0 0 2px ${colors.scrim}`,
+            },
+          ]}
+        />
         <TrimReadout draft={draft} layout={layout} trim={playback.trim} />
         {reorder.draggedIndex !== null && (
           <ReorderStrip
@@ -179,7 +187,8 @@ const styles = StyleSheet.create({
     position: 'absolute',
     top: RULER_HEIGHT - 4,
     bottom: 3,
-    alignSelf: 'center',
+    left: '50%',
+    marginLeft: -1,
     width: 2,
     borderRadius: radius.pill,
     pointerEvents: 'none',

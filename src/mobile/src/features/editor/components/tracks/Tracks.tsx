@@ -62,11 +62,11 @@ export const Tracks = memo(function Tracks({
     'worklet'
     const stepFrameCount = viewportFrameCount / 2
     return Math.round(playhead.get() / stepFrameCount) * stepFrameCount
-  }, 0)
+  })
   const trimmedIndex = useWorkletState(() => {
     'worklet'
     return trim.get()?.index ?? -1
-  }, -1)
+  })
   const drawnRange = {
     startFrame: centerFrame - viewportFrameCount,
     endFrame: centerFrame + viewportFrameCount,

@@ -27,7 +27,7 @@ export function TrimReadout({ draft, layout, trim }: TrimReadoutProps) {
   const durationMs = useWorkletState(() => {
     'worklet'
     return convertFramesToMs(layout.get().frameCount)
-  }, 0)
+  })
   const status = useWorkletState(() => {
     'worklet'
     const activeTrim = trim.get()
@@ -44,7 +44,7 @@ export function TrimReadout({ draft, layout, trim }: TrimReadoutProps) {
     return !isVoiceoverMuted && speechEndFrame > frameCount
       ? 'speechCutOff'
       : 'valid'
-  }, 'idle')
+  })
 
   const isAdRuleBroken = ['tooShort', 'tooLong', 'speechCutOff'].includes(
     status

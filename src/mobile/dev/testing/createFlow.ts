@@ -7,15 +7,23 @@ import { renderApp, type TestContext } from './renderApp'
 type Role = 'button' | 'checkbox' | 'radio' | 'switch'
 
 /** Waits until the control is enabled, then presses it. */
-export async function pressControl(name: string | RegExp, role: Role = 'button'): Promise<void> {
-  await fireEvent.press(await screen.findByRole(role, { name, disabled: false }))
+export async function pressControl(
+  name: string | RegExp,
+  role: Role = 'button'
+): Promise<void> {
+  await fireEvent.press(
+    await screen.findByRole(role, { name, disabled: false })
+  )
 }
 
 export async function enterText(label: string, text: string): Promise<void> {
   await fireEvent.changeText(await screen.findByLabelText(label), text)
 }
 
-export async function setOnline({ services }: TestContext, isOnline: boolean): Promise<void> {
+export async function setOnline(
+  { services }: TestContext,
+  isOnline: boolean
+): Promise<void> {
   await act(() => services.controls.setOnline(isOnline))
 }
 
@@ -28,7 +36,10 @@ export async function relaunchApp(context: TestContext): Promise<void> {
 export function interceptRequests(
   context: TestContext,
   route: string,
-  handle: (config: Parameters<AxiosAdapter>[0], send: AxiosAdapter) => ReturnType<AxiosAdapter>
+  handle: (
+    config: Parameters<AxiosAdapter>[0],
+    send: AxiosAdapter
+  ) => ReturnType<AxiosAdapter>
 ): void {
   const send = context.adapter
   context.adapter = (config) =>
@@ -43,7 +54,9 @@ export function blockUploads(context: TestContext): () => void {
   const unblocked = new Promise<void>((resolve) => {
     unblockUploads = resolve
   })
-  interceptRequests(context, 'PUT /uploads', (config, send) => unblocked.then(() => send(config)))
+  interceptRequests(context, 'PUT /uploads', (config, send) =>
+    unblocked.then(() => send(config))
+  )
   return unblockUploads
 }
 

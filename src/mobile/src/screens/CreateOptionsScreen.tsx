@@ -1,6 +1,5 @@
 import { useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Keyboard, StyleSheet, View } from 'react-native'
 import { useConfig } from '@/api/useConfig'
 import { OfflineBanner } from '@/components/OfflineBanner'
 import { Screen } from '@/components/Screen'
@@ -11,6 +10,7 @@ import { OptionFields } from '@/features/create/components/OptionFields'
 import { OptionWarnings } from '@/features/create/components/OptionWarnings'
 import { StepHeader } from '@/features/create/components/StepHeader'
 import { SubmissionFooter } from '@/features/create/components/SubmissionFooter'
+import { SubmissionSummary } from '@/features/create/components/SubmissionSummary'
 import { setSubmission } from '@/features/create/draftActions'
 import { useDraft, useDraftOptions } from '@/features/create/draftStore'
 import { useDraftProductForm } from '@/features/create/hooks/useDraftProductForm'
@@ -31,6 +31,7 @@ export function CreateOptionsScreen({
   const voice =
     voices.find(({ id }) => id === options.voiceId) ??
     voices.find(({ kind }) => kind === 'studio')
+  const isClonedVoice = voice?.kind === 'clone'
   const footage = useFootage()
   const productForm = useDraftProductForm()
   const isLocked = useDraft(isSubmitting)
@@ -46,54 +47,50 @@ export function CreateOptionsScreen({
   )
 
   const submitDraft = productForm.handleSubmit(() => {
-    Keyboard.dismiss()
     if (voice) {
       setSubmission({ status: 'waiting', voiceId: voice.id })
     }
   })
 
+  if (isLocked) {
+    return (
+      <Screen
+        header={
+          <StepHeader
+            step="CreateOptions"
+            leading="close"
+            onLeadingPress={openHome}
+          />
+        }
+        footer={<SubmissionFooter footage={footage} />}
+      >
+        <SubmissionSummary footage={footage} isClonedVoice={isClonedVoice} />
+      </Screen>
+    )
+  }
   return (
     <Screen
-      header={
-        <StepHeader
-          step="CreateOptions"
-          leading={isLocked ? 'close' : 'back'}
-          onLeadingPress={isLocked ? openHome : undefined}
-        />
-      }
+      header={<StepHeader step="CreateOptions" />}
       footer={
-        isLocked ? (
-          <SubmissionFooter footage={footage} />
-        ) : (
-          <>
-            {uploads.length > 0 && <UploadSummary uploads={uploads} />}
-            <CreateFooter
-              isClonedVoice={voice?.kind === 'clone'}
-              isDisabled={!voice || (issue !== null && issue.type !== 'short')}
-              onCreate={submitDraft}
-            />
-          </>
-        )
+        <>
+          {uploads.length > 0 && <UploadSummary uploads={uploads} />}
+          <CreateFooter
+            isClonedVoice={isClonedVoice}
+            isDisabled={!voice || (issue !== null && issue.type !== 'short')}
+            onCreate={submitDraft}
+          />
+        </>
       }
     >
       <SectionHeader variant="title" title={t('options.title')} />
-      <View
-        aria-hidden={isLocked}
-        style={[styles.fields, isLocked && styles.locked]}
-      >
-        <OfflineBanner message={t('options.offline')} />
-        <OptionWarnings footageIssue={issue} />
-        <OptionFields
-          productControl={productForm.control}
-          voiceId={voice?.id ?? null}
-          thumbnailUrl={footage.at(0)?.clip?.thumbnail_url}
-        />
-      </View>
+      <OfflineBanner message={t('options.offline')} />
+      <OptionWarnings />
+      <OptionFields
+        productControl={productForm.control}
+        voiceId={voice?.id ?? null}
+        footage={footage}
+        footageIssue={issue}
+      />
     </Screen>
   )
 }
-
-const styles = StyleSheet.create({
-  fields: { gap: 14 },
-  locked: { opacity: 0.45, pointerEvents: 'none' },
-})

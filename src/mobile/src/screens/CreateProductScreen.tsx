@@ -10,6 +10,7 @@ import { ProductErrorBanner } from '@/features/create/components/ProductErrorBan
 import { ProductLookup } from '@/features/create/components/ProductLookup'
 import { SaveStatus } from '@/features/create/components/SaveStatus'
 import { StepHeader } from '@/features/create/components/StepHeader'
+import { setDraftImage } from '@/features/create/draftActions'
 import { useDraft, useDraftOptions } from '@/features/create/draftStore'
 import { useDraftProduct } from '@/features/create/hooks/useDraftProduct'
 import { useDraftProductForm } from '@/features/create/hooks/useDraftProductForm'
@@ -21,11 +22,13 @@ import {
 } from '@/features/products/components/ProductTextField'
 import { SpokenNameFields } from '@/features/products/components/SpokenNameFields'
 import type { ScreenProps } from '@/navigation/types'
+import { useServices } from '@/services/ServicesContext'
 
 export function CreateProductScreen({
   navigation,
 }: ScreenProps<'CreateProduct'>) {
   const { t } = useTranslation(['products', 'common'])
+  const { files } = useServices()
   const { productId, record, image } = useDraftProduct()
   const page = useDraft((draft) => draft.page)
   const { voiceId } = useDraftOptions()
@@ -57,7 +60,10 @@ export function CreateProductScreen({
       <ProductLookup key={productId} form={form} />
       <ProductChooser isCollapsed={isPrefilled} />
       <View style={styles.summary}>
-        <ProductImageField productId={productId} image={image} />
+        <ProductImageField
+          image={image}
+          onChange={(change) => setDraftImage(files, change)}
+        />
         <View style={styles.summaryFields}>
           <ProductTextField
             {...WRAPPING_INPUT_PROPS}

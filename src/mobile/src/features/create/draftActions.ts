@@ -1,7 +1,11 @@
 import { v4 as createUuid } from 'uuid'
 import type { Clip } from '@/api/generated/model'
 import { cacheClip } from '@/features/clips/clipCache'
-import { removeProductEdit } from '@/features/products/productEditStore'
+import {
+  type ImageChange,
+  queueProductEdit,
+  removeProductEdit,
+} from '@/features/products/productEditStore'
 import { setUnsentImage } from '@/features/products/productImage'
 import {
   EMPTY_PRODUCT_VALUES,
@@ -38,8 +42,8 @@ export function confirmOwnership(): void {
 
 /** Removes the image of a product that never had valid values. */
 function discardUnsavedProduct(files: FileService): void {
-  const { productId, isProductSaved } = getDraft()
-  if (!isProductSaved) {
+  const { productId, savedValues } = getDraft()
+  if (!savedValues) {
     setUnsentImage(files, productId, null)
     removeProductEdit(productId)
   }
@@ -60,10 +64,17 @@ export function setDraftProduct(
   updateDraft({
     productId: product?.id ?? createUuid(),
     productValues: product?.values ?? EMPTY_PRODUCT_VALUES,
-    isProductSaved: product !== null,
+    savedValues: product?.values ?? null,
     linkText: product?.values.source_url ?? '',
     page: null,
   })
+}
+
+/** Queues `image`, which is sent once the product has valid values. */
+export function setDraftImage(files: FileService, image: ImageChange): void {
+  const { productId, savedValues } = getDraft()
+  setUnsentImage(files, productId, image)
+  queueProductEdit(productId, { values: savedValues })
 }
 
 export function addDraftClips(clipIds: string[]): void {

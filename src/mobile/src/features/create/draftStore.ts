@@ -40,8 +40,8 @@ const draftSchema = z.object({
   step: z.enum(CREATE_STEPS),
   productId: z.string(),
   productValues: productValuesSchema,
-  /** Whether the product is on the server or queued for it. */
-  isProductSaved: z.boolean(),
+  /** The last valid values, which are on the server or queued for it. */
+  savedValues: productValuesSchema.nullable(),
   linkText: z.string(),
   /** The text that the last lookup found. */
   page: z
@@ -83,7 +83,7 @@ export function createEmptyDraft(): Draft {
     step: 'CreateProduct',
     productId: createUuid(),
     productValues: EMPTY_PRODUCT_VALUES,
-    isProductSaved: false,
+    savedValues: null,
     linkText: '',
     page: null,
     clips: [],

@@ -44,23 +44,30 @@ function buildTextSchema(maxLength: number): z.ZodString {
     )
 }
 
+/** Joins pasted lines, because the field holds one line of text. */
+function buildLineSchema(maxLength: number): z.ZodString {
+  return buildTextSchema(maxLength).overwrite((text) =>
+    text.replace(/\s+/g, ' ')
+  )
+}
+
 /** Returns the schema of a product that the server accepts. It trims the text. */
 export function buildProductSchema(
   limits: Limits
 ): z.ZodType<ProductValues, ProductValues> {
   return z.object({
     source_url: z.string(),
-    name: buildTextSchema(limits.product_name_max_length).min(
+    name: buildLineSchema(limits.product_name_max_length).min(
       1,
       i18n.t('products:nameRequired')
     ),
-    price_text: buildTextSchema(limits.price_text_max_length),
+    price_text: buildLineSchema(limits.price_text_max_length),
     description: buildTextSchema(limits.description_max_length),
     key_points: z
-      .array(buildTextSchema(limits.key_point_max_length))
+      .array(buildLineSchema(limits.key_point_max_length))
       .max(limits.key_point_max_count)
       .transform((keyPoints) => keyPoints.filter(Boolean)),
-    short_name: buildTextSchema(limits.short_name_max_length),
-    spoken_name: buildTextSchema(limits.spoken_name_max_length),
+    short_name: buildLineSchema(limits.short_name_max_length),
+    spoken_name: buildLineSchema(limits.spoken_name_max_length),
   })
 }

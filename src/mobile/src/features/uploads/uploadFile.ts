@@ -57,8 +57,9 @@ async function openUpload({
 
 async function sendNextChunk(
   { id, offset_bytes }: Upload,
-  { files, path, sizeBytes, signal }: UploadFileOptions
+  options: UploadFileOptions
 ): Promise<Upload> {
+  const { files, path, sizeBytes, signal } = options
   const lengthBytes = Math.min(CHUNK_SIZE_BYTES, sizeBytes - offset_bytes)
   const chunk = await files.readChunk(path, offset_bytes, lengthBytes)
   try {
@@ -68,9 +69,13 @@ async function sendNextChunk(
       transformRequest: [],
     })
   } catch (error) {
-    // A chunk of an aborted attempt can reach the server after this one began.
-    if (hasErrorCode(error, 'offset_mismatch')) {
-      return getUpload(id, { signal })
+    // A late chunk of an aborted attempt moves the offset, and an upload can
+    // expire while the app is suspended.
+    if (
+      hasErrorCode(error, 'offset_mismatch') ||
+      hasErrorCode(error, 'not_found')
+    ) {
+      return openUpload({ ...options, uploadId: id })
     }
     throw error
   }

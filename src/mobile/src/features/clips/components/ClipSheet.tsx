@@ -1,14 +1,15 @@
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import type { Clip } from '@/api/generated/model'
 import { AppText } from '@/components/AppText'
 import { Button } from '@/components/Button'
 import { Sheet } from '@/components/Sheet'
+import { StreamingPlayer } from '@/components/StreamingPlayer'
 import { spacing } from '@/components/theme'
 import { formatRelativeDate, formatSeconds } from '@/utils/formatTime'
 import { useUnsentLabels } from '../clipLabelStore'
+import { usePlayerHeight } from '../hooks/usePlayerHeight'
 import { ClipLabelField } from './ClipLabelField'
-import { ClipPlayer } from './ClipPlayer'
 
 type ClipSheetProps = {
   clip: Clip
@@ -26,6 +27,11 @@ export function ClipSheet({
 }: ClipSheetProps) {
   const { t } = useTranslation(['clips', 'common'])
   const label = useUnsentLabels()[clip.id] ?? clip.label
+  const aspectRatio = clip.width / clip.height
+  const width = Math.min(
+    usePlayerHeight() * aspectRatio,
+    useWindowDimensions().width - 2 * spacing.lg
+  )
   return (
     <Sheet
       isVisible={isVisible}
@@ -52,13 +58,18 @@ export function ClipSheet({
         </View>
       }
     >
-      <ClipPlayer uri={clip.preview_url ?? clip.original_url} />
+      <StreamingPlayer
+        videoUrl={clip.preview_url ?? clip.original_url}
+        posterUrl={clip.thumbnail_url}
+        style={[styles.player, { width, aspectRatio }]}
+      />
       <ClipLabelField clipId={clip.id} initialLabel={label} />
     </Sheet>
   )
 }
 
 const styles = StyleSheet.create({
+  player: { alignSelf: 'center' },
   actions: { flexDirection: 'row', gap: spacing.sm },
   action: { flex: 1 },
 })

@@ -72,15 +72,14 @@ export function MediaTile({
             </AppText>
           </View>
         )}
-        {duration ? (
-          <View style={styles.badgeRow}>
-            <Badge
-              tone="scrim"
-              label={caption ? `${duration} · ${caption}` : duration}
-              style={styles.badge}
-            />
-          </View>
-        ) : null}
+        <View style={styles.badges}>
+          {caption ? (
+            <Badge tone="scrim" label={caption} style={styles.badge} />
+          ) : null}
+          {duration ? (
+            <Badge tone="scrim" label={duration} style={styles.badge} />
+          ) : null}
+        </View>
       </View>
     </Touchable>
   )
@@ -105,12 +104,13 @@ const styles = StyleSheet.create({
     borderWidth: 1.5,
     borderRadius: radius.pill,
   },
-  badgeRow: {
+  badges: {
     position: 'absolute',
     left: 6,
     right: 6,
     bottom: 6,
-    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: 3,
   },
-  badge: { flexShrink: 1, minHeight: 22 },
+  badge: { maxWidth: '100%', minHeight: 22 },
 })

@@ -2,16 +2,18 @@ import {
   useInfiniteQuery,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query'
+import { useEffect } from 'react'
 import { listClips } from '@/api/generated/endpoints'
 import type { Clip } from '@/api/generated/model'
 import { cursorPagination, flattenPages } from '@/api/pagination'
-import { CLIP_PAGES_KEY } from '../clipCache'
+import { CLIP_PAGES_KEY, truncateClipPages } from '../clipCache'
 
 const PAGE_SIZE = 60
 const INGEST_POLL_INTERVAL_MS = 3000
 
 /** Pages through the clips of `productId`, or all clips grouped by product. */
 export function useClips(productId?: string): UseInfiniteQueryResult<Clip[]> {
+  useEffect(() => () => truncateClipPages(productId), [productId])
   return useInfiniteQuery({
     ...cursorPagination,
     queryKey: [...CLIP_PAGES_KEY, { productId }],

@@ -12,8 +12,9 @@ import { SubmissionWatcher } from './SubmissionWatcher'
  */
 export function CreateQueues() {
   const submission = useDraft((draft) => draft.submission)
+  const queuedEdits = useProductEdits().filter((edit) => !edit.errorCode)
   useProductEditQueue()
-  useUploadQueue(useProductEdits().map((edit) => edit.productId))
+  useUploadQueue(queuedEdits.map((edit) => edit.productId))
   useClipLabelQueue()
   useSubmissionQueue()
   return submission.status === 'waiting' ? (

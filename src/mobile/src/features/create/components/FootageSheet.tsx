@@ -1,18 +1,16 @@
 import { useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useWindowDimensions } from 'react-native'
+import { useSharedValue } from 'react-native-reanimated'
 import { Button } from '@/components/Button'
 import { Sheet } from '@/components/Sheet'
 import { spacing } from '@/components/theme'
 import { ClipLabelField } from '@/features/clips/components/ClipLabelField'
-import {
-  ClipPlayer,
-  type ClipPlayerHandle,
-} from '@/features/clips/components/ClipPlayer'
 import { useServices } from '@/services/ServicesContext'
 import { type FootageItem, keepsOriginalSound } from '../utils/footage'
 import { TrimBar, type TrimDrag } from './TrimBar'
 import { TrimmedDuration } from './TrimmedDuration'
+import { TrimPlayer, type TrimPlayerHandle } from './TrimPlayer'
 
 type FootageSheetProps = {
   item: FootageItem
@@ -25,7 +23,8 @@ export function FootageSheet({ item, isVisible, onClose }: FootageSheetProps) {
   const { t } = useTranslation()
   const { files } = useServices()
   const barWidth = useWindowDimensions().width - 2 * spacing.lg
-  const playerRef = useRef<ClipPlayerHandle>(null)
+  const playerRef = useRef<TrimPlayerHandle>(null)
+  const playheadMs = useSharedValue(0)
   const [drag, setDrag] = useState<TrimDrag | null>(null)
   const { upload, clip, trim } = item
   const uri = upload?.file
@@ -48,15 +47,21 @@ export function FootageSheet({ item, isVisible, onClose }: FootageSheetProps) {
       footer={<Button label={t('done')} onPress={onClose} />}
     >
       {uri ? (
-        <ClipPlayer
+        <TrimPlayer
           ref={playerRef}
           uri={uri}
-          inMs={trim?.inMs}
+          inMs={trim?.inMs ?? 0}
           outMs={item.selection.outMs}
           isMuted={!keepsOriginalSound(item)}
+          onProgress={(positionMs) => playheadMs.set(positionMs)}
         />
       ) : null}
-      <TrimBar item={item} width={barWidth} onDrag={followDrag} />
+      <TrimBar
+        item={item}
+        width={barWidth}
+        playheadMs={playheadMs}
+        onDrag={followDrag}
+      />
       <ClipLabelField
         clipId={item.selection.clipId}
         initialLabel={item.label}

@@ -12,18 +12,23 @@ import type { ProductValues } from '@/features/products/productValues'
 import { VoicePicker } from '@/features/voices/components/VoicePicker'
 import { updateOptions } from '../draftActions'
 import { useDraftOptions } from '../draftStore'
+import type { FootageIssue } from '../utils/checkFootage'
+import type { FootageItem } from '../utils/footage'
+import { FootageWarning } from './FootageWarning'
 import { SubtitleStylePicker } from './SubtitleStylePicker'
 
 type OptionFieldsProps = {
   productControl: Control<ProductValues>
   voiceId: string | null
-  thumbnailUrl: string | null | undefined
+  footage: FootageItem[]
+  footageIssue: FootageIssue | null
 }
 
 export function OptionFields({
   productControl,
   voiceId,
-  thumbnailUrl,
+  footage,
+  footageIssue,
 }: OptionFieldsProps) {
   const { t } = useTranslation(['create', 'common', 'products'])
   const { limits, target_lengths } = useConfig()
@@ -71,6 +76,7 @@ export function OptionFields({
           value={options.targetLengthSec}
           onChange={(targetLengthSec) => updateOptions({ targetLengthSec })}
         />
+        {footageIssue && <FootageWarning issue={footageIssue} />}
       </Section>
       <Section title={t('options.voice')}>
         <VoicePicker
@@ -88,7 +94,7 @@ export function OptionFields({
         {options.includeSubtitles && (
           <SubtitleStylePicker
             value={options.subtitleStyle}
-            thumbnailUrl={thumbnailUrl}
+            sampleItem={footage.at(0)}
             onChange={(subtitleStyle) => updateOptions({ subtitleStyle })}
           />
         )}
@@ -110,6 +116,6 @@ const styles = StyleSheet.create({
   productRow: { flexDirection: 'row', gap: spacing.sm },
   name: { flex: 5 },
   price: { flex: 3 },
-  section: { gap: spacing.sm },
-  subtitles: { marginTop: -spacing.sm },
+  section: { gap: spacing.sm, marginTop: spacing.xs },
+  subtitles: { marginTop: -spacing.xs },
 })

@@ -82,7 +82,9 @@ export function ProductLookup({
         }
       >
         <AppText color="textSecondary">
-          {t('overwrite.message', { fields: conflictNames.join(', ') })}
+          {t('overwrite.message', {
+            fields: conflictNames.join(', ').toLowerCase(),
+          })}
         </AppText>
       </Sheet>
     </>

@@ -13,7 +13,7 @@ export function SaveStatus({ hasErrors }: { hasErrors: boolean }) {
   const { t } = useTranslation('products')
   const colors = useColors()
   const isOnline = useIsOnline()
-  const isProductSaved = useDraft((draft) => draft.isProductSaved)
+  const isProductSaved = useDraft((draft) => draft.savedValues !== null)
   const { unsentEdit } = useDraftProduct()
   if (!isProductSaved) {
     return null

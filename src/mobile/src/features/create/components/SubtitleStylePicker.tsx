@@ -2,24 +2,25 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { TextStyleName } from '@/api/generated/model'
 import { AppText } from '@/components/AppText'
-import { RemoteImage } from '@/components/RemoteImage'
 import { darkColors, radius, spacing } from '@/components/theme'
 import { Touchable } from '@/components/Touchable'
 import { useColors } from '@/components/useColors'
 import { AdText } from '@/features/editor/components/AdText'
+import type { FootageItem } from '../utils/footage'
+import { FootageThumbnail } from './FootageThumbnail'
 
 const TEXT_SCALE = 0.2
 
 type SubtitleStylePickerProps = {
   value: TextStyleName
-  /** A frame of the user's footage to draw the samples on. */
-  thumbnailUrl: string | null | undefined
+  /** The clip to draw the samples on. */
+  sampleItem: FootageItem | undefined
   onChange: (styleName: TextStyleName) => void
 }
 
 export function SubtitleStylePicker({
   value,
-  thumbnailUrl,
+  sampleItem,
   onChange,
 }: SubtitleStylePickerProps) {
   const { t } = useTranslation('create')
@@ -49,9 +50,9 @@ export function SubtitleStylePicker({
               ]}
             >
               <View aria-hidden style={styles.sample}>
-                {thumbnailUrl ? (
-                  <RemoteImage url={thumbnailUrl} style={styles.picture} />
-                ) : null}
+                {sampleItem && (
+                  <FootageThumbnail item={sampleItem} style={styles.picture} />
+                )}
                 <AdText
                   text={t('options.subtitleSample')}
                   styleName={styleName}

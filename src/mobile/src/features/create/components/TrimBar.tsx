@@ -1,16 +1,16 @@
-import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
+import type { SharedValue } from 'react-native-reanimated'
 import { radius } from '@/components/theme'
 import { useColors } from '@/components/useColors'
 import {
   Filmstrip,
   FILMSTRIP_FRAME_ASPECT_RATIO,
 } from '@/features/clips/components/Filmstrip'
-import { AssetThumbnail } from '@/features/uploads/components/AssetThumbnail'
 import { useServices } from '@/services/ServicesContext'
 import { updateDraftClip } from '../draftActions'
 import type { FootageItem } from '../utils/footage'
 import type { TrimEdge, TrimRange } from '../utils/trimRange'
+import { FootageThumbnail } from './FootageThumbnail'
 import { TrimOverlay } from './TrimOverlay'
 
 const HEIGHT = 52
@@ -21,16 +21,15 @@ export type TrimDrag = { range: TrimRange; edge: TrimEdge }
 type TrimBarProps = {
   item: FootageItem
   width: number
+  playheadMs?: SharedValue<number>
   /** Receives null when the drag ends and its range is stored in the draft. */
   onDrag: (drag: TrimDrag | null) => void
 }
 
-export function TrimBar({ item, width, onDrag }: TrimBarProps) {
+export function TrimBar({ item, width, playheadMs, onDrag }: TrimBarProps) {
   const { haptics } = useServices()
   const backgroundColor = useColors().surfaceVariant
   const { clip, trim } = item
-  // The library's thumbnail stands in until the server has made the filmstrip.
-  const [asset] = useState(item.upload?.asset)
 
   function storeRange(range: TrimRange): void {
     haptics.trigger('selection')
@@ -53,9 +52,8 @@ export function TrimBar({ item, width, onDrag }: TrimBarProps) {
             height={HEIGHT}
           />
         ) : (
-          asset &&
           Array.from({ length: Math.ceil(width / FRAME_WIDTH) }, (_, index) => (
-            <AssetThumbnail key={index} asset={asset} style={styles.frame} />
+            <FootageThumbnail key={index} item={item} style={styles.frame} />
           ))
         )}
       </View>
@@ -63,6 +61,7 @@ export function TrimBar({ item, width, onDrag }: TrimBarProps) {
         <TrimOverlay
           clipName={item.name}
           trim={trim}
+          playheadMs={playheadMs}
           width={width}
           onDrag={(range, edge) => onDrag({ range, edge })}
           onChange={storeRange}

@@ -2,6 +2,7 @@ import { useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import Animated, {
+  type SharedValue,
   useAnimatedStyle,
   useSharedValue,
 } from 'react-native-reanimated'
@@ -15,6 +16,7 @@ type TrimOverlayProps = {
   clipName: string
   trim: TrimRange & TrimBounds
   width: number
+  playheadMs?: SharedValue<number>
   onDrag: (range: TrimRange, edge: TrimEdge) => void
   onChange: (range: TrimRange) => void
 }
@@ -24,6 +26,7 @@ export function TrimOverlay({
   clipName,
   trim,
   width,
+  playheadMs,
   onDrag,
   onChange,
 }: TrimOverlayProps) {
@@ -48,6 +51,9 @@ export function TrimOverlay({
     right:
       (durationMs - shownRange.get().outMs) * pixelsPerMs + HANDLE_WIDTH / 2,
   }))
+  const playheadStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: (playheadMs?.get() ?? 0) * pixelsPerMs }],
+  }))
   const fadeStyle = [
     styles.layer,
     styles.fade,
@@ -66,6 +72,16 @@ export function TrimOverlay({
           borderStyle,
         ]}
       />
+      {playheadMs && (
+        <Animated.View
+          style={[
+            styles.layer,
+            styles.playhead,
+            { backgroundColor: colors.onScrim, borderColor: colors.scrim },
+            playheadStyle,
+          ]}
+        />
+      )}
       {EDGES.map((edge) => (
         <TrimHandle
           key={edge}
@@ -84,6 +100,12 @@ export function TrimOverlay({
 
 const styles = StyleSheet.create({
   layer: { position: 'absolute', top: 0, bottom: 0, pointerEvents: 'none' },
+  playhead: {
+    left: HANDLE_WIDTH - 2,
+    width: 4,
+    borderWidth: 1,
+    borderRadius: 2,
+  },
   fade: { opacity: 0.68 },
   border: { borderTopWidth: 3, borderBottomWidth: 3 },
 })

@@ -18,7 +18,7 @@ export function useDraftProduct(): {
   image: ProductImageSource
 } {
   const productId = useDraft((draft) => draft.productId)
-  const isSaved = useDraft((draft) => draft.isProductSaved)
+  const isSaved = useDraft((draft) => draft.savedValues !== null)
   const unsentEdit = useProductEdits().find(
     (edit) => edit.productId === productId
   )

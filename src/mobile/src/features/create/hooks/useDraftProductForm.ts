@@ -39,7 +39,7 @@ export function useDraftProductForm(): UseFormReturn<ProductValues> {
         const validValues = schema.safeParse(values).data
         if (validValues) {
           queueProductEdit(productId, { values: validValues })
-          updateDraft({ isProductSaved: true })
+          updateDraft({ savedValues: validValues })
         }
         updateDraft({ productValues: { ...values } })
       },

@@ -2,22 +2,23 @@ import { useState } from 'react'
 import type { UseFormReturn } from 'react-hook-form'
 import { useLookUpProduct } from '@/api/generated/endpoints'
 import type { ProductPage } from '@/api/generated/model'
-import { setUnsentImage } from '@/features/products/productImage'
 import type { ProductValues } from '@/features/products/productValues'
 import {
   type EditableField,
   mergePage,
   type PageMerge,
 } from '@/features/products/utils/mergePage'
+import { useAppNavigation } from '@/navigation/useAppNavigation'
 import { useServices } from '@/services/ServicesContext'
-import { updateDraft } from '../draftActions'
+import { setDraftImage, updateDraft } from '../draftActions'
 import { getDraft } from '../draftStore'
 import { useDraftProduct } from './useDraftProduct'
 
 /** Fills `form` from a shop page, and first asks if that would overwrite edits. */
 export function useProductLookup(form: UseFormReturn<ProductValues>) {
   const { files } = useServices()
-  const { productId, image } = useDraftProduct()
+  const navigation = useAppNavigation()
+  const { image } = useDraftProduct()
   const [isAsking, setIsAsking] = useState(false)
   const [conflicts, setConflicts] = useState<(EditableField | 'image')[]>([])
   const hasOwnImage = image.type === 'local' || image.type === 'uploaded'
@@ -30,11 +31,7 @@ export function useProductLookup(form: UseFormReturn<ProductValues>) {
     const { replacingEdits, keepingEdits } = mergeIntoForm(page)
     const url = page.image_url
     if (!hasOwnImage || (replacesEdits && url)) {
-      setUnsentImage(
-        files,
-        productId,
-        url ? { type: 'linked', url } : { type: 'none' }
-      )
+      setDraftImage(files, url ? { type: 'linked', url } : { type: 'none' })
     }
     form.reset(replacesEdits ? replacingEdits : keepingEdits)
     updateDraft({ page })
@@ -42,6 +39,10 @@ export function useProductLookup(form: UseFormReturn<ProductValues>) {
   }
 
   function handlePage(page: ProductPage): void {
+    // A user who has gone on to step 2 has accepted the product as it was.
+    if (!navigation.isFocused()) {
+      return
+    }
     const { overwrittenFields } = mergeIntoForm(page)
     const overwritesImage = hasOwnImage && page.image_url !== null
     if (overwrittenFields.length === 0 && !overwritesImage) {

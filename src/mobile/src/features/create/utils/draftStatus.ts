@@ -9,7 +9,7 @@ export function hasProductText({ productValues }: Draft): boolean {
 }
 
 export function hasUnsavedProductText(draft: Draft): boolean {
-  return hasProductText(draft) && !draft.isProductSaved
+  return hasProductText(draft) && !draft.savedValues
 }
 
 export function isDraftEmpty(draft: Draft): boolean {

@@ -58,7 +58,7 @@ export function KeyPointsField({ control, suggestions }: KeyPointsFieldProps) {
             )
           }
           trailing={
-            rowIndex < keyPoints.length && (
+            (text !== '' || rowIndex < rows.length - 1) && (
               <IconButton
                 icon={X}
                 label={t('keyPoints.remove', { number: rowIndex + 1 })}

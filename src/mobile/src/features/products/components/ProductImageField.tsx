@@ -16,19 +16,20 @@ import { getAccountDirectory } from '@/features/auth/accountDirectories'
 import { usePermission } from '@/features/permissions/usePermission'
 import { useServices } from '@/services/ServicesContext'
 import type { LibraryAsset } from '@/services/types'
-import { type ProductImageSource, setUnsentImage } from '../productImage'
+import type { ImageChange } from '../productEditStore'
+import type { ProductImageSource } from '../productImage'
 import { PhotoPickerSheet } from './PhotoPickerSheet'
 import { ProductImage } from './ProductImage'
 
-type ProductImageFieldProps = { productId: string; image: ProductImageSource }
+type ProductImageFieldProps = {
+  image: ProductImageSource
+  onChange: (image: ImageChange) => void
+}
 
-export function ProductImageField({
-  productId,
-  image,
-}: ProductImageFieldProps) {
+export function ProductImageField({ image, onChange }: ProductImageFieldProps) {
   const { t } = useTranslation(['products', 'common'])
   const colors = useColors()
-  const { files, photoLibrary } = useServices()
+  const { photoLibrary } = useServices()
   const permission = usePermission('photoLibrary')
   const [openSheet, setOpenSheet] = useState<'menu' | 'picker' | null>(null)
   const hasImage = image.type !== 'none'
@@ -44,7 +45,7 @@ export function ProductImageField({
     try {
       const directory = `${getAccountDirectory()}/product-images`
       const file = await photoLibrary.copyPhoto(photo, directory)
-      setUnsentImage(files, productId, { type: 'local', file })
+      onChange({ type: 'local', file })
     } catch (error) {
       showToast(getErrorMessage(error), 'error')
     }
@@ -52,7 +53,7 @@ export function ProductImageField({
 
   function removeImage(): void {
     closeSheet()
-    setUnsentImage(files, productId, { type: 'none' })
+    onChange({ type: 'none' })
   }
 
   return (

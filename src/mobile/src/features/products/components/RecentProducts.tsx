@@ -55,7 +55,11 @@ export function RecentProducts({
 }
 
 const styles = StyleSheet.create({
-  container: { marginHorizontal: -spacing.lg, marginTop: -spacing.sm },
+  container: {
+    marginHorizontal: -spacing.lg,
+    marginTop: -spacing.sm,
+    marginBottom: spacing.sm,
+  },
   header: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -64,6 +68,6 @@ const styles = StyleSheet.create({
   },
   title: { flex: 1 },
   cards: { gap: spacing.sm, paddingHorizontal: spacing.lg },
-  card: { maxWidth: 220, padding: 0 },
+  card: { maxWidth: 250, padding: 0 },
   option: { paddingLeft: spacing.sm, paddingRight: spacing.lg },
 })

@@ -1,48 +1,50 @@
 import Play from 'lucide-react-native/icons/play'
 import { type Ref, useImperativeHandle, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { useIsOnline } from '@/api/connectivity'
 import { useStableUrl } from '@/api/signedUrls'
 import { AppText } from '@/components/AppText'
 import { Spinner } from '@/components/Spinner'
 import { darkColors, radius, spacing } from '@/components/theme'
 import { Touchable } from '@/components/Touchable'
+import { usePlayerHeight } from '@/features/clips/hooks/usePlayerHeight'
 import { useServices } from '@/services/ServicesContext'
 import type { VideoPlayerHandle } from '@/services/types'
 
-// The sheet's other content needs this much of the window's height.
-const RESERVED_HEIGHT = 440
-const MIN_HEIGHT = 170
+// A player may report a position slightly before the target of a seek.
+const SEEK_TOLERANCE_MS = 100
+const PROGRESS_INTERVAL_MS = 50
 
-export type ClipPlayerHandle = { showFrame: (positionMs: number) => void }
+export type TrimPlayerHandle = { showFrame: (positionMs: number) => void }
 
-type ClipPlayerProps = {
+type TrimPlayerProps = {
   /** A signed URL or a local URI. */
   uri: string
   /** Playback loops from `inMs` to `outMs`, or to the end when that is null. */
-  inMs?: number
-  outMs?: number | null
-  isMuted?: boolean
-  ref?: Ref<ClipPlayerHandle>
+  inMs: number
+  outMs: number | null
+  isMuted: boolean
+  onProgress: (positionMs: number) => void
+  ref?: Ref<TrimPlayerHandle>
 }
 
-export function ClipPlayer({
+export function TrimPlayer({
   uri,
-  inMs = 0,
-  outMs = null,
+  inMs,
+  outMs,
   isMuted,
+  onProgress,
   ref,
-}: ClipPlayerProps) {
+}: TrimPlayerProps) {
   const { t } = useTranslation(['common', 'clips'])
   const { VideoPlayer } = useServices()
   const isOnline = useIsOnline()
-  const windowHeight = useWindowDimensions().height
+  const height = usePlayerHeight()
   const { url, hasFailed, reportFailure, clearFailure } = useStableUrl(uri)
   const playerRef = useRef<VideoPlayerHandle>(null)
   const [isPaused, setIsPaused] = useState(false)
   const [loadedUrl, setLoadedUrl] = useState<string | null>(null)
-  const height = Math.max(MIN_HEIGHT, windowHeight - RESERVED_HEIGHT)
   const seekToStart = () => playerRef.current?.seek(inMs)
 
   useImperativeHandle(ref, () => ({
@@ -73,12 +75,14 @@ export function ClipPlayer({
         isPaused={isPaused}
         isMuted={isMuted}
         isLooping
+        progressIntervalMs={PROGRESS_INTERVAL_MS}
         resizeMode="contain"
         onReady={() => {
           setLoadedUrl(url)
           seekToStart()
         }}
         onProgress={(positionMs) => {
+          onProgress(positionMs)
           if (!isPaused && isOutsideRange(positionMs, inMs, outMs)) {
             seekToStart()
           }
@@ -95,9 +99,6 @@ export function ClipPlayer({
     </Touchable>
   )
 }
-
-// A player may report a position slightly before the one that it has sought.
-const SEEK_TOLERANCE_MS = 100
 
 function isOutsideRange(
   positionMs: number,

@@ -1,0 +1,86 @@
+import { screen, waitFor } from '@testing-library/react-native'
+import {
+  enterText,
+  pressControl,
+  setOnline,
+} from '../../dev/testing/createFlow'
+import {
+  addClip,
+  addProduct,
+  addProject,
+  addReadyAd,
+} from '../../dev/testing/factories'
+import { createTestContext, renderScreen } from '../../dev/testing/renderApp'
+
+const UNNAMED_CLIP = 'Clip, 0:05'
+
+test("counts each product's clips under its name", async () => {
+  const context = createTestContext()
+  const bowl = addProduct(context.data, { name: 'Bowl' })
+  addClip(context.data, bowl)
+  addClip(context.data, addProduct(context.data, { name: 'Vase' }))
+  addClip(context.data, bowl)
+
+  await renderScreen(context, 'ClipLibrary')
+
+  const texts = await screen.findAllByText(/^(Bowl|Vase|\d clips?)$/)
+  expect(texts.flatMap((text) => text.children)).toEqual([
+    'Vase',
+    '1 clip',
+    'Bowl',
+    '2 clips',
+  ])
+})
+
+test('a rename made offline is sent after a reconnect', async () => {
+  const context = createTestContext()
+  const clip = addClip(context.data, addProduct(context.data))
+  await renderScreen(context, 'ClipLibrary')
+  await pressControl(UNNAMED_CLIP)
+  await setOnline(context, false)
+
+  await enterText('Clip name', 'The handle')
+  await setOnline(context, true)
+
+  await waitFor(() => expect(clip.label).toBe('The handle'))
+})
+
+test('a clip that an unfinished ad uses cannot be deleted', async () => {
+  const context = createTestContext()
+  addProject(context.data)
+  await renderScreen(context, 'ClipLibrary')
+  await pressControl(UNNAMED_CLIP)
+
+  await pressControl('Delete')
+
+  expect(await screen.findByText('This clip is in use')).toBeOnTheScreen()
+  expect(screen.queryByRole('button', { name: 'Delete clip' })).toBeNull()
+})
+
+test('warns before deleting a clip that a finished ad uses', async () => {
+  const context = createTestContext()
+  addReadyAd(context.data)
+  await renderScreen(context, 'ClipLibrary')
+  await pressControl(UNNAMED_CLIP)
+
+  await pressControl('Delete')
+
+  expect(
+    await screen.findByText(/Finished ads keep their video/)
+  ).toBeOnTheScreen()
+})
+
+test('deleting a selection keeps the clip that is in use', async () => {
+  const context = createTestContext()
+  addProject(context.data)
+  addClip(context.data, context.data.products[0], { label: 'Spare' })
+  await renderScreen(context, 'ClipLibrary')
+  await pressControl('Select')
+  await pressControl(UNNAMED_CLIP, 'checkbox')
+  await pressControl('Spare, 0:05', 'checkbox')
+
+  await pressControl('Delete 2 clips')
+  await pressControl('Delete clip')
+
+  await waitFor(() => expect(context.data.clips).toMatchObject([{ label: '' }]))
+})

@@ -1,0 +1,180 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { ApiError } from '@/api/ApiError'
+import { DiskFullError } from '@/services/errors'
+import {
+  blockUploads,
+  enterText,
+  importVideo,
+  interceptRequests,
+  openFootageStep,
+  openImport,
+  pressControl,
+  relaunchApp,
+  setOnline,
+} from '../../dev/testing/createFlow'
+import { addClip, addProduct } from '../../dev/testing/factories'
+import {
+  createTestContext,
+  type TestContext,
+} from '../../dev/testing/renderApp'
+
+// The in-memory API measures every clip as 5 s.
+const UPLOADED_DURATION = '5 s of 5 s'
+
+function listQueuedFiles({ services }: TestContext) {
+  return services.controls
+    .getFilePaths()
+    .filter((path) => path.includes('/uploads/'))
+}
+
+test('a denied camera replaces Record with the settings banner', async () => {
+  const context = createTestContext()
+  context.services.controls.setPermission('camera', 'denied')
+
+  await openFootageStep(context)
+  await screen.findByRole('button', { name: 'Open settings' })
+
+  expect(screen.queryByRole('button', { name: 'Record' })).toBeNull()
+})
+
+test('a video over the length limit shows why it cannot be imported', async () => {
+  const context = createTestContext()
+  context.services.controls.addLibraryVideo({ durationMs: 360_000 })
+  await openFootageStep(context)
+
+  await openImport()
+
+  expect(
+    await screen.findByRole('checkbox', { name: /Longer than 3 min/ })
+  ).toBeDisabled()
+})
+
+test('a clip imported offline is uploaded after a relaunch', async () => {
+  const context = createTestContext()
+  await openFootageStep(context)
+  await setOnline(context, false)
+  await importVideo(context)
+
+  await relaunchApp(context)
+  await setOnline(context, true)
+
+  await waitFor(() =>
+    expect(context.data.clips).toMatchObject([
+      { product_name: 'Linen Apron', source: 'imported' },
+    ])
+  )
+})
+
+test('the local copy is removed only when the server has the clip', async () => {
+  const context = createTestContext()
+  const unblockUploads = blockUploads(context)
+  await openFootageStep(context)
+  await importVideo(context)
+  await screen.findByText('Uploading 0%')
+  expect(listQueuedFiles(context)).toHaveLength(1)
+
+  unblockUploads()
+
+  await waitFor(() => expect(listQueuedFiles(context)).toEqual([]))
+})
+
+test('a lost response does not upload the clip again', async () => {
+  const context = createTestContext()
+  interceptRequests(context, 'POST /clips', async (config, send) => {
+    await send(config)
+    throw new ApiError(500, { code: 'server_error', message: '' })
+  })
+  await openFootageStep(context)
+
+  await importVideo(context)
+  await screen.findByText(UPLOADED_DURATION)
+
+  expect(context.data.clips).toHaveLength(1)
+})
+
+test('a file that the server refuses shows the reason and blocks Next', async () => {
+  const context = createTestContext()
+  interceptRequests(context, 'POST /clips', async () => {
+    throw new ApiError(400, { code: 'not_video', message: '' })
+  })
+  await openFootageStep(context)
+
+  await importVideo(context)
+  await screen.findByText("This file isn't a video we can play.")
+
+  expect(screen.getByRole('button', { name: 'Next' })).toBeDisabled()
+})
+
+test('an import that failed on a full disk can be retried', async () => {
+  const context = createTestContext()
+  jest
+    .spyOn(context.services.photoLibrary, 'copyVideo')
+    .mockRejectedValueOnce(new DiskFullError())
+  await openFootageStep(context)
+  await importVideo(context)
+
+  await pressControl('Try again')
+
+  expect(await screen.findByText(UPLOADED_DURATION)).toBeOnTheScreen()
+})
+
+test('removing an uploading clip cancels its upload', async () => {
+  const context = createTestContext()
+  blockUploads(context)
+  await openFootageStep(context)
+  await importVideo(context)
+  await screen.findByText('Uploading 0%')
+
+  await pressControl('Remove Clip 1')
+
+  await waitFor(() => expect(context.data.uploads).toEqual([]))
+})
+
+test('a name typed during the upload reaches the server', async () => {
+  const context = createTestContext()
+  const unblockUploads = blockUploads(context)
+  await openFootageStep(context)
+  await importVideo(context)
+  await pressControl('Preview Clip 1')
+
+  await enterText('Clip name', 'The pocket')
+  unblockUploads()
+
+  await waitFor(() =>
+    expect(context.data.clips).toMatchObject([{ label: 'The pocket' }])
+  )
+})
+
+test('the preview loops within the trimmed range', async () => {
+  const context = createTestContext()
+  blockUploads(context)
+  await openFootageStep(context)
+  await importVideo(context)
+  await fireEvent(
+    screen.getByRole('slider', { name: 'Start of Clip 1' }),
+    'accessibilityAction',
+    {
+      nativeEvent: { actionName: 'increment' },
+    }
+  )
+  await pressControl('Preview Clip 1')
+
+  await fireEvent(await screen.findByTestId('video-player'), 'progress', 0)
+
+  expect(context.services.controls.seeks).toMatchObject([{ positionMs: 500 }])
+})
+
+test('Reuse filters the clips by product', async () => {
+  const context = createTestContext()
+  const { data } = context
+  addClip(data, addProduct(data, { name: 'Bowl' }), { label: 'The rim' })
+  addClip(data, addProduct(data, { name: 'Vase' }), { label: 'The neck' })
+  await openFootageStep(context)
+  await pressControl('Reuse')
+
+  await pressControl('Bowl', 'radio')
+
+  expect(await screen.findByRole('checkbox')).toHaveAccessibleName(
+    'The rim, 0:05'
+  )
+})

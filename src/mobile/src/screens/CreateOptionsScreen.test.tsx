@@ -1,0 +1,172 @@
+import { screen, waitFor } from '@testing-library/react-native'
+import { ApiError } from '@/api/ApiError'
+import {
+  blockUploads,
+  enterText,
+  importVideo,
+  interceptRequests,
+  openFootageStep,
+  openOptionsStep,
+  pressControl,
+  relaunchApp,
+} from '../../dev/testing/createFlow'
+import {
+  createTestContext,
+  type TestContext,
+} from '../../dev/testing/renderApp'
+
+const CREATE_LABEL = 'Create 3 ads, 36 credits'
+
+async function createAds() {
+  await pressControl(CREATE_LABEL)
+  await screen.findByLabelText('Ad 1')
+}
+
+async function pressCreateDuringUpload(context: TestContext) {
+  const unblockUploads = blockUploads(context)
+  await openFootageStep(context)
+  await importVideo(context)
+  await pressControl('Next')
+  await pressControl(CREATE_LABEL)
+  await screen.findByText(/are charged, after the upload/)
+  return unblockUploads
+}
+
+test('a returning seller starts three 15 s ads in six presses', async () => {
+  const context = createTestContext()
+  await openOptionsStep(context)
+
+  await createAds()
+
+  expect(context.data.projects).toMatchObject([
+    { variant_count: 3, target_length_sec: 15, credits_charged: 36 },
+  ])
+})
+
+test("Create sends each clip's switches", async () => {
+  const context = createTestContext()
+  await openOptionsStep(context, { is_product_cropped: true })
+  await pressControl('Back')
+  await pressControl('Follow the product', 'switch')
+  await pressControl('Keep original sound', 'switch')
+  await pressControl("I'm talking in this clip", 'switch')
+  await pressControl('Next')
+
+  await createAds()
+
+  expect(context.data.projects[0].clips).toMatchObject([
+    { follow_product: true, keep_original_sound: true, is_talking: true },
+  ])
+})
+
+test('a changed price reaches the server before Create does', async () => {
+  const context = createTestContext()
+  let priceAtCreate
+  interceptRequests(context, 'POST /projects', (config, send) => {
+    priceAtCreate = context.data.products[0].price_text
+    return send(config)
+  })
+  await openOptionsStep(context)
+
+  await enterText('Price', '$19')
+  await createAds()
+
+  expect(priceAtCreate).toBe('$19')
+})
+
+test('a low balance offers the largest batch that it covers', async () => {
+  const context = createTestContext()
+  context.data.account.credit_balance = 30
+  await openOptionsStep(context)
+
+  await pressControl('Switch to 2 ads of 15 s')
+
+  expect(
+    screen.getByRole('button', { name: 'Create 2 ads, 24 credits' })
+  ).toBeOnTheScreen()
+})
+
+test('a refused Create says that nothing was charged', async () => {
+  const context = createTestContext()
+  await openOptionsStep(context)
+  context.data.account.credit_balance = 0
+
+  await pressControl(CREATE_LABEL)
+
+  expect(await screen.findByText(/nothing was charged/)).toBeOnTheScreen()
+})
+
+test('an early Create charges only when the upload has ended', async () => {
+  const context = createTestContext()
+  const unblockUploads = await pressCreateDuringUpload(context)
+  expect(context.data.account.credit_balance).toBe(60)
+
+  unblockUploads()
+
+  await waitFor(() => expect(context.data.account.credit_balance).toBe(24))
+})
+
+test('a cancelled early Create is never sent', async () => {
+  const context = createTestContext()
+  const unblockUploads = await pressCreateDuringUpload(context)
+
+  await pressControl('Cancel')
+  unblockUploads()
+  await screen.findByText(/Only 5 s of footage/)
+
+  expect(screen.getByRole('button', { name: CREATE_LABEL })).toBeEnabled()
+  expect(context.data.projects).toEqual([])
+})
+
+test('an unanswered Create is repeated with its key after a relaunch', async () => {
+  const context = createTestContext()
+  const keys: string[] = []
+  interceptRequests(context, 'POST /projects', async ({ headers }) => {
+    keys.push(headers['Idempotency-Key'])
+    throw new ApiError(500, { code: 'server_error', message: '' })
+  })
+  await openOptionsStep(context)
+  await pressControl(CREATE_LABEL)
+  await waitFor(() => expect(keys[0]).toHaveLength(36))
+
+  await relaunchApp(context)
+  const [firstKey] = keys.splice(0)
+
+  await waitFor(() => expect(keys[0]).toBe(firstKey))
+})
+
+test('too much talking blocks Create until a longer ad is chosen', async () => {
+  await openOptionsStep(createTestContext(), { duration_ms: 20_000 })
+  await pressControl('Back')
+  await pressControl('Keep original sound', 'switch')
+  await pressControl("I'm talking in this clip", 'switch')
+  await pressControl('Next')
+  expect(screen.getByRole('button', { name: CREATE_LABEL })).toBeDisabled()
+
+  await pressControl('Use 30 s')
+
+  expect(screen.getByRole('button', { name: /^Create 3 ads/ })).toBeEnabled()
+})
+
+test('names the fields that are not in English', async () => {
+  await openOptionsStep(
+    createTestContext(),
+    {},
+    { non_english_fields: ['description', 'key_points'] }
+  )
+
+  expect(
+    await screen.findByText(/left out: description, key points/)
+  ).toBeOnTheScreen()
+})
+
+test('a relaunch returns to step 3 with the same choices', async () => {
+  const context = createTestContext()
+  await openOptionsStep(context)
+  await pressControl('45 s', 'radio')
+
+  await relaunchApp(context)
+  await pressControl(/Continue your draft/)
+
+  expect(await screen.findByRole('radio', { name: '45 s' })).toBeChecked()
+})

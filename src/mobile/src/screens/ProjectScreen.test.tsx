@@ -49,7 +49,7 @@ test('Retry becomes "Get credits" when the balance is too low', async () => {
   await renderProject(FAILED_AD, 11)
 
   expect(
-    await screen.findByRole('button', { name: 'Get credits, 12 credits' })
+    await screen.findByRole('button', { name: 'Get credits' })
   ).toBeEnabled()
 })
 

@@ -1,3 +1,4 @@
+import Zap from 'lucide-react-native/icons/zap'
 import { useTranslation } from 'react-i18next'
 import { Button, type ButtonProps } from '@/components/Button'
 import { useAccount } from '@/features/auth/useAccount'
@@ -15,6 +16,8 @@ export function ChargeButton(props: ButtonProps & { creditAmount: number }) {
     <Button
       {...props}
       label={t('getCredits')}
+      icon={Zap}
+      creditAmount={undefined}
       onPress={() =>
         navigation.navigate('Store', { requiredCredits: props.creditAmount })
       }

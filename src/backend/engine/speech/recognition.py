@@ -8,7 +8,7 @@ from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 from difflib import SequenceMatcher
 from functools import cache
-from itertools import pairwise
+from itertools import chain, pairwise
 from pathlib import Path
 
 import numpy as np
@@ -24,7 +24,7 @@ from engine.speech.audio import (
 from engine.speech.flite import look_up_phones
 
 _DISTRACTOR_COUNT = 1500
-# The prior probability that a word is followed by its successor in the text.
+# The prior probability that a word is followed by its successor in a phrase.
 _TEXT_BIAS = 0.5
 _MIN_WORD_PROBABILITY = 0.001
 _VARIANT_SUFFIX = re.compile(r"\(\d+\)$")
@@ -36,26 +36,26 @@ class RecognisedWord:
     time_range: TimeRange
 
 
-def recognise_words(audio: Audio, expected_words: Sequence[str]) -> list[RecognisedWord]:
-    """Transcribe `audio` with a bias towards `expected_words`, which are lower case.
+def recognise_words(audio: Audio, phrases: Sequence[Sequence[str]]) -> list[RecognisedWord]:
+    """Transcribe `audio` with a bias towards `phrases`, which are lists of lower-case words.
 
     Common words compete with the expected ones, so other speech is not mistaken for the text.
     """
     probabilities = dict(_load_distractor_probabilities())
-    for word in expected_words:
+    for word in chain(*phrases):
         probabilities[word] = max(probabilities.get(word, 0), _MIN_WORD_PROBABILITY)
     with tempfile.NamedTemporaryFile("w", suffix=".lm") as model_file:
-        model_file.write(_build_bigram_model(expected_words, probabilities))
+        model_file.write(_build_bigram_model(phrases, probabilities))
         model_file.flush()
         decoder = _create_decoder(probabilities, language_model_path=model_file.name)
-    return _decode(decoder, audio)
+    return decode_words(decoder, audio)
 
 
 def align_words(audio: Audio, words: Sequence[str]) -> list[RecognisedWord]:
     """Force-align lower-case `words` to `audio`. Words are missing if they do not fit."""
     decoder = _create_decoder(words, language_model_path=None)
     decoder.set_align_text(" ".join(words))
-    return _decode(decoder, audio)
+    return decode_words(decoder, audio)
 
 
 def match_words(
@@ -71,7 +71,7 @@ def match_words(
     }
 
 
-def _decode(decoder: Decoder, audio: Audio) -> list[RecognisedWord]:
+def decode_words(decoder: Decoder, audio: Audio) -> list[RecognisedWord]:
     samples = resample_audio(audio, SPEECH_SAMPLE_RATE).samples
     # Digital silence has no logarithm and would skew the cepstral mean, so add dither.
     dither = np.random.default_rng(0).normal(scale=2 / INT16_FULL_SCALE, size=len(samples))
@@ -116,10 +116,10 @@ def _build_dictionary(words: Sequence[str]) -> str:
     return "".join(lines)
 
 
-def _build_bigram_model(expected_words: Sequence[str], probabilities: dict[str, float]) -> str:
-    """Return an ARPA model that follows `expected_words` and backs off to `probabilities`."""
-    pair_counts = Counter(pairwise(["<s>", *expected_words, "</s>"]))
-    word_counts = Counter(["<s>", *expected_words])
+def _build_bigram_model(phrases: Sequence[Sequence[str]], probabilities: dict[str, float]) -> str:
+    """Return an ARPA model that follows `phrases` and backs off to `probabilities`."""
+    pair_counts = Counter(pair for words in phrases for pair in pairwise(["<s>", *words, "</s>"]))
+    word_counts = Counter(word for word, _ in pair_counts.elements())
     unigram_lines = [
         f"{math.log10(probability):.4f} {word} "
         f"{math.log10(1 - _TEXT_BIAS) if word in word_counts else 0:.4f}"

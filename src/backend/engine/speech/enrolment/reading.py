@@ -1,5 +1,6 @@
 """A recording of someone reading a known text."""
 
+from collections.abc import Sequence
 from dataclasses import dataclass
 from functools import cached_property
 
@@ -27,9 +28,14 @@ class Reading:
         return analyse_voice(self.audio)
 
 
-def recognise_reading(audio: Audio, text: str) -> Reading:
-    """Locate the words of `text` in `audio`, whose sample rate is SPEECH_SAMPLE_RATE."""
-    words = normalise_text(text)
-    expected_words = [word.text.lower() for word in words]
-    recognised_words = recognise_words(audio, expected_words)
-    return Reading(audio, words, recognised_words, match_words(expected_words, recognised_words))
+def recognise_reading(audio: Audio, text: str, rival_texts: Sequence[str] = ()) -> Reading:
+    """Locate the words of `text` in `audio`, whose sample rate is SPEECH_SAMPLE_RATE.
+
+    `rival_texts` are expected as much as `text`, so the bias cannot hide how they differ from it.
+    """
+    phrases = [
+        [word.text.lower() for word in normalise_text(phrase)] for phrase in (text, *rival_texts)
+    ]
+    recognised_words = recognise_words(audio, phrases)
+    word_ranges = match_words(phrases[0], recognised_words)
+    return Reading(audio, normalise_text(text), recognised_words, word_ranges)

@@ -21,6 +21,13 @@ _CONSENT_KEY_WORDS = "i give permission"
 _NEGATIONS = frozenset(
     {"no", "not", "never", "don't", "won't", "can't", "cannot", "isn't", "didn't", "wouldn't"}
 )
+_NEGATED_PHRASES = [
+    *(CONSENT_PHRASE.replace("This is", words) for words in ("This is not", "This isn't")),
+    *(
+        CONSENT_PHRASE.replace("I give", words)
+        for words in ("I do not give", "I don't give", "I never give", "I give no")
+    ),
+]
 # Low enough for a strong accent, or for a slow reader who stops after 30 s.
 _MIN_PASSAGE_WORD_FRACTION = 0.4
 _MIN_VOICED_MS_PER_WORD = 60
@@ -29,7 +36,7 @@ _MIN_VOICED_MS_PER_WORD = 60
 def verify_consent(consent_path: Path) -> Reading:
     """Raise `consent_not_heard`, or a code of `load_recording`, unless the phrase is spoken."""
     audio = load_recording(consent_path, MIN_CONSENT_DURATION_MS, MAX_CONSENT_DURATION_MS)
-    reading = recognise_reading(audio, CONSENT_PHRASE)
+    reading = recognise_reading(audio, CONSENT_PHRASE, _NEGATED_PHRASES)
     heard_words = [word.text for word in reading.recognised_words]
     if reading.heard_fraction < _MIN_CONSENT_WORD_FRACTION:
         raise EngineError("consent_not_heard", f"heard {reading.heard_fraction:.0%} of the phrase")

@@ -170,8 +170,9 @@ SPECTACULAR_SETTINGS = {
 
 CELERY_BROKER_URL = environment.redis_url
 CELERY_BROKER_CONNECTION_MAX_RETRIES = None
-CELERY_BROKER_TRANSPORT_OPTIONS = {**REDIS_SOCKET_OPTIONS, "max_retries": 0}
-CELERY_TASK_PUBLISH_RETRY_POLICY = {"max_retries": 1}
+# A request does not wait for a broker that is down; recovery sends the message later.
+CELERY_BROKER_TRANSPORT_OPTIONS = {**REDIS_SOCKET_OPTIONS, "max_retries": 0, "interval_start": 0}
+CELERY_TASK_PUBLISH_RETRY_POLICY = {"max_retries": 1, "interval_start": 0}
 CELERY_RESULT_BACKEND = environment.redis_url
 CELERY_RESULT_BACKEND_TRANSPORT_OPTIONS = {"retry_policy": {"max_retries": 1}}
 CELERY_RESULT_EXPIRES = 60

@@ -15,7 +15,7 @@ from core.api.serializers.ads import (
     RenderSerializer,
 )
 from core.api.serializers.timelines import TimelineSerializer
-from core.services import ads, renders, timelines
+from core.services import ads, render_requests, timelines
 from core.services.locks import lock_user
 
 
@@ -79,7 +79,7 @@ class RenderView(BaseAdView):
         `ad_not_ready` or `voice_deleted`.
         """
         values = self.validate_body(RenderSerializer)
-        run_idempotently(self, lambda: renders.request_render(self.user, ad_id, **values))
+        run_idempotently(self, lambda: render_requests.request_render(self.user, ad_id, **values))
         return self.build_ad_response(ad_id, status=202)
 
 

@@ -2,7 +2,7 @@
 
 from core.enums import AdState
 from core.models import Ad, Job
-from core.services.leases import Heartbeat
+from core.services.leases import Heartbeat, hold_lease
 
 # Each stage's share is about its share of the time.
 PERCENT_RANGE_BY_STATE = {
@@ -14,7 +14,7 @@ PERCENT_RANGE_BY_STATE = {
 
 class StageProgress:
     def __init__(self, job: Job, heartbeat: Heartbeat, state: AdState) -> None:
-        self._ad = Ad.objects.filter(id=job.ad_id, jobs__lease_id=job.lease_id)
+        self._job = job
         self._heartbeat = heartbeat
         self._state = state
         self._percent = 0
@@ -26,6 +26,6 @@ class StageProgress:
         percent = int(start_percent + fraction * (end_percent - start_percent))
         if percent > self._percent:
             self._percent = percent
-            self._ad.filter(progress_percent__lte=percent).update(
-                state=self._state, progress_percent=percent
-            )
+            with hold_lease(self._job):
+                ad = Ad.objects.filter(id=self._job.ad_id, progress_percent__lte=percent)
+                ad.update(state=self._state, progress_percent=percent)

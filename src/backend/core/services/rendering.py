@@ -8,7 +8,7 @@ from django.conf import settings
 from core.enums import AdState, Queue
 from core.models import Ad, Clip, Job
 from core.serialization import dump_dataclass, load_dataclass
-from core.services import deletions, jobs, notifications, renders, speaking, voice_lines
+from core.services import deletions, jobs, notifications, render_requests, speaking, voice_lines
 from core.services.clip_sources import build_clip_source, extend_cache_lifetime
 from core.services.leases import Heartbeat, hold_lease
 from core.services.progress import StageProgress
@@ -31,7 +31,7 @@ def prepare_rerender(job: Job, heartbeat: Heartbeat) -> None:
     """Speak the snapshot's unvoiced lines, check that they fit, and queue the render."""
     takes = speaking.get_or_create_takes(job, job.texts, lambda _: heartbeat.record_progress())
     snapshot = load_dataclass(TimelineSnapshot, job.snapshot).attach_takes(takes)
-    renders.check_render_rules(job.ad, snapshot)
+    render_requests.check_render_rules(job.ad, snapshot)
     with hold_lease(job):
         voice_lines.refresh_voice_lines(Ad.objects.get(id=job.ad_id))
         queue_render(job, snapshot)

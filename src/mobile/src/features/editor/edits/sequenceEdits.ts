@@ -8,6 +8,20 @@ import { sortLines } from './lineEdits'
 
 const ADDED_SEGMENT_DURATION_MS = 2000
 
+export const DEFAULT_SEGMENT_FIELDS = {
+  speed: 1,
+  keep_original_sound: false,
+  is_talking: false,
+  motion_preset: 'none',
+  zoom: 1,
+  focus_x: null,
+  focus_y: null,
+  follow_product: false,
+  overlay_text: null,
+  overlay_position: 'top',
+  overlay_style: 'label',
+} satisfies Partial<Segment>
+
 function insertAt<Item>(items: readonly Item[], index: number, item: Item) {
   return [...items.slice(0, index), item, ...items.slice(index)]
 }
@@ -92,21 +106,11 @@ export function addSegment(
   const endCardIndex = segments.findIndex((item) => isEndCard(segments, item))
   const maxIndex = endCardIndex === -1 ? segments.length : endCardIndex
   const segment: Segment = {
+    ...DEFAULT_SEGMENT_FIELDS,
     id: newSegmentId,
     clip_id: clip.id,
     in_ms: 0,
     out_ms: Math.min(ADDED_SEGMENT_DURATION_MS, clip.duration_ms),
-    speed: 1,
-    keep_original_sound: false,
-    is_talking: false,
-    motion_preset: 'none',
-    zoom: 1,
-    focus_x: null,
-    focus_y: null,
-    follow_product: false,
-    overlay_text: null,
-    overlay_position: 'top',
-    overlay_style: 'label',
   }
   return {
     ...timeline,

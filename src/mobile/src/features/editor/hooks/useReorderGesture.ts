@@ -56,7 +56,6 @@ export function useReorderGesture({
   })
 
   const gesture = usePanGesture({
-    testID: 'timeline-reorder',
     enabled: segmentCount > 1,
     maxPointers: 1,
     activateAfterLongPress: LONG_PRESS_DURATION_MS,

@@ -22,7 +22,6 @@ export function useScrubGesture(
   const lastPosition = getLastPosition(frameCount)
 
   return usePanGesture({
-    testID: 'timeline-scrub',
     maxPointers: 1,
     activeOffsetX: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
     onBegin: () => {

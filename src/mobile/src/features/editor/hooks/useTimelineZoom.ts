@@ -54,7 +54,6 @@ export function useTimelineZoom(): TimelineZoom {
   }
 
   const gesture = usePinchGesture({
-    testID: 'timeline-zoom',
     onUpdate: ({ scaleChange }) => {
       'worklet'
       zoomBy(scaleChange)

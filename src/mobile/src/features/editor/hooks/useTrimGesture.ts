@@ -64,7 +64,6 @@ export function useTrimGesture({
   useEffect(() => () => trim.set(null), [trim, finishedTrimCount])
 
   return usePanGesture({
-    testID: `trim-${edge}`,
     minDistance: 0,
     block: timelineGesture,
     onBegin: ({ absoluteX }) => {

@@ -1,0 +1,221 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { AxiosError } from 'axios'
+import type { Ad } from '@/api/generated/model'
+import {
+  enterText,
+  interceptRequests,
+  pressControl,
+  relaunchApp,
+  setOnline,
+} from '../../dev/testing/createFlow'
+import { addReadyAd } from '../../dev/testing/factories'
+import {
+  createTestContext,
+  renderScreen,
+  type TestContext,
+} from '../../dev/testing/renderApp'
+
+const HOOK_TEXT = 'Still looking for the one?'
+
+/** Opens an ad of six 2.5 s shots and four lines, with the playhead on the first. */
+async function openEditor(
+  context: TestContext,
+  ad = addReadyAd(context.data)
+): Promise<Ad> {
+  await renderScreen(context, 'Editor', { adId: ad.id })
+  await screen.findByRole('button', { name: 'Undo' })
+  return ad
+}
+
+async function runAccessibilityAction(
+  label: string | RegExp,
+  actionName: string
+) {
+  await fireEvent(await screen.findByLabelText(label), 'accessibilityAction', {
+    nativeEvent: { actionName },
+  })
+}
+
+async function pressShotTool(name: string) {
+  await runAccessibilityAction(/^Shot 1,/, 'activate')
+  await pressControl(name)
+}
+
+async function typeHook(text: string) {
+  await pressControl(`Edit line: ${HOOK_TEXT}`)
+  await enterText('Words to say', text)
+}
+
+test.each([
+  ['Speed', '1.5×', 'radio', { speed: 1.5 }],
+  ['Motion', 'Pan', 'radio', { motion_preset: 'pan' }],
+  ['Motion', 'AI zoom', 'switch', { focus_x: 0.5, focus_y: 0.5 }],
+  ['Text', 'Bottom', 'radio', { overlay_position: 'bottom' }],
+  ['Sound', 'Keep original sound', 'switch', { keep_original_sound: true }],
+] as const)(
+  'the %s tool saves “%s”',
+  async (tool, option, role, expectedFields) => {
+    const ad = await openEditor(createTestContext())
+
+    await pressShotTool(tool)
+    await pressControl(option, role)
+
+    await waitFor(() => expect(ad.segments[0]).toMatchObject(expectedFields))
+  }
+)
+
+test('captions can be turned off', async () => {
+  const ad = await openEditor(createTestContext())
+
+  await pressControl('Captions')
+  await pressControl('None', 'radio')
+
+  await waitFor(() => expect(ad.subtitle_style).toBeNull())
+})
+
+test('an accessibility action trims the selected shot', async () => {
+  await openEditor(createTestContext())
+  await pressControl('Edit shot')
+
+  await runAccessibilityAction('Trim end', 'decrement')
+
+  expect(screen.getByLabelText('Shot 1, 2.4 s')).toBeOnTheScreen()
+})
+
+test('an accessibility action reorders a shot', async () => {
+  const ad = await openEditor(createTestContext())
+  const firstSegmentId = ad.segments[0].id
+
+  await runAccessibilityAction(/^Shot 1,/, 'moveLater')
+
+  await waitFor(() => expect(ad.segments[1].id).toBe(firstSegmentId))
+})
+
+test('Fit length enables Render for an ad that is too short', async () => {
+  await openEditor(createTestContext())
+  await pressShotTool('Delete')
+  await pressControl('Delete')
+  await screen.findByRole('button', { name: 'Render · Free', disabled: true })
+
+  await pressControl('Fit length')
+
+  expect(screen.getByRole('button', { name: 'Render · Free' })).toBeEnabled()
+})
+
+test('replacing a deleted clip enables Render', async () => {
+  const context = createTestContext()
+  const ad = addReadyAd(context.data, { is_render_outdated: true })
+  ad.segments[1].clip_id = 'deleted'
+  context.data.clips[0].label = 'The pour'
+  await openEditor(context, ad)
+  await screen.findByRole('button', { name: 'Render · Free', disabled: true })
+
+  await pressControl('Replace clip')
+  await pressControl(/The pour/)
+
+  expect(
+    await screen.findByRole('button', { name: 'Render · Free' })
+  ).toBeEnabled()
+})
+
+test('undoing a re-voice restores the earlier take for free', async () => {
+  const context = createTestContext()
+  const ad = await openEditor(context)
+  const originalTakeId = ad.voice_lines[0].take?.id
+  await typeHook('Need a mug?')
+  await pressControl('Re-voice, 1 credit')
+  await screen.findByRole('button', { name: 'Pause: Need a mug?' })
+
+  await pressControl('Undo')
+
+  await waitFor(() => expect(ad.voice_lines[0].take?.id).toBe(originalTakeId))
+  expect(context.data.account.credit_balance).toBe(47)
+})
+
+test('Render is priced for a line that was edited offline', async () => {
+  const context = createTestContext()
+  await openEditor(context)
+  await setOnline(context, false)
+  await typeHook('Need a mug?')
+  await pressControl('Save for later')
+
+  await setOnline(context, true)
+
+  expect(screen.getByRole('button', { name: 'Render, 1 credit' })).toBeEnabled()
+})
+
+test('a voice change speaks every line at the line price', async () => {
+  const context = createTestContext()
+  const ad = await openEditor(context)
+  await pressControl('Voice')
+  await pressControl(/Rowan/, 'radio')
+
+  await pressControl('Change voice, 4 credits')
+
+  await waitFor(() =>
+    expect(ad.voice_lines[3].take?.voice_id).toBe(context.data.voices[1].id)
+  )
+})
+
+test('an edit during a render offers Render again', async () => {
+  const context = createTestContext()
+  await openEditor(context, addReadyAd(context.data, { state: 'rendering' }))
+
+  await pressShotTool('Delete')
+  await waitFor(() => expect(context.data.ads[0].segments).toHaveLength(5))
+
+  expect(screen.getByRole('button', { name: 'Render · Free' })).toBeEnabled()
+})
+
+describe('saving', () => {
+  test('an offline edit is sent after a relaunch, with the editor closed', async () => {
+    const context = createTestContext()
+    const ad = await openEditor(context)
+    await setOnline(context, false)
+    await pressShotTool('Delete')
+
+    await relaunchApp(context)
+    await setOnline(context, true)
+
+    await waitFor(() => expect(ad.segments).toHaveLength(5))
+  })
+
+  test('a save whose response was lost causes no conflict', async () => {
+    const context = createTestContext()
+    interceptRequests(context, 'PUT /ads', async (config, send) => {
+      const response = await send(config)
+      if (response.data.timeline_version === 2) {
+        throw new AxiosError('Injected failure')
+      }
+      return response
+    })
+    const ad = await openEditor(context)
+    await pressShotTool('Delete')
+    await waitFor(() => expect(ad.timeline_version).toBe(2))
+
+    await pressControl('Delete')
+
+    await waitFor(() => expect(ad.segments).toHaveLength(4))
+  })
+
+  test('in a conflict, this phone’s edits can replace the other version', async () => {
+    const ad = await openEditor(createTestContext())
+    ad.timeline_version += 1
+    await pressShotTool('Delete')
+
+    await pressControl("Keep this phone's edits")
+
+    await waitFor(() => expect(ad.segments).toHaveLength(5))
+  })
+
+  test('in a conflict, the other version can replace this phone’s edits', async () => {
+    const ad = await openEditor(createTestContext())
+    ad.timeline_version += 1
+    ad.segments[5].out_ms = 3000
+    await pressShotTool('Delete')
+
+    await pressControl('Use the other version')
+
+    expect(await screen.findByLabelText('Shot 6, 3 s')).toBeOnTheScreen()
+  })
+})

@@ -1,0 +1,195 @@
+import { screen, waitFor } from '@testing-library/react-native'
+import type { Ad } from '@/api/generated/model'
+import {
+  enterText,
+  interceptRequests,
+  pressControl,
+  setOnline,
+} from '../../dev/testing/createFlow'
+import { addReadyAd } from '../../dev/testing/factories'
+import {
+  createTestContext,
+  renderScreen,
+  type TestContext,
+} from '../../dev/testing/renderApp'
+
+const ORIGINAL_TEXT = 'Dishwasher safe.'
+
+async function openReview(
+  context: TestContext,
+  ad = addReadyAd(context.data)
+): Promise<Ad> {
+  await renderScreen(context, 'ScriptReview', { adId: ad.id })
+  return ad
+}
+
+async function typeLine(currentText: string, newText: string) {
+  await pressControl(new RegExp(`^(?!Play|Pause).*${currentText}`))
+  await enterText('Words to say', newText)
+}
+
+async function revoiceLine(currentText: string, newText: string) {
+  await typeLine(currentText, newText)
+  await pressControl('Re-voice, 1 credit')
+}
+
+test('a line shows its start time and the source of its claim', async () => {
+  await openReview(createTestContext())
+
+  const line = await screen.findByRole('button', { name: /^0:05/ })
+
+  expect(line).toHaveTextContent('0:05Dishwasher safe.From your key points')
+})
+
+test('Approve approves the script and opens Finish', async () => {
+  const ad = await openReview(createTestContext())
+
+  await pressControl('Approve')
+
+  expect(await screen.findByText('Ready to post')).toBeOnTheScreen()
+  expect(ad.script_approved).toBe(true)
+})
+
+test('a playing take can be paused', async () => {
+  await openReview(createTestContext())
+  await pressControl(`Play: ${ORIGINAL_TEXT}`)
+  await screen.findByTestId('take-player')
+
+  await pressControl(`Pause: ${ORIGINAL_TEXT}`)
+
+  expect(screen.queryByTestId('take-player')).toBeNull()
+})
+
+test('a longer take grows its segment', async () => {
+  const ad = await openReview(createTestContext())
+
+  await revoiceLine(
+    ORIGINAL_TEXT,
+    'It goes in the dishwasher with all of your plates.'
+  )
+
+  await waitFor(() => expect(ad.segments[2].out_ms).toBe(4000))
+})
+
+test('a change of spacing alone cannot be re-voiced', async () => {
+  await openReview(createTestContext())
+
+  await typeLine(ORIGINAL_TEXT, ' Dishwasher\n safe. ')
+
+  expect(screen.getByRole('button', { name: /^Re-voice/ })).toBeDisabled()
+})
+
+test('of two quick edits the later wins, although its take arrives first', async () => {
+  const context = createTestContext()
+  let releaseFirstJob: (() => void) | undefined
+  interceptRequests(context, 'GET /jobs', async (config, send) => {
+    if (!releaseFirstJob) {
+      await new Promise<void>((resolve) => (releaseFirstJob = resolve))
+    }
+    return send(config)
+  })
+  const ad = await openReview(context)
+  await revoiceLine(ORIGINAL_TEXT, 'Easy to wash.')
+  await waitFor(() => expect(releaseFirstJob).toBeDefined())
+
+  await revoiceLine('Easy to wash.', 'Easy to love.')
+  await screen.findByRole('button', { name: 'Pause: Easy to love.' })
+  releaseFirstJob?.()
+  await screen.findByRole('button', { name: 'Approve', disabled: false })
+
+  expect(screen.getByText('Easy to love.')).toBeOnTheScreen()
+  expect(ad.voice_lines[2].take?.text).toBe('Easy to love.')
+})
+
+test('a failed re-voice restores the earlier take', async () => {
+  const context = createTestContext()
+  interceptRequests(context, 'GET /jobs', async (config, send) => ({
+    ...(await send(config)),
+    data: { state: 'failed', error_code: 'speech_failed', takes: [] },
+  }))
+  await openReview(context)
+
+  await revoiceLine(ORIGINAL_TEXT, 'Easy to wash.')
+  await screen.findByText("We couldn't voice that line")
+  await pressControl('Close')
+
+  expect(
+    await screen.findByRole('button', { name: `Play: ${ORIGINAL_TEXT}` })
+  ).toBeOnTheScreen()
+})
+
+test('Approve renders a re-voiced script at no further charge', async () => {
+  const context = createTestContext()
+  const ad = await openReview(context)
+  await revoiceLine(ORIGINAL_TEXT, 'Easy to wash.')
+
+  await pressControl('Approve')
+
+  await waitFor(() => expect(ad.render_version).toBe(2))
+  expect(context.data.account.credit_balance).toBe(47)
+})
+
+test('words saved offline reach the server unvoiced and uncharged', async () => {
+  const context = createTestContext()
+  const ad = await openReview(context)
+  await typeLine(ORIGINAL_TEXT, 'Easy to wash.')
+  await setOnline(context, false)
+
+  await pressControl('Save for later')
+  await setOnline(context, true)
+
+  await waitFor(() =>
+    expect(ad.voice_lines[2]).toMatchObject({
+      text: 'Easy to wash.',
+      state: 'unvoiced',
+    })
+  )
+  expect(context.data.account.credit_balance).toBe(48)
+})
+
+test('typed words survive a relaunch', async () => {
+  const context = createTestContext()
+  const ad = await openReview(context)
+  await typeLine(ORIGINAL_TEXT, 'Easy to wa')
+
+  await screen.unmount()
+  await openReview(context, ad)
+
+  expect(await screen.findByDisplayValue('Easy to wa')).toBeOnTheScreen()
+})
+
+test('an empty balance replaces Re-voice with Get credits', async () => {
+  const context = createTestContext()
+  const ad = addReadyAd(context.data)
+  context.data.account.credit_balance = 0
+  await openReview(context, ad)
+
+  await typeLine(ORIGINAL_TEXT, 'Easy to wash.')
+
+  expect(screen.getByRole('button', { name: 'Get credits' })).toBeOnTheScreen()
+})
+
+test('a deleted voice says why lines cannot be re-voiced', async () => {
+  const context = createTestContext()
+  const ad = addReadyAd(context.data)
+  ad.voice.is_deleted = true
+
+  await openReview(context, ad)
+
+  expect(await screen.findByText(/voice was deleted/)).toBeOnTheScreen()
+})
+
+test('an added line starts with the first shot that has no line', async () => {
+  const ad = await openReview(createTestContext())
+
+  await pressControl('Add a line')
+  await enterText('Words to say', 'Ships today.')
+  await pressControl('Voice it, 1 credit')
+
+  await waitFor(() =>
+    expect(ad.voice_lines[4]).toMatchObject({
+      segment_id: ad.segments[4].id,
+      take: { text: 'Ships today.' },
+    })
+  )
+})

@@ -27,6 +27,8 @@ _DISTRACTOR_COUNT = 1500
 # The prior probability that a word is followed by its successor in a phrase.
 _TEXT_BIAS = 0.5
 _MIN_WORD_PROBABILITY = 0.001
+# Above the default, at which short words absorb the pause before them.
+_PAUSE_PROBABILITY = 0.1
 _VARIANT_SUFFIX = re.compile(r"\(\d+\)$")
 
 
@@ -102,6 +104,7 @@ def _create_decoder(words: Iterable[str], language_model_path: str | None) -> De
             lm=language_model_path,
             fwdflat=False,
             bestpath=False,
+            silprob=_PAUSE_PROBABILITY,
             loglevel="FATAL",
         )
 

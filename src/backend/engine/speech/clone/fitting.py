@@ -1,7 +1,7 @@
 """Fits a clone from a reading and the same text spoken by the nearest Flite voice.
 
 The mapping starts as a frequency warp, which leaves every sound intelligible. Ridge regression
-then moves it towards the speaker only as far as the recording gives evidence for.
+then corrects it towards the speaker, sound by sound.
 """
 
 from collections.abc import Sequence
@@ -29,8 +29,8 @@ _CLUSTER_COUNT = 32
 _ALIGNMENT_ROUND_COUNT = 3
 _SHAPE_PENALTY = 30
 _CLUSTER_PENALTY = 3
-# Regression averages away variance, which muffles the voice. 1 would restore all of it.
-_VARIANCE_RESTORATION = 0.5
+# Regression averages sounds together. A larger share is more like the speaker and less clear.
+_CORRECTION_SHARE = 0.7
 _PITCH_RANGE_RATIO_LIMITS = (0.8, 1.5)
 
 # The frames of one word in the base voice and in the reading.
@@ -69,12 +69,19 @@ def _fit_envelope_mapping(
     warp = _find_frequency_warp(source[source_indexes], target[target_indexes])
     centroids, _ = kmeans2(source[np.unique(source_indexes)], _CLUSTER_COUNT, minit="++", rng=0)
     features = build_features(source, centroids)
+    warp_weights = np.pad(warp, ((1, _CLUSTER_COUNT), (0, 0)))
 
-    weights = _solve_weights(features[source_indexes], target[target_indexes], warp)
-    for _ in range(_ALIGNMENT_ROUND_COUNT - 1):
-        source_indexes, target_indexes = _align_frames(features @ weights, target, word_frames)
-        weights = _solve_weights(features[source_indexes], target[target_indexes], warp)
-    return centroids, _restore_variance(weights, features[source_indexes], target[target_indexes])
+    for _ in range(_ALIGNMENT_ROUND_COUNT):
+        aligned_features = features[source_indexes]
+        residuals = target[target_indexes] - aligned_features @ warp_weights
+        corrections = _solve_corrections(aligned_features, residuals)
+        converted = features @ (warp_weights + corrections)
+        source_indexes, target_indexes = _align_frames(converted, target, word_frames)
+
+    weights = warp_weights + _CORRECTION_SHARE * corrections
+    # The mean envelope costs no intelligibility, so the constant matches it in full.
+    weights[0] += (target[target_indexes] - features[source_indexes] @ weights).mean(axis=0)
+    return centroids, weights
 
 
 def _compute_voiced_mean(frames: VoiceFrames) -> FloatArray:
@@ -98,17 +105,8 @@ def _find_frequency_warp(source: FloatArray, target: FloatArray) -> FloatArray:
     return min(warps, key=lambda warp: (source @ warp - target).var(axis=0).sum())
 
 
-def _solve_weights(features: FloatArray, target: FloatArray, warp: FloatArray) -> FloatArray:
-    shape_size = len(warp)
-    prior_weights = np.pad(warp, ((1, _CLUSTER_COUNT), (0, 0)))
+def _solve_corrections(features: FloatArray, residuals: FloatArray) -> FloatArray:
+    """Return the ridge regression weights of `residuals`, with no penalty on the constant."""
+    shape_size = residuals.shape[1]
     penalties = np.diag([0] + [_SHAPE_PENALTY] * shape_size + [_CLUSTER_PENALTY] * _CLUSTER_COUNT)
-    residuals = target - features @ prior_weights
-    return prior_weights + np.linalg.solve(features.T @ features + penalties, features.T @ residuals)
-
-
-def _restore_variance(weights: FloatArray, features: FloatArray, target: FloatArray) -> FloatArray:
-    """Scale each output coefficient about its mean."""
-    scales = (target.std(axis=0) / (features @ weights).std(axis=0)) ** _VARIANCE_RESTORATION
-    scaled_weights = weights * scales
-    scaled_weights[0] += target.mean(axis=0) * (1 - scales)
-    return scaled_weights
+    return np.linalg.solve(features.T @ features + penalties, features.T @ residuals)

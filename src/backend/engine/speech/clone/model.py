@@ -41,7 +41,7 @@ def deserialize_model(data: bytes) -> CloneModel:
 
 
 def build_features(shapes: FloatArray, centroids: FloatArray) -> FloatArray:
-    """Return, per frame: a constant, the envelope shape, and its share in each cluster of sounds."""
+    """Return, per frame: a constant, the envelope shape, and its share in each sound cluster."""
     shares = softmax(-cdist(shapes, centroids, "sqeuclidean"), axis=1)
     smooth_shares = gaussian_filter1d(shares, sigma=1, axis=0)
     return np.hstack([np.ones((len(shapes), 1)), shapes, smooth_shares])
@@ -50,8 +50,10 @@ def build_features(shapes: FloatArray, centroids: FloatArray) -> FloatArray:
 def convert_frames(frames: VoiceFrames, model: CloneModel) -> VoiceFrames:
     cepstra = frames.cepstra.copy()
     cepstra[:, 1:] = build_features(cepstra[:, 1:], model.centroids) @ model.weights
-    # Each frame keeps its level, so pauses stay silent whatever noise the recording had.
-    cepstra[:, 0] += compute_log_amplitudes(frames.cepstra) - compute_log_amplitudes(cepstra)
+    # The gain follows the base voice, so pauses stay silent whatever noise the recording had.
+    # One offset for the whole line keeps the balance of vowels and consonants.
+    level_changes = compute_log_amplitudes(cepstra) - compute_log_amplitudes(frames.cepstra)
+    cepstra[:, 0] -= np.median(level_changes)
     pitch_hz = model.pitch_hz * (frames.pitch_hz / model.base_pitch_hz) ** model.pitch_range_ratio
     return VoiceFrames(pitch_hz, cepstra)
 

@@ -68,6 +68,7 @@ function createBundle(platform) {
     '--entry-file=index.js',
     '--dev=false',
     '--minify=false',
+    `--assets-dest=${join(OUTPUT_DIRECTORY, `${platform}-assets`)}`,
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${bundlePath}.map`,
   ])
@@ -75,9 +76,9 @@ function createBundle(platform) {
 }
 
 function checkBundleSources(platform, bundlePath) {
-  const sources = readJson(`${bundlePath}.map`).sources.map((source) =>
-    relative(APP_DIRECTORY, source)
-  )
+  const sources = readJson(`${bundlePath}.map`)
+    .sections.flatMap((section) => section.map.sources)
+    .map((source) => relative(APP_DIRECTORY, source))
   assert(sources.includes('App.tsx'), `The ${platform} bundle lacks App.tsx`)
   const forbiddenSources = sources.filter((source) =>
     FORBIDDEN_SOURCE_PATTERN.test(source)

@@ -15,8 +15,10 @@
 
 .phone-frame {
   width: 390px;
-  border: 8px solid #131315;
-  border-radius: 54px;
+  border: 0;
+  border-radius: 46px;
+  outline: 9px solid #131315;
+  outline-offset: -1px;
   background: #0b0b0c;
   box-shadow: 0 24px 48px #0003;
 }

@@ -26,7 +26,7 @@ body:has(.system-bars) > [style*='safe-area-inset-top'] {
 
 .system-bars {
   position: fixed;
-  inset: 0;
+  inset: 8px 36px;
   z-index: 10001;
   color: #fff;
   mix-blend-mode: difference;
@@ -37,14 +37,14 @@ body:has(.system-bars) > [style*='safe-area-inset-top'] {
   display: flex;
   align-items: center;
   justify-content: space-between;
-  height: 50px;
-  padding: 0 30px 0 44px;
+  height: 34px;
+  padding-left: 8px;
   font: 15px Inter-SemiBold;
 }
 
 .home-indicator {
   position: absolute;
-  bottom: 8px;
+  bottom: 0;
   left: calc(50% - 67px);
   width: 134px;
   height: 5px;

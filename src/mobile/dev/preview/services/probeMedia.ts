@@ -54,6 +54,8 @@ async function probeVideo(blob: Blob): Promise<MediaProbe> {
     })
     return describeVideo(video)
   } finally {
+    video.removeAttribute('src')
+    video.load()
     URL.revokeObjectURL(uri)
   }
 }

@@ -1,6 +1,6 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Pressable, StyleSheet, useWindowDimensions } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import Animated, {
   ReduceMotion,
   useAnimatedStyle,
@@ -45,12 +45,14 @@ export function FocusArea({ onFocus }: { onFocus: (point: Point) => void }) {
   }
 
   return (
-    <Pressable
+    <View
+      accessible
       role="button"
       aria-label={t('focus')}
       accessibilityActions={[{ name: 'activate' }]}
       onAccessibilityAction={() => focusAt({ x: width / 2, y: height / 2 })}
-      onPressIn={({ nativeEvent }) =>
+      onStartShouldSetResponder={() => true}
+      onResponderRelease={({ nativeEvent }) =>
         focusAt({ x: nativeEvent.locationX, y: nativeEvent.locationY })
       }
       style={styles.area}
@@ -62,7 +64,7 @@ export function FocusArea({ onFocus }: { onFocus: (point: Point) => void }) {
           markerStyle,
         ]}
       />
-    </Pressable>
+    </View>
   )
 }
 

@@ -1,7 +1,7 @@
 import ListChecks from 'lucide-react-native/icons/list-checks'
 import X from 'lucide-react-native/icons/x'
-import Zap from 'lucide-react-native/icons/zap'
-import ZapOff from 'lucide-react-native/icons/zap-off'
+import Flashlight from 'lucide-react-native/icons/flashlight'
+import FlashlightOff from 'lucide-react-native/icons/flashlight-off'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
@@ -55,7 +55,7 @@ export function ViewfinderHeader({
       <View style={styles.tools}>
         {capabilities?.hasTorch && (
           <IconButton
-            icon={isTorchOn ? Zap : ZapOff}
+            icon={isTorchOn ? Flashlight : FlashlightOff}
             label={t(isTorchOn ? 'torchOff' : 'torchOn')}
             variant={isTorchOn ? 'primary' : 'scrim'}
             onPress={onToggleTorch}

@@ -6,13 +6,14 @@ import numpy as np
 from scipy.optimize import linear_sum_assignment
 
 from engine.timeline.planning.cuts import can_fill_slot
-from engine.timeline.planning.labels import find_labeled_clips
+from engine.timeline.planning.labels import find_labeled_clips, is_labeled_for_intent
 from engine.timeline.planning.packing import separate_shots
 from engine.timeline.planning.scoring import Candidate, ClipScorer
 from engine.timeline.planning.types import SelectedClip, Shot, Slot
 
 # On the scale of scoring.py, where the fit to a line's intent is worth up to 1.
 LABEL_BONUS = 2.5
+INTENT_LABEL_BONUS = 1
 SAME_CLIP_PENALTY = 0.7
 SLOW_MOTION_PENALTY = 3
 SCREEN_TIME_PENALTY = 2
@@ -117,6 +118,7 @@ class _ShotSelector:
         score = (
             best.score
             + LABEL_BONUS * (clip in self._labeled_clips[index])
+            + INTENT_LABEL_BONUS * is_labeled_for_intent(clip, slot.span.line.shot_intent)
             - SAME_CLIP_PENALTY * neighbors.count(clip)
             - SLOW_MOTION_PENALTY * (1 - len(best.shot.frames) / slot.frame_count)
             - SCREEN_TIME_PENALTY * scorer.used_frame_count / self._total_frames

@@ -4,6 +4,7 @@ import pytest
 
 from engine.footage.types import TimeRange
 from engine.timeline.planning.tests.builders import (
+    CALL_TO_ACTION,
     DETAIL_LINE,
     NAME_LINE,
     USE_LINE,
@@ -88,6 +89,17 @@ def test_line_gets_the_clip_whose_label_shares_its_words(label):
     timeline = plan_ad(clips)
 
     assert find_line_segment(timeline, USE_LINE).clip_id == "labeled"
+
+
+def test_shot_list_labels_go_to_the_lines_of_their_intent():
+    labels = ["Packaging", "Detail", "In use", "Whole product"]
+    clips = [build_clip(label, label=label) for label in labels]
+
+    timeline = plan_ad(clips)
+
+    lines = (NAME_LINE, DETAIL_LINE, USE_LINE, CALL_TO_ACTION)
+    clip_ids = [find_line_segment(timeline, line).clip_id for line in lines]
+    assert clip_ids == ["Whole product", "Detail", "In use", "Packaging"]
 
 
 def test_segments_keep_original_sound_as_chosen_per_clip():

@@ -5,8 +5,8 @@
 //
 // Shot: 0 wide, 1 orbit, 2 close-up, 3 box. Palette: 0 teal, 1 terracotta, 2 mustard.
 // The clock (+K, 0 to 1) moves the camera. Declare=IsDepthPass=1 draws the distance from the
-// camera instead, 0.25 at the mug. The clips are a few frames each, blurred by that distance and
-// interpolated to 30 fps by optical flow.
+// camera instead, 0.25 at the mug. The clips are a few frames each, reprojected to 30 fps and
+// blurred by that distance.
 #version 3.7;
 #ifndef (Shot) #declare Shot = 1; #end
 #ifndef (Palette) #declare Palette = 0; #end

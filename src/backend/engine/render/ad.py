@@ -21,6 +21,7 @@ from engine.footage.mezzanine import (
     read_mezzanine_frames,
 )
 from engine.footage.types import ClipSource
+from engine.render.allocator import configure_allocator
 from engine.render.encoder import ENCODER_OPTIONS, encode_video
 from engine.render.frames import compose_frames
 from engine.render.mastering import AAC_OPTIONS, master_audio
@@ -32,7 +33,7 @@ from engine.timeline.arithmetic import compute_duration_ms
 from engine.timeline.types import Timeline
 
 # Increment when the same plan gives other pixels or samples, to invalidate the cache.
-RENDERER_VERSION = 1
+RENDERER_VERSION = 2
 # Bounds memory. Each encoder has threads of its own, so more cores than this are still used.
 MAX_PARALLEL_SEGMENTS = 3
 # Converting a larger clip takes up to 500 MB, so a render converts one chunk of it at a time.
@@ -66,6 +67,7 @@ def render_ad(  # noqa: PLR0913
     even if it is unchanged. An exception that it raises aborts the render and propagates.
     `cache` and the sources are used from other threads.
     """
+    configure_allocator()
     plans = plan_segments(timeline, sources)
     # Longest first, so that the cores finish together.
     queued_plans = sorted(dict.fromkeys(plans), key=lambda plan: -plan.frame_count)

@@ -71,7 +71,8 @@ def _build_markup(text: str, colors: tuple[str, str], highlighted_word_index: in
 
 
 def _run_pango(block: TextBlock, markup: str, max_width: int, wrap: str = "word-char") -> Glyphs:
-    font_size = block.style.font_size * block.scale
+    # Pango keeps each font size in memory, so sizes are limited to half pixels.
+    font_size = max(1, math.floor(2 * block.style.font_size * block.scale) / 2)
     line_height = font_size * LINE_HEIGHT_EM
     attributes = (
         f'weight="{block.style.font_weight}" insert_hyphens="false" '
@@ -80,7 +81,7 @@ def _run_pango(block: TextBlock, markup: str, max_width: int, wrap: str = "word-
     try:
         image = pyvips.Image.text(
             f"<span {attributes}>{markup}</span>",
-            font=f"Inter, Noto Sans, Noto Sans Arabic, Noto Sans CJK SC, {font_size:.2f}px",
+            font=f"Inter, Noto Sans, Noto Sans Arabic, Noto Sans CJK SC, {font_size}px",
             width=max_width,
             align="centre",
             wrap=wrap,

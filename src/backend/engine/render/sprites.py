@@ -36,11 +36,10 @@ def build_sprite(text: PlannedText) -> list[SpritePlane]:
     height, width = image.shape[:2]
     box = text.box
     top = box.y - MARGIN if box.anchor == "top" else box.y + box.height + MARGIN - height
-    # 4:2:0 chroma needs an even position and size.
+    # 4:2:0 chroma needs an even position.
     x, y = (int(value) // 2 * 2 for value in (box.x + (box.width - width) / 2, top))
-    even_image = image[: height // 2 * 2, : width // 2 * 2]
 
-    full_size = cv2.convertScaleAbs(cv2.transform(even_image, COLOR_MATRIX))
+    full_size = cv2.convertScaleAbs(cv2.transform(image, COLOR_MATRIX))
     half_size = cv2.resize(full_size, (width // 2, height // 2), interpolation=cv2.INTER_AREA)
     luma, _, _, luma_transparency = cv2.split(full_size)
     _, chroma_u, chroma_v, chroma_transparency = cv2.split(half_size)

@@ -25,7 +25,7 @@ def draw_text(text: PlannedText) -> MatLike:
     scale = 1.0
     for _ in range(MAX_LAYOUT_ATTEMPTS):
         images = [_draw_block(replace(block, scale=block.scale * scale), text) for block in blocks]
-        image = _stack_images(images, round(text.gap * scale))
+        image = _stack_images(images, 2 * round(text.gap * scale / 2))
         height, width = (size - 2 * MARGIN for size in image.shape[:2])
         fit_ratio = min(text.box.height / height, text.box.width / width)
         if fit_ratio >= 1:
@@ -57,7 +57,7 @@ def _draw_block(block: TextBlock, text: PlannedText) -> MatLike:
     image = _convert_glyphs(draw_glyphs(block, wrap_width, text.highlighted_word_index), block)
 
     if style.outline_color:
-        outline = cv2.dilate(image[..., 3], _build_disc(style.outline_width * block.scale))
+        outline = _expand_mask(image[..., 3], style.outline_width * block.scale)
         _paint_behind(image, outline, style.outline_color)
     if style.highlight_background_color and text.highlighted_word_index is not None:
         word = draw_single_word(block, wrap_width, text.highlighted_word_index)
@@ -89,7 +89,13 @@ def _convert_glyphs(glyphs: Glyphs, block: TextBlock) -> MatLike:
 
 
 def _pad_image(image: MatLike, top: int, bottom: int, side: int) -> MatLike:
-    sizes = (MARGIN + top, MARGIN + bottom, MARGIN + side, MARGIN + side)
+    """Add the padding and the margin, rounded up to an even size.
+
+    An edge on an odd row or column is blurred by 4:2:0 chroma and notched by H.264's deblocking.
+    """
+    height, width = image.shape[:2]
+    bottom += (top + height + bottom) % 2
+    sizes = (MARGIN + top, MARGIN + bottom, MARGIN + side, MARGIN + side + width % 2)
     return cv2.copyMakeBorder(image, *sizes, cv2.BORDER_CONSTANT)
 
 
@@ -109,9 +115,12 @@ def _find_line_rectangles(word: Glyphs, block: TextBlock) -> list[Rectangle]:
     return rectangles
 
 
-def _build_disc(radius: float) -> MatLike:
-    offsets = np.arange(-math.ceil(radius), math.ceil(radius) + 1)
-    return (np.hypot(offsets[:, None], offsets) <= radius + 0.4).astype(np.uint8)
+def _expand_mask(mask: MatLike, radius: float) -> MatLike:
+    """Grow `mask` by `radius` with round corners, measuring distances at double resolution."""
+    is_outside = cv2.resize(mask, None, fx=2, fy=2) < 0.5
+    distance = cv2.distanceTransform(is_outside.astype(np.uint8), cv2.DIST_L2, cv2.DIST_MASK_5)
+    distance = cv2.resize(distance, None, fx=0.5, fy=0.5, interpolation=cv2.INTER_AREA) / 2
+    return np.clip(radius + 0.5 - distance, 0, 1)
 
 
 def _draw_rounded_mask(image: MatLike, rectangle: Rectangle, radius: float) -> MatLike:

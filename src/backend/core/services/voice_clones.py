@@ -4,7 +4,7 @@ The status goes processing (consent), recording, processing (sample), ready. A r
 gives failed. `consent_at` is set once a worker has heard the consent phrase.
 """
 
-from typing import Any
+from typing import Any, cast
 from uuid import UUID
 
 from django.db.models import QuerySet
@@ -87,10 +87,15 @@ def delete_clone(user: User, voice_id: UUID) -> None:
 
 def schedule_erasure(voice: Voice) -> None:
     """Erase the clone's stored files, and its copy on the speech server."""
-    schedule_deletion(get_voice_prefix(voice.user_id, voice.id))
+    schedule_deletion(get_clone_prefix(voice))
     if voice.engine == VoiceEngine.SERVER:
         ScheduledCloneDeletion.objects.create(engine_key=voice.engine_key)
         enqueue_task("core.tasks.voices.delete_server_clones", Queue.DEFAULT)
+
+
+def get_clone_prefix(voice: Voice) -> str:
+    # A database constraint gives every clone a user.
+    return get_voice_prefix(cast(UUID, voice.user_id), voice.id)
 
 
 def _select_clones(user: User) -> QuerySet[Voice]:
@@ -119,4 +124,4 @@ def _store_recording(voice: Voice, upload: Upload) -> str:
 
 def _get_recording_key(voice: Voice, upload_id: UUID) -> str:
     # A directory per recording, because deletions are scheduled by directory.
-    return f"{get_voice_prefix(voice.user_id, voice.id)}/{upload_id}/recording"
+    return f"{get_clone_prefix(voice)}/{upload_id}/recording"

@@ -21,7 +21,7 @@ from core.services.leases import (
 )
 from core.services.voice_synthesis import get_speech_engine, store_preview
 from core.storage.backends import get_storage
-from core.storage.keys import get_parent_prefix, get_voice_prefix
+from core.storage.keys import get_parent_prefix
 from core.storage.scratch import create_scratch_directory
 from engine.errors import EngineError
 from engine.speech.constants import PREVIEW_TEXT
@@ -81,7 +81,7 @@ def _process_leased_clone(voice: Voice) -> None:
 def _process_recordings(voice: Voice) -> dict[str, Any]:
     """Return the new values of the voice's fields."""
     storage = get_storage()
-    prefix = get_voice_prefix(voice.user_id, voice.id)
+    prefix = voice_clones.get_clone_prefix(voice)
     # Temporary copies: the host's shared cache would keep recordings after their deletion.
     with create_scratch_directory() as directory:
         storage.download(str(voice.consent_key), directory / "consent")

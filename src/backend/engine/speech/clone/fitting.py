@@ -9,7 +9,6 @@ from collections.abc import Sequence
 import numpy as np
 from numpy.typing import NDArray
 from scipy.cluster.vq import kmeans2
-from scipy.stats import iqr
 
 from engine.speech.audio import FloatArray
 from engine.speech.clone.dtw import find_warping_path
@@ -48,7 +47,7 @@ def fit_clone(reading: Reading) -> CloneModel:
     ]
 
     centroids, weights = _fit_envelope_mapping(base_frames, frames, word_frames)
-    range_ratio = iqr(np.log(frames.voiced_pitch_hz)) / iqr(np.log(base_frames.voiced_pitch_hz))
+    range_ratio = _measure_pitch_range(frames) / _measure_pitch_range(base_frames)
     return CloneModel(
         base_voice_key=base_voice_key,
         centroids=centroids,
@@ -57,6 +56,12 @@ def fit_clone(reading: Reading) -> CloneModel:
         pitch_hz=frames.median_pitch_hz,
         pitch_range_ratio=float(np.clip(range_ratio, *_PITCH_RANGE_RATIO_LIMITS)),
     )
+
+
+def _measure_pitch_range(frames: VoiceFrames) -> float:
+    """Return the interquartile range of the pitch, in octaves."""
+    low_hz, high_hz = np.percentile(frames.voiced_pitch_hz, [25, 75])
+    return float(np.log2(high_hz / low_hz))
 
 
 def _fit_envelope_mapping(
@@ -94,7 +99,7 @@ def _align_frames(
     """Return a row of source indexes and a row of the target indexes that they match."""
     paths = [
         find_warping_path(source[source_range], target[target_range])
-        + [source_range.start, target_range.start]
+        + np.array([source_range.start, target_range.start])
         for source_range, target_range in word_frames
     ]
     return np.concatenate(paths).T

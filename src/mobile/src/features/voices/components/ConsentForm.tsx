@@ -30,7 +30,7 @@ export function ConsentForm({
       {!isPhraseOnly && (
         <>
           <View style={styles.group}>
-            <AppText role="heading" variant="title">
+            <AppText role="heading" variant="subtitle">
               {t('consent.title')}
             </AppText>
             <AppText color="textSecondary">{t('consent.message')}</AppText>
@@ -45,6 +45,7 @@ export function ConsentForm({
               <View aria-hidden style={styles.checkboxSlot}>
                 <Checkbox
                   value={hasConsent}
+                  onValueChange={onConsentChange}
                   color={hasConsent ? lightColors.success : lightColors.outline}
                   style={styles.checkbox}
                 />
@@ -56,14 +57,11 @@ export function ConsentForm({
           </Touchable>
         </>
       )}
-      <View style={styles.group}>
+      <View style={[styles.group, styles.phrase]}>
         <AppText variant="secondary" color="textSecondary">
           {t('consent.instruction')}
         </AppText>
-        <AppText
-          variant={isPhraseOnly ? 'title' : 'subtitle'}
-          color={hasConsent ? 'text' : 'textSecondary'}
-        >
+        <AppText variant="title" color={hasConsent ? 'text' : 'textSecondary'}>
           {t('consent.phrase', { phrase: config.consent_phrase })}
         </AppText>
       </View>
@@ -72,7 +70,17 @@ export function ConsentForm({
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.lg, padding: spacing.lg, paddingTop: spacing.xs },
+  phrase: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.sm,
+  },
+  content: {
+    flexGrow: 1,
+    gap: spacing.lg,
+    padding: spacing.lg,
+    paddingTop: spacing.xs,
+  },
   group: { gap: spacing.sm },
   checkboxRow: {
     flexDirection: 'row',

@@ -14,14 +14,22 @@ import { AppText } from '@/components/AppText'
 import { fonts, spacing } from '@/components/theme'
 import { useColors } from '@/components/useColors'
 import { getPassagePosition } from '../utils/passage'
+import { ScrollFade } from './ScrollFade'
 
 // The share of the viewport kept above the current sentence, for slower readers.
 const READ_TEXT_SHARE = 0.35
 
-type PassagePrompterProps = PropsWithChildren<{ elapsedMs: number }>
+type PassagePrompterProps = PropsWithChildren<{
+  elapsedMs: number
+  isRecorded: boolean
+}>
 
 /** The passage, which scrolls at a reading pace until the user scrolls it. `children` go above it. */
-export function PassagePrompter({ elapsedMs, children }: PassagePrompterProps) {
+export function PassagePrompter({
+  elapsedMs,
+  isRecorded,
+  children,
+}: PassagePrompterProps) {
   const { t } = useTranslation('voices')
   const colors = useColors()
   const passage = useConfig().enrolment_passage
@@ -62,29 +70,33 @@ export function PassagePrompter({ elapsedMs, children }: PassagePrompterProps) {
           <AppText
             variant="secondary"
             color="textSecondary"
-            style={styles.instructionText}
+            style={styles.fill}
           >
-            {t('passage.instruction')}
+            {t(isRecorded ? 'review.instruction' : 'passage.instruction')}
           </AppText>
         </View>
       )}
-      <ScrollView
-        ref={scrollRef}
-        focusable
-        onLayout={({ nativeEvent }) =>
-          setViewportHeight(nativeEvent.layout.height)
-        }
-        onContentSizeChange={(_, height) => setContentHeight(height)}
-        onScrollBeginDrag={() => {
-          isScrolledByUser.current = true
-        }}
-      >
-        <AppText color="textSecondary" style={styles.passage}>
-          {readText}
-          <AppText style={styles.passage}>{currentText}</AppText>
-          {unreadText}
-        </AppText>
-      </ScrollView>
+      <View style={styles.fill}>
+        <ScrollView
+          contentContainerStyle={styles.scrollContent}
+          ref={scrollRef}
+          focusable
+          onLayout={({ nativeEvent }) =>
+            setViewportHeight(nativeEvent.layout.height)
+          }
+          onContentSizeChange={(_, height) => setContentHeight(height)}
+          onScrollBeginDrag={() => {
+            isScrolledByUser.current = true
+          }}
+        >
+          <AppText color="textSecondary" style={styles.passage}>
+            {readText}
+            <AppText style={styles.passage}>{currentText}</AppText>
+            {unreadText}
+          </AppText>
+        </ScrollView>
+        <ScrollFade />
+      </View>
     </View>
   )
 }
@@ -92,12 +104,13 @@ export function PassagePrompter({ elapsedMs, children }: PassagePrompterProps) {
 const styles = StyleSheet.create({
   container: {
     flex: 1,
-    gap: spacing.lg,
+    gap: spacing.xs,
     paddingTop: spacing.xs,
     paddingHorizontal: spacing.xl,
   },
   instruction: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  instructionText: { flex: 1 },
+  fill: { flex: 1 },
+  scrollContent: { paddingTop: spacing.md, paddingBottom: 48 },
   passage: {
     fontFamily: fonts.semiBold,
     fontSize: 24,

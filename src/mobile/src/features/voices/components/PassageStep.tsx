@@ -34,7 +34,10 @@ export function PassageStep({ voiceId, advice }: PassageStepProps) {
         />
       }
     >
-      <PassagePrompter elapsedMs={recorder.elapsedMs}>
+      <PassagePrompter
+        elapsedMs={recorder.elapsedMs}
+        isRecorded={recorder.file !== null}
+      >
         {recorder.hasRecording ? null : advice}
       </PassagePrompter>
     </RecordingStep>

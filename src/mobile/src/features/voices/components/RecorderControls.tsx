@@ -10,10 +10,12 @@ import { ShutterButton } from '@/features/recording/components/ShutterButton'
 import { formatClockTime } from '@/utils/formatTime'
 import type { VoiceRecorder } from '../hooks/useVoiceRecorder'
 import { formatElapsedTime } from '../utils/elapsedTime'
-import { getBarHeight, getRecentLevels, judgeLevels } from '../utils/levels'
+import { getBarHeight, getMeterLevels, judgeLevels } from '../utils/levels'
 import { FluidWaveform } from './FluidWaveform'
 
 const METER_LEVEL_COUNT = 64
+const METER_DURATION_MS = 6400
+const MIN_METER_PROGRESS = 0.1
 const SHORT_WINDOW_HEIGHT = 700
 
 type RecorderControlsProps = {
@@ -38,6 +40,12 @@ export function RecorderControls({
   }
 
   const isRecording = status === 'recording' || status === 'stopping'
+  const meterProgress = Math.min(
+    1,
+    MIN_METER_PROGRESS +
+      ((1 - MIN_METER_PROGRESS) * elapsedMs) /
+        (targetDurationMs ?? METER_DURATION_MS)
+  )
   const verdict = judgeLevels(levels)
   return (
     <View style={styles.controls}>
@@ -47,11 +55,13 @@ export function RecorderControls({
       {isRecording ? (
         <>
           <FluidWaveform
-            levels={getRecentLevels(levels, METER_LEVEL_COUNT).map(
-              getBarHeight
-            )}
+            levels={getMeterLevels(
+              levels,
+              meterProgress,
+              METER_LEVEL_COUNT
+            ).map(getBarHeight)}
             height={isShortWindow ? 32 : 64}
-            progress={targetDurationMs ? elapsedMs / targetDurationMs : 1}
+            progress={meterProgress}
           />
           <View style={styles.timer}>
             <AppText role="timer" variant="subtitle" isTabular>

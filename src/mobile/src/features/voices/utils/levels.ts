@@ -17,9 +17,17 @@ export function judgeLevels(levels: number[]): LevelVerdict | null {
   return peakLevel < MIN_GOOD_LEVEL ? 'quiet' : 'good'
 }
 
-/** Returns the newest `count` levels, padded at the start with silence. */
-export function getRecentLevels(levels: number[], count: number): number[] {
-  return [...Array<number>(count).fill(0), ...levels].slice(levels.length)
+/** Returns `count` levels: the newest ones end at `progress`, and silence surrounds them. */
+export function getMeterLevels(
+  levels: number[],
+  progress: number,
+  count: number
+): number[] {
+  const firstIndex = levels.length - Math.round(progress * count)
+  return Array.from(
+    { length: count },
+    (_, index) => levels[firstIndex + index] ?? 0
+  )
 }
 
 /** A speech-like shape for artwork and playback indicators. */

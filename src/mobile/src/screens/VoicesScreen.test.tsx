@@ -1,0 +1,57 @@
+import { fireEvent, screen } from '@testing-library/react-native'
+import { addClone } from '../../dev/testing/voiceFactories'
+import { createTestContext, renderScreen } from '../../dev/testing/renderApp'
+import { pressControl } from '../../dev/testing/createFlow'
+
+test('starting a preview stops the one before', async () => {
+  await renderScreen(createTestContext(), 'Voices')
+  await pressControl('Play Clara')
+
+  await pressControl('Play Rowan')
+
+  expect(
+    await screen.findByRole('button', { name: 'Stop Rowan' })
+  ).toBeOnTheScreen()
+  expect(screen.getAllByTestId('video-player')).toHaveLength(1)
+})
+
+test('a preview that ends can be played again', async () => {
+  await renderScreen(createTestContext(), 'Voices')
+  await pressControl('Play Clara')
+
+  await fireEvent(await screen.findByTestId('video-player'), 'end')
+
+  expect(screen.getByRole('button', { name: 'Play Clara' })).toBeEnabled()
+})
+
+test('a ready clone shows its price', async () => {
+  const context = createTestContext()
+  addClone(context.data)
+
+  await renderScreen(context, 'Voices')
+
+  expect(await screen.findByText('+2 credits per ad')).toBeOnTheScreen()
+})
+
+test('a clone is deleted only after confirmation', async () => {
+  const context = createTestContext()
+  const clone = addClone(context.data)
+  await renderScreen(context, 'Voices')
+  await pressControl('Delete My voice')
+  expect(context.data.voices).toContain(clone)
+
+  await pressControl('Delete voice')
+
+  expect(await screen.findByText('Sound like you')).toBeOnTheScreen()
+  expect(context.data.voices).not.toContain(clone)
+})
+
+test('an unfinished clone resumes at the passage', async () => {
+  const context = createTestContext()
+  addClone(context.data, { status: 'recording' })
+  await renderScreen(context, 'Voices')
+
+  await pressControl('Finish My voice')
+
+  expect(await screen.findByText(/^Consent recorded/)).toBeOnTheScreen()
+})

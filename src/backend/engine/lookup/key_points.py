@@ -4,17 +4,19 @@ import re
 from collections.abc import Iterator
 from itertools import islice
 
-from bs4 import BeautifulSoup
+from bs4 import BeautifulSoup, Tag
 
 from engine.lookup.visible_text import describe_element
 from engine.script.cleaning import split_sentences
 from engine.script.lexicon import PATTERNS
 
+MAX_LIST_COUNT = 1000
 MAX_KEY_POINT_COUNT = 5
+MIN_KEY_POINT_LENGTH = 6
 MAX_KEY_POINT_LENGTH = 80
 
 FEATURE_MARKER_PATTERN = re.compile(
-    r"\b(bullets?|features|descriptions?|highlights?|benefits?|key ?features?|product details?|rte)\b"
+    r"\b(bullets?|features|descriptions?|highlights?|benefits?|product details?|rte)\b"
 )
 OTHER_LIST_MARKER_PATTERN = re.compile(
     r"\b(nav|menu|footer|breadcrumbs?|reviews?|related|shipping|delivery|cookies?|swatch\w*|faq)\b"
@@ -24,9 +26,11 @@ SUMMARY_PATTERN = re.compile(r"\W*([^【】:\[\]]{8,60}?)(?:[】\]:]| [-–—] 
 
 
 def suggest_key_points(document: BeautifulSoup, name: str, description: str) -> tuple[str, ...]:
-    candidates = [*_iterate_list_items(document), *split_sentences(description)]
+    # A line of the description without final punctuation is usually a heading.
+    sentences = [text for text in split_sentences(description) if text.endswith((".", "!"))]
+    candidates = [*_iterate_list_items(document), *sentences]
     key_points = {
-        text.casefold().rstrip(".!;"): text.rstrip(".!;")
+        text.casefold().rstrip(".!;, "): text.rstrip(".!;, ")
         for text in candidates
         if _is_key_point(text) and text.casefold().rstrip(".") not in name.casefold()
     }
@@ -34,7 +38,7 @@ def suggest_key_points(document: BeautifulSoup, name: str, description: str) -> 
 
 
 def _iterate_list_items(document: BeautifulSoup) -> Iterator[str]:
-    for list_element in document.find_all("ul"):
+    for list_element in document.find_all("ul", limit=MAX_LIST_COUNT):
         ancestors = [list_element, *islice(list_element.parents, 4)]
         markers = " ".join(describe_element(item) for item in ancestors if item.name != "body")
         is_beside_title = list_element.find_previous_sibling("h1") is not None
@@ -43,9 +47,16 @@ def _iterate_list_items(document: BeautifulSoup) -> Iterator[str]:
             continue
         for item in list_element.find_all("li", recursive=False):
             if not item.find(["a", "button", "input", "ul"]):
-                text = " ".join(item.get_text(" ").split())
+                text = _read_list_item(item)
                 summary_match = SUMMARY_PATTERN.match(text)
                 yield from split_sentences(summary_match[1] if summary_match else text)[:1]
+
+
+def _read_list_item(item: Tag) -> str:
+    """Return the item's text, with a colon between a label and a value in separate elements."""
+    texts = [" ".join(text.split()) for text in item.stripped_strings]
+    is_label_and_value = len(texts) == len(item.find_all(True, recursive=False)) == 2
+    return f"{texts[0].rstrip(' :')}: {texts[1]}" if is_label_and_value else " ".join(texts)
 
 
 def _is_key_point(text: str) -> bool:
@@ -56,7 +67,7 @@ def _is_key_point(text: str) -> bool:
         PATTERNS.dependent,
     )
     return (
-        5 <= len(text) <= MAX_KEY_POINT_LENGTH
+        MIN_KEY_POINT_LENGTH <= len(text) <= MAX_KEY_POINT_LENGTH
         and not text.endswith((":", "?", "...", "…"))
         and not any(pattern.search(text) for pattern in patterns)
     )

@@ -25,14 +25,19 @@ from engine.lookup.titles import choose_title, list_site_names
 from engine.lookup.types import ProductPage
 from engine.lookup.visible_text import read_visible_text
 from engine.script.cleaning import clean_lines
+from engine.script.words import find_content_words, split_words
 
 MAX_NAME_LENGTH = 120
 MAX_DESCRIPTION_LENGTH = 2000
 MAX_URL_LENGTH = 2000
+# Bounds the parser's time and memory, which depend on tags more than on bytes.
+MAX_TAG_COUNT = 80_000
 
 
 def parse_product_page(page: FetchedPage) -> ProductPage:
     """Raise EngineError with code `lookup_failed` when the page shows no product."""
+    if page.body.count(b"<") > MAX_TAG_COUNT:
+        raise build_lookup_error(f"The page has more than {MAX_TAG_COUNT} tags.")
     charsets = [page.charset] if page.charset else []
     markup = UnicodeDammit(page.body, user_encodings=charsets, is_html=True).unicode_markup
     document = BeautifulSoup(markup or "", "lxml")
@@ -50,7 +55,7 @@ def parse_product_page(page: FetchedPage) -> ProductPage:
     visible_text = read_visible_text(document)
     shown_prices = find_shown_prices(visible_text, visible_text.find_title_offsets(title))
     price_text = choose_price_text(products, shown_prices)
-    description = _choose_description(products, title)
+    description = _choose_description(products, title, site_names)
     image_url = _choose_image_url(document, products, title, page.url)
     if not (product_name or open_graph.name or price_text or description or image_url):
         raise build_lookup_error("The page has a title but no product data.")
@@ -64,13 +69,19 @@ def parse_product_page(page: FetchedPage) -> ProductPage:
     )
 
 
-def _choose_description(products: Sequence[DeclaredProduct], title: str) -> str:
+def _choose_description(
+    products: Sequence[DeclaredProduct], title: str, site_names: Sequence[str]
+) -> str:
+    """Return the longest description that is neither the title again nor the shop's slogan."""
+    descriptions = []
     for product in products:
-        description = "\n".join(clean_lines(product.description))
-        repeats_title = title in description and len(description) < 2 * len(title)
-        if description and not repeats_title:
-            return _truncate_description(description)
-    return ""
+        description = "\n".join(clean_lines(product.description[: 20 * MAX_DESCRIPTION_LENGTH]))
+        words, title_words = find_content_words(description), find_content_words(title)
+        repeats_title = len(words & title_words) > len(words - title_words)
+        is_slogan = set(split_words(description)) & set(site_names) and not words & title_words
+        if not repeats_title and not is_slogan:
+            descriptions.append(description)
+    return _truncate_description(max(descriptions, key=len, default=""))
 
 
 def _truncate_description(description: str) -> str:

@@ -10,15 +10,17 @@ from engine.lookup.structured_data import DeclaredPrice, DeclaredProduct
 
 # Some shops declare the price before tax. The highest VAT rate is 27%.
 MAX_TAX_FACTOR = Decimal("1.28")
+# Prices this close, in characters of visible text, are shown side by side.
+MAX_NEIGHBOUR_DISTANCE = 40
 
 
 def choose_price_text(
     products: Sequence[DeclaredProduct], shown_prices: Sequence[ShownPrice]
 ) -> str | None:
     declared_prices = [price for product in products for price in product.prices]
-    current_prices = [price for price in shown_prices if not price.is_former]
+    current_prices = [price for price in shown_prices if not _is_superseded(price, shown_prices)]
     if not declared_prices:
-        return _choose_undeclared_price(current_prices)
+        return _choose_undeclared_price(current_prices, shown_prices)
 
     currency_code = next(filter(None, (price.currency_code for price in declared_prices)), "")
     declared_amounts = {price.amount for price in declared_prices}
@@ -34,11 +36,41 @@ def choose_price_text(
     return _format_shown_price(marked_price, currency_code) if is_reduced or is_taxed else None
 
 
-def _choose_undeclared_price(prices: Sequence[ShownPrice]) -> str | None:
-    """Accept the nearest price that is marked as one, or else the only amount near the title."""
-    is_unambiguous = len({price.amount for price in prices}) == 1
-    price = next((price for price in prices if price.is_marked or is_unambiguous), None)
-    return _format_shown_price(price, "") if price else None
+def _list_neighbours(price: ShownPrice, prices: Sequence[ShownPrice]) -> list[ShownPrice]:
+    return [
+        other
+        for other in prices
+        if other.amount != price.amount
+        and abs(other.title_distance - price.title_distance) <= MAX_NEIGHBOUR_DISTANCE
+    ]
+
+
+def _is_superseded(price: ShownPrice, prices: Sequence[ShownPrice]) -> bool:
+    if price.is_former:
+        # Some themes use a class such as "price-old" also when nothing is reduced.
+        return price.is_struck_through or len(prices) > 1
+    return not price.is_reduced and any(
+        other.is_reduced and not other.is_former and other.amount < price.amount
+        for other in _list_neighbours(price, prices)
+    )
+
+
+def _choose_undeclared_price(
+    current_prices: Sequence[ShownPrice], shown_prices: Sequence[ShownPrice]
+) -> str | None:
+    """Accept the nearest amount that is marked as a price, replaces one, or is the only one."""
+    is_only_amount = len({price.amount for price in current_prices}) == 1
+    for price in current_prices:
+        replaces_price = any(
+            other.is_former and other.amount > price.amount
+            for other in _list_neighbours(price, shown_prices)
+        )
+        if replaces_price:
+            return _format_shown_price(price, "")
+        if price.is_marked or is_only_amount:
+            is_ambiguous = _list_neighbours(price, current_prices) and not price.is_minimum
+            return None if is_ambiguous else _format_shown_price(price, "")
+    return None
 
 
 def _choose_unshown_price(products: Sequence[DeclaredProduct], currency_code: str) -> str | None:

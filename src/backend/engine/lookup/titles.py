@@ -10,7 +10,8 @@ from bs4 import BeautifulSoup
 SEPARATOR_PATTERN = re.compile(r"(\s*[|｜]\s*|\s[-–—·•»]\s|\s?:+\s)")
 # Bot checks, error pages and sign-in walls that are served with status 200.
 BLOCKED_TITLE_PATTERN = re.compile(
-    r"(just a moment|one moment|please wait|attention required|access (to this page has been )?denied"
+    r"(just a moment|one moment|please wait|attention required"
+    r"|access (to this page has been )?denied"
     r"|(robot|security|bot|human) (check|verification)|robot or human|are you (a )?(human|robot)"
     r"|.*\bcaptcha\b.*|verify(ing)? (that )?you.*|checking your browser.*|pardon our interruption"
     r"|sorry! something went wrong|(error )?[45]0\d( not found| forbidden| error)?|error"

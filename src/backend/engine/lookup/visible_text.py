@@ -3,6 +3,7 @@
 import re
 from bisect import bisect_right
 from dataclasses import dataclass
+from itertools import chain
 
 from bs4 import BeautifulSoup, Tag
 
@@ -39,11 +40,10 @@ class VisibleText:
 
 
 def describe_element(element: Tag) -> str:
-    """Return the tag name, classes and id as lower-case words: "span old price"."""
-    names = " ".join(
-        [element.name, *element.get_attribute_list("class"), str(element.get("id", ""))]
-    )
-    return re.sub(r"(?<=[a-z])(?=[A-Z])|[\W_]+", " ", names).lower()
+    """Return the tag name, classes, id and style as lower-case words: "span, old price"."""
+    attributes = (element.get_attribute_list(name) for name in ("class", "id", "style"))
+    names = ", ".join(chain([element.name], *attributes))
+    return re.sub(r"(?<=[a-z])(?=[A-Z])|[-_]+", " ", names).lower()
 
 
 def read_visible_text(document: BeautifulSoup) -> VisibleText:

@@ -1,44 +1,86 @@
 """The built-in writer: composes a script for every angle and keeps the ones that differ most."""
 
 from collections import Counter
-from collections.abc import Sequence
+from collections.abc import Iterator, Sequence
+from dataclasses import replace
+from functools import partial
+from itertools import product
 from random import Random
+from typing import NamedTuple
 
 from engine.script.composer import Candidate, ScriptComposer
 from engine.script.facts import ProductFacts
-from engine.script.hooks import is_hook_used
+from engine.script.hooks import normalise_hook
 from engine.script.picker import PhrasePicker
-from engine.script.similarity import compute_shared_ratio, find_own_trigrams
+from engine.script.similarity import (
+    MAX_SHARED_TRIGRAM_RATIO,
+    compute_shared_ratio,
+    find_own_trigrams,
+)
 from engine.script.timing import compute_speech_budget_ms
 from engine.script.types import Script, ScriptRequest
 from engine.script.wording import is_short_phrase
 
+CANDIDATES_PER_ANGLE = 2
+TRIGRAM_RATIO_MARGIN = 0.04
+
+
+class Rating(NamedTuple):
+    """A candidate's sort key, most important field first."""
+
+    delivers_on_hook: bool
+    is_distinct: bool
+    has_new_hook: bool
+    score: float
+
 
 def write_builtin_scripts(request: ScriptRequest, product_facts: ProductFacts) -> list[Script]:
     """Choose scripts one at a time, so that each avoids the phrases of those before it."""
-    budget_ms = compute_speech_budget_ms(request)
     batch_counts: Counter[str] = Counter()
     scripts: list[Script] = []
-    for index in range(request.variant_count):
-        used_hooks = [*request.used_hooks, *(script.hook for script in scripts)]
-        used_angles = [script.angle for script in scripts]
-        candidates = []
-        for angle in product_facts.subject.angles:
-            if angle not in used_angles:
-                picker = PhrasePicker(Random(f"{request.seed}:{index}:{angle}"), batch_counts)
-                composer = ScriptComposer(angle, product_facts, budget_ms, picker)
-                candidates.append(composer.compose_candidate(used_hooks))
-        best_candidate = max(
-            candidates,
-            key=lambda candidate: (
-                _delivers_on_hook(candidate, product_facts),
-                not is_hook_used(candidate.hook.text, request.used_hooks),
-                _compute_score(candidate, scripts, product_facts),
-            ),
-        )
-        batch_counts.update(best_candidate.picker.script_counts)
-        scripts.append(best_candidate.script)
+    for _ in range(request.variant_count):
+        candidate = _choose_candidate(request, product_facts, scripts, batch_counts)
+        batch_counts.update(candidate.picker.script_counts)
+        scripts.append(candidate.script)
     return scripts
+
+
+def _choose_candidate(
+    request: ScriptRequest,
+    product_facts: ProductFacts,
+    scripts: Sequence[Script],
+    batch_counts: Counter[str],
+) -> Candidate:
+    """Return the best candidate, leaving out the most used facts while it resembles `scripts`."""
+    rate_candidate = partial(_rate_candidate, product_facts=product_facts, scripts=scripts)
+    while True:
+        candidates = _compose_candidates(request, product_facts, scripts, batch_counts)
+        candidate = max(candidates, key=rate_candidate)
+        if rate_candidate(candidate).is_distinct or len(product_facts.facts) <= 1:
+            return candidate
+        most_used_fact = max(product_facts.facts, key=lambda fact: batch_counts[fact.text])
+        other_facts = tuple(fact for fact in product_facts.facts if fact != most_used_fact)
+        product_facts = replace(product_facts, facts=other_facts)
+
+
+def _compose_candidates(
+    request: ScriptRequest,
+    product_facts: ProductFacts,
+    scripts: Sequence[Script],
+    batch_counts: Counter[str],
+) -> Iterator[Candidate]:
+    budget_ms = compute_speech_budget_ms(request)
+    used_hooks = {
+        normalise_hook(hook) for hook in (*request.used_hooks, *(script.hook for script in scripts))
+    }
+    used_angles = [script.angle for script in scripts]
+    for angle, attempt_index in product(product_facts.subject.angles, range(CANDIDATES_PER_ANGLE)):
+        if angle not in used_angles:
+            random = Random(f"{request.seed}:{len(scripts)}:{angle}:{attempt_index}")
+            picker = PhrasePicker(random, batch_counts)
+            yield ScriptComposer(angle, product_facts, budget_ms, picker).compose_candidate(
+                used_hooks
+            )
 
 
 def _delivers_on_hook(candidate: Candidate, product_facts: ProductFacts) -> bool:
@@ -62,18 +104,26 @@ def _delivers_on_hook(candidate: Candidate, product_facts: ProductFacts) -> bool
             return candidate.hook.answering_fact in (None, *facts)
 
 
-def _compute_score(
-    candidate: Candidate, scripts: Sequence[Script], product_facts: ProductFacts
-) -> float:
-    """Reward a specific hook and facts, and penalise wording shared with `scripts`."""
+def _rate_candidate(
+    candidate: Candidate, product_facts: ProductFacts, scripts: Sequence[Script]
+) -> Rating:
     trigrams = find_own_trigrams(candidate.script, product_facts)
-    shared_ratios = [
-        compute_shared_ratio(trigrams, find_own_trigrams(script, product_facts))
-        for script in scripts
-    ]
-    return (
+    shared_ratio = max(
+        (
+            compute_shared_ratio(trigrams, find_own_trigrams(script, product_facts))
+            for script in scripts
+        ),
+        default=0,
+    )
+    score = (
         candidate.hook.specificity
-        + min(len(candidate.body_facts), 3) * 0.4
-        - max(shared_ratios, default=0) * 6
-        + candidate.picker.random.random()
+        + min(len(candidate.body_facts), 2) * 0.5
+        - shared_ratio * 4
+        + candidate.picker.random.random() * 1.5
+    )
+    return Rating(
+        delivers_on_hook=_delivers_on_hook(candidate, product_facts),
+        is_distinct=shared_ratio <= MAX_SHARED_TRIGRAM_RATIO - TRIGRAM_RATIO_MARGIN,
+        has_new_hook=not candidate.hook.is_reused,
+        score=score,
     )

@@ -18,20 +18,20 @@ DASH_PATTERN = re.compile(r"(?<!\d)\s[-–]+\s|\s?—\s?")
 RUN_ON_PATTERN = re.compile(r" (?=i |you (?:just|can) )")
 AFTERTHOUGHT_PATTERN = re.compile(
     r",? (?:so|making|ensuring|allowing|giving|providing|offering|whether) .*"
-    r"|, (?:which|while|perfect|ideal|\w{3,}(?<!includ|exclud|depend)ing (?:a|an|the|you|your|it)) .*"
+    r"|, (?:which|while|perfect|ideal) .*"
+    r"|, \w{3,}(?<!includ|exclud|depend)ing (?:a|an|the|you|your|it) .*"
 )
 MAKER_PATTERN = re.compile(rf"^I(?= (?:hand[- ]?)?(?:{'|'.join(LEXICON.maker_verbs)})\b)", re.I)
 CONDITION_PATTERN = re.compile(r"^(?:but|except|unless|if|when|only|excluding|depending)\b", re.I)
 
 
-def extract_clauses(text: str) -> list[str]:
+def extract_clauses(text: str, context_language: str) -> list[str]:
     """Return the usable statements of `text`, without final punctuation."""
     clauses = []
     for sentence in split_sentences(text):
-        if _is_about_product(sentence):
+        if _is_about_product(sentence) and is_english(sentence, context_language):
             clauses += _split_sentence(_repair_sentence(sentence))
-    rewritten_clauses = (apply_rewrites(clause, LEXICON.clause_rewrites) for clause in clauses)
-    return [clause for clause in map(_shorten_clause, rewritten_clauses) if _is_speakable(clause)]
+    return [clause for clause in map(_shorten_clause, clauses) if _is_speakable(clause)]
 
 
 def _is_about_product(sentence: str) -> bool:
@@ -41,7 +41,6 @@ def _is_about_product(sentence: str) -> bool:
         or PATTERNS.boilerplate.search(sentence)
         or PATTERNS.instruction.search(sentence)
         or _is_keyword_list(sentence)
-        or not is_english(sentence)
     )
 
 
@@ -79,8 +78,10 @@ def _split_sentence(sentence: str) -> list[str]:
 
 
 def _is_heading(heading: str, body: str) -> bool:
-    """Return True for "EASY TO CLEAN: rinse it under the tap", and False for "Color: red"."""
-    is_emphasised = heading.isupper() or (" " in heading and heading.split()[-1][0].isupper())
+    """Return True for "EASY CARE: rinse it under the tap", and False for "Color: red"."""
+    is_emphasised = heading.isupper() or (
+        " " in heading and heading.rsplit(maxsplit=1)[-1][0].isupper()
+    )
     return is_emphasised and len(body.split()) >= 4 and not has_negation(heading)
 
 
@@ -106,7 +107,7 @@ def _split_coordination(text: str) -> list[str]:
 
 
 def _starts_new_clause(previous_text: str, separator: str, following_text: str) -> bool:
-    part = following_text.split(", ")[0]
+    part = following_text.split(", ", maxsplit=1)[0]
     previous_words, words = split_words(previous_text), split_words(part)
     if not previous_words or not words or CONDITION_PATTERN.match(part):
         return False
@@ -114,10 +115,15 @@ def _starts_new_clause(previous_text: str, separator: str, following_text: str) 
     if previous_form in ("sentence", "standalone"):
         # A verb phrase after another subject is not about the product.
         has_own_subject = form == "sentence" and words[0].split("'")[0] in FUNCTION_WORDS
-        return previous_form == "sentence" and has_own_subject and separator != " and "
+        is_separate = has_own_subject or (words[0] == "no" and separator == ", ")
+        return (
+            previous_form == "sentence" and is_separate and previous_words[-1] not in FUNCTION_WORDS
+        )
     if form in ("verb", "sentence"):
         is_introduction = previous_words[0] in LEXICON.prepositions | {"featuring"}
-        return not is_introduction and (len(previous_words) > 1 or previous_form == "adjective")
+        is_joint_subject = form == "sentence" and words[0].split("'")[0] not in FUNCTION_WORDS
+        is_complete = " " in previous_text.rpartition(", ")[2] or previous_form == "adjective"
+        return is_complete and not is_introduction and not is_joint_subject
     if separator != ", ":
         return False
     if words[0] == "no" or (form == "adjective" and grammar.is_participle(words[0]) and words[1:]):
@@ -127,16 +133,20 @@ def _starts_new_clause(previous_text: str, separator: str, following_text: str) 
 
 def _is_list_item(previous_text: str, following_text: str) -> bool:
     """Return True when a comma lists separate features, not objects or adjectives of one phrase."""
-    part = following_text.split(", ")[0]
+    part = following_text.split(", ", maxsplit=1)[0]
     previous_words = split_words(previous_text)
     previous_form, form = classify_form(previous_text), classify_form(part)
-    if has_negation(previous_text) or previous_words[0] in LEXICON.determiners:
+    if has_negation(f"{previous_text} {part}") or previous_words[0] in LEXICON.determiners:
+        return False
+    takes_objects = previous_form == "verb" or bool(LEXICON.prepositions & set(previous_words))
+    if takes_objects and not any(map(grammar.is_adjective, split_words(part))):
         return False
     if form == "adjective" and split_words(part)[-1] not in LEXICON.materials:
         is_adjective_list = len(previous_words) == 1 and " and " in following_text
         is_complement = previous_form == "verb" and grammar.can_be_adjective(previous_words[-1])
         return not is_adjective_list and not is_complement
-    takes_objects = previous_form == "verb" or bool(LEXICON.prepositions & set(previous_words))
+    if form == "fragment" and previous_text[-1].isdigit():
+        return False
     is_modifier = (
         previous_form == "adjective" and len(previous_words) == 1 and part == following_text
     )
@@ -158,6 +168,7 @@ def _is_speakable(clause: str) -> bool:
         and bool(re.search(r"[^\W\d_]", clause))
         and max(map(len, words)) <= 30
         and words[-1] not in LEXICON.conjunctions | {"a", "an", "the", "of", "your", "our"}
+        and not PATTERNS.garbled.search(clause)
         and not PATTERNS.chat.search(clause)
         and not PATTERNS.dependent.search(clause)
     )

@@ -10,13 +10,14 @@ BLOCK_TAGS = ["p", "div", "li", "br", "tr", "dd", "h1", "h2", "h3", "h4", "h5", 
 TAG_PATTERN = regex.compile(r"</?[a-zA-Z][^<>]*>")
 # Emoji, bullets and bracketed headings such as 【LONG BATTERY】 separate statements.
 SEPARATOR_PATTERN = regex.compile(
-    r"【[^】]*】|^\[[^\]]*\](?= ?\w)|[\p{Extended_Pictographic}\p{Regional_Indicator}•·●▪■◆►➤✓✔★☆→|]",
+    r"【[^】]*】|^\[[^\]]*\](?= ?\w)"
+    r"|[\p{Extended_Pictographic}\p{Regional_Indicator}•·◎●▪■◆►➤✓✔★☆→|]",
     regex.MULTILINE,
 )
 DECORATION_PATTERN = regex.compile(
     r"[™®©*`\p{Format}\p{Variation_Selector}\p{Emoji_Modifier}\u20e3]|(?<!\S)[#@]\p{L}\w+|_{2,}"
 )
-LIST_MARKER_PATTERN = regex.compile(r"^(?:[-–—+>#]+(?!\d)|\d{1,2}[.)](?= ))\s*")
+LIST_MARKER_PATTERN = regex.compile(r"^(?:[-–—+>#]+(?!\d)|\d{1,2}[.)-](?= ))\s*")
 SENTENCE_END_PATTERN = regex.compile(
     r"(?<=[!?…;]|(?<!\b(?i:\L<abbreviations>))\.)\s+|(?<=\p{Ll}{2}[.!])(?=\p{Lu}\p{Ll})",
     abbreviations=LEXICON.abbreviations,

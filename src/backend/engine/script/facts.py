@@ -10,7 +10,8 @@ from engine.script.casing import normalise_case
 from engine.script.clauses import extract_clauses
 from engine.script.cleaning import clean_lines
 from engine.script.forms import Form, classify_form, find_head_words, needs_article
-from engine.script.lexicon import LEXICON, PATTERNS
+from engine.script.language import detect_product_language
+from engine.script.lexicon import LEXICON, PATTERNS, apply_rewrites
 from engine.script.phrases import TOPICS, Topic
 from engine.script.subject import Subject, build_subject
 from engine.script.types import ProductDetails, ShotIntent, SourceField
@@ -31,14 +32,14 @@ class Fact:
 
     @property
     def is_offer(self) -> bool:
-        return self.topic is TOPICS["offer"]
+        return self.topic is TOPICS["offer"] and not self.is_caveat
 
     @cached_property
     def topic(self) -> Topic | None:
         """The first topic that matches without a negation before it."""
         for topic in TOPICS.values():
             match = re.search(topic.pattern, self.text.lower())
-            if match and not has_negation(self.text[: match.start()]):
+            if match and not has_negation(self.text[: match.start()].rpartition(": ")[2]):
                 return topic
         return None
 
@@ -59,22 +60,19 @@ class ProductFacts:
     subject: Subject
     facts: tuple[Fact, ...]
     price_text: str | None
-
-    @property
-    def text(self) -> str:
-        """All the wording that a script may take from the product."""
-        fact_texts = (fact.text for fact in self.facts)
-        return "\n".join((self.subject.short_name, *fact_texts, self.price_text or ""))
+    # The fields as the seller wrote them.
+    source_text: str
 
 
 def extract_product_facts(product: ProductDetails) -> ProductFacts:
+    language = detect_product_language(product)
     description_clauses = [
         clause
-        for clause in extract_clauses(product.description)
+        for clause in extract_clauses(product.description, language)
         if not PATTERNS.shop_policy.search(clause)
     ]
     subject = build_subject(product, description_clauses)
-    key_point_clauses = extract_clauses("\n".join(product.key_points))
+    key_point_clauses = extract_clauses("\n".join(product.key_points), language)
     facts = [
         *(_build_fact(clause, "key_points", subject) for clause in key_point_clauses),
         *_build_description_facts(description_clauses, subject),
@@ -86,17 +84,37 @@ def extract_product_facts(product: ProductDetails) -> ProductFacts:
         if not find_numbers(attribute) & stated_numbers
     ]
     price_text = " ".join(clean_lines(product.price_text or "")).rstrip(".!")
-    return ProductFacts(subject, _drop_duplicates(facts, subject), price_text or None)
+    source_text = "\n".join((product.name, product.description, *product.key_points, price_text))
+    return ProductFacts(subject, _drop_duplicates(facts, subject), price_text or None, source_text)
 
 
 def _build_fact(clause: str, source_field: SourceField, subject: Subject) -> Fact:
-    text = normalise_case(clause, subject.short_name)
+    text = apply_rewrites(normalise_case(clause, subject.short_name), LEXICON.clause_rewrites)
+    text = _strip_product_subject(text, subject)
     form = "adjective" if text.lower() in LEXICON.adjectives else classify_form(text)
     if subject.category.is_service and PATTERNS.provider_attribute.search(text):
         return Fact(f"we're {text}", "sentence", source_field)
     if form == "noun" and needs_article(text):
         text = grammar.add_indefinite_article(text)
+    if form == "noun" and PATTERNS.identity.search(" ".join(find_head_words(text))):
+        form = "identity"
     return Fact(text, form, source_field)
+
+
+def _strip_product_subject(text: str, subject: Subject) -> str:
+    """Reduce "our mugs are glazed by hand" to "glazed by hand", which fits more sentences."""
+    noun = re.escape((subject.noun or subject.spoken_name).split()[-1])
+    subject_pattern = (
+        rf"it|they|(?:this|these|our|the) (?:[\w%-]+ ){{0,3}}{noun}|{re.escape(subject.short_name)}"
+    )
+    match = re.fullmatch(rf"({subject_pattern})( is|(?<=it)'s| are|'re)? (.+)", text, re.IGNORECASE)
+    if not match or LEXICON.prepositions & set(split_words(match[1])):
+        return text
+    copula, predicate = match[2], match[3]
+    # The verb of "soft, and can be folded" would be left without its subject.
+    has_second_verb = copula and LEXICON.auxiliaries & set(split_words(predicate))
+    is_predicate = classify_form(predicate) == ("adjective" if copula else "verb")
+    return predicate if is_predicate and not has_second_verb else text
 
 
 def _build_description_facts(clauses: Sequence[str], subject: Subject) -> Iterator[Fact]:
@@ -105,11 +123,11 @@ def _build_description_facts(clauses: Sequence[str], subject: Subject) -> Iterat
         head_words = find_head_words(fact.text)
         names_product = head_words[-1] in split_words(subject.noun or "")[-1:]
         has_article = split_words(clause)[0] in ("a", "an", "the")
-        is_gift = head_words[-1] in ("gift", "present", "addition", "way", "choice", "must-have")
-        is_identity = names_product or is_gift or (has_article and index == 0)
-        if fact.form == "noun" and is_identity:
+        is_identity = names_product or (has_article and index == 0)
+        is_heading = fact.text.startswith("the ") or " " not in fact.text
+        if fact.form == "noun" and is_identity and not fact.text[0].isdigit():
             yield from _split_identity(fact.text)
-        else:
+        elif not (is_heading and fact.form in ("noun", "fragment")):
             yield fact
 
 

@@ -35,10 +35,13 @@ def classify_form(phrase: str) -> Form:
         return "fragment"
     if ": " in phrase or words[0] in LEXICON.subordinators or _is_imperative(words):
         return "standalone"
-    if _is_verb_phrase(words):
+    follows_never = phrase.startswith("never ") and grammar.is_third_person_verb(words[0])
+    if follows_never or _is_verb_phrase(words):
         return "verb"
     if _is_sentence(words) or any(map(_starts_sentence, phrase.split(", ")[1:])):
-        has_introduction = ", " in phrase and not _is_sentence(split_words(phrase.split(", ")[0]))
+        has_introduction = ", " in phrase and not _is_sentence(
+            split_words(phrase.split(", ", maxsplit=1)[0])
+        )
         return "standalone" if has_introduction else "sentence"
     return _classify_verbless_form(words)
 
@@ -65,7 +68,7 @@ def _classify_verbless_form(words: list[str]) -> Form:
     chunk = _take_first_chunk(words)
     if PATTERNS.elliptical.search(" ".join(chunk)):
         return "fragment"
-    if _is_measurement(words) or _is_adjective_phrase(chunk):
+    if _is_measurement(words) or _is_adjective_phrase(words):
         return "adjective"
     return "noun" if _is_noun_phrase(words) else "fragment"
 
@@ -82,7 +85,7 @@ def _is_imperative(words: list[str]) -> bool:
         return False
     if grammar.is_participle(first_word) and next_word in LEXICON.prepositions:
         return False
-    if next_word in LEXICON.adjective_endings:
+    if next_word in LEXICON.adjective_endings or words[-1] == "included":
         return False
     return (
         first_word in LEXICON.imperative_verbs
@@ -130,7 +133,8 @@ def _is_finite_verb(words: list[str], index: int) -> bool:
     next_word = "".join(words[index + 1 : index + 2])
     if word in LEXICON.auxiliaries:
         return bool(next_word) and previous_word != "to"
-    if not grammar.can_be_noun(previous_word) and previous_word not in ("this", "these", "each"):
+    is_subject = grammar.can_be_noun(previous_word) or previous_word.endswith("ing")
+    if not is_subject and previous_word not in ("this", "these", "each"):
         return False
     if grammar.is_plural_noun(previous_word) or previous_word == "these":
         agrees = grammar.get_verb_lemma(word) == word
@@ -140,7 +144,7 @@ def _is_finite_verb(words: list[str], index: int) -> bool:
         return False
     if next_word in _OBJECT_STARTS or not grammar.can_be_noun(word):
         return True
-    has_determiner = words[0] in LEXICON.determiners - {"no"}
+    has_determiner = words[0] in LEXICON.determiners - {"no", "a", "an"}
     has_object = bool(next_word) and next_word not in FUNCTION_WORDS - {"up"}
     return grammar.is_mostly_verb(word) and (has_determiner or has_object)
 
@@ -150,14 +154,24 @@ def _is_measurement(words: list[str]) -> bool:
     return words[0][0].isdigit() and any(units) and set(units) <= LEXICON.unit_words | {""}
 
 
-def _is_adjective_phrase(chunk: list[str]) -> bool:
+def _is_adjective_phrase(words: list[str]) -> bool:
+    chunk = _take_first_chunk(words)
+    has_complement = len(words) > len(chunk)
     first_word, last_word = chunk[0], chunk[-1]
-    if first_word == "for" or " ".join(chunk) in LEXICON.adjectives:
+    if first_word in LEXICON.part_nouns and len(chunk) == 2 and last_word.endswith("able"):
+        return False
+    if (
+        first_word == "for"
+        or (first_word in ("non", "anti") and len(chunk) == 2)
+        or " ".join(chunk) in LEXICON.adjectives
+    ):
         return True
     if first_word in _CHUNK_BOUNDARIES | {"zero"} or any(map(grammar.is_plural_noun, chunk)):
         return False
     if last_word in LEXICON.materials or grammar.is_adjective(last_word):
-        return len(chunk) <= 5
+        # "Dishwasher safe" describes the product, but "long spout designed for…" a part of it.
+        is_part = len(chunk) > 2 and has_complement and grammar.is_participle(last_word)
+        return len(chunk) <= 5 and (not is_part or "and" in chunk)
     if grammar.is_participle(first_word) and all(map(_is_modifier, chunk[1:])):
         return "ADV" in grammar.get_lemmas(last_word) or len(chunk) == 1 or "and" in chunk
     # "Light" is an adjective in "soft and light", but a noun in "soft light".
@@ -175,6 +189,8 @@ def _is_modifier(word: str) -> bool:
 def _is_noun_phrase(words: list[str]) -> bool:
     head_words = find_head_words(" ".join(words))
     head, next_word = head_words[-1], "".join(words[len(head_words) :][:1])
+    if next_word and not grammar.is_common_word(head):
+        return words[0] in ("a", "an", "no")
     if words[0] in LEXICON.prepositions or any(map(grammar.is_third_person_verb, head_words[:-1])):
         return False
     if next_word and grammar.is_third_person_verb(head) and len(head_words) > 1:

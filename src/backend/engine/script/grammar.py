@@ -10,30 +10,39 @@ from engine.script.lexicon import FUNCTION_WORDS, LEXICON
 from engine.speech.text.normaliser import spell_out
 
 IRREGULAR_PLURAL_VERBS = {"is": "are", "isn't": "aren't", "doesn't": "don't", "was": "were"}
-ADJECTIVE_SUFFIX_PATTERN = re.compile(r"\w{3}(able|ible|less|proof|ful|ous)$|^(non|anti)-")
+ADJECTIVE_SUFFIX_PATTERN = re.compile(
+    r"\w{3}(able|ible|less|proof|ful|ous)$|^(non|anti|easy-to|ready-to)-"
+)
 VOWEL_SOUND_PATTERN = re.compile(
     r"(?i:(?!one\b|eu|uni|us[eub]|uv|uk|upf|util|u\b)[aeiou]|hour|honest|heir)|[FHLMNRSX][A-Z]*\b"
 )
 
+# lemminflect loads its tables on first use without a lock, so load them under the import lock.
+getAllLemmas("is")
+getAllInflections("be")
+
 
 @lru_cache(maxsize=4096)
 def get_lemmas(word: str) -> dict[str, tuple[str, ...]]:
-    """Return the dictionary's lemmas of `word` by part of speech. A compound takes its last part's."""
-    lemmas: dict[str, tuple[str, ...]] = getAllLemmas(word) or getAllLemmas(word.split("-")[-1])
-    return lemmas
+    """Return the lemmas of `word` by part of speech. A compound takes its last part's."""
+    return dict(getAllLemmas(word) or getAllLemmas(word.rpartition("-")[2]))
 
 
 def get_verb_lemma(word: str) -> str | None:
+    if word.removesuffix("s") in LEXICON.product_verbs:
+        return word.removesuffix("s")
     return next(iter(get_lemmas(word).get("VERB", ())), None)
 
 
 def is_common_word(word: str) -> bool:
     """Return True for a word that is written in lower case inside a sentence."""
     return word not in LEXICON.proper_nouns and (
-        word.split("'")[0] in FUNCTION_WORDS
+        word.split("'", maxsplit=1)[0] in FUNCTION_WORDS
         or word in FUNCTION_WORDS | LEXICON.materials | LEXICON.mass_nouns | LEXICON.count_nouns
-        or bool(get_lemmas(word))
+        or word in ("pre", "anti", "multi", "eco", "mid")
+        or bool(get_lemmas(word) or get_verb_lemma(word))
         or is_adjective(word)
+        or (word.endswith("ly") and len(word) > 7)
     )
 
 
@@ -50,7 +59,7 @@ def can_be_adjective(word: str) -> bool:
 
 def is_adjective(word: str) -> bool:
     """Return True for adjectives and participles that product text does not use as nouns."""
-    if word in LEXICON.adjectives or word.split("-")[-1] in LEXICON.adjective_endings:
+    if word in LEXICON.adjectives or word.rsplit("-", maxsplit=1)[-1] in LEXICON.adjective_endings:
         return True
     lemmas = get_lemmas(word)
     if ADJECTIVE_SUFFIX_PATTERN.search(word):
@@ -66,10 +75,11 @@ def is_adverb(word: str) -> bool:
 
 def is_participle(word: str) -> bool:
     lemma = get_verb_lemma(word)
-    if lemma is None:
+    # The last part of "mon-sat" is a participle only by coincidence.
+    if lemma is None or word.endswith("-sat"):
         return word.endswith("ed") and "NOUN" not in get_lemmas(word)
     inflections = getAllInflections(lemma, "VERB")
-    return word.split("-")[-1] in inflections.get("VBN", inflections.get("VBD", ()))
+    return word.rsplit("-", maxsplit=1)[-1] in inflections.get("VBN", inflections.get("VBD", ()))
 
 
 def is_plural_noun(word: str) -> bool:
@@ -93,7 +103,7 @@ def is_third_person_verb(word: str) -> bool:
 
 
 def is_mostly_verb(word: str) -> bool:
-    """Return True when `word` is more often a verb than a noun, as "hydrates" is and "notes" is not."""
+    """Return True when `word` is more often a verb than a noun: "softens", but not "notes"."""
     lemma = get_verb_lemma(word)
     if lemma is None:
         return False
@@ -105,21 +115,23 @@ def is_mostly_verb(word: str) -> bool:
 
 def add_indefinite_article(phrase: str) -> str:
     """Prefix "a" or "an" by the spoken form: "an 8 oz jar", "a USB cable"."""
-    first_word = phrase.split()[0]
+    first_word = phrase.split(maxsplit=1)[0]
     spoken_word = spell_out(first_word) if first_word[0].isdigit() else first_word
     return f"{'an' if VOWEL_SOUND_PATTERN.match(spoken_word) else 'a'} {phrase}"
 
 
 def pluralise_verbs(verb_phrase: str) -> str:
-    """Turn "cleans and softens skin" into "clean and soften skin"."""
-    words = verb_phrase.split()
-    for index, word in enumerate(words):
+    """Turn "bends but keeps its shape" into "bend but keep their shape"."""
+    words = []
+    expects_verb = True
+    for word in verb_phrase.split():
         verb = word.rstrip(",")
-        if verb in IRREGULAR_PLURAL_VERBS or is_third_person_verb(verb):
+        if expects_verb and (verb in IRREGULAR_PLURAL_VERBS or is_third_person_verb(verb)):
             plural_verb = IRREGULAR_PLURAL_VERBS.get(verb) or get_verb_lemma(verb) or verb
-            words[index] = word.replace(verb, plural_verb)
-            if word == verb and words[index + 1 : index + 2] != ["and"]:
-                break
-        elif not is_adverb(verb) and verb != "and":
-            break
+            words.append(word.replace(verb, plural_verb))
+            expects_verb = bool(re.search(rf"\b{re.escape(verb)}(,| and | or )", verb_phrase))
+        else:
+            words.append("their" if word == "its" else word)
+            is_link = is_adverb(word) or word in ("and", "or")
+            expects_verb = (expects_verb and is_link) or word in ("but", "yet")
     return " ".join(words)

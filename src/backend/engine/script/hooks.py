@@ -1,16 +1,21 @@
 """Chooses a script's first line."""
 
 from collections.abc import Collection, Iterator, Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 
 from engine.script.facts import Fact
 from engine.script.phrases import FRAMES
 from engine.script.picker import PhrasePicker
 from engine.script.subject import Subject
-from engine.script.timing import MAX_HOOK_DURATION_MS, estimate_text_duration_ms
+from engine.script.timing import (
+    LINE_GAP_MS,
+    MAX_HOOK_DURATION_MS,
+    MAX_NAME_END_MS,
+    estimate_text_duration_ms,
+)
 from engine.script.types import Angle, ScriptLine
 from engine.script.wording import is_short_phrase
-from engine.script.words import split_words
+from engine.script.words import find_numbers, split_words
 
 
 @dataclass(frozen=True)
@@ -21,14 +26,16 @@ class Hook:
     # A fact that the hook says itself, and one that the body must open with.
     stated_fact: Fact | None = None
     answering_fact: Fact | None = None
+    is_reused: bool = False
 
     def build_line(self) -> ScriptLine:
         source_field = self.stated_fact.source_field if self.stated_fact else None
         return ScriptLine(self.text, "hook", "hook", source_field, self.text.removesuffix("."))
 
 
-def is_hook_used(text: str, used_hooks: Collection[str]) -> bool:
-    return split_words(text) in map(split_words, used_hooks)
+def normalise_hook(text: str) -> str:
+    """Return the form in which hooks are compared: lower case, without punctuation."""
+    return " ".join(split_words(text))
 
 
 def choose_hook(
@@ -38,17 +45,25 @@ def choose_hook(
     used_hooks: Collection[str],
     picker: PhrasePicker,
 ) -> Hook:
-    """Return the most specific hook that is short enough, and unused if there is one."""
-    hooks = [
-        hook
+    """Return the most specific hook that is short enough and not in the normalised `used_hooks`."""
+    name_duration_ms = estimate_text_duration_ms(subject.spoken_name) + 2 * LINE_GAP_MS
+    max_duration_ms = min(MAX_HOOK_DURATION_MS, MAX_NAME_END_MS - name_duration_ms)
+
+    def get_sort_key(hook: Hook) -> tuple[int, bool, int, float]:
+        excess_ms = max(0, estimate_text_duration_ms(hook.text) - max_duration_ms)
+        return excess_ms, hook.is_reused, -hook.specificity, picker.random.random()
+
+    hooks = (
+        replace(hook, is_reused=normalise_hook(hook.text) in used_hooks)
         for hook in _list_hooks(angle, subject, facts)
-        if estimate_text_duration_ms(hook.text) <= MAX_HOOK_DURATION_MS
-    ]
-    picker.random.shuffle(hooks)
-    return max(hooks, key=lambda hook: (not is_hook_used(hook.text, used_hooks), hook.specificity))
+    )
+    return min(hooks, key=get_sort_key)
 
 
 def _list_hooks(angle: Angle, subject: Subject, facts: Sequence[Fact]) -> Iterator[Hook]:
+    # "Look at this mug" would make a following "Meet our mug" redundant.
+    if subject.spoken_name.startswith("our ") or subject.category.is_service:
+        subject = replace(subject, noun=None)
     for template in subject.angles[angle].hooks:
         names_noun = "$this_product" in template and subject.noun is not None
         yield Hook(subject.fill_sentence(template), specificity=int(names_noun))
@@ -58,7 +73,13 @@ def _list_hooks(angle: Angle, subject: Subject, facts: Sequence[Fact]) -> Iterat
         if angle == "problem_and_fix" and fact.topic:
             for template in fact.topic.hooks:
                 yield Hook(subject.fill_sentence(template), specificity=2, answering_fact=fact)
-        if angle == "first_look" and is_short_phrase(fact) and not fact.text[0].isdigit():
+        is_notable = fact.topic is not None or fact.form != "noun"
+        if (
+            angle == "first_look"
+            and is_notable
+            and is_short_phrase(fact)
+            and not find_numbers(fact.text)
+        ):
             for template in FRAMES.hooks.get(fact.form, ()):
                 text = subject.fill_sentence(template, fact=fact.get_agreeing_text(subject))
                 yield Hook(text, specificity=2, stated_fact=fact)

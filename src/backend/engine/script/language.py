@@ -1,23 +1,26 @@
 """Tells English product text from text that the English voices cannot read."""
 
-from statistics import mean
+from statistics import fmean
 
 import pycld2
 import regex
 from wordfreq import available_languages, zipf_frequency
 
-from engine.script.cleaning import split_sentences
+from engine.script.cleaning import clean_lines, split_sentences
 from engine.script.types import ProductDetails, SourceField
 
 # The small lists hold the words that occur at least once per million, in a few MB per language.
 WORD_LIST = "small"
 RARE_WORD_FREQUENCY = 2.0
+COMMON_WORD_FREQUENCY = 4.0
 # How much more frequent, on the Zipf scale, the words must be in the other language.
-MIN_FREQUENCY_MARGIN = 0.6
+DETECTED_LANGUAGE_MARGIN = 0.6
+UNDETECTED_LANGUAGE_MARGIN = 0.9
+COMMON_LANGUAGES = ("de", "es", "fr", "pt")
 
 NON_LATIN_LETTER_PATTERN = regex.compile(r"[^\P{L}\p{Latin}\p{Common}]")
 PLAIN_WORD_PATTERN = regex.compile(r"\b\p{L}{2,}\b")
-_LANGUAGES = frozenset(available_languages(WORD_LIST))
+_OTHER_LANGUAGES = frozenset(available_languages(WORD_LIST)) - {"en"}
 
 
 def get_word_frequency(word: str, language: str = "en") -> float:
@@ -25,25 +28,44 @@ def get_word_frequency(word: str, language: str = "en") -> float:
     return max(zipf_frequency(word, language, WORD_LIST), RARE_WORD_FREQUENCY)
 
 
-def is_english(text: str) -> bool:
+def detect_language(text: str) -> str:
+    """Return the ISO 639-1 code of the likeliest language, which is unreliable for a few words."""
+    _, _, guesses = pycld2.detect(" ".join(PLAIN_WORD_PATTERN.findall(text)), bestEffort=True)
+    return str(guesses[0][1])
+
+
+def detect_product_language(product: ProductDetails) -> str:
+    text = " ".join(clean_lines("\n".join((product.description, *product.key_points))))
+    return "en" if is_english(text) else detect_language(text)
+
+
+def is_english(text: str, context_language: str = "en") -> bool:
     """Return False for text in another language. Numbers and unknown words count as English.
 
-    Language detection is unreliable on a few words, so word frequencies must confirm its guess.
+    The words must be more frequent in that language than in English. A detected language needs
+    less of a margin, and `context_language`, that of the surrounding text, needs none.
     """
     if len(NON_LATIN_LETTER_PATTERN.findall(text)) > 1:
         return False
     words = PLAIN_WORD_PATTERN.findall(text.lower())
-    frequencies = [get_word_frequency(word) for word in words]
-    if all(frequency >= 4 for frequency in frequencies):
+    if all(get_word_frequency(word) >= COMMON_WORD_FREQUENCY for word in words):
         return True
-    _, _, guesses = pycld2.detect(" ".join(words), bestEffort=True)
-    language = guesses[0][1]
-    if language == "en":
-        return True
-    if language not in _LANGUAGES:
-        return len(words) < 4 or mean(frequencies) > 3.2
-    other_frequency = mean(get_word_frequency(word, language) for word in words)
-    return other_frequency - mean(frequencies) < MIN_FREQUENCY_MARGIN
+    frequency = _compute_mean_frequency(words, "en")
+    detected_language = detect_language(text)
+    looks_foreign = detected_language != "en" and (len(words) > 3 or not "".join(words).isascii())
+    if looks_foreign and frequency < RARE_WORD_FREQUENCY + DETECTED_LANGUAGE_MARGIN:
+        return False
+    margin_by_language = dict.fromkeys(COMMON_LANGUAGES, UNDETECTED_LANGUAGE_MARGIN)
+    margin_by_language |= {detected_language: DETECTED_LANGUAGE_MARGIN, context_language: 0}
+    return all(
+        _compute_mean_frequency(words, language) - frequency < margin
+        for language, margin in margin_by_language.items()
+        if language in _OTHER_LANGUAGES
+    )
+
+
+def _compute_mean_frequency(words: list[str], language: str) -> float:
+    return fmean(get_word_frequency(word, language) for word in words)
 
 
 def find_non_english_fields(product: ProductDetails) -> list[SourceField]:
@@ -51,11 +73,14 @@ def find_non_english_fields(product: ProductDetails) -> list[SourceField]:
 
     A name in Latin letters is spoken in any language, as a proper noun.
     """
-    fields: list[SourceField] = []
-    if NON_LATIN_LETTER_PATTERN.search(product.short_name or product.name):
-        fields.append("name")
-    if not all(map(is_english, split_sentences(product.description))):
-        fields.append("description")
-    if not all(map(is_english, split_sentences("\n".join(product.key_points)))):
-        fields.append("key_points")
-    return fields
+    language = detect_product_language(product)
+
+    def has_other_language(text: str) -> bool:
+        return not all(is_english(sentence, language) for sentence in split_sentences(text))
+
+    is_affected_by_field: dict[SourceField, bool] = {
+        "name": bool(NON_LATIN_LETTER_PATTERN.search(product.short_name or product.name)),
+        "description": has_other_language(product.description),
+        "key_points": has_other_language("\n".join(product.key_points)),
+    }
+    return [field for field, is_affected in is_affected_by_field.items() if is_affected]

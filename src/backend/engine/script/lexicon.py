@@ -25,7 +25,9 @@ class Patterns(DataModel):
     claim: Pattern
     provider_attribute: Pattern
     elliptical: Pattern
+    identity: Pattern
     chat: Pattern
+    garbled: Pattern
 
 
 class Lexicon(DataModel):
@@ -45,6 +47,8 @@ class Lexicon(DataModel):
     adjectives: WordSet
     adjective_endings: WordSet
     materials: WordSet
+    generic_nouns: WordSet
+    part_nouns: WordSet
     count_nouns: WordSet
     mass_nouns: WordSet
     unit_words: WordSet

@@ -18,15 +18,20 @@ QUALIFIER_PATTERN = regex.compile(r"\s(?:with|w/|for|by|in|from|compatible)\s.*"
 MODEL_NUMBER_PATTERN = regex.compile(r"(?=\S*\d)[\p{Lu}\d/-]{6,}|\d+[WV]")
 
 
-def derive_short_name(name: str) -> str:
-    """Return the few words of `name` that a person would call the product."""
-    segments = [
+def split_title(name: str) -> list[str]:
+    """Split a title at its separators, and drop its bracketed parts."""
+    return [
         segment.strip(' ."')
         for line in clean_lines(name)
         for segment in SEGMENT_END_PATTERN.split(BRACKETS_PATTERN.sub(" ", line))
     ]
-    words = next(filter(None, map(_shorten_segment, segments)), name.split())
-    short_name = " ".join(_repair_shouting(word) for word in words)
+
+
+def derive_short_name(name: str) -> str:
+    """Return the few words of `name` that a person would call the product."""
+    candidates = (" ".join(_shorten_segment(segment)) for segment in split_title(name))
+    text = next((text for text in candidates if regex.search(r"\p{L}", text)), name)
+    short_name = " ".join(_repair_shouting(word) for word in text.split())
     return next(iter(textwrap.wrap(short_name, MAX_SHORT_NAME_LENGTH)), "")
 
 
@@ -43,7 +48,8 @@ def _shorten_segment(segment: str) -> list[str]:
     if any(word.lower() in FUNCTION_WORDS for word in words):
         # A title such as "The Art of Slow Living" has no part that can stand for the whole.
         return _strip_final_function_words(words[: MAX_WORD_COUNT + 2])
-    return _keep_brand_and_noun(words)
+    ends_in_code = not words[-1].isalpha() or (words[-1].isupper() and not segment.isupper())
+    return words[:3] if ends_in_code else _keep_brand_and_noun(words)
 
 
 def _drop_specifications(segment: str) -> list[str]:
@@ -58,7 +64,13 @@ def _drop_specifications(segment: str) -> list[str]:
 
 def _find_noun_end_index(words: list[str]) -> int | None:
     """Return the end of the first run of product nouns. Search keywords follow it."""
-    end_indexes = [index for index in range(2, len(words) + 1) if find_final_noun(words[:index])]
+    end_indexes = [
+        index
+        for index in range(2, len(words) + 1)
+        if (find_final_noun(words[:index]) or words[index - 1].lower() in LEXICON.generic_nouns)
+        # In "Vacuum Insulated Bottle" the first noun only modifies the participle.
+        and not "".join(words[index : index + 1]).lower().endswith(("insulated", "sealed"))
+    ]
     return next((index for index in end_indexes if index + 1 not in end_indexes), None)
 
 

@@ -1,7 +1,7 @@
 """The writer's phrase material from `data/`.
 
-A phrase is a template. `(it|they)` picks the singular or the plural by the product's number, `$name`
-is the product's name with its article, and `$this_product` is "this mug", "these socks" or "this
+A phrase is a template. `(it|they)` picks the singular or the plural by the product's number,
+`$name` is its name with an article, and `$this_product` is "this mug", "these socks" or "this
 one". No phrase may claim anything about a product: claims come from facts only.
 """
 
@@ -25,7 +25,7 @@ class AnglePhrases(DataModel):
     bridges: Phrases
     closers: Phrases
     calls_to_action: Phrases
-    end_cards: Phrases
+    end_card: str
 
 
 class Category(DataModel):
@@ -63,11 +63,13 @@ class Frames(DataModel):
     first_questions: Phrases
     next_questions: Phrases
     hooks: dict[str, Phrases]
+    links: Phrases
     additions: Phrases
     caveats: Phrases
     counts: Phrases
     checks: Phrases
     prices: dict[str, Phrases]
+    scene_leads: Phrases
     scenes: Phrases
     caption: dict[str, Phrases]
 

@@ -28,5 +28,5 @@ class PhrasePicker:
     def get_counts(self, phrase: str) -> tuple[int, int]:
         return self.script_counts[phrase], self.batch_counts[phrase]
 
-    def record_use(self, phrase: str) -> None:
-        self.script_counts[phrase] += 1
+    def record_use(self, phrase: str, weight: int = 1) -> None:
+        self.script_counts[phrase] += weight

@@ -23,7 +23,7 @@ def write_price_line(product_facts: ProductFacts, picker: PhrasePicker) -> Scrip
     price, subject = product_facts.price_text or "", product_facts.subject
     if minimum_match := MINIMUM_PATTERN.fullmatch(price):
         frame_name, price = "minimum", minimum_match[1] or minimum_match[2]
-    elif AMOUNT_PATTERN.fullmatch(price):
+    elif AMOUNT_PATTERN.fullmatch(price) and regex.search(_CURRENCY, price):
         frame_name = "service" if subject.category.is_service else "goods"
     elif (
         regex.search(r"\d", price)

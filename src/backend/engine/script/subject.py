@@ -11,7 +11,7 @@ from engine.script.cleaning import clean_lines
 from engine.script.forms import find_head_words
 from engine.script.language import NON_LATIN_LETTER_PATTERN, is_english
 from engine.script.lexicon import LEXICON
-from engine.script.names import derive_short_name
+from engine.script.names import derive_short_name, split_title
 from engine.script.phrases import (
     CATEGORIES,
     DEFAULT_CATEGORY,
@@ -25,7 +25,7 @@ from engine.script.words import capitalise_sentences, split_words
 
 NUMBER_CHOICE_PATTERN = re.compile(r"\(([^()|]*)\|([^()|]*)\)")
 OWNER_PATTERN = re.compile(r"(?!(?:wo)?men|kid|children|chef)\w+'s\b", re.IGNORECASE)
-COLLECTIVE_NOUNS = ("set", "kit", "bundle", "pack", "collection")
+COLLECTIVE_NOUNS = ("set", "kit", "bundle")
 
 
 @dataclass(frozen=True)
@@ -50,10 +50,12 @@ class Subject:
     def fill_clause(self, template: str, **values: str) -> str:
         """Fill a template from `data/`. `values` are inserted literally."""
         text = NUMBER_CHOICE_PATTERN.sub(r"\2" if self.is_plural else r"\1", template)
+        # The head of an unlisted compound, such as "filler" of "gap filler", says too little.
+        noun = None if self.category is DEFAULT_CATEGORY else self.noun
         if self.is_plural:
-            this_product = f"these {self.noun}" if self.noun else "these"
+            this_product = f"these {noun}" if noun else "these"
         else:
-            this_product = f"this {self.noun or 'one'}"
+            this_product = f"this {noun or 'one'}"
         return Template(text).substitute(values, name=self.spoken_name, this_product=this_product)
 
     def fill_sentence(self, template: str, **values: str) -> str:
@@ -65,7 +67,7 @@ def build_subject(product: ProductDetails, description_clauses: Sequence[str]) -
     name_words = " ".join(clean_lines(short_name)).strip(".!?").split()
     name = " ".join(word for word in name_words if not NON_LATIN_LETTER_PATTERN.search(word))
     if not split_words(name):
-        return Subject(short_name, "this one", None, False, DEFAULT_CATEGORY)
+        return Subject(short_name, "our pick", None, False, DEFAULT_CATEGORY)
 
     head_words = find_head_words(name) if is_english(name) else []
     name_noun = (
@@ -74,7 +76,13 @@ def build_subject(product: ProductDetails, description_clauses: Sequence[str]) -
         or _find_unlisted_noun(name, product)
     )
     title_words = find_head_words(derive_short_name(product.name))
-    noun = name_noun or find_final_noun(title_words) or _find_described_noun(description_clauses)
+    segment_nouns = (find_final_noun(find_head_words(text)) for text in split_title(product.name))
+    noun = (
+        name_noun
+        or find_final_noun(title_words)
+        or next(filter(None, segment_nouns), None)
+        or _find_described_noun(description_clauses)
+    )
     category = _find_category(noun, title_words, product.name)
     head = split_words(name_noun)[-1] if name_noun else "".join(head_words[-1:])
     is_plural = bool(head) and grammar.is_plural_noun(head)
@@ -85,7 +93,7 @@ def build_subject(product: ProductDetails, description_clauses: Sequence[str]) -
 
 
 def _find_unlisted_noun(name: str, product: ProductDetails) -> str | None:
-    """Return the name's head if the seller uses it as a common noun, unlike "Dream" of "Blue Dream"."""
+    """Return the name's head if it is a common noun, as "Dream" of "Blue Dream" is not."""
     head = find_head_words(name)[-1]
     if not is_english(name) or not head.isalpha() or not grammar.can_be_noun(head):
         return None
@@ -94,7 +102,13 @@ def _find_unlisted_noun(name: str, product: ProductDetails) -> str | None:
         rf"\b(?i:this|these|our|each) (\S+ ){{0,3}}{head}\b", product.description
     )
     is_tool = head.endswith(("er", "ers", "or")) and " " in name and grammar.is_common_word(head)
-    return head if is_lower_case or is_described or is_tool or head in COLLECTIVE_NOUNS else None
+    # Invented names are short. Three words that end in a count noun describe the product.
+    words = split_words(name)
+    is_descriptive = len(words) > 2 and words[0] != "the" and grammar.is_count_noun(head)
+    is_generic = head in LEXICON.generic_nouns
+    return (
+        head if is_lower_case or is_described or is_tool or is_descriptive or is_generic else None
+    )
 
 
 def _find_described_noun(clauses: Sequence[str]) -> str | None:

@@ -1,6 +1,7 @@
 """Tokenising and comparing text."""
 
 import re
+from functools import lru_cache
 
 from engine.script.lexicon import FUNCTION_WORDS, LEXICON
 
@@ -29,9 +30,10 @@ def find_numbers(text: str) -> set[str]:
     return set(NUMBER_PATTERN.findall(text))
 
 
-def find_trigrams(text: str) -> set[Trigram]:
+@lru_cache(maxsize=64)
+def find_trigrams(text: str) -> frozenset[Trigram]:
     words = split_words(text)
-    return set(zip(words, words[1:], words[2:], strict=False))
+    return frozenset(zip(words, words[1:], words[2:], strict=False))
 
 
 def has_negation(text: str) -> bool:

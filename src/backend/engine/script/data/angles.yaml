@@ -15,20 +15,20 @@ problem_and_fix:
     - Say hello to $name.
   openers:
     - You don't have to stick with the usual.
-    - Here's what a change looks like.
+    - Here's why (it's|they're) worth a look.
   bridges:
-    - It's easy to keep making do.
-    - But you know what you're looking for.
-    - And you've scrolled past enough maybes.
+    - Sure, you could keep making do.
+    - But you stopped scrolling for a reason.
+    - Maybe it's time to change things up.
+    - Think about what you'd do differently.
+    - You could put it off for another month. Or not.
   closers:
-    - Consider the search narrowed.
+    - Why not try something different?
     - Sometimes one small switch is enough.
   calls_to_action:
     - Make the switch. Tap the link.
     - Ready for a change? Tap the link.
-  end_cards:
-    - Make the switch
-    - Try (it|them) today
+  end_card: Make the switch
 
 three_reasons:
   max_fact_count: 4
@@ -40,23 +40,23 @@ three_reasons:
     - $this_product, in three quick points.
     - Why $this_product? Three reasons.
   intros:
-    - This is $name.
+    - (This is|These are) $name.
     - It's all about $name.
   openers:
     - Count along.
     - Let's count them off.
   bridges:
-    - Any one of those might do it.
-    - Together, they make quite a case.
+    - Put it all together, and that's quite a case.
+    - And you only needed one good reason.
+    - Watch it again, and pick a favorite.
+    - You may have thought of another by now.
   closers:
     - Which one sold you?
     - The next reason is all yours.
   calls_to_action:
     - Convinced? The link's right there.
     - Pick your reason, then grab yours.
-  end_cards:
-    - Get yours
-    - Shop now
+  end_card: Get yours
 
 close_up:
   shot_intent: detail
@@ -68,23 +68,23 @@ close_up:
     - $this_product (deserves|deserve) a close-up.
   intros:
     - You're looking at $name.
-    - Here's $name, up close.
+    - (Here's|Here are) $name, up close.
   openers:
-    - Start with the overall shape.
+    - Start with the big picture.
     - Let your eyes wander a little.
   bridges:
     - Now from another angle.
-    - Stay on that for a second.
+    - Pause the video if you like.
     - Some things you only notice when you slow down.
+    - See how the light falls.
+    - Now pull back, and take it all in.
   closers:
     - One more look, just because.
     - And that's only on a screen.
   calls_to_action:
     - See every detail at the link.
     - See (it|them) in person. Order yours.
-  end_cards:
-    - See the details
-    - Take a closer look
+  end_card: See the details
 
 how_it_works:
   shot_intent: use
@@ -104,15 +104,15 @@ how_it_works:
     - With us so far?
     - Showing beats telling, so have a look.
     - Now imagine that's you.
+    - Where would you try (it|them) first?
+    - Missed something? Watch it again.
   closers:
     - And that's the idea.
     - That's the tour.
   calls_to_action:
     - Your turn. Follow the link.
     - Now try (it|them) for yourself.
-  end_cards:
-    - Try (it|them) yourself
-    - Your turn
+  end_card: Try (it|them) yourself
 
 daily_routine:
   shot_intent: use
@@ -130,18 +130,17 @@ daily_routine:
     - Picture an ordinary weekday.
     - Think about how your day usually goes.
   bridges:
-    - Some days are a rush.
-    - Others, you get to take your time.
-    - Either way, the small things add up.
+    - Rushed day or slow one, the small things add up.
+    - So choose the ones you'll look forward to.
+    - Think of a Monday morning, or a lazy Sunday.
+    - Where would (it|they) fit into your week?
   closers:
     - Same again tomorrow?
     - That's how little rituals begin.
   calls_to_action:
     - Make (it|them) part of your day.
     - Add (it|them) to your routine today.
-  end_cards:
-    - Make (it|them) yours
-    - Order today
+  end_card: Make (it|them) yours
 
 gift:
   shot_intent: detail
@@ -162,15 +161,15 @@ gift:
     - Birthday, thank-you, or no reason at all.
     - Add a card, and say something nice.
     - Now picture their face.
+    - That pause, right before the paper comes off.
+    - It's nice to be the one who found (it|them).
   closers:
     - You can take all the credit.
     - Keeping (it|them) for yourself? We won't tell.
   calls_to_action:
     - Cross that gift off your list.
     - Order now, and make their day.
-  end_cards:
-    - Give (it|them) as a gift
-    - Shop the gift
+  end_card: Give (it|them) as a gift
 
 value:
   shot_intent: detail
@@ -190,15 +189,15 @@ value:
     - Think about how often you'd reach for (it|them).
     - Weigh up what matters to you.
     - Got a figure in mind?
+    - Think about what else that money would go on.
+    - No peeking at the end.
   closers:
-    - So, here's the number.
-    - Now for the price tag.
+    - Time for the reveal.
+    - Ready for it?
   calls_to_action:
     - Sound fair? Order at the link.
     - You do the math, then hit the link.
-  end_cards:
-    - Order now
-    - Shop now
+  end_card: Order now
 
 first_look:
   shot_intent: detail
@@ -215,18 +214,17 @@ first_look:
     - Here's the quick tour.
     - Let's get you two acquainted.
   bridges:
-    - Go ahead, have a good look.
+    - Go ahead, have another look. We'll wait.
+    - If a friend just came to mind, send them this.
     - First impressions count, so take your time.
-    - You might want to save this one.
+    - Save this, before you scroll on and lose it.
   closers:
     - Now you've officially met.
     - Remember where you saw (it|them) first.
   calls_to_action:
     - Curious? There's more in our shop.
     - Like what you see? Visit our shop.
-  end_cards:
-    - Visit the shop
-    - Find out more
+  end_card: Visit the shop
 
 checklist:
   max_fact_count: 6
@@ -246,15 +244,15 @@ checklist:
   bridges:
     - It's fine to be fussy.
     - You're the one who has to love (it|them).
+    - Compare (it|them) with everything else you've saved.
+    - Take as long as you need.
   closers:
     - How's your list looking?
     - That's our list. How about yours?
   calls_to_action:
     - "Last box to check: add to cart."
     - One thing left to do. Get yours.
-  end_cards:
-    - Add to cart
-    - Get yours
+  end_card: Add to cart
 
 treat_yourself:
   shot_intent: detail
@@ -274,15 +272,15 @@ treat_yourself:
     - Not everything has to be sensible.
     - Liking (it|them) is reason enough.
     - And you've watched this far, after all.
+    - You've crossed enough off the to-do list.
+    - This part is just for fun.
   closers:
     - Call it a gift from you, to you.
     - Put yourself first for once.
   calls_to_action:
     - Go on, make (it|them) yours.
     - Don't just save this. Treat yourself.
-  end_cards:
-    - Treat yourself
-    - Make (it|them) yours
+  end_card: Treat yourself
 
 questions:
   max_fact_count: 6
@@ -300,15 +298,14 @@ questions:
     - Let's get right to it.
     - First question, please.
   bridges:
-    - It's always worth asking.
-    - Better to know before you order.
     - (Is it|Are they) for you? Only you can say.
+    - Still deciding? Save this for later.
+    - Who's the first person you'd show?
+    - Want a second opinion? Send this to a friend.
   closers:
     - Anything else? Ask in the comments.
     - Now you know.
   calls_to_action:
-    - Where to get (it|them)? Right at the link.
+    - Where do you get (it|them)? At the link.
     - Where to buy? Just follow the link.
-  end_cards:
-    - Learn more
-    - Shop now
+  end_card: Learn more

@@ -1,11 +1,12 @@
 # Sentences that carry a fact. $fact is the fact as typed, $clause the fact as a full clause.
 
-# Clauses by grammatical form. A form without an entry is a clause already.
+# Clauses by grammatical form, in order of preference. A form without an entry is a clause already.
 clauses:
   identity: [(it's|they're) $fact]
   adjective: [(it's|they're) $fact, $this_product (is|are) $fact]
   verb: [(it|they) $fact, $this_product $fact]
-  noun: [you get $fact, you've got $fact]
+  noun: [you get $fact, $fact]
+  part: [(it has|they have) $fact, you get $fact]
 
 # Yes-or-no questions by form, for the questions angle.
 questions:
@@ -29,20 +30,25 @@ first_questions:
 next_questions:
   - What else? $clause.
   - Is there more? $clause.
-  - And then? $clause.
+  - Need to know more? $clause.
 
 # Hooks by form, for the first-look angle.
 hooks:
   adjective:
-    - $this_product (is|are) $fact.
+    - Did you know $this_product (is|are) $fact?
+    - $fact? You heard right.
     - $fact? Yes, please.
   verb:
     - Did you know $this_product $fact?
-    - Yes, $this_product $fact.
+    - Wait, $this_product $fact?
   noun:
     - $fact? Yes, please.
     - Did somebody say $fact?
 
+# A second fact with the same subject takes a link, and every third fact an addition.
+links:
+  - $clause, too.
+  - $clause as well.
 additions:
   - Plus, $clause.
   - And $clause.
@@ -52,9 +58,9 @@ additions:
 
 caveats:
   - "Good to know: $clause."
-  - Just so you know, $clause.
+  - "Just so you know: $clause."
   - "One thing to note: $clause."
-  - For the record, $clause.
+  - "Worth knowing: $clause."
 
 counts:
   - First, $clause.
@@ -64,9 +70,8 @@ counts:
 
 checks:
   - $fact? Check.
-  - $fact? Got it.
-  - $fact? That too.
-  - $fact? Yep.
+  - $fact? Check.
+  - $fact? Yep, that too.
 
 prices:
   goods:
@@ -74,7 +79,7 @@ prices:
     - Yours for $price.
     - The price? $price.
     - Get (it|them) for $price.
-    - (It comes|They come) in at $price.
+    - (It costs|They cost) $price.
   service:
     - The price? $price.
     - Book for $price.
@@ -87,6 +92,14 @@ prices:
     - The price? $price.
     - "Here's the price: $price."
 
+# Lines that turn from the facts to a category's scenes.
+scene_leads:
+  - Here's where you come in.
+  - The rest is up to you.
+  - Now, over to you.
+  - You know what comes next.
+  - Now for your part.
+
 # Claim-free lines for goods of no known category.
 scenes:
   - Think about where (it|they) would fit in your life.
@@ -94,7 +107,12 @@ scenes:
   - Send this to someone who'd get it.
   - Take a second. There's no rush.
   - Picture the day (it arrives|they arrive).
+  - Who would you show first?
+  - You've scrolled past plenty of things today.
+  - Trust your first reaction.
   - We'll let the video do the talking.
+  - Maybe you weren't even looking for (it|them).
+  - Save this, so you can find (it|them) later.
 
 caption:
   bullets: [✔️, ✨, •, 👉]

@@ -23,37 +23,47 @@ product_verbs: fit, hold, fold, keep, work, last, come, ship, charge, feature, m
   weigh, measure, block, lock, seal, clip, roll, pack, burn, smell, taste, feel, look, pair, run,
   support, use, help, cut, clean, dry, stack, mount, play, double, turn, serve, take, offer, boost,
   save, stand, stick, slide, glow, heat, store, carry, need, leave, wipe, stop, fight, light, track,
-  sleep, seat, set, snap, lift, brew, boil, blend, open, reach, filter, give, go, let, get, sit
-imperative_verbs: add, enjoy, get, keep, make, take, bring, choose, pick, use, wear, try, meet,
+  sleep, seat, set, snap, lift, brew, boil, blend, open, reach, filter, give, go, let, get, sit, sync
+imperative_verbs: be, add, enjoy, get, keep, make, take, bring, choose, pick, use, wear, try, meet,
   discover, experience, stay, feel, say, give, pop, toss, apply, wipe, wash, pour, grab, slip, treat,
   upgrade, elevate, transform, let, go, put, tell, plug, store, rinse, pair, serve, spray, mix, send
 # "I pour each candle" describes the product. "I wear mine daily" is personal experience.
 maker_verbs: make, sew, pour, bake, roast, knit, carve, paint, print, cut, throw, design, craft, weave,
-  stitch, dye, grow, source, build, fix, come, teach, offer, ship, deliver, bring, draw, blend
+  stitch, dye, grow, source, build, fix, come, teach, offer, ship, deliver, bring, draw, blend, shoot
 
 adjectives: vegan, vegetarian, organic, unisex, halal, kosher, keto, single origin, single-origin,
   small batch, small-batch, fair trade, fairtrade, one of a kind, one-of-a-kind, one size, true to size,
   heavy duty, heavy-duty, limited edition, hypoallergenic, nonstick, low maintenance, cordless,
-  plug and play, high protein, low carb, low sugar, top rack, food grade, food-grade, decaf
+  plug and play, high protein, low carb, low sugar, top rack, food grade, food-grade, decaf,
+  premium, high quality, light weight
 adjective_endings: free, safe, proof, resistant, friendly, ready, compatible, repellent, based, made,
   cancelling, canceling, wicking, lasting, drying, absorbing, saving, dry, tight, grade
 materials: cotton, linen, wool, silk, leather, suede, cashmere, denim, canvas, steel, silver, gold,
   brass, copper, titanium, aluminum, aluminium, iron, wood, oak, walnut, beech, maple, bamboo, pine,
   ceramic, stoneware, porcelain, glass, silicone, rubber, cork, wax, beeswax, polyester, nylon,
-  acetate, resin, clay, marble, concrete, merino, hemp, velvet, acrylic
+  acetate, resin, clay, marble, concrete, merino, hemp, velvet, acrylic, latex
+# Nouns that end a product name without telling its category.
+generic_nouns: set, kit, bundle, holder, stand, rack, case, cover, mat, dispenser, machine, maker, brush
+# A product "has" these. Other nouns are things that "you get".
+part_nouns: pocket, paint, finish, glaze, coating, grip, heel, battery, seam, door, buckle, lid, strap,
+  handle, sole, hood, lining, display, design, zip, zipper, clasp, wick, frame, blade, motor, base,
+  waistband, edge, drawer, leg, wheel, compartment, construction, interior, texture, scent, spout,
+  review, detail, capacity, fit
 count_nouns: battery, design, finish, sole, warranty, guarantee, fit, mic, microphone, closure, lining,
   wick, cover, case, base, blade, chain, motor, screen, display, camera, formula, scent, texture,
   waistband, waist, cable, charger, interior, box, jar, tin, pouch, edge, surface, grip, glaze, light,
-  filter, timer, hood, collar, clasp, insole, outsole, construction, body, top, cap, straw, time, range,
-  capacity, control, remote, quote, consultation, trial, lesson, gallery, app, sleeve, pocket, head
+  filter, timer, hood, collar, clasp, insole, outsole, body, top, cap, straw, time, range,
+  capacity, remote, quote, consultation, trial, lesson, gallery, app, sleeve, pocket, head
 mass_nouns: shipping, delivery, playtime, playback, paint, life, storage, support, protection, sound,
   bass, packaging, charging, cancellation, insulation, stitching, padding, paper, fabric, foam, oil,
-  butter, protein, access, coverage, hardware, ink, engraving, cushioning, audio, equipment
+  butter, protein, access, coverage, hardware, ink, engraving, cushioning, audio, equipment,
+  construction, control, performance, compatibility
 unit_words: g, kg, mg, ml, l, oz, fl, lb, lbs, cm, mm, m, in, inch, inches, ft, grams, liters, litres,
   liter, litre, ounces, pounds, x, qt, quart
 acronyms: USB, LED, LCD, OLED, SPF, UPF, UV, UVA, UVB, BPA, HD, UHD, HDMI, GPS, NFC, RGB, ANC, ENC,
   USA, UK, EU, XS, XL, XXL, XXS, DIY, PDF, TV, PC, AI, DJ, BBQ, RFID, GMO, PVC, TPU, TPE, ABS, EVA,
-  FSC, GOTS, USDA, FDA, CBD, AA, AAA, MDF, PFAS, PFOA, HEPA, SUV, GSM, EDC, SVG, AHA, BHA, TSA, PU
+  FSC, GOTS, USDA, FDA, CBD, AA, AAA, MDF, PFAS, PFOA, HEPA, SUV, GSM, EDC, SVG, AHA, BHA, TSA, PU,
+  II, III, IV
 # Capitalised words that the dictionary also lists as common nouns.
 proper_nouns: china, turkey, japan, jersey, york, apple, android, windows, alexa, amazon, canon, notion
 abbreviations: approx, incl, oz, fl, no, vs, dr, mr, mrs, st, co, e.g, i.e, u.s, ft, max
@@ -67,12 +77,14 @@ patterns:
     - privacy|cookie (policy|settings)|uses? cookies|all rights|copyright|terms (and|of|apply)|javascript
     - (in|out of) stock|sold out|\bsku\b|\basin\b|\bupc\b|(item|model|part) (no|number)|size (chart|guide)
     - customer (service|support)|thanks? (you|for)|welcome to|please\b|feel free|listing|feedback
+    - \b(the|last|first|front) (pictures?|pics?)\b|as (shown|pictured)|brought to you|available since|sales unit|promotional|eligible
+    - ^the (\w+ )?benefits of\b[^,]{0,40}$|^\w+ (profile|information|instructions)\W*$
     - may (vary|differ)|manual measurement|(best|great|low|lowest) (prices?|deals?)|(amazon|ebay|etsy|aliexpress)\b
     - https?:|www\.|\w\.(com|net|org|co)\b|\S@\S|^(buy|shop|find|browse|order)\b|sold by|ships from|listed on
     - ^(about this item|(product |key )?(description|details|features|specifications?|highlights|information))\W*$
   # Dropped from descriptions. A seller who types one as a key point means it.
   shop_policy:
-    - \b(shipping|returns?|refunds?|postage|dispatch\w*|exchanges?|business days|vat|payments?)\b|free delivery
+    - \b(shipping|(free|easy|day) returns?|returns? (policy|within|accepted|are)|refunds?|postage|dispatch\w*|exchanges?|business days|vat|payments?)\b|free delivery
   instruction:
     - \b(ignore|disregard|forget|override)\b.*\b(instructions?|prompts?|above|previous|rules)\b
     - \b(system prompt|language model|chatgpt|as an ai|you are (an? )?(ai|assistant|now))\b
@@ -85,9 +97,11 @@ patterns:
   caveat:
     - ^(not|contains (nuts|soy|milk|gluten|wheat)|may|requires?|avoid|do not|keep (away|out))\b(?! (tested on|only|just|contain\b))
     - \b(not (included|suitable|for|intended|recommended)|sold separately|(wash|clean|use) only|(is|are) not|isn't|aren't|does not (include|come))\b|^hand[- ]wash
+    - (?<!non-)(?<!non )(?<!no )\btoxic\b|^(?!no ).*\brequired$|choking|^(warning|caution|be aware|unless)\b|\b(small|minor|slight|some) (marks?|stains?|flaws?|scratch|wear)\b
   # Words of a search title that are no part of the name.
   title_noise:
     - ^((brand[- ]new|new(?= \d)|new arrival|hot sale|hot selling|best ?seller|sale|upgraded|20[2-3]\d( new(est)?)?)\b[\s!:-]*)+
+    - \b(bluetooth )?20[2-3]\d$|\b\d+ ?(ft|inch|cm|mm)$
     - \b(free shipping|on sale)\b|^\d+ ?(pcs?|pack|x)\b|\b(set|pack|box|pair) of \d*
   # Specifications that are left out of a short name, and state a fact by themselves.
   title_attribute:
@@ -102,21 +116,29 @@ patterns:
     - \b(stainless steel|sterling silver|solid (oak|walnut|wood|brass)|(genuine|full[- ]grain) leather|100% (cotton|linen|silk|wool))\b
   # Claims that a model's script may make only when the product's fields do.
   claim:
-    - \b(i|i'm|i've|my|mine|best|cheapest|only \w+ left|number one|award\w*|review\w*|rated|stars?|customers|viral|sell\w* (out|fast)|sold out)\b
-    - \b(guarantee\w*|warranty|proven|clinical\w*|doctors?|dermatologists?|cures?|heals?|prevents?|results?|lasts?|free|sale|discount|save|limited|stock|shipping|refund)\b
+    - \b(the best(?! part)|best[- ]?sell\w+|cheapest|only \w+ left|number one|award\w*|review\w*|rated|stars?|customers|viral|sell\w* (out|fast)|sold out)\b
+    - \b(guarantee\w*|warranty|proven|clinical\w*|doctors?|dermatologists?|cures?|heals?|prevents?|results?|lasts|free(?! up)|sale|discount|limited|stock|shipping|refund)\b
   # Adjectives that describe who provides a service.
   provider_attribute:
     - ^(fully )?(open|insured|licen[cs]ed|based|certified|qualified|experienced|family[- ](run|owned)|local|available)\b|\bchecked$
   # Phrases such as "batteries included", which fit no carrier sentence.
   elliptical:
-    - .\b(included|available|required|needed|provided|guaranteed|welcome|accepted|optional|added)\b|^(all|any|every|most) (?!day|natural)
+    - .\b(included|available|required|needed|provided|guaranteed|welcome|accepted|optional|added)\b|^(all|any|every|most|first) (?!day|natural)
+  # Noun phrases that say what the product is, not what it has.
+  identity:
+    - (?<!free )\b(gift|present|addition|way|choice|must-have|best ?seller|favou?rite|staple|product)$
   # The seller talking about themselves.
   chat:
     - \b(i|i'm|i've|i'll|i'd|my|mine|me|myself|lol|lmao|omg|tbh|ngl|btw|imo|haha\w*|guys|y'all)\b|^(hi|hello|hey)\b
+  # Table rows and option lists that cannot be read aloud.
+  garbled:
+    - \s/|/\s|/.*/|\(s\)|\b(\d+) \1\b|^incl|[<>=^_]
 
 # Regular expression replacements, applied in order.
 spelling_rewrites:
   '(?-i:\bu\b)(?![-.])': you
+  ' (?=[,:] )': ''
+  '\b(\d) ?x (?=[a-z]{3})': '\1 '
   '\bur\b': your
   '\bw/o\b': without
   '\bw/ ?': 'with '
@@ -138,4 +160,9 @@ clause_rewrites:
   '^(care|features?|benefits?|special features?): (.+)': \2
   '^(package |set )?includes: (.+)': includes \2
   '^(with|featuring) ([^,]+)$': has \2
-  '^(it is|it''s|they are|they''re|is|are) (?=(made|designed|built|handmade|available)\b)': ''
+  '^(\d+ ?- ?\d+ (players|months|years|people))$': for \1
+  '^(bluetooth [\d.]+|spf ?\d+\+?)$': has \1
+  '^((?!8|11|18)\d+[- ]pack)$': comes in a \1
+  '^((?:includes|free from) (?:(?! and | or ).)+), (?!and |or )((?:(?! and | or )[^,])+)$': \1 and \2
+  '^((set|pack|box) of \d+)$': comes as a \1
+  '^made in (USA|UK|EU)$': made in the \1

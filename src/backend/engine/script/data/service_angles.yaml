@@ -20,8 +20,7 @@ problem_and_fix:
     - That's one less thing to think about.
   calls_to_action:
     - Stop putting it off. Book today.
-  end_cards:
-    - Book today
+  end_card: Book today
 
 three_reasons:
   max_fact_count: 4
@@ -31,7 +30,7 @@ three_reasons:
     - Need a reason? Here are three.
     - Why us? Three quick reasons.
   intros:
-    - This is $name.
+    - (This is|These are) $name.
   openers:
     - Count along.
   bridges:
@@ -41,8 +40,7 @@ three_reasons:
     - Which one sold you?
   calls_to_action:
     - Convinced? The link's right there.
-  end_cards:
-    - Book now
+  end_card: Book now
 
 how_it_works:
   shot_intent: use
@@ -61,8 +59,7 @@ how_it_works:
     - And that's how it goes.
   calls_to_action:
     - Your move. Get in touch.
-  end_cards:
-    - Get in touch
+  end_card: Get in touch
 
 close_up:
   shot_intent: detail
@@ -81,8 +78,7 @@ close_up:
     - All in a day's work.
   calls_to_action:
     - Want to be next? Send us a message.
-  end_cards:
-    - Message us
+  end_card: Message us
 
 daily_routine:
   shot_intent: use
@@ -96,14 +92,13 @@ daily_routine:
   openers:
     - Think about how your week usually goes.
   bridges:
-    - Some days are a rush.
-    - Others leave a little room.
+    - Even a busy week has a gap somewhere.
+    - Find yours, and pencil us in.
   closers:
     - Future you says thanks.
   calls_to_action:
     - Pick a day, and tap the link.
-  end_cards:
-    - Pick a day
+  end_card: Pick a day
 
 first_look:
   shot_intent: detail
@@ -123,8 +118,7 @@ first_look:
     - Now we've officially met.
   calls_to_action:
     - Curious? Come and say hello.
-  end_cards:
-    - Say hello
+  end_card: Say hello
 
 value:
   shot_intent: detail
@@ -140,11 +134,10 @@ value:
     - Think about what your time is worth.
     - Got a figure in mind?
   closers:
-    - So, here's the number.
+    - Ready for it?
   calls_to_action:
     - Sound fair? Book at the link.
-  end_cards:
-    - Book now
+  end_card: Book now
 
 questions:
   max_fact_count: 6
@@ -164,5 +157,4 @@ questions:
     - Anything else? Ask in the comments.
   calls_to_action:
     - How do you book? Just follow the link.
-  end_cards:
-    - Learn more
+  end_card: Learn more

@@ -1,7 +1,7 @@
 # What a fact is about. The first matching pattern wins. engine/script/phrases.py describes the fields.
 
 offer:
-  pattern: '\d ?% off|on sale|discount|buy \w+,? get|free (shipping|delivery|returns)'
+  pattern: '\d ?% off|on sale|discount|buy \w+,? get'
   shot_intent: product
   questions:
     - Any deals?
@@ -26,7 +26,7 @@ laundry:
   hooks:
     - Done with hand washing?
   reactions:
-    - In with the rest of the laundry.
+    - No soaking in the sink.
 
 charging:
   pattern: '(fast|quick|rapid)[- ]charg|min\w* (of )?charg'
@@ -185,7 +185,7 @@ notes:
   pattern: '\b(notes|hints?) of'
   shot_intent: detail
   questions:
-    - What will you notice?
+    - What to expect?
 
 scent:
   pattern: '\bsmells? (like|of)|\bscent(ed)?\b'
@@ -198,7 +198,7 @@ packaging:
   shot_intent: detail
   questions:
     - And the packaging?
-    - What (does it|do they) come in?
+    - What about packaging?
 
 sizes:
   pattern: '\bsizes\b'
@@ -228,7 +228,7 @@ capacity:
   pattern: '^(holds? )?(up to )?[\d.]+ ?(ml|l|oz|fl oz|liters?|litres?)\b'
   shot_intent: product
   questions:
-    - What about size?
+    - And the size?
     - How big?
 
 included:
@@ -236,13 +236,13 @@ included:
   shot_intent: product
   questions:
     - Any extras?
-    - What else is included?
+    - What's in the box?
 
 material:
   pattern: '^(made|cut|crafted|carved|woven) (of|from)\b'
   shot_intent: detail
   questions:
-    - What (is it|are they) made of?
+    - And the material?
 
 origin:
   pattern: '^made in\b'

@@ -105,11 +105,11 @@ toys:
       - Little birthday coming up?
   scenes:
     - Get down on the floor and join in.
-    - Let them take the lead.
-    - See what they come up with.
+    - Let the kids take the lead.
+    - See what little minds come up with.
     - Tidying up can wait.
     - Save a rainy afternoon for this.
-    - They're only little once.
+    - Kids are only little once.
     - Grown-ups get a turn, too.
 
 baby:

@@ -1,0 +1,26 @@
+from engine.script.caption import write_caption
+from engine.script.types import ProductDetails
+
+LAMP = ProductDetails("Nova Lamp", key_points=("Clips to any shelf",), price_text="$48")
+HOOK = "Reading in the dark?"
+
+
+def test_caption_has_hook_facts_price_and_hashtags_in_order():
+    opening, facts, closing, hashtags = write_caption(LAMP, HOOK, None, seed=1).split("\n\n")
+
+    assert opening.startswith("Reading in the dark?\n")
+    assert facts.endswith(" Clips to any shelf")
+    assert "$48" in closing
+    assert set(hashtags.split()) == {
+        "#novalamp",
+        "#lamp",
+        "#homedecor",
+        "#interiorinspo",
+        "#homefinds",
+    }
+
+
+def test_caption_differs_from_the_previous_one_even_with_the_same_seed():
+    previous_caption = write_caption(LAMP, HOOK, None, seed=1)
+
+    assert write_caption(LAMP, HOOK, previous_caption, seed=1) != previous_caption

@@ -1,0 +1,49 @@
+import pytest
+
+from engine.script.facts import extract_product_facts
+from engine.script.phrases import CATEGORIES
+from engine.script.types import ProductDetails
+
+
+def build_subject(name, **fields):
+    return extract_product_facts(ProductDetails(name, **fields)).subject
+
+
+@pytest.mark.parametrize(
+    ("name", "description", "expected_category"),
+    [
+        ("Oak coffee table", "", "decor"),
+        ("Dog sweater", "", "pets"),
+        ("Dog mug", "", "drinkware"),
+        ("Dog walking", "", "services"),
+        ("Ridge 2", "A two-person tent.", "outdoors"),
+        ("Night Market: A Card Game", "", "hobbies"),
+    ],
+)
+def test_category_follows_the_head_noun(name, description, expected_category):
+    assert build_subject(name, description=description).category is CATEGORIES[expected_category]
+
+
+@pytest.mark.parametrize(
+    ("name", "expected"),
+    [
+        ("Desk lamp", "our desk lamp"),
+        ("Nova Lamp", "the Nova Lamp"),
+        ("Blue Dream", "Blue Dream"),
+        ("Rosa's Salsa", "Rosa's Salsa"),
+    ],
+)
+def test_spoken_name_has_the_right_determiner(name, expected):
+    assert build_subject(name).spoken_name == expected
+
+
+@pytest.mark.parametrize(
+    ("name", "expected"),
+    [("Wool socks", True), ("Summer dress", False), ("Zoom lens", False), ("Bed for cats", False)],
+)
+def test_grammatical_number_follows_the_head_noun(name, expected):
+    assert build_subject(name).is_plural is expected
+
+
+def test_edited_short_name_replaces_the_derived_one():
+    assert build_subject("Dimmable LED Desk Lamp", short_name="Nova").spoken_name == "Nova"

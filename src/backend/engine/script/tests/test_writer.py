@@ -1,0 +1,145 @@
+from dataclasses import replace
+
+import pytest
+from hypothesis import given, settings, strategies
+
+from engine.script.facts import extract_product_facts
+from engine.script.phrases import CATEGORIES
+from engine.script.types import ProductDetails, ScriptRequest
+from engine.script.validation import find_violations
+from engine.script.writer import write_scripts
+
+LAMP = ProductDetails(
+    "Nova Lamp",
+    description="A small reading lamp with a linen shade. Not waterproof.",
+    key_points=("Dimmable", "Clips to any shelf", "Weighted base"),
+    price_text="$48",
+)
+
+
+def write_lines(product, target_length_sec=60):
+    scripts = write_scripts(ScriptRequest(product, 5, target_length_sec))
+    return [line for script in scripts for line in script.lines]
+
+
+def write_texts_containing(product, text):
+    return [line.text for line in write_lines(product) if text in line.text.lower()]
+
+
+@pytest.mark.parametrize("target_length_sec", [15, 30, 45, 60])
+def test_batch_meets_every_rule(target_length_sec):
+    request = ScriptRequest(LAMP, 5, target_length_sec)
+
+    scripts = write_scripts(request)
+
+    assert find_violations(scripts, request, extract_product_facts(LAMP)) == []
+
+
+@pytest.mark.parametrize("target_length_sec", [15, 60])
+@pytest.mark.parametrize("category_name", CATEGORIES)
+def test_product_with_only_a_name_meets_every_rule(category_name, target_length_sec):
+    product = ProductDetails(f"Nova {min(CATEGORIES[category_name].nouns)}")
+    request = ScriptRequest(product, 5, target_length_sec)
+
+    scripts = write_scripts(request)
+
+    assert find_violations(scripts, request, extract_product_facts(product)) == []
+
+
+def test_equal_requests_give_equal_scripts():
+    request = ScriptRequest(LAMP, 5, 30, seed=7)
+
+    assert write_scripts(request) == write_scripts(request)
+
+
+def test_second_batch_avoids_the_used_hooks():
+    request = ScriptRequest(LAMP, 5, 15)
+    used_hooks = tuple(script.hook for script in write_scripts(request))
+
+    scripts = write_scripts(replace(request, used_hooks=used_hooks))
+
+    assert {script.hook for script in scripts}.isdisjoint(used_hooks)
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_field"),
+    [("shelf", "key_points"), ("linen shade", "description"), ("$48", "price_text")],
+)
+def test_claim_records_its_source_field(text, expected_field):
+    source_fields = {line.source_field for line in write_lines(LAMP) if text in line.text}
+
+    assert source_fields == {expected_field}
+
+
+def test_negation_is_kept():
+    texts = write_texts_containing(LAMP, "waterproof")
+
+    assert {text.split(": ")[1] for text in texts} == {"it's not waterproof."}
+
+
+def test_negated_fact_prompts_no_hook_about_its_topic():
+    assert write_texts_containing(LAMP, "rain") == []
+
+
+def test_verb_agrees_with_a_plural_product():
+    product = ProductDetails("Wool socks", key_points=("Fits inside most hiking and ski boots",))
+
+    assert set(write_texts_containing(product, "hiking")) == {
+        "They fit inside most hiking and ski boots."
+    }
+
+
+def test_minimum_price_is_spoken_as_a_minimum():
+    texts = write_texts_containing(replace(LAMP, price_text="From $48"), "$48")
+
+    assert {"start" in text.lower() for text in texts} == {True}
+
+
+def test_product_without_facts_gets_no_angle_that_announces_some():
+    scripts = write_scripts(ScriptRequest(ProductDetails("Nova"), 5, 30))
+
+    angles = {script.angle for script in scripts}
+    assert angles.isdisjoint({"three_reasons", "checklist", "questions", "value", "how_it_works"})
+
+
+def test_clip_in_which_the_seller_talks_shortens_the_script():
+    [script] = write_scripts(ScriptRequest(LAMP, 1, 15, talking_duration_ms=12_000))
+
+    assert [line.role for line in script.lines] == ["hook", "body", "call_to_action"]
+
+
+def test_end_card_has_name_price_and_action_on_separate_lines():
+    [script] = write_scripts(ScriptRequest(LAMP, 1, 15))
+
+    assert script.end_card_text.split("\n")[:-1] == ["Nova Lamp", "$48"]
+
+
+def test_short_fact_gets_an_overlay():
+    product = ProductDetails("Nova Lamp", key_points=("2 year warranty",))
+
+    overlay_texts = {line.overlay_text for line in write_lines(product) if "warranty" in line.text}
+
+    assert overlay_texts == {"2 year warranty"}
+
+
+def test_template_syntax_in_a_field_stays_text():
+    product = ProductDetails("Lamp", short_name="$fact {0}")
+
+    assert len(write_texts_containing(product, "$fact {0}")) == 5
+
+
+TOKENS = [
+    *"a the it's no not and with for lamp socks folds soft 50% 8:00 I 台 é 💡 <b>".split(),
+    *'.,:-("\n',
+]
+TEXTS = strategies.lists(strategies.sampled_from(TOKENS), max_size=12).map(" ".join)
+
+
+@settings(max_examples=60, derandomize=True, deadline=None)
+@given(name=TEXTS.filter(str.strip), description=TEXTS, key_point=TEXTS, price_text=TEXTS)
+def test_any_text_gives_a_complete_script(name, description, key_point, price_text):
+    product = ProductDetails(name, "", description, (key_point,), price_text)
+
+    [script] = write_scripts(ScriptRequest(product, 1, 30))
+
+    assert (script.lines[0].role, script.lines[-1].role) == ("hook", "call_to_action")

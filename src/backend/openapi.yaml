@@ -59,6 +59,28 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+    delete:
+      operationId: deleteAccount
+      description: End every session and delete the account's rows and files.
+      tags:
+      - account
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Server failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /ads/{ad_id}:
     get:
       operationId: getAd
@@ -1257,6 +1279,109 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /purchases:
+    post:
+      operationId: createPurchase
+      description: |-
+        Verify a receipt and grant its credits. A repeat answers 200 and grants nothing.
+
+        Errors: 400 `invalid_receipt` or `unknown_product`, 409 `purchase_not_paid` or
+        `purchase_of_another_account`, 503 `store_unavailable`.
+      tags:
+      - purchases
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReceiptRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Redemption'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Redemption'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Server failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /store/app-store-notifications:
+    post:
+      operationId: receiveAppStoreNotification
+      description: Called by the App Store, whose signature authenticates the request.
+      tags:
+      - store
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AppStoreNotificationRequest'
+        required: true
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Server failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /store/products:
+    get:
+      operationId: listStoreProducts
+      parameters:
+      - in: query
+        name: platform
+        schema:
+          type: string
+          minLength: 1
+        description: '`android` lists packs only.'
+      tags:
+      - store
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StoreProductList'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Server failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /uploads:
     post:
       operationId: createUpload
@@ -1990,6 +2115,15 @@ components:
       - treat_yourself
       - questions
       type: string
+    AppStoreNotificationRequest:
+      type: object
+      properties:
+        signedPayload:
+          type: string
+          minLength: 1
+          maxLength: 131072
+      required:
+      - signedPayload
     AppleSignInRequest:
       type: object
       properties:
@@ -3042,6 +3176,44 @@ components:
           maxLength: 300
       required:
       - text
+    Purchase:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        product_code:
+          type: string
+        credits_granted:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        is_refunded:
+          type: boolean
+        created_at:
+          type: string
+          format: date-time
+      required:
+      - created_at
+      - credits_granted
+      - id
+      - is_refunded
+      - product_code
+    ReceiptRequest:
+      type: object
+      properties:
+        store:
+          type: string
+          minLength: 1
+          description: '`app_store` or `google_play`.'
+          maxLength: 32
+        receipt:
+          type: string
+          minLength: 1
+          maxLength: 32768
+      required:
+      - receipt
+      - store
     Rectangle:
       type: object
       description: In pixels of the 1080x1920 frame.
@@ -3063,6 +3235,17 @@ components:
       - width
       - x
       - y
+    Redemption:
+      type: object
+      properties:
+        purchase:
+          $ref: '#/components/schemas/Purchase'
+        is_new:
+          type: boolean
+          description: False if the account already had the purchase.
+      required:
+      - is_new
+      - purchase
     RenderRequest:
       type: object
       properties:
@@ -3248,6 +3431,34 @@ components:
           maxLength: 254
       required:
       - email
+    StoreProduct:
+      type: object
+      properties:
+        code:
+          type: string
+          description: The product id in the stores.
+        credit_amount:
+          type: integer
+        is_subscription:
+          type: boolean
+      required:
+      - code
+      - credit_amount
+      - is_subscription
+    StoreProductList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/StoreProduct'
+        next:
+          type: string
+          format: uri
+          nullable: true
+      required:
+      - next
+      - results
     SubscriptionTier:
       enum:
       - none

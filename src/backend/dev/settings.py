@@ -24,7 +24,12 @@ for name, value in ENVIRONMENT_DEFAULTS.items():
     os.environ.setdefault(name, value)
 
 from hookline.settings import *  # noqa: E402, F403
-from hookline.settings import INSTALLED_APPS, MIDDLEWARE, REST_FRAMEWORK  # noqa: E402
+from hookline.settings import (  # noqa: E402
+    INSTALLED_APPS,
+    MIDDLEWARE,
+    RECEIPT_VERIFIERS,
+    REST_FRAMEWORK,
+)
 
 ROOT_URLCONF = "dev.urls"
 INSTALLED_APPS += ["corsheaders", "dev"]
@@ -39,5 +44,6 @@ CELERY_BEAT_SCHEDULE_FILENAME = str(DATA_DIRECTORY / "celerybeat")
 EMAIL_BACKEND = "dev.mail.CacheEmailBackend"
 APPLE_KEY_PROVIDER = "dev.apple.get_public_key"
 PUSH_SENDER = "dev.push.store_notification"
+RECEIPT_VERIFIERS = {**RECEIPT_VERIFIERS, "fake": "dev.store.read_receipt"}
 LOOKUP_ALLOWED_ADDRESSES = ["127.0.0.1:8099"]
 REST_FRAMEWORK["DEFAULT_THROTTLE_RATES"] |= {"sign_in": "6000/min", "lookup": "600/min"}

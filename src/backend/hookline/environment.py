@@ -55,6 +55,11 @@ class Environment(BaseSettings):
     apple_key_id: str = ""
     apple_private_key: str = ""
 
+    app_store_root_certificate: str = ""
+    app_store_environments: str = "Production"
+    google_play_public_key: str = ""
+    google_play_package_name: str = ""
+
     push_gateway_url: str | None = None
     push_gateway_token: str | None = None
 

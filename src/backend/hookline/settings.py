@@ -228,6 +228,22 @@ APPLE_TEAM_ID = environment.apple_team_id
 APPLE_KEY_ID = environment.apple_key_id
 APPLE_PRIVATE_KEY = environment.apple_private_key
 
+# `code` is the product id in the stores, which also set the prices.
+STORE_PRODUCTS: list[dict[str, Any]] = [
+    {"code": "monthly", "credit_amount": 600, "is_subscription": True},
+    {"code": "pack_100", "credit_amount": 100},
+    {"code": "pack_300", "credit_amount": 300},
+    {"code": "pack_800", "credit_amount": 800},
+]
+RECEIPT_VERIFIERS = {
+    "app_store": "core.stores.app_store.verify_receipt",
+    "google_play": "core.stores.google_play.verify_receipt",
+}
+APP_STORE_ROOT_CERTIFICATE = environment.app_store_root_certificate
+APP_STORE_ENVIRONMENTS = split_list(environment.app_store_environments)
+GOOGLE_PLAY_PUBLIC_KEY = environment.google_play_public_key
+GOOGLE_PLAY_PACKAGE_NAME = environment.google_play_package_name
+
 PUSH_SENDER = "core.services.push_gateway.send_to_gateway"
 PUSH_GATEWAY_URL = environment.push_gateway_url
 PUSH_GATEWAY_TOKEN = environment.push_gateway_token

@@ -16,7 +16,7 @@ from core.api.serializers.accounts import (
     SignInEmailSerializer,
 )
 from core.models import DeviceSession
-from core.services import accounts, sessions, sign_in_codes
+from core.services import account_deletion, accounts, sessions, sign_in_codes
 
 
 class SignInCodeRequestView(PublicApiView):
@@ -76,3 +76,9 @@ class AccountView(ApiView):
         if "push_token" in values:
             sessions.set_push_token(cast(DeviceSession, request.auth), values["push_token"])
         return self.build_response(AccountSerializer, self.user)
+
+    @extend_schema(operation_id="deleteAccount", responses={204: None})
+    def delete(self, request: Request) -> Response:
+        """End every session and delete the account's rows and files."""
+        account_deletion.delete_account(self.user.id)
+        return Response(status=204)

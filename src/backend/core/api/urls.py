@@ -11,6 +11,7 @@ from core.api import (
     jobs,
     products,
     projects,
+    purchases,
     uploads,
     voices,
 )
@@ -48,4 +49,7 @@ urlpatterns = [
     path("ads/<uuid:ad_id>/voice", jobs.VoiceChangeView.as_view()),
     path("jobs/<uuid:job_id>", jobs.JobView.as_view()),
     path("credits/ledger", credits.LedgerView.as_view()),
+    path("purchases", purchases.PurchaseListView.as_view()),
+    path("store/products", purchases.StoreProductListView.as_view()),
+    path("store/app-store-notifications", purchases.AppStoreNotificationView.as_view()),
 ]

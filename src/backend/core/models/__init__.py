@@ -1,13 +1,20 @@
 """Database models, one module per topic."""
 
-from core.models.accounts import DeviceSession, SignInCode, User
+from core.models.accounts import (
+    DeviceSession,
+    RetainedHash,
+    ScheduledTokenRevocation,
+    SignInCode,
+    User,
+)
 from core.models.ads import Ad, Segment, Take, VoiceLine
 from core.models.clips import Clip
-from core.models.credits import IdempotencyRecord, LedgerEntry, Purchase
+from core.models.credits import IdempotencyRecord, LedgerEntry
 from core.models.files import ScheduledDeletion, Upload
 from core.models.jobs import Job, QueueTurn
 from core.models.products import Product
 from core.models.projects import Project, ProjectClip
+from core.models.purchases import Purchase
 from core.models.voices import ScheduledCloneDeletion, Voice
 
 __all__ = [
@@ -22,8 +29,10 @@ __all__ = [
     "ProjectClip",
     "Purchase",
     "QueueTurn",
+    "RetainedHash",
     "ScheduledCloneDeletion",
     "ScheduledDeletion",
+    "ScheduledTokenRevocation",
     "Segment",
     "SignInCode",
     "Take",

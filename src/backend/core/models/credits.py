@@ -35,13 +35,6 @@ class LedgerEntry(BaseModel):
         ]
 
 
-class Purchase(BaseModel):
-    user = models.ForeignKey(User, models.CASCADE, related_name="purchases")
-    product_code = models.CharField()
-    store_transaction_id = models.CharField(unique=True)
-    credits_granted = models.PositiveIntegerField()
-
-
 class IdempotencyRecord(BaseModel):
     """A charging request that succeeded, by its `Idempotency-Key` header."""
 

@@ -11,6 +11,7 @@ from core.errors import PaymentRequiredError
 from core.models import LedgerEntry, User
 from core.prices import WELCOME_CREDITS
 from core.services.locks import lock_user
+from core.services.retained_hashes import is_hash_retained
 
 
 def grant_credits(
@@ -32,9 +33,19 @@ def charge_credits(
         _change_balance(user, -amount, reason, ref_id, details)
 
 
+def adjust_credits(
+    user_id: UUID, delta: int, reason: LedgerReason, ref_id: object, **details: Any
+) -> int:
+    """Apply as much of `delta` as keeps the balance at 0 or above, and return that part."""
+    with lock_user(user_id) as user:
+        applied_delta = max(delta, -user.credit_balance)
+        _change_balance(user, applied_delta, reason, ref_id, details)
+        return applied_delta
+
+
 def grant_welcome_credits(user_id: UUID) -> None:
     with lock_user(user_id) as user:
-        if not user.welcome_granted:
+        if not user.welcome_granted and not is_hash_retained("email", user.email):
             user.save_fields(welcome_granted=True)
             _change_balance(user, WELCOME_CREDITS, LedgerReason.WELCOME, user.id, {})
 

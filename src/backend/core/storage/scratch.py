@@ -7,6 +7,7 @@ from collections.abc import Iterator
 from contextlib import contextmanager, suppress
 from pathlib import Path
 from tempfile import TemporaryDirectory
+from uuid import UUID
 
 from django.conf import settings
 
@@ -38,6 +39,10 @@ def get_local_path(key: str) -> Path:
     path = get_local_copies().get_or_create(key, lambda path: storage.download(key, path))
     os.utime(path)
     return path
+
+
+def list_user_ids_with_copies() -> set[UUID]:
+    return {UUID(path.name) for path in get_local_copies().root_directory.glob("users/*/")}
 
 
 def delete_local_copies(prefix: str) -> None:

@@ -1,8 +1,10 @@
 """Recovery and clean-up tasks."""
 
+from uuid import UUID
+
 from celery.signals import task_postrun
 
-from core.services import deletions, idempotency, recovery, sign_in_codes, uploads
+from core.services import account_deletion, deletions, idempotency, recovery, sign_in_codes, uploads
 from core.storage import scratch
 from hookline.celery import app
 
@@ -18,6 +20,7 @@ def delete_expired_data() -> None:
     idempotency.delete_expired_records()
     uploads.delete_abandoned_uploads()
     deletions.delete_due_files()
+    account_deletion.revoke_apple_tokens()
 
 
 @app.task
@@ -25,7 +28,18 @@ def delete_due_files() -> None:
     deletions.delete_due_files()
 
 
+@app.task
+def delete_user_files(user_id: str) -> None:
+    account_deletion.delete_user_files(UUID(user_id))
+
+
+@app.task
+def revoke_apple_tokens() -> None:
+    account_deletion.revoke_apple_tokens()
+
+
 @task_postrun.connect
 def prune_scratch_directory(**kwargs: object) -> None:
     """Runs after tasks on every worker, because a scheduled task would reach only one host."""
     scratch.prune_scratch_directory_if_due()
+    account_deletion.delete_copies_of_deleted_users()

@@ -2,6 +2,7 @@
 
 from rest_framework import serializers
 
+from core.enums import SubscriptionTier
 from core.models import User
 from core.services import voices
 
@@ -27,6 +28,13 @@ class AppleSignInSerializer(serializers.Serializer):
 
 
 class AccountSerializer(serializers.ModelSerializer):
+    subscription_tier = serializers.ChoiceField(
+        SubscriptionTier.choices, source="subscription.tier"
+    )
+    subscription_expires_at = serializers.DateTimeField(
+        source="subscription.expires_at", allow_null=True
+    )
+    subscription_will_renew = serializers.BooleanField(source="subscription.will_renew")
     push_token = serializers.SerializerMethodField(help_text="The calling device's push token.")
     clip_count = serializers.SerializerMethodField()
     voice_count = serializers.SerializerMethodField()

@@ -5,8 +5,7 @@ from urllib.parse import parse_qs
 import jwt
 import pytest
 import responses
-from cryptography.hazmat.primitives import serialization
-from cryptography.hazmat.primitives.asymmetric import ec, rsa
+from cryptography.hazmat.primitives.asymmetric import rsa
 from rest_framework.test import APIClient
 
 from core.factories import UserFactory
@@ -14,7 +13,6 @@ from core.models import LedgerEntry, User
 from core.tests.helpers import get_error, run_concurrently
 
 SIGNING_KEY = rsa.generate_private_key(65537, 2048)
-CLIENT_KEY = ec.generate_private_key(ec.SECP256R1())
 KEYS_URL = "https://appleid.apple.com/auth/keys"
 TOKEN_URL = "https://appleid.apple.com/auth/token"
 
@@ -27,14 +25,6 @@ def apple_server(settings):
     with responses.RequestsMock(assert_all_requests_are_fired=False) as server:
         server.get(KEYS_URL, json={"keys": [public_key | {"kid": "key-1"}]})
         yield server
-
-
-@pytest.fixture
-def client_key(settings):
-    settings.APPLE_TEAM_ID = "TEAM"
-    settings.APPLE_PRIVATE_KEY = CLIENT_KEY.private_bytes(
-        serialization.Encoding.PEM, serialization.PrivateFormat.PKCS8, serialization.NoEncryption()
-    ).decode()
 
 
 def sign_in(signing_key=SIGNING_KEY, key_id="key-1", **claim_overrides):
@@ -113,7 +103,7 @@ def test_code_exchange_is_signed_with_the_client_key(apple_server, client_key):
     sign_in()
 
     [secret] = parse_qs(exchange.calls[0].request.body)["client_secret"]
-    public_key = jwt.Key.load(CLIENT_KEY.public_key(), "ES256")
+    public_key = jwt.Key.load(client_key.public_key(), "ES256")
     claims = jwt.decode(secret, public_key, ["ES256"], audience="https://appleid.apple.com")
     assert (claims["iss"], claims["sub"]) == ("TEAM", "com.example.app")
 

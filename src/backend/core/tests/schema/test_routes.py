@@ -25,10 +25,16 @@ def test_openapi_file_is_current():
     assert yaml.safe_load(OpenApiYamlRenderer().render(generated_schema)) == SCHEMA
 
 
-def test_only_sign_in_and_config_need_no_token():
+def test_only_sign_in_config_and_store_notifications_need_no_token():
     public_paths = {path for _, path in set(OPERATIONS) - set(PRIVATE_OPERATIONS)}
 
-    assert public_paths == {"/auth/apple", "/auth/code/request", "/auth/code/verify", "/config"}
+    assert public_paths == {
+        "/auth/apple",
+        "/auth/code/request",
+        "/auth/code/verify",
+        "/config",
+        "/store/app-store-notifications",
+    }
 
 
 @pytest.mark.parametrize(("method", "path"), PRIVATE_OPERATIONS)

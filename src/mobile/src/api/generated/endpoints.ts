@@ -24,6 +24,7 @@ import type {
   Account,
   Ad,
   AdExport,
+  AppStoreNotificationRequest,
   AppleSignInRequest,
   Clip,
   ClipUsage,
@@ -34,6 +35,7 @@ import type {
   ListLedgerEntriesParams,
   ListProductsParams,
   ListProjectsParams,
+  ListStoreProductsParams,
   ListVoicesParams,
   NewClipRequest,
   NewProductRequest,
@@ -55,12 +57,15 @@ import type {
   Project,
   PronunciationPreview,
   PronunciationPreviewRequest,
+  ReceiptRequest,
+  Redemption,
   RenderRequest,
   RevoiceRequest,
   SendUploadChunkParams,
   Session,
   SignInCodeRequest,
   SignInEmailRequest,
+  StoreProductList,
   TimelineRequest,
   Upload,
   Voice,
@@ -236,6 +241,70 @@ const {mutation: mutationOptions, request: requestOptions} = options ?
         TContext
       > => {
       return useMutation(getUpdateAccountMutationOptions(options), queryClient);
+    }
+
+/**
+ * End every session and delete the account's rows and files.
+ */
+export const deleteAccount = (
+
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<void>(
+      {url: `/account`, method: 'DELETE', signal
+    },
+      options);
+    }
+
+
+
+
+export const getDeleteAccountMutationKey = () => ['deleteAccount'] as const;
+
+export const getDeleteAccountMutationOptions = <TError = ErrorType<ErrorResponse>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof deleteAccount>>, TError,void, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof deleteAccount>>, TError,void, TContext> => {
+
+const mutationKey = getDeleteAccountMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof deleteAccount>>, void> = () => {
+
+
+          return  deleteAccount(requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type DeleteAccountMutationResult = NonNullable<Awaited<ReturnType<typeof deleteAccount>>>
+
+    export type DeleteAccountMutationError = ErrorType<ErrorResponse>
+
+
+    /** End every session and delete the account's rows and files. */
+export const useDeleteAccount = <TError = ErrorType<ErrorResponse>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof deleteAccount>>, TError,void, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof deleteAccount>>,
+        TError,
+        void,
+        TContext
+      > => {
+      return useMutation(getDeleteAccountMutationOptions(options), queryClient);
     }
 
 export const getAd = (
@@ -2686,6 +2755,234 @@ export const useDeleteProject = <TError = ErrorType<ErrorResponse>,
       > => {
       return useMutation(getDeleteProjectMutationOptions(options), queryClient);
     }
+
+/**
+ * Verify a receipt and grant its credits. A repeat answers 200 and grants nothing.
+ *
+ * Errors: 400 `invalid_receipt` or `unknown_product`, 409 `purchase_not_paid` or
+ * `purchase_of_another_account`, 503 `store_unavailable`.
+ */
+export const createPurchase = (
+    receiptRequest: ReceiptRequest,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<Redemption>(
+      {url: `/purchases`, method: 'POST',
+      headers: {'Content-Type': 'application/json', },
+      data: receiptRequest, signal
+    },
+      options);
+    }
+
+
+
+
+export const getCreatePurchaseMutationKey = () => ['createPurchase'] as const;
+
+export const getCreatePurchaseMutationOptions = <TError = ErrorType<ErrorResponse>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof createPurchase>>, TError,CreatePurchaseMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof createPurchase>>, TError,CreatePurchaseMutationVariables, TContext> => {
+
+const mutationKey = getCreatePurchaseMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof createPurchase>>, CreatePurchaseMutationVariables> = (props) => {
+          const {data} = props ?? {};
+
+          return  createPurchase(data,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type CreatePurchaseMutationResult = NonNullable<Awaited<ReturnType<typeof createPurchase>>>
+    export type CreatePurchaseMutationBody = ReceiptRequest
+    export type CreatePurchaseMutationError = ErrorType<ErrorResponse>
+    export type CreatePurchaseMutationVariables = {data: ReceiptRequest}
+
+    /**
+ * Verify a receipt and grant its credits. A repeat answers 200 and grants nothing.
+ *
+ * Errors: 400 `invalid_receipt` or `unknown_product`, 409 `purchase_not_paid` or
+ * `purchase_of_another_account`, 503 `store_unavailable`.
+ */
+export const useCreatePurchase = <TError = ErrorType<ErrorResponse>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof createPurchase>>, TError,CreatePurchaseMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof createPurchase>>,
+        TError,
+        CreatePurchaseMutationVariables,
+        TContext
+      > => {
+      return useMutation(getCreatePurchaseMutationOptions(options), queryClient);
+    }
+
+/**
+ * Called by the App Store, whose signature authenticates the request.
+ */
+export const receiveAppStoreNotification = (
+    appStoreNotificationRequest: AppStoreNotificationRequest,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<void>(
+      {url: `/store/app-store-notifications`, method: 'POST',
+      headers: {'Content-Type': 'application/json', },
+      data: appStoreNotificationRequest, signal
+    },
+      options);
+    }
+
+
+
+
+export const getReceiveAppStoreNotificationMutationKey = () => ['receiveAppStoreNotification'] as const;
+
+export const getReceiveAppStoreNotificationMutationOptions = <TError = ErrorType<ErrorResponse>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof receiveAppStoreNotification>>, TError,ReceiveAppStoreNotificationMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof receiveAppStoreNotification>>, TError,ReceiveAppStoreNotificationMutationVariables, TContext> => {
+
+const mutationKey = getReceiveAppStoreNotificationMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof receiveAppStoreNotification>>, ReceiveAppStoreNotificationMutationVariables> = (props) => {
+          const {data} = props ?? {};
+
+          return  receiveAppStoreNotification(data,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type ReceiveAppStoreNotificationMutationResult = NonNullable<Awaited<ReturnType<typeof receiveAppStoreNotification>>>
+    export type ReceiveAppStoreNotificationMutationBody = AppStoreNotificationRequest
+    export type ReceiveAppStoreNotificationMutationError = ErrorType<ErrorResponse>
+    export type ReceiveAppStoreNotificationMutationVariables = {data: AppStoreNotificationRequest}
+
+    /** Called by the App Store, whose signature authenticates the request. */
+export const useReceiveAppStoreNotification = <TError = ErrorType<ErrorResponse>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof receiveAppStoreNotification>>, TError,ReceiveAppStoreNotificationMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof receiveAppStoreNotification>>,
+        TError,
+        ReceiveAppStoreNotificationMutationVariables,
+        TContext
+      > => {
+      return useMutation(getReceiveAppStoreNotificationMutationOptions(options), queryClient);
+    }
+
+export const listStoreProducts = (
+    params?: ListStoreProductsParams,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<StoreProductList>(
+      {url: `/store/products`, method: 'GET',
+        params, signal
+    },
+      options);
+    }
+
+
+
+
+export const getListStoreProductsQueryKey = (params?: ListStoreProductsParams,) => {
+    const queryKey = [
+    `/store/products`, ...(params ? [params] : [])
+    ] as const;
+    return queryKey as DataTag<typeof queryKey, Awaited<ReturnType<typeof listStoreProducts>>, ErrorType<ErrorResponse>>;
+    }
+
+
+export const getListStoreProductsQueryOptions = <TData = Awaited<ReturnType<typeof listStoreProducts>>, TError = ErrorType<ErrorResponse>>(params?: ListStoreProductsParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listStoreProducts>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getListStoreProductsQueryKey(params);
+
+
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof listStoreProducts>>> = ({ signal }) => listStoreProducts(params, requestOptions, signal);
+
+
+
+
+
+   return  { queryKey, queryFn, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof listStoreProducts>>, TError, TData> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listStoreProducts>>, TError> }
+}
+
+export type ListStoreProductsQueryResult = NonNullable<Awaited<ReturnType<typeof listStoreProducts>>>
+export type ListStoreProductsQueryError = ErrorType<ErrorResponse>
+
+
+export function useListStoreProducts<TData = Awaited<ReturnType<typeof listStoreProducts>>, TError = ErrorType<ErrorResponse>>(
+ params: undefined |  ListStoreProductsParams, options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof listStoreProducts>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listStoreProducts>>,
+          TError,
+          Awaited<ReturnType<typeof listStoreProducts>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listStoreProducts>>, TError> }
+export function useListStoreProducts<TData = Awaited<ReturnType<typeof listStoreProducts>>, TError = ErrorType<ErrorResponse>>(
+ params?: ListStoreProductsParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listStoreProducts>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listStoreProducts>>,
+          TError,
+          Awaited<ReturnType<typeof listStoreProducts>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listStoreProducts>>, TError> }
+export function useListStoreProducts<TData = Awaited<ReturnType<typeof listStoreProducts>>, TError = ErrorType<ErrorResponse>>(
+ params?: ListStoreProductsParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listStoreProducts>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listStoreProducts>>, TError> }
+export function useListStoreProducts<TData = Awaited<ReturnType<typeof listStoreProducts>>, TError = ErrorType<ErrorResponse>>(
+ params?: ListStoreProductsParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listStoreProducts>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listStoreProducts>>, TError> } {
+
+  const queryOptions = getListStoreProductsQueryOptions(params,options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, Awaited<ReturnType<typeof listStoreProducts>>, TError> };
+
+  return withQueryKey(query, queryOptions.queryKey);
+}
+
+
+
+
+
+
 
 /**
  * Errors: 400 `too_large`, 409 `storage_full` or `too_many_uploads`.

@@ -463,6 +463,14 @@ export const Anchor = {
   bottom: 'bottom',
 } as const;
 
+export interface AppStoreNotificationRequest {
+  /**
+     * @minLength 1
+     * @maxLength 131072
+     */
+  signedPayload: string;
+}
+
 export interface AppleSignInRequest {
   /**
      * @minLength 1
@@ -1093,6 +1101,38 @@ export interface PronunciationPreviewRequest {
   text: string;
 }
 
+export interface Purchase {
+  id: string;
+  product_code: string;
+  /**
+     * @minimum 0
+     * @maximum 2147483647
+     */
+  credits_granted: number;
+  is_refunded: boolean;
+  created_at: string;
+}
+
+export interface ReceiptRequest {
+  /**
+     * `app_store` or `google_play`.
+     * @minLength 1
+     * @maxLength 32
+     */
+  store: string;
+  /**
+     * @minLength 1
+     * @maxLength 32768
+     */
+  receipt: string;
+}
+
+export interface Redemption {
+  purchase: Purchase;
+  /** False if the account already had the purchase. */
+  is_new: boolean;
+}
+
 export interface RenderRequest {
   /** When given, the render is refused if this version is stale. */
   timeline_version?: number;
@@ -1181,6 +1221,19 @@ export interface SignInEmailRequest {
   email: string;
 }
 
+export interface StoreProduct {
+  /** The product id in the stores. */
+  code: string;
+  credit_amount: number;
+  is_subscription: boolean;
+}
+
+export interface StoreProductList {
+  results: StoreProduct[];
+  /** @nullable */
+  next: string | null;
+}
+
 /**
  * The server attaches the ad's take that has this text in the ad's voice.
  */
@@ -1267,6 +1320,14 @@ export type ListProjectsParams = {
   cursor?: string;
   /** Number of results to return per page. */
   page_size?: number;
+};
+
+export type ListStoreProductsParams = {
+  /**
+   * `android` lists packs only.
+   * @minLength 1
+   */
+  platform?: string;
 };
 
 export type SendUploadChunkParams = {

@@ -10,7 +10,11 @@ import {
   addProject,
   addReadyAd,
 } from '../../dev/testing/factories'
-import { createTestContext, renderScreen } from '../../dev/testing/renderApp'
+import {
+  createTestContext,
+  renderApp,
+  renderScreen,
+} from '../../dev/testing/renderApp'
 
 const UNNAMED_CLIP = 'Clip, 0:05'
 
@@ -30,6 +34,22 @@ test("counts each product's clips under its name", async () => {
     'Bowl',
     '2 clips',
   ])
+})
+
+test('shows clips offline without an earlier visit', async () => {
+  const context = createTestContext()
+  addClip(context.data, addProduct(context.data))
+  await renderApp(context)
+  await waitFor(() =>
+    expect(context.services.controls.getFilePaths()).toHaveLength(1)
+  )
+  await setOnline(context, false)
+
+  await pressControl(/^Clips/)
+
+  expect(
+    await screen.findByRole('button', { name: UNNAMED_CLIP })
+  ).toBeOnTheScreen()
 })
 
 test('a rename made offline is sent after a reconnect', async () => {

@@ -122,6 +122,6 @@ export function ClipLibraryScreen() {
 }
 
 const styles = StyleSheet.create({
-  banner: { marginHorizontal: spacing.lg, marginBottom: spacing.xs },
+  banner: { marginHorizontal: spacing.lg, marginBottom: spacing.sm },
   emptyAction: { paddingHorizontal: spacing.xl },
 })

@@ -130,6 +130,20 @@ test('removing an uploading clip cancels its upload', async () => {
   await waitFor(() => expect(context.data.uploads).toEqual([]))
 })
 
+test('a 401 during the upload keeps the local copy', async () => {
+  const context = createTestContext()
+  interceptRequests(context, 'PUT /uploads', (config, send) => {
+    config.headers.delete('Authorization')
+    return send(config)
+  })
+  await openFootageStep(context)
+
+  await importVideo(context)
+  await screen.findByLabelText('Email address')
+
+  expect(listQueuedFiles(context)).toHaveLength(1)
+})
+
 test('a name typed during the upload reaches the server', async () => {
   const context = createTestContext()
   const unblockUploads = blockUploads(context)

@@ -10,8 +10,10 @@ import {
   pressControl,
   relaunchApp,
 } from '../../dev/testing/createFlow'
+import { addReadyAd } from '../../dev/testing/factories'
 import {
   createTestContext,
+  renderScreen,
   type TestContext,
 } from '../../dev/testing/renderApp'
 
@@ -169,4 +171,21 @@ test('a relaunch returns to step 3 with the same choices', async () => {
   await pressControl(/Continue your draft/)
 
   expect(await screen.findByRole('radio', { name: '45 s' })).toBeChecked()
+})
+
+test('"Make more like these" repeats the trims and options', async () => {
+  const context = createTestContext()
+  const { project_id: projectId } = addReadyAd(context.data)
+  context.data.projects[0].subtitle_style = 'clean'
+  context.data.projects[0].clips[0].in_ms = 1200
+  await renderScreen(context, 'Project', { projectId })
+
+  await pressControl('Make more like these')
+  await pressControl('Create 1 ad, 12 credits')
+  await waitFor(() => expect(context.data.projects).toHaveLength(2))
+
+  expect(context.data.projects[0]).toMatchObject({
+    subtitle_style: 'clean',
+    clips: [{ in_ms: 1200, out_ms: 5000 }],
+  })
 })

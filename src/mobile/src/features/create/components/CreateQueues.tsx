@@ -4,6 +4,7 @@ import { useProductEdits } from '@/features/products/productEditStore'
 import { useUploadQueue } from '@/features/uploads/hooks/useUploadQueue'
 import { useDraft } from '../draftStore'
 import { useSubmissionQueue } from '../hooks/useSubmissionQueue'
+import { LibraryPreloader } from './LibraryPreloader'
 import { SubmissionWatcher } from './SubmissionWatcher'
 
 /**
@@ -17,7 +18,12 @@ export function CreateQueues() {
   useUploadQueue(queuedEdits.map((edit) => edit.productId))
   useClipLabelQueue()
   useSubmissionQueue()
-  return submission.status === 'waiting' ? (
-    <SubmissionWatcher voiceId={submission.voiceId} />
-  ) : null
+  return (
+    <>
+      <LibraryPreloader />
+      {submission.status === 'waiting' && (
+        <SubmissionWatcher voiceId={submission.voiceId} />
+      )}
+    </>
+  )
 }

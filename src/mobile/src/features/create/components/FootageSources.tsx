@@ -15,7 +15,7 @@ import { PermissionBanner } from '@/features/permissions/PermissionBanner'
 import { usePermission } from '@/features/permissions/usePermission'
 import { useAppNavigation } from '@/navigation/useAppNavigation'
 import { confirmOwnership } from '../draftActions'
-import { getDraft, useDraftStore } from '../draftStore'
+import { useDraftStore } from '../draftStore'
 import { useRemainingClipCount } from '../hooks/useRemainingClipCount'
 
 /** Record, Import and Reuse, each asking for its permission when it is pressed. */
@@ -32,7 +32,7 @@ export function FootageSources() {
 
   async function openRecord(): Promise<void> {
     if (await recordingPermission.request()) {
-      navigation.navigate('Record', { productId: getDraft().productId })
+      navigation.navigate('Record')
     }
   }
 

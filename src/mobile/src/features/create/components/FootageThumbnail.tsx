@@ -11,9 +11,10 @@ export function FootageThumbnail({ item, style }: FootageThumbnailProps) {
   // The upload leaves the queue before the server has made its thumbnail.
   const [asset] = useState(item.upload?.asset ?? null)
   const url = item.clip?.thumbnail_url
-  return url ? (
-    <RemoteImage url={url} style={style} />
-  ) : (
+  if (url) {
+    return <RemoteImage url={url} style={style} />
+  }
+  return asset?.thumbnailUri ? (
     <AssetThumbnail asset={asset} style={style} />
-  )
+  ) : null
 }

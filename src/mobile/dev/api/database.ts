@@ -59,6 +59,7 @@ function createAccountData(email: string, media: SampleMedia): AccountData {
     ledger: [],
     products: [],
     projects: [],
+    purchases: [],
     uploads: [],
     voices,
   }

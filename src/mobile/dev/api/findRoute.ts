@@ -3,6 +3,7 @@ import { adRoutes } from './routes/ads'
 import { clipRoutes } from './routes/clips'
 import { productRoutes } from './routes/products'
 import { projectRoutes } from './routes/projects'
+import { storeRoutes } from './routes/store'
 import { timelineRoutes } from './routes/timeline'
 import { uploadRoutes } from './routes/uploads'
 import { voiceRoutes } from './routes/voices'
@@ -15,6 +16,7 @@ const routes: Routes = {
   ...clipRoutes,
   ...productRoutes,
   ...projectRoutes,
+  ...storeRoutes,
   ...timelineRoutes,
   ...uploadRoutes,
   ...voiceRoutes,

@@ -7,6 +7,7 @@ import type {
   LedgerEntry,
   Product,
   Project,
+  Purchase,
   Upload,
   Voice,
 } from '@/api/generated/model'
@@ -21,6 +22,7 @@ export type AccountData = {
   ledger: LedgerEntry[]
   products: Product[]
   projects: Omit<Project, 'ads'>[]
+  purchases: Purchase[]
   uploads: Upload[]
   voices: Voice[]
 }

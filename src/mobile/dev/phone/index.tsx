@@ -9,11 +9,16 @@ import { createNativeServices } from '@/services/native/createNativeServices'
 import { App } from '../../App'
 import { name } from '../../app.json'
 import { createDevClient, observeSignInCodes } from '../devClient'
+import { createDevMenuBilling } from './createDevMenuBilling'
 import { getDevServerUrl } from './getDevServerUrl'
 
 const serverUrl = getDevServerUrl()
 const devClient = createDevClient(serverUrl)
-const services = createNativeServices()
+const nativeServices = createNativeServices()
+const services = {
+  ...nativeServices,
+  billing: createDevMenuBilling(nativeServices.storage),
+}
 const api = {
   baseUrl: `${serverUrl}/api/v1`,
   adapter: observeSignInCodes(

@@ -5,7 +5,6 @@ import type {
   PermissionStatus,
   Services,
 } from '@/services/types'
-import { unavailableBilling } from '@/services/unavailableBilling'
 
 import {
   createDeviceState,
@@ -15,6 +14,8 @@ import {
   setPermission,
 } from './deviceState'
 import { createFakeAudioRecorder } from './fakeAudioRecorder'
+import { createFakeBilling } from './fakeBilling'
+import { createFakeBillingState } from './fakeBillingState'
 import {
   createFakeCamera,
   createFakeVideoPlayer,
@@ -33,6 +34,7 @@ export type FakeServices = ReturnType<typeof createFakeServices>
  */
 export function createFakeServices(overrides: Partial<Services> = {}) {
   const device = createStore(() => createDeviceState('granted'))
+  const billingStore = createStore(createFakeBillingState)
   const files = createFakeFiles()
   const audioRecorder = createFakeAudioRecorder(files)
   const photoLibrary = createFakePhotoLibrary(files)
@@ -50,7 +52,7 @@ export function createFakeServices(overrides: Partial<Services> = {}) {
     appState: createFakeAppState(device),
     appVersion: '1.0.0',
     audioRecorder,
-    billing: unavailableBilling,
+    billing: createFakeBilling(billingStore, 0),
     clipboard: {
       getText: async () => clipboardText,
       setText: (text) => {
@@ -90,6 +92,7 @@ export function createFakeServices(overrides: Partial<Services> = {}) {
         device.setState({ isForeground }),
       setPermission: (name: PermissionName, status: PermissionStatus) =>
         setPermission(device, name, status),
+      billingStore,
       addFile: files.addFile,
       getFilePaths: files.getPaths,
       addLibraryVideo: photoLibrary.addVideo,

@@ -1,5 +1,6 @@
 import { CaptionSender } from '@/features/captions/components/CaptionSender'
 import { CreateQueues } from '@/features/create/components/CreateQueues'
+import { TransactionListener } from '@/features/credits/components/TransactionListener'
 import { DraftSync } from '@/features/editor/components/DraftSync'
 import { NotificationHandler } from '@/features/notifications/NotificationHandler'
 import { ProjectPoller } from '@/features/projects/components/ProjectPoller'
@@ -13,6 +14,7 @@ export function BackgroundTasks() {
       <DraftSync />
       <NotificationHandler />
       <ProjectPoller />
+      <TransactionListener />
     </>
   )
 }

@@ -58,6 +58,10 @@ export const accountRoutes: Routes = {
     return serializeAccount(data)
   },
 
+  'DELETE /account': ({ data, database }): void => {
+    delete database.accountsByEmail[data.account.email]
+  },
+
   'POST /auth/signout': ({ data }): void => {
     data.account.push_token = null
   },

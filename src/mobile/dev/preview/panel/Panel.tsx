@@ -5,6 +5,7 @@ import { PermissionSwitches } from './PermissionSwitches'
 import { PhoneSection } from './PhoneSection'
 import { Section } from './Section'
 import { SignInSection } from './SignInSection'
+import { StoreSection } from './StoreSection'
 
 export function Panel() {
   return (
@@ -32,6 +33,7 @@ export function Panel() {
           emptyText="Your microphone"
         />
       </Section>
+      <StoreSection />
       <Section title="Notifications">
         <NotificationList />
       </Section>

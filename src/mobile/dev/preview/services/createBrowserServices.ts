@@ -1,5 +1,4 @@
 import type { AppleCredential, Services } from '@/services/types'
-import { unavailableBilling } from '@/services/unavailableBilling'
 
 import { version } from '../../../app.json'
 import {
@@ -7,7 +6,9 @@ import {
   createFakeNetwork,
   createFakePermissions,
 } from '../../services/deviceState'
+import { createFakeBilling } from '../../services/fakeBilling'
 import { createFakeTokenStorage } from '../../services/fakeStorage'
+import { useBillingStore } from '../billingStore'
 import { moveAppToBackground, usePhoneSettings } from '../previewStore'
 import { BrowserAppleButton } from './BrowserAppleButton'
 import { createBrowserAudioRecorder } from './browserAudioRecorder'
@@ -32,7 +33,7 @@ export async function createBrowserServices(
     appState: createFakeAppState(usePhoneSettings),
     appVersion: version,
     audioRecorder: createBrowserAudioRecorder(files),
-    billing: unavailableBilling,
+    billing: createFakeBilling(useBillingStore),
     clipboard: {
       getText: () => navigator.clipboard.readText(),
       setText: (text) => void navigator.clipboard.writeText(text),

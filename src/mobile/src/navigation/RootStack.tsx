@@ -13,11 +13,14 @@ import { EditorScreen } from '@/screens/EditorScreen'
 import { FinishScreen } from '@/screens/FinishScreen'
 import { HomeScreen } from '@/screens/HomeScreen'
 import { ImportClipsScreen } from '@/screens/ImportClipsScreen'
+import { LicensesScreen } from '@/screens/LicensesScreen'
 import { ProjectScreen } from '@/screens/ProjectScreen'
 import { RecordScreen } from '@/screens/RecordScreen'
 import { ReuseClipsScreen } from '@/screens/ReuseClipsScreen'
 import { ScriptReviewScreen } from '@/screens/ScriptReviewScreen'
+import { SettingsScreen } from '@/screens/SettingsScreen'
 import { SignInScreen } from '@/screens/SignInScreen'
+import { StoreScreen } from '@/screens/StoreScreen'
 import { VerifyCodeScreen } from '@/screens/VerifyCodeScreen'
 import { VoicesScreen } from '@/screens/VoicesScreen'
 import type { RootStackParamList } from './types'
@@ -59,6 +62,9 @@ export function RootStack({ isSignedIn }: { isSignedIn: boolean }) {
           <Stack.Screen name="ScriptReview" component={ScriptReviewScreen} />
           <Stack.Screen name="ClipLibrary" component={ClipLibraryScreen} />
           <Stack.Screen name="Voices" component={VoicesScreen} />
+          <Stack.Screen name="Store" component={StoreScreen} />
+          <Stack.Screen name="Settings" component={SettingsScreen} />
+          <Stack.Screen name="Licenses" component={LicensesScreen} />
           <Stack.Group screenLayout={renderDarkScreen}>
             <Stack.Screen
               name="Record"

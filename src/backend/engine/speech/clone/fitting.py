@@ -9,6 +9,7 @@ from collections.abc import Sequence
 import numpy as np
 from numpy.typing import NDArray
 from scipy.cluster.vq import kmeans2
+from scipy.linalg import solve
 
 from engine.speech.audio import FloatArray
 from engine.speech.clone.dtw import find_warping_path
@@ -114,4 +115,4 @@ def _solve_corrections(features: FloatArray, residuals: FloatArray) -> FloatArra
     """Return the ridge regression weights of `residuals`, with no penalty on the constant."""
     shape_size = residuals.shape[1]
     penalties = np.diag([0] + [_SHAPE_PENALTY] * shape_size + [_CLUSTER_PENALTY] * _CLUSTER_COUNT)
-    return np.linalg.solve(features.T @ features + penalties, features.T @ residuals)
+    return solve(features.T @ features + penalties, features.T @ residuals, assume_a="pos")

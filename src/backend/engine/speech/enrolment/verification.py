@@ -1,5 +1,6 @@
 """Verifies the two recordings of an enrolment: the consent phrase and the passage."""
 
+from itertools import pairwise
 from pathlib import Path
 
 from engine.errors import EngineError
@@ -14,10 +15,13 @@ from engine.speech.constants import (
 from engine.speech.enrolment.quality import load_recording
 from engine.speech.enrolment.reading import Reading, recognise_reading
 from engine.speech.enrolment.speakers import MAX_SPEAKER_DISTANCE, measure_speaker_distance
+from engine.speech.recognition import RecognisedWord
 from engine.speech.vocoder import FRAME_MS
 
 _MIN_CONSENT_WORD_FRACTION = 0.6
-_CONSENT_KEY_WORDS = "i give permission"
+_CONSENT_KEY_WORDS = ["i", "give", "permission"]
+# In a longer gap between the key words, an unclear "don't" could have been taken for noise.
+_MAX_KEY_WORD_GAP_MS = 150
 _NEGATIONS = frozenset(
     {"no", "not", "never", "don't", "won't", "can't", "cannot", "isn't", "didn't", "wouldn't"}
 )
@@ -37,12 +41,11 @@ def verify_consent(consent_path: Path) -> Reading:
     """Raise `consent_not_heard`, or a code of `load_recording`, unless the phrase is spoken."""
     audio = load_recording(consent_path, MIN_CONSENT_DURATION_MS, MAX_CONSENT_DURATION_MS)
     reading = recognise_reading(audio, CONSENT_PHRASE, _NEGATED_PHRASES)
-    heard_words = [word.text for word in reading.recognised_words]
     if reading.heard_fraction < _MIN_CONSENT_WORD_FRACTION:
         raise EngineError("consent_not_heard", f"heard {reading.heard_fraction:.0%} of the phrase")
-    if f" {_CONSENT_KEY_WORDS} " not in f" {' '.join(heard_words)} ":
-        raise EngineError("consent_not_heard", f"did not hear {_CONSENT_KEY_WORDS!r}")
-    if _NEGATIONS.intersection(heard_words):
+    if not _contains_key_words(reading.recognised_words):
+        raise EngineError("consent_not_heard", f"did not hear {_CONSENT_KEY_WORDS} in a row")
+    if any(word.text in _NEGATIONS for word in reading.recognised_words):
         raise EngineError("consent_not_heard", "heard a negation")
     _check_is_voiced(reading)
     return reading
@@ -63,6 +66,17 @@ def verify_speaker(consent_reading: Reading, sample_reading: Reading) -> None:
     distance = measure_speaker_distance(consent_reading.frames, sample_reading.frames)
     if distance > MAX_SPEAKER_DISTANCE:
         raise EngineError("speaker_mismatch", f"distance {distance:.2f} > {MAX_SPEAKER_DISTANCE}")
+
+
+def _contains_key_words(words: list[RecognisedWord]) -> bool:
+    for index in range(len(words)):
+        window = words[index : index + len(_CONSENT_KEY_WORDS)]
+        if [word.text for word in window] == _CONSENT_KEY_WORDS and all(
+            next_word.time_range.start_ms - word.time_range.end_ms <= _MAX_KEY_WORD_GAP_MS
+            for word, next_word in pairwise(window)
+        ):
+            return True
+    return False
 
 
 def _check_is_voiced(reading: Reading) -> None:

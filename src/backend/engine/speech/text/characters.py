@@ -18,6 +18,7 @@ _REPLACEMENTS = str.maketrans(
 )
 _NUMERO_SIGN = re.compile(r"\b[Nn]\.?[º°]|№")
 _MICROGRAM = re.compile(r"[µμ]g")
+_STAR_RATING = re.compile(r"(?<=\d)[★⭐]")
 _FINAL_E_ACUTE = re.compile(r"(?<=[a-z])ée?(?=s?\b)")
 
 
@@ -26,6 +27,7 @@ def simplify_word(word: str) -> str:
     word = unicodedata.normalize("NFC", word)
     word = _NUMERO_SIGN.sub("#", word).replace("º", "°")
     word = _MICROGRAM.sub("mcg", word)
+    word = _STAR_RATING.sub(" stars", word)
     word = _FINAL_E_ACUTE.sub("ay", word)
     decomposed = unicodedata.normalize("NFKD", word.translate(_REPLACEMENTS))
     return " ".join("".join(map(_simplify_character, decomposed)).split())

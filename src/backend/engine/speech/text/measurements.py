@@ -22,7 +22,7 @@ _FRACTION = r"(?<![\d/])(?:1/2|[12]/3|[13]/4|[1357]/8)(?![\d/])"
 _QUANTITY = rf"(?:(?:\d+ )?{_FRACTION}|{NUMBER})"
 _UNIT = (
     rf"(?:(?i:{join_alternatives(VOCABULARY.units)})"
-    rf"|{join_alternatives(VOCABULARY.case_sensitive_units)}(?!(?<=w)/))"
+    rf"|{join_alternatives(VOCABULARY.case_sensitive_units)}(?!(?<=w)/|-[A-Za-z]))"
 )
 _SIZE = rf"(?:[2-9]X[LS]|{join_alternatives(VOCABULARY.sizes)})"
 # A unit before a noun is singular ("a 40 hour battery"). Before one of these words it is not.
@@ -125,6 +125,14 @@ MEASUREMENT_RULES = (
         r"(?i)(?:(?<=ages )|(?<=age )|(?<=aged )|(?<=kids ))(\d+) ?\+",
         lambda match: f"{read_integer(match[1])} and up",
     ),
+    create_rule(
+        rf"({NUMBER})M(?=\+| [a-z]+s\b| sold)", lambda match: f"{read_number(match[1])} million"
+    ),
+    create_rule(
+        rf"(7|10|14|21)(20|80|40|60)[pP]{WORD_END}",
+        lambda match: f"{read_integer(match[1])} {read_integer(match[2])} P",
+    ),
+    create_rule(rf"({NUMBER}) - (?=\d+\b(?!%))", lambda match: f"{read_number(match[1])} to"),
     create_rule(rf"(?:\d+ )?{_FRACTION}", lambda match: _read_quantity(match[0])),
 )
 
@@ -132,7 +140,8 @@ MEASUREMENT_RULES = (
 OPERATOR_RULES = (
     create_rule(r"(?:(?<=[\d\"])|(?<=[\d ][cm]m)|(?<=\d(?:in|ft))) ?[xX*] ?(?=\d)", lambda _: "by"),
     create_rule(rf"(?<=\d)[xX]{WORD_END}|{WORD_START}x(?= ?\d)", lambda _: "times"),
-    create_rule(r"(?<=[\d%])[-~](?=\d)|(?<=\d) - (?=\d+\b(?!%))|(?<=\d):(?=\d)", lambda _: "to"),
+    create_rule(r"(?<=[\d%])[-~](?=\d)|(?<=\d):(?=\d)", lambda _: "to"),
+    create_rule(rf"(?<=[\d$€£])/(?=100 ?{_UNIT}{WORD_END})", lambda _: "per"),
     create_rule(r"(?<=\d)/(?=(?:5|10)\b(?!/))", lambda _: "out of"),
     create_rule(r"(?<![^\s(])-(?=\d)", lambda _: "minus"),
     create_rule(rf"(?:#|{WORD_START}[Nn]o\.) ?(?=\d)", lambda _: "number"),

@@ -186,6 +186,7 @@ abbreviations:
   ltd.: limited
   ltd: limited
   dr.: doctor
+  dr: doctor
   mr.: mister
   mrs.: missus
   ms.: miz
@@ -198,7 +199,7 @@ abbreviations:
 # Spelled out when written in capitals. Capitals without a vowel are spelled out without a listing.
 initialisms: [
   ABS, AC, AI, AHA, ANC, API, AR, ASAP, ASMR, BHA, BPA, CE, CEO, CPU, DHA, DIY, DNA, DPI, EDC, EDP,
-  EDT, EQ, EU, EV, EVA, FAQ, FDA, GMO, GPU, HDMI, ID, IP, IPA, IPS, IPX, IQ, IR, ISO, IU, LA, LED,
+  EDT, EQ, EU, EV, EVA, FAQ, FDA, GMO, GPU, HDMI, ID, IP, IPA, IPS, IPX, IQ, IR, ISO, IU, LED,
   LTE, NYC, OEM, OG, OS, OTG, PU, PLA, PSI, SUV, TPE, TPU, TSA, UAE, UHD, UK, UPF, UPS, USA, USB,
   USDA, USPS, UV, UVA, UVB, VAT, VIP, VOC,
 ]

@@ -77,6 +77,7 @@ export function Toolbar({
         />
       )}
       <ScrollView
+        key={commandNames[0]}
         horizontal
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.buttons}

@@ -6,10 +6,15 @@ type AccessibilityAction = { name: string; label?: string; run: () => void }
 /** Returns the view props that offer `actions` to screen readers. */
 export function buildAccessibilityActions(
   actions: AccessibilityAction[]
-): Pick<ViewProps, 'accessibilityActions' | 'onAccessibilityAction'> {
+): Pick<
+  ViewProps,
+  'accessibilityActions' | 'onAccessibilityAction' | 'onAccessibilityTap'
+> {
   return {
     accessibilityActions: actions.map(({ name, label }) => ({ name, label })),
     onAccessibilityAction: ({ nativeEvent }) =>
       actions.find(({ name }) => name === nativeEvent.actionName)?.run(),
+    // iOS reports a double tap here instead of as the `activate` action.
+    onAccessibilityTap: actions.find(({ name }) => name === 'activate')?.run,
   }
 }

@@ -7,6 +7,7 @@ import {
   setTypedText,
   useTypedLineStore,
 } from '../drafts/typedLineStore'
+import { fitSegmentsToLine } from '../edits/fitEdits'
 import { type LineInput, writeLine } from '../edits/lineEdits'
 import { findTake, normalizeLineText } from '../timeline/takes'
 import type { AdDraft } from './useAdDraft'
@@ -71,7 +72,9 @@ export function useLineForm(
     },
     saveUnvoiced: () => {
       const line = buildLine()
-      draft.applyEdit((timeline) => writeLine(timeline, line))
+      draft.applyEdit((timeline) =>
+        fitSegmentsToLine(writeLine(timeline, line), draft.context, line.id)
+      )
       closeForm()
     },
     cancel: closeForm,

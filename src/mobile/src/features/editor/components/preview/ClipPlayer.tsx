@@ -21,8 +21,10 @@ export function ClipPlayer({ clip, ...playerProps }: ClipPlayerProps) {
   if (!uri) {
     return null
   }
+  // A collapsed view would reparent the player, which blanks it on Android.
   return (
     <View
+      collapsable={false}
       style={[StyleSheet.absoluteFill, positionedUri !== uri && styles.hidden]}
     >
       <SyncedPlayer

@@ -11,6 +11,7 @@ import { useAppNavigation } from '@/navigation/useAppNavigation'
 import { clearTypedText, useTypedLineStore } from '../../drafts/typedLineStore'
 import { type LineInput, removeLine } from '../../edits/lineEdits'
 import { useAdDraft } from '../../hooks/useAdDraft'
+import { useAdRender } from '../../hooks/useAdRender'
 import { useApproveScript } from '../../hooks/useApproveScript'
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible'
 import { useMediaPrefetch } from '../../hooks/useMediaPrefetch'
@@ -31,7 +32,8 @@ export function ScriptReview({ ad, header }: ScriptReviewProps) {
   const navigation = useAppNavigation()
   const isKeyboardVisible = useIsKeyboardVisible()
   const draft = useAdDraft(ad)
-  const approval = useApproveScript(draft)
+  const render = useAdRender(draft)
+  const approval = useApproveScript(ad, render)
   const takePlayback = useTakePlayback(draft.schedule)
   const [openSheet, setOpenSheet] = useState<
     'watch' | 'newLine' | 'removeLine' | null
@@ -59,10 +61,12 @@ export function ScriptReview({ ad, header }: ScriptReviewProps) {
       footer={
         !isKeyboardVisible && (
           <>
-            <IssueBanner
-              draft={draft}
-              onReplaceClip={() => openScreen('Editor')}
-            />
+            {render.hasUnrenderedEdits && (
+              <IssueBanner
+                draft={draft}
+                onReplaceClip={() => openScreen('Editor')}
+              />
+            )}
             <ErrorBanner error={approval.error} />
             {hasUnsubmittedText && (
               <AppText variant="secondary" color="textSecondary" align="center">

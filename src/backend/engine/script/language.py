@@ -1,15 +1,16 @@
 """Tells English product text from text that the English voices cannot read."""
 
+from functools import lru_cache
 from statistics import fmean
 
 import pycld2
 import regex
-from wordfreq import available_languages, zipf_frequency
+from wordfreq import available_languages, read_cBpack, zipf_frequency
 
 from engine.script.cleaning import clean_lines, split_sentences
 from engine.script.types import ProductDetails, SourceField
 
-# The small lists hold the words that occur at least once per million, in a few MB per language.
+# The small lists hold the words that occur at least once per million.
 WORD_LIST = "small"
 RARE_WORD_FREQUENCY = 2.0
 COMMON_WORD_FREQUENCY = 4.0
@@ -23,9 +24,9 @@ PLAIN_WORD_PATTERN = regex.compile(r"\b\p{L}{2,}\b")
 _OTHER_LANGUAGES = frozenset(available_languages(WORD_LIST)) - {"en"}
 
 
-def get_word_frequency(word: str, language: str = "en") -> float:
+def get_word_frequency(word: str) -> float:
     """Return the Zipf frequency: 3 is once per million words, and each step is ten times more."""
-    return max(zipf_frequency(word, language, WORD_LIST), RARE_WORD_FREQUENCY)
+    return max(zipf_frequency(word, "en", WORD_LIST), RARE_WORD_FREQUENCY)
 
 
 def detect_language(text: str) -> str:
@@ -50,7 +51,7 @@ def is_english(text: str, context_language: str = "en") -> bool:
     words = PLAIN_WORD_PATTERN.findall(text.lower())
     if all(get_word_frequency(word) >= COMMON_WORD_FREQUENCY for word in words):
         return True
-    frequency = _compute_mean_frequency(words, "en")
+    frequency = fmean(map(get_word_frequency, words))
     detected_language = detect_language(text)
     looks_foreign = detected_language != "en" and (len(words) > 3 or not "".join(words).isascii())
     if looks_foreign and frequency < RARE_WORD_FREQUENCY + DETECTED_LANGUAGE_MARGIN:
@@ -65,7 +66,28 @@ def is_english(text: str, context_language: str = "en") -> bool:
 
 
 def _compute_mean_frequency(words: list[str], language: str) -> float:
-    return fmean(get_word_frequency(word, language) for word in words)
+    return fmean(_get_foreign_word_frequency(word, language) for word in words)
+
+
+@lru_cache(maxsize=4096)
+def _get_foreign_word_frequency(word: str, language: str) -> float:
+    entry = f" {word.casefold()} ".encode()
+    frequencies = (frequency for frequency, words in _read_word_list(language) if entry in words)
+    return next(frequencies, RARE_WORD_FREQUENCY)
+
+
+@lru_cache(maxsize=8)
+def _read_word_list(language: str) -> list[tuple[float, bytes]]:
+    """Return the space-separated words of each Zipf frequency.
+
+    This takes under 1 MB, whereas `zipf_frequency` keeps up to 8 MB per language for good.
+    """
+    word_groups = read_cBpack(available_languages(WORD_LIST)[language])
+    return [
+        (9 - centibels / 100, f" {' '.join(words)} ".encode())
+        for centibels, words in enumerate(word_groups)
+        if words
+    ]
 
 
 def find_non_english_fields(product: ProductDetails) -> list[SourceField]:

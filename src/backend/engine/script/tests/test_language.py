@@ -32,3 +32,7 @@ def test_only_fields_with_other_language_text_are_reported():
 
 def test_name_in_another_script_is_reported():
     assert find_non_english_fields(ProductDetails("台灯")) == ["name"]
+
+
+def test_english_words_in_a_japanese_listing_are_english():
+    assert is_english("Leakproof stainless tumbler", context_language="ja")

@@ -21,6 +21,8 @@ def isolate_shared_state(settings, tmp_path_factory):
     settings.CACHES = {"default": settings.CACHES["default"] | {"KEY_PREFIX": directory.name}}
     # A heartbeat thread has its own connection, which cannot see a test's transaction.
     settings.HEARTBEAT_INTERVAL = timedelta(hours=1)
+    settings.ROW_LOCK_IDLE_TIMEOUT = timedelta(hours=1)
+    settings.RETRY_DELAYS_SEC = (0, 0)
 
 
 @pytest.fixture(autouse=True)
@@ -29,4 +31,5 @@ def worker(monkeypatch):
     inline_worker = InlineWorker()
     monkeypatch.setattr(app, "send_task", inline_worker.receive_task)
     monkeypatch.setattr(dispatch, "transaction", SimpleNamespace(on_commit=lambda send: send()))
+    monkeypatch.setattr(dispatch, "is_queue_empty", inline_worker.is_queue_empty)
     return inline_worker

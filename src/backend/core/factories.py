@@ -43,6 +43,9 @@ class ClipFactory(DjangoModelFactory):
     storage_key = factory.LazyAttribute(
         lambda clip: f"{get_clip_prefix(clip.user.id, clip.upload_id)}/original.mp4"
     )
+    preview_key = factory.LazyAttribute(
+        lambda clip: clip.storage_key if clip.ingest_state == IngestState.READY else None
+    )
     size_bytes = 1000
     duration_ms = 20_000
     width = 1080

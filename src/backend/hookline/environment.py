@@ -28,6 +28,8 @@ class Environment(BaseSettings):
     require_https: bool = True
     proxy_count: int = 1
     log_level: str = "INFO"
+    heartbeat_timeout_sec: int = Field(default=30, ge=5)
+    render_stall_timeout_sec: int = Field(default=120, ge=5)
 
     email_host: str
     email_from: str

@@ -45,6 +45,7 @@ DATABASES = {
         conn_health_checks=True,
     )
 }
+DATABASES["default"]["OPTIONS"] = {"connect_timeout": 5, **DATABASES["default"].get("OPTIONS", {})}
 
 REDIS_SOCKET_OPTIONS = {"socket_connect_timeout": 2, "socket_timeout": 5}
 CACHES: dict[str, dict[str, Any]] = {
@@ -70,7 +71,7 @@ LOGGING = {
     "formatters": {
         "redacting": {
             "class": "hookline.log_formatter.RedactingFormatter",
-            "format": "%(asctime)s %(levelname)s %(name)s %(message)s",
+            "format": "%(asctime)s %(levelname)s [%(process)d] %(name)s %(message)s",
         }
     },
     "handlers": {"console": {"class": "logging.StreamHandler", "formatter": "redacting"}},
@@ -79,6 +80,7 @@ LOGGING = {
         "core": {"level": environment.log_level},
         "engine": {"level": environment.log_level},
         "django": {"handlers": [], "level": "WARNING"},
+        "gunicorn.error": {"handlers": [], "level": "INFO", "propagate": True},
         "django.server": {"handlers": [], "level": "ERROR", "propagate": True},
     },
 }
@@ -126,6 +128,8 @@ REST_FRAMEWORK: dict[str, Any] = {
     "NUM_PROXIES": environment.proxy_count,
     "TEST_REQUEST_DEFAULT_FORMAT": "json",
     "UNAUTHENTICATED_USER": None,
+    # An error message may quote a lone surrogate from the request, which UTF-8 cannot encode.
+    "UNICODE_JSON": False,
     "URL_FORMAT_OVERRIDE": None,
 }
 
@@ -191,8 +195,8 @@ CELERY_IMPORTS = [
 CELERY_BEAT_SCHEDULE = {
     "recover-lost-work": {
         "task": "core.tasks.maintenance.recover_lost_work",
-        "schedule": 15,
-        "options": {"queue": "interactive", "expires": 15},
+        "schedule": 5,
+        "options": {"queue": "interactive", "expires": 60},
     },
     "prepare-studio-voices": {
         "task": "core.tasks.voices.prepare_studio_voices",
@@ -213,9 +217,13 @@ CELERY_BEAT_SCHEDULE = {
 
 HEARTBEAT_INTERVAL = timedelta(seconds=1)
 # Work without a heartbeat for this long is given to another worker.
-HEARTBEAT_TIMEOUT = timedelta(seconds=45)
+HEARTBEAT_TIMEOUT = timedelta(seconds=environment.heartbeat_timeout_sec)
+ROW_LOCK_IDLE_TIMEOUT = HEARTBEAT_TIMEOUT
 # Work that reports no progress for this long stops its heartbeat.
 STALL_TIMEOUT = timedelta(minutes=5)
+RENDER_STALL_TIMEOUT_SEC = environment.render_stall_timeout_sec
+# The waits before the second and the third attempt of a job that raised an exception.
+RETRY_DELAYS_SEC = (5, 25)
 
 # Outside services
 

@@ -1,10 +1,12 @@
 """Gives every error the shape `{code, message, fields?}`."""
 
+import logging
 from collections.abc import Iterator
 from typing import Any
 
 from django.conf import settings
 from django.core import exceptions as django_exceptions
+from django.db import OperationalError
 from django.http import Http404, HttpRequest, JsonResponse
 
 from rest_framework import exceptions
@@ -12,8 +14,12 @@ from rest_framework.response import Response
 from rest_framework.views import exception_handler
 
 from core.errors import ServiceError
+from core.storage.backends import STORAGE_ERRORS
 from engine.errors import EngineError
 
+logger = logging.getLogger(__name__)
+
+SERVER_ERROR_BODY = {"code": "server_error", "message": "Internal server error."}
 NOT_FOUND_BODY = {"code": "not_found", "message": "The resource does not exist."}
 
 
@@ -30,6 +36,9 @@ def handle_exception(error: Exception, context: dict[str, Any]) -> Response | No
     if isinstance(error, django_exceptions.RequestDataTooBig):
         message = f"The body exceeds {settings.DATA_UPLOAD_MAX_MEMORY_SIZE} bytes."
         return Response({"code": "request_too_large", "message": message}, status=413)
+    if isinstance(error, (OperationalError, *STORAGE_ERRORS)):
+        logger.error("The database or the storage failed", exc_info=error)
+        return Response(SERVER_ERROR_BODY, status=503)
 
     response = exception_handler(error, context)
     if response is not None and isinstance(error, exceptions.APIException):
@@ -46,7 +55,7 @@ def handle_not_found(request: HttpRequest, exception: Exception) -> JsonResponse
 
 
 def handle_server_error(request: HttpRequest) -> JsonResponse:
-    return JsonResponse({"code": "server_error", "message": "Internal server error."}, status=500)
+    return JsonResponse(SERVER_ERROR_BODY, status=500)
 
 
 def _describe_api_exception(error: exceptions.APIException) -> dict[str, Any]:

@@ -3,6 +3,7 @@
 from typing import Any
 
 from django.core.exceptions import ValidationError
+from django.db import DataError
 
 from rest_framework.exceptions import NotFound
 from rest_framework.pagination import CursorPagination
@@ -24,7 +25,7 @@ class ForwardCursorPagination(CursorPagination):
     def paginate_queryset(self, queryset: Any, request: Any, view: Any = None) -> Any:
         try:
             return super().paginate_queryset(queryset, request, view)
-        except ValidationError as error:
+        except (ValidationError, DataError) as error:
             raise NotFound(self.invalid_cursor_message) from error
 
     def get_paginated_response(self, data: Any) -> Response:

@@ -1,5 +1,6 @@
 """Resumable uploads."""
 
+from io import BytesIO
 from uuid import UUID
 
 from drf_spectacular.types import OpenApiTypes
@@ -7,7 +8,6 @@ from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
 from rest_framework.response import Response
 
-from core import limits
 from core.api.base import ApiView
 from core.api.serializers.uploads import ChunkQuerySerializer, NewUploadSerializer, UploadSerializer
 from core.services import uploads
@@ -40,13 +40,13 @@ class UploadView(ApiView):
     def put(self, request: Request, upload_id: UUID) -> Response:
         """Errors: 409 `offset_mismatch` with the right `offset_bytes`, 413 `chunk_too_large`."""
         offset_bytes = self.validate_query(ChunkQuerySerializer)["offset_bytes"]
-        chunk = request.read(limits.UPLOAD_CHUNK_MAX_SIZE_BYTES + 1)
-        upload = uploads.append_chunk(self.user, upload_id, offset_bytes, chunk)
+        body = request.stream or BytesIO()
+        upload = uploads.append_chunk(self.user, upload_id, offset_bytes, body)
         return self.build_response(UploadSerializer, upload)
 
     @extend_schema(operation_id="cancelUpload", responses={204: None})
     def delete(self, request: Request, upload_id: UUID) -> Response:
-        uploads.delete_upload(self.user.uploads.get(id=upload_id))
+        uploads.cancel_upload(self.user.uploads.get(id=upload_id))
         return Response(status=204)
 
 

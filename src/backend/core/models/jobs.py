@@ -22,6 +22,8 @@ class Job(LeasedModel):
     error_code = models.CharField(null=True)
     credits_charged = models.PositiveIntegerField(default=0)
     claimed_at = models.DateTimeField(null=True)
+    # After a failed attempt, no worker takes the job before this time.
+    retry_at = models.DateTimeField(null=True)
 
     voice = models.ForeignKey(Voice, models.RESTRICT, related_name="jobs")
     # The texts that the job speaks in `voice`.

@@ -37,7 +37,10 @@ class Product(BaseModel):
     non_english_fields = ArrayField(models.CharField(), default=list)
 
     class Meta:
-        indexes = [models.Index(fields=["user", "-created_at"])]
+        indexes = [
+            models.Index(fields=["user", "-created_at"]),
+            models.Index(fields=["user", "-updated_at"]),
+        ]
         constraints = [
             models.CheckConstraint(name="product_name_not_empty", condition=~models.Q(name="")),
             models.CheckConstraint(

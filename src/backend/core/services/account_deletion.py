@@ -33,18 +33,6 @@ def delete_account(user_id: UUID) -> None:
         enqueue_task("core.tasks.maintenance.revoke_apple_tokens", Queue.DEFAULT)
     SignInCode.objects.filter(email=user.email).delete()
     user.delete()
-
-    delete_user_files(user_id)
-    # The second pass covers a request or a worker that stores a file and is then killed.
-    enqueue_task(
-        "core.tasks.maintenance.delete_user_files",
-        Queue.DEFAULT,
-        user_id,
-        delay_sec=settings.CELERY_TASK_TIME_LIMIT,
-    )
-
-
-def delete_user_files(user_id: UUID) -> None:
     schedule_deletion(get_user_prefix(user_id))
 
 

@@ -9,12 +9,12 @@ from django.utils import timezone
 
 from core.enums import UNFINISHED_AD_STATES, AdState, IngestState, Queue, UploadKind
 from core.errors import ConflictError
-from core.models import Ad, Clip, Upload, User
+from core.models import Ad, Clip, Job, Upload, User
 from core.serialization import dump_dataclass
 from core.services import deletions, uploads
-from core.services.dispatch import enqueue_task
+from core.services.dispatch import wake_worker
 from core.services.leases import MAX_ATTEMPT_COUNT
-from core.services.locks import lock_name, lock_user
+from core.services.locks import lock_user
 from core.storage.backends import get_storage
 from core.storage.keys import get_clip_cache_prefix, get_clip_prefix
 from engine.errors import EngineError
@@ -46,14 +46,14 @@ def create_clip(user: User, values: dict[str, Any]) -> Clip:
     """Turn a complete upload into a clip. A refused file's upload is deleted."""
     upload_id = values["upload_id"]
     try:
-        with lock_name(f"upload:{upload_id}"):
+        with uploads.lock_upload(upload_id):
             existing_clip = Clip.objects.filter(Q(id=values.get("id")) | Q(upload_id=upload_id))
             if existing_clip:
                 return get_clip(user, existing_clip[0].id)
             user.products.get(id=values["product_id"])
             upload = uploads.get_complete_upload(user, upload_id, UploadKind.CLIP)
             clip = _store_clip(upload, values)
-            enqueue_processing(clip)
+            wake_worker(Queue.INGEST)
             uploads.delete_upload(upload)
             return clip
     except EngineError:
@@ -61,25 +61,22 @@ def create_clip(user: User, values: dict[str, Any]) -> Clip:
         raise
 
 
-def enqueue_processing(clip: Clip) -> None:
-    """Enqueue the clip's next step: ingest, then the preview."""
-    if clip.ingest_state == IngestState.PENDING:
-        enqueue_task("core.tasks.clips.ingest_clip", Queue.INGEST, clip.id)
-    else:
-        enqueue_task("core.tasks.clips.create_preview", Queue.BACKGROUND, clip.id)
-
-
 def restart_interrupted_ingest(clip: Clip) -> None:
     """Restart an ingest that failed through the server's fault, and not the file's."""
     if clip.ingest_state == IngestState.FAILED and clip.attempt_count >= MAX_ATTEMPT_COUNT:
         clip.save_fields(ingest_state=IngestState.PENDING, attempt_count=0)
-        enqueue_processing(clip)
+        wake_worker(Queue.INGEST)
 
 
 def get_clip_usage(clip: Clip) -> ClipUsage:
     in_timeline = Q(id__in=clip.segments.values("ad_id"))
     in_selection = Q(project_id__in=clip.selections.values("project_id"), render_version=0)
-    ads = Ad.objects.filter(in_timeline | in_selection, project__user_id=clip.user_id)
+    # A running render still reads a clip that has since been edited out of the timeline.
+    renders = Job.objects.filter(
+        user_id=clip.user_id, snapshot__segments__contains=[{"clip_id": str(clip.id)}]
+    )
+    in_render = Q(id__in=renders.values("ad_id"))
+    ads = Ad.objects.filter(in_timeline | in_selection | in_render, project__user_id=clip.user_id)
     unfinished_ads = ads.filter(state__in=UNFINISHED_AD_STATES)
     project_ids = list(unfinished_ads.values_list("project_id", flat=True))
     return ClipUsage(
@@ -114,14 +111,16 @@ def _store_clip(upload: Upload, values: dict[str, Any]) -> Clip:
     with uploads.assemble_upload(upload) as path:
         probe = probe_clip(path)
         get_storage().upload(path, storage_key)
-    return Clip.objects.create(
-        **values,
-        user_id=upload.user_id,
-        storage_key=storage_key,
-        size_bytes=upload.size_bytes,
-        duration_ms=probe.duration_ms,
-        width=probe.width,
-        height=probe.height,
-        has_audio=probe.has_audio,
-        probe=dump_dataclass(probe),
-    )
+    # The lock raises User.DoesNotExist if the account was deleted during the assembly.
+    with lock_user(upload.user_id):
+        return Clip.objects.create(
+            **values,
+            user_id=upload.user_id,
+            storage_key=storage_key,
+            size_bytes=upload.size_bytes,
+            duration_ms=probe.duration_ms,
+            width=probe.width,
+            height=probe.height,
+            has_audio=probe.has_audio,
+            probe=dump_dataclass(probe),
+        )

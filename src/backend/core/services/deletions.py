@@ -3,13 +3,13 @@
 import logging
 from datetime import timedelta
 
-from django.db import transaction
-from django.db.models import Q
+from django.conf import settings
 from django.utils import timezone
 
 from core.enums import Queue
 from core.models import ScheduledDeletion
 from core.services.dispatch import enqueue_task
+from core.services.locks import open_transaction
 from core.storage.backends import get_storage
 from core.storage.scratch import delete_local_copies
 
@@ -20,12 +20,16 @@ UNCOMMITTED_FILE_LIFETIME = timedelta(hours=1)
 
 
 def schedule_deletion(prefix: str, delay: timedelta = timedelta(0)) -> None:
-    """Delete the storage directory `prefix` after `delay`, replacing any earlier schedule."""
+    """Delete the storage directory `prefix` after `delay`, replacing any earlier schedule.
+
+    Without a delay, `prefix` must never be used again: a task that is still running may write to
+    it, so the deletion is repeated after the task time limit.
+    """
     ScheduledDeletion.objects.bulk_create(
         [ScheduledDeletion(prefix=prefix, due_at=timezone.now() + delay)],
         update_conflicts=True,
         unique_fields=["prefix"],
-        update_fields=["due_at"],
+        update_fields=["due_at", "updated_at"],
     )
     if not delay:
         enqueue_task("core.tasks.maintenance.delete_due_files", Queue.DEFAULT)
@@ -39,14 +43,21 @@ def delete_due_files() -> None:
     due_deletions = ScheduledDeletion.objects.filter(due_at__lte=timezone.now())
     for prefix in due_deletions.values_list("prefix", flat=True):
         try:
-            with transaction.atomic():
-                if due_deletions.filter(prefix=prefix).select_for_update(skip_locked=True).exists():
-                    _delete_directory(prefix)
+            with open_transaction(settings.STALL_TIMEOUT):
+                unlocked_deletions = due_deletions.select_for_update(skip_locked=True)
+                if deletion := unlocked_deletions.filter(prefix=prefix).first():
+                    _delete_directory(deletion)
         except Exception:
             logger.exception("Deleting %s failed and stays scheduled", prefix)
 
 
-def _delete_directory(prefix: str) -> None:
-    get_storage().delete_directory(prefix)
-    delete_local_copies(prefix)
-    ScheduledDeletion.objects.filter(Q(prefix=prefix) | Q(prefix__startswith=f"{prefix}/")).delete()
+def _delete_directory(deletion: ScheduledDeletion) -> None:
+    last_write_at = deletion.updated_at + timedelta(seconds=settings.CELERY_TASK_TIME_LIMIT)
+    get_storage().delete_directory(deletion.prefix)
+    delete_local_copies(deletion.prefix)
+    if deletion.due_at < last_write_at:
+        # `update` keeps `updated_at`, which is the time of scheduling.
+        ScheduledDeletion.objects.filter(id=deletion.id).update(due_at=last_write_at)
+    else:
+        deletion.delete()
+        ScheduledDeletion.objects.filter(prefix__startswith=f"{deletion.prefix}/").delete()

@@ -4,12 +4,31 @@ import logging
 
 from django.db import transaction
 
+import kombu
 from kombu.exceptions import OperationalError
 
 from core.enums import Queue
 from hookline.celery import app
 
 logger = logging.getLogger(__name__)
+
+CLIP_TASK_NAME_BY_QUEUE: dict[str, str] = {
+    Queue.INGEST: "core.tasks.clips.ingest_next_clip",
+    Queue.BACKGROUND: "core.tasks.clips.create_next_preview",
+}
+
+
+def wake_worker(queue: str, delay_sec: int = 0) -> None:
+    """Have a worker of `queue` take one waiting job or clip. The worker chooses which."""
+    if queue in CLIP_TASK_NAME_BY_QUEUE:
+        enqueue_task(CLIP_TASK_NAME_BY_QUEUE[queue], queue, delay_sec=delay_sec)
+    else:
+        enqueue_task("core.tasks.jobs.run_next_job", queue, queue, delay_sec=delay_sec)
+
+
+def is_queue_empty(queue: str) -> bool:
+    with app.connection_for_read() as connection:
+        return kombu.Queue(str(queue), channel=connection).queue_declare().message_count == 0
 
 
 def enqueue_task(task_name: str, queue: Queue | str, *ids: object, delay_sec: int = 0) -> None:

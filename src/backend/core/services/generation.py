@@ -8,7 +8,7 @@ from core.errors import ServiceError
 from core.models import Ad, Clip, Job, Project
 from core.serialization import load_dataclass
 from core.services import rendering, speaking, timelines
-from core.services.leases import Heartbeat, hold_lease
+from core.services.leases import MAX_ATTEMPT_COUNT, Heartbeat, hold_lease
 from core.services.progress import StageProgress
 from core.services.scripting import get_or_write_script
 from core.services.snapshots import convert_take, create_snapshot
@@ -43,7 +43,9 @@ def _build_plan_request(project: Project) -> PlanRequest:
         clip__deleted_at=None, clip__ingest_state=IngestState.READY
     )
     if not selections:
-        raise ServiceError("not_video", f"No clip of project {project.id} could be decoded.")
+        is_interrupted = project.clips.filter(clip__attempt_count__gte=MAX_ATTEMPT_COUNT).exists()
+        error_code = "worker_lost" if is_interrupted else "not_video"
+        raise ServiceError(error_code, f"No clip of project {project.id} could be analysed.")
     clips = tuple(
         SelectedClip(
             clip_id=str(selection.clip_id),

@@ -6,15 +6,15 @@ from datetime import timedelta
 from pathlib import Path
 
 from django.db.models import QuerySet
-from django.utils import timezone
 
 from core.enums import IngestState, JobKind, JobState, Queue
 from core.models import Clip, Job
 from core.serialization import dump_dataclass
-from core.services import clips, jobs
+from core.services import clips
 from core.services.clip_sources import build_clip_source, extend_cache_lifetime
-from core.services.dispatch import enqueue_task
-from core.services.leases import Heartbeat, LeaseLostError, acquire_lease, hold_lease
+from core.services.dispatch import enqueue_task, wake_worker
+from core.services.leases import Heartbeat, LeaseLostError, hold_lease
+from core.services.scheduling import claim_next_clip
 from core.storage.backends import get_storage
 from core.storage.cache import get_file_cache
 from core.storage.keys import get_clip_prefix
@@ -28,8 +28,8 @@ PREFETCH_MAX_DURATION_MS = 20_000
 PREVIEW_TIMEOUT = timedelta(minutes=20)
 
 
-def ingest_clip(clip_id: str) -> None:
-    clip = acquire_lease(_select_clip(clip_id).filter(ingest_state=IngestState.PENDING))
+def ingest_next_clip() -> None:
+    clip = claim_next_clip(Queue.INGEST)
     if clip is None:
         return
     source = build_clip_source(clip)
@@ -56,11 +56,10 @@ def ingest_clip(clip_id: str) -> None:
                 filmstrip_key=filmstrip_key,
                 filmstrip_frame_count=result.filmstrip_frame_count,
                 lease_id=None,
-                heartbeat_at=timezone.now(),
                 attempt_count=0,
             )
             _wake_waiting_jobs(clip)
-            clips.enqueue_processing(clip)
+            wake_worker(Queue.BACKGROUND)
 
 
 def fail_ingest(clip: Clip) -> None:
@@ -68,8 +67,8 @@ def fail_ingest(clip: Clip) -> None:
     _wake_waiting_jobs(clip)
 
 
-def create_preview(clip_id: str) -> None:
-    clip = acquire_lease(_select_clip(clip_id).filter(preview_key=None))
+def create_next_preview() -> None:
+    clip = claim_next_clip(Queue.BACKGROUND)
     if clip is None:
         return
     source = build_clip_source(clip)
@@ -121,4 +120,4 @@ def _wake_waiting_jobs(clip: Clip) -> None:
     for job in Job.objects.filter(
         kind=JobKind.GENERATE, state=JobState.QUEUED, ad__project__clips__clip=clip
     ):
-        jobs.wake_worker(job)
+        wake_worker(job.queue)

@@ -1,7 +1,12 @@
 """Worker side of every job: claims one, runs its step, and handles its failure."""
 
 import logging
+import os
 from contextlib import suppress
+
+from django.conf import settings
+
+import billiard
 
 from core.enums import JobKind, Queue
 from core.errors import ServiceError
@@ -15,8 +20,6 @@ from engine.errors import EngineError
 
 logger = logging.getLogger(__name__)
 
-RETRY_DELAY_SEC = 3
-
 
 def run_next_job(queue: str) -> None:
     job = claim_next_job(queue)
@@ -28,21 +31,18 @@ def run_next_job(queue: str) -> None:
     except LeaseLostError:
         logger.info("Job %s was cancelled or given to another worker", job.id)
     except (EngineError, ServiceError) as error:
-        logger.warning("Job %s failed: %s", job.id, error)
-        with suppress(LeaseLostError), hold_lease(job):
-            jobs.fail_job(job, error.code)
+        logger.warning("Attempt %d of job %s failed: %s", job.attempt_count, job.id, error)
+        # An OSError, such as a full disk or a refused connection, may not happen again.
+        is_transient = isinstance(error.__cause__, OSError) or error.code == "render_stalled"
+        try:
+            _end_attempt(job, error.code, is_transient=is_transient)
+        finally:
+            if error.code == "render_stalled":
+                _exit_pool_process()
     except Exception:
         logger.exception("Attempt %d of job %s raised an exception", job.attempt_count, job.id)
-        with suppress(LeaseLostError), hold_lease(job):
-            retry_or_fail_job(job, "internal_error", RETRY_DELAY_SEC * job.attempt_count)
+        _end_attempt(job, "internal_error", is_transient=True)
     _delete_orphaned_files(job)
-
-
-def retry_or_fail_job(job: Job, error_code: str, delay_sec: int = 0) -> None:
-    if job.attempt_count < MAX_ATTEMPT_COUNT:
-        jobs.requeue_job(job, delay_sec)
-    else:
-        jobs.fail_job(job, error_code)
 
 
 def _run_step(job: Job, heartbeat: Heartbeat) -> None:
@@ -56,6 +56,20 @@ def _run_step(job: Job, heartbeat: Heartbeat) -> None:
         captioning.generate_caption(job)
     else:
         speaking.speak_lines(job, heartbeat)
+
+
+def _end_attempt(job: Job, error_code: str, *, is_transient: bool) -> None:
+    with suppress(LeaseLostError), hold_lease(job):
+        if is_transient and job.attempt_count < MAX_ATTEMPT_COUNT:
+            jobs.requeue_job(job, settings.RETRY_DELAYS_SEC[job.attempt_count - 1])
+        else:
+            jobs.fail_job(job, error_code)
+
+
+def _exit_pool_process() -> None:
+    """Only an exit frees a stalled thread's memory and cache locks. Celery starts a new process."""
+    if billiard.current_process().daemon:
+        os._exit(os.EX_SOFTWARE)
 
 
 def _delete_orphaned_files(job: Job) -> None:

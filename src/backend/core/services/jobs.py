@@ -1,5 +1,6 @@
 """The life cycle of a job and of its charge. Callers hold the user's lock."""
 
+from datetime import timedelta
 from typing import Any
 
 from django.utils import timezone
@@ -7,7 +8,7 @@ from django.utils import timezone
 from core.enums import AdState, JobKind, JobState, LedgerReason, Queue
 from core.models import Ad, Job
 from core.services import credits, notifications, voice_lines
-from core.services.dispatch import enqueue_task
+from core.services.dispatch import wake_worker
 
 FIRST_QUEUE_BY_KIND = {
     JobKind.GENERATE: Queue.DEFAULT,
@@ -28,7 +29,7 @@ def create_job(ad: Ad, kind: JobKind, **values: Any) -> Job:
         **values,
     )
     if job.state == JobState.QUEUED:
-        wake_worker(job)
+        wake_worker(job.queue)
     return job
 
 
@@ -46,14 +47,10 @@ def refund_job(job: Job) -> None:
         )
 
 
-def wake_worker(job: Job, delay_sec: int = 0) -> None:
-    """Have a worker take one job from this job's queue. The worker chooses which."""
-    enqueue_task("core.tasks.jobs.run_next_job", job.queue, job.queue, delay_sec=delay_sec)
-
-
 def requeue_job(job: Job, delay_sec: int = 0, **values: Any) -> None:
-    job.save_fields(state=JobState.QUEUED, lease_id=None, heartbeat_at=timezone.now(), **values)
-    wake_worker(job, delay_sec)
+    retry_at = timezone.now() + timedelta(seconds=delay_sec) if delay_sec else None
+    job.save_fields(state=JobState.QUEUED, lease_id=None, retry_at=retry_at, **values)
+    wake_worker(job.queue, delay_sec)
 
 
 def end_job(job: Job, error_code: str | None = None) -> None:

@@ -14,12 +14,13 @@ from typing import Self, TypeVar
 
 from django.conf import settings
 from django.db import Error as DatabaseError
-from django.db import connection, transaction
+from django.db import connection
 from django.db.models import QuerySet
 from django.utils import timezone
 
 from core.models import User
 from core.models.base import LeasedModel
+from core.services.locks import open_transaction
 
 logger = logging.getLogger(__name__)
 
@@ -33,13 +34,21 @@ class LeaseLostError(Exception):
     """The row was deleted, cancelled or given to another worker."""
 
 
-@transaction.atomic
 def acquire_lease(queryset: QuerySet[Row]) -> Row | None:
     """Lease the first row of `queryset` that no worker holds."""
-    row = queryset.filter(lease_id=None).select_for_update(of=("self",), no_key=True).first()
-    if row is not None:
+    with open_transaction(settings.ROW_LOCK_IDLE_TIMEOUT):
+        row = queryset.filter(lease_id=None).select_for_update(of=("self",), no_key=True).first()
+        if row is None:
+            return None
         row.save_fields(
             lease_id=uuid.uuid4(), heartbeat_at=timezone.now(), attempt_count=row.attempt_count + 1
+        )
+        logger.info(
+            "Attempt %d of %s %s holds lease %s",
+            row.attempt_count,
+            type(row).__name__,
+            row.id,
+            row.lease_id,
         )
     return row
 
@@ -47,22 +56,22 @@ def acquire_lease(queryset: QuerySet[Row]) -> Row | None:
 @contextmanager
 def hold_lease(row: LeasedModel) -> Iterator[None]:
     """Open a transaction that locks the owner and the row, or raise `LeaseLostError`."""
-    with transaction.atomic():
+    with open_transaction(settings.ROW_LOCK_IDLE_TIMEOUT):
         User.objects.select_for_update(no_key=True).filter(id=row.user_id).first()
         if not _select_leased_row(row).select_for_update(no_key=True).exists():
             raise LeaseLostError
         yield
 
 
-@transaction.atomic
 def release_stale_leases(queryset: QuerySet[Row]) -> list[Row]:
     """Return the rows whose worker or message is lost, ready to be enqueued again."""
     now = timezone.now()
     stale_rows = queryset.filter(heartbeat_at__lt=now - settings.HEARTBEAT_TIMEOUT)
     locked_rows = stale_rows.select_for_update(of=("self",), no_key=True, skip_locked=True)
-    rows = list(locked_rows.order_by("heartbeat_at")[:RECOVERY_BATCH_SIZE])
-    for row in rows:
-        row.save_fields(lease_id=None, heartbeat_at=now)
+    with open_transaction(settings.ROW_LOCK_IDLE_TIMEOUT):
+        rows = list(locked_rows.order_by("heartbeat_at")[:RECOVERY_BATCH_SIZE])
+        for row in rows:
+            row.save_fields(lease_id=None, heartbeat_at=now)
     return rows
 
 

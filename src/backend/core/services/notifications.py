@@ -9,10 +9,10 @@ from django.utils.module_loading import import_string
 
 from core.enums import UNFINISHED_AD_STATES, Queue
 from core.models import Ad, DeviceSession
-from core.services.dispatch import enqueue_task
+from core.services import dispatch
 from core.services.locks import lock_name
 
-RETRY_PERIOD = timedelta(minutes=10)
+RETRY_PERIOD = timedelta(minutes=30)
 
 
 @dataclass(frozen=True)
@@ -28,7 +28,7 @@ class PushNotification:
 
 def schedule_notification(ad: Ad) -> None:
     ad.save_fields(notification_due_at=timezone.now())
-    _enqueue_notification(ad)
+    _enqueue_notification(ad, Queue.DEFAULT)
 
 
 def send_notification(ad_id: str) -> None:
@@ -50,14 +50,17 @@ def send_notification(ad_id: str) -> None:
 
 
 def recover_unsent_notifications() -> None:
+    """Uses the background queue, where a gateway that times out delays no ad."""
+    if not dispatch.is_queue_empty(Queue.BACKGROUND):
+        return
     now = timezone.now()
     due_range = (now - RETRY_PERIOD, now - settings.HEARTBEAT_TIMEOUT)
     for ad in Ad.objects.filter(notification_due_at__range=due_range).only("id"):
-        _enqueue_notification(ad)
+        _enqueue_notification(ad, Queue.BACKGROUND)
 
 
-def _enqueue_notification(ad: Ad) -> None:
-    enqueue_task("core.tasks.notifications.send_notification", Queue.DEFAULT, ad.id)
+def _enqueue_notification(ad: Ad, queue: Queue) -> None:
+    dispatch.enqueue_task("core.tasks.notifications.send_notification", queue, ad.id)
 
 
 def _write_text(ad: Ad) -> tuple[str, str]:

@@ -4,12 +4,12 @@ from typing import Any
 from uuid import UUID
 
 from django.conf import settings
-from django.db.models import Count, Q, QuerySet
+from django.db.models import Func, IntegerField, OuterRef, Q, QuerySet, Subquery
 from django.utils import timezone
 
 from core.enums import UploadKind
 from core.errors import UnprocessableError
-from core.models import Product, User
+from core.models import Clip, Product, User
 from core.services import revoicing, uploads
 from core.services.deletions import schedule_deletion
 from core.services.locks import lock_user
@@ -68,7 +68,10 @@ def read_product_page(url_text: str) -> ProductPage:
 
 
 def _select_products(user: User) -> QuerySet[Product]:
-    return user.products.annotate(clip_count=Count("clips", filter=Q(clips__deleted_at=None)))
+    # A subquery runs only for the rows of one page, whereas a join would count every clip.
+    clips = Clip.objects.filter(product_id=OuterRef("id"), deleted_at=None)
+    clip_count = clips.values(count=Func("id", function="COUNT", output_field=IntegerField()))
+    return user.products.annotate(clip_count=Subquery(clip_count))
 
 
 def _set_uploaded_image(product: Product, upload_id: UUID) -> None:

@@ -60,6 +60,7 @@ def render_video(job: Job, heartbeat: Heartbeat) -> None:
             get_file_cache(job.user_id),
             directory / VIDEO_FILE_NAME,
             on_progress=StageProgress(job, heartbeat, AdState.RENDERING).report,
+            stall_timeout_sec=settings.RENDER_STALL_TIMEOUT_SEC,
         )
         create_thumbnail(directory / VIDEO_FILE_NAME, directory / THUMBNAIL_FILE_NAME)
         for name in (VIDEO_FILE_NAME, THUMBNAIL_FILE_NAME):

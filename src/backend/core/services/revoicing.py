@@ -38,7 +38,11 @@ def update_pronunciations(product: Product) -> None:
         if pronunciations != takes.find_pronunciations(product, text):
             texts_by_ad_id[ad_id].append(text)
     for ad in Ad.objects.filter(id__in=texts_by_ad_id).select_related("project"):
-        jobs.create_job(ad, JobKind.PRONUNCIATION, texts=texts_by_ad_id[ad.id])
+        texts = texts_by_ad_id[ad.id]
+        # A job reads the spelling when it starts, so a queued one covers this change too.
+        queued_jobs = ad.jobs.filter(kind=JobKind.PRONUNCIATION, state=JobState.QUEUED)
+        if not queued_jobs.filter(voice_id=ad.voice_id, texts__contains=texts).exists():
+            jobs.create_job(ad, JobKind.PRONUNCIATION, texts=texts)
 
 
 def create_speech_job(ad: Ad, kind: JobKind, texts: list[str], **values: Any) -> Job:

@@ -5,7 +5,7 @@ from uuid import uuid4
 
 from core.models import Ad, Job, Take
 from core.serialization import dump_dataclass
-from core.services import jobs, takes, voice_lines, voices
+from core.services import deletions, jobs, takes, voice_lines, voices
 from core.services.leases import Heartbeat, hold_lease
 from core.services.voice_synthesis import create_synthesizer
 from core.storage.backends import get_storage
@@ -30,14 +30,17 @@ def get_or_create_takes(
     missing_texts = takes.find_texts_to_speak(job.ad, job.voice, texts)
     if missing_texts:
         voices.check_voice_is_usable(job.voice)
-        new_takes = _synthesize_takes(job, missing_texts, on_progress)
+        prefix = f"{get_ad_prefix(job.user_id, job.ad_id)}/takes/{job.lease_id}"
+        deletions.schedule_deletion(prefix, deletions.UNCOMMITTED_FILE_LIFETIME)
+        new_takes = _synthesize_takes(job, missing_texts, prefix, on_progress)
         with hold_lease(job):
+            deletions.cancel_deletion(prefix)
             Take.objects.bulk_create(new_takes)
     return takes.find_takes(job.ad, job.voice_id, texts)
 
 
 def _synthesize_takes(
-    job: Job, texts: list[str], on_progress: Callable[[float], None]
+    job: Job, texts: list[str], prefix: str, on_progress: Callable[[float], None]
 ) -> list[Take]:
     product = job.ad.project.product
     pronunciations = [Pronunciation(*rule) for rule in product.pronunciations.items()]
@@ -48,7 +51,7 @@ def _synthesize_takes(
             take_id = uuid4()
             path = directory / f"{take_id}{TAKE_FILE_SUFFIX}"
             speech = synthesize(text, path)
-            audio_key = f"{get_ad_prefix(job.user_id, job.ad_id)}/takes/{path.name}"
+            audio_key = f"{prefix}/{path.name}"
             get_storage().upload(path, audio_key)
             new_takes.append(
                 Take(

@@ -2,13 +2,15 @@
 
 import shutil
 from collections.abc import Iterator
-from contextlib import contextmanager
+from concurrent.futures import ThreadPoolExecutor
+from contextlib import AbstractContextManager, contextmanager
 from datetime import timedelta
+from functools import partial
 from pathlib import Path
+from typing import IO
 from uuid import UUID
 
 from django.conf import settings
-from django.core.files.base import ContentFile
 from django.db import transaction
 from django.db.models import Sum
 from django.utils import timezone
@@ -18,12 +20,15 @@ from core.enums import UploadKind
 from core.errors import ConflictError, ServiceError, TooLargeError
 from core.models import Upload, User
 from core.services.deletions import schedule_deletion
-from core.services.locks import lock_user
+from core.services.locks import lock_name, lock_user
 from core.storage.backends import get_storage
-from core.storage.keys import get_upload_prefix
+from core.storage.keys import get_clip_prefix, get_upload_prefix
 from core.storage.scratch import create_scratch_directory
 
 IDLE_UPLOAD_LIFETIME = timedelta(hours=24)
+READ_SIZE_BYTES = 64 * 1024
+# A clip has up to a thousand chunks, so one download at a time would mostly wait for the bucket.
+ASSEMBLY_THREAD_COUNT = 4
 
 MAX_SIZE_BYTES_BY_KIND: dict[str, int] = {
     UploadKind.CLIP: limits.CLIP_MAX_SIZE_BYTES,
@@ -49,14 +54,21 @@ def create_upload(user: User, kind: str, size_bytes: int) -> Upload:
         return user.uploads.create(kind=kind, size_bytes=size_bytes)
 
 
-@transaction.atomic
-def append_chunk(user: User, upload_id: UUID, offset_bytes: int, chunk: bytes) -> Upload:
-    upload = user.uploads.select_for_update().get(id=upload_id)
-    _check_chunk(upload, offset_bytes, len(chunk))
-    get_storage().save(_get_chunk_key(upload, offset_bytes), ContentFile(chunk))
-    upload.save_fields(
-        offset_bytes=offset_bytes + len(chunk), chunk_offsets=[*upload.chunk_offsets, offset_bytes]
-    )
+def lock_upload(upload_id: UUID) -> AbstractContextManager[None]:
+    """Serialise the chunks, the assembly and the cancellation of one upload."""
+    return lock_name(f"upload:{upload_id}")
+
+
+def append_chunk(user: User, upload_id: UUID, offset_bytes: int, body: IO[bytes]) -> Upload:
+    with _receive_chunk(body) as path, lock_upload(upload_id):
+        upload = user.uploads.select_for_update().get(id=upload_id)
+        size_bytes = path.stat().st_size
+        _check_chunk(upload, offset_bytes, size_bytes)
+        get_storage().upload(path, _get_chunk_key(upload, offset_bytes))
+        upload.save_fields(
+            offset_bytes=offset_bytes + size_bytes,
+            chunk_offsets=[*upload.chunk_offsets, offset_bytes],
+        )
     return upload
 
 
@@ -81,10 +93,9 @@ def assemble_upload(upload: Upload) -> Iterator[Path]:
     """Yield a scratch file that holds the joined chunks."""
     with create_scratch_directory() as directory:
         path = directory / "upload"
-        with path.open("wb") as file:
-            for offset_bytes in upload.chunk_offsets:
-                with get_storage().open(_get_chunk_key(upload, offset_bytes)) as chunk_file:
-                    shutil.copyfileobj(chunk_file, file)
+        path.touch()
+        with ThreadPoolExecutor(ASSEMBLY_THREAD_COUNT) as executor:
+            list(executor.map(partial(_copy_chunk, upload, path), upload.chunk_offsets))
         yield path
 
 
@@ -94,16 +105,42 @@ def delete_upload(upload: Upload) -> None:
     schedule_deletion(get_upload_prefix(upload.user_id, upload.id))
 
 
+def cancel_upload(upload: Upload) -> None:
+    """Also deletes the original that an interrupted POST /clips has stored without a clip."""
+    with lock_upload(upload.id):
+        if Upload.objects.filter(id=upload.id).exists():
+            delete_upload(upload)
+            schedule_deletion(get_clip_prefix(upload.user_id, upload.id))
+
+
 def delete_abandoned_uploads() -> None:
     for upload in Upload.objects.filter(updated_at__lt=timezone.now() - IDLE_UPLOAD_LIFETIME):
-        delete_upload(upload)
+        cancel_upload(upload)
+
+
+@contextmanager
+def _receive_chunk(body: IO[bytes]) -> Iterator[Path]:
+    """Yield a scratch file with the body, so that memory does not grow with parallel uploads."""
+    with create_scratch_directory() as directory:
+        path = directory / "chunk"
+        with path.open("wb") as file:
+            while file.write(body.read(READ_SIZE_BYTES)):
+                if file.tell() > limits.UPLOAD_CHUNK_MAX_SIZE_BYTES:
+                    message = f"A chunk is at most {limits.UPLOAD_CHUNK_MAX_SIZE_BYTES} bytes."
+                    raise TooLargeError("chunk_too_large", message)
+        yield path
+
+
+def _copy_chunk(upload: Upload, output_path: Path, offset_bytes: int) -> None:
+    chunk_path = output_path.with_name(str(offset_bytes))
+    get_storage().download(_get_chunk_key(upload, offset_bytes), chunk_path)
+    with chunk_path.open("rb") as chunk_file, output_path.open("r+b") as output_file:
+        output_file.seek(offset_bytes)
+        shutil.copyfileobj(chunk_file, output_file)
+    chunk_path.unlink()
 
 
 def _check_chunk(upload: Upload, offset_bytes: int, size_bytes: int) -> None:
-    if size_bytes > limits.UPLOAD_CHUNK_MAX_SIZE_BYTES:
-        raise TooLargeError(
-            "chunk_too_large", f"A chunk is at most {limits.UPLOAD_CHUNK_MAX_SIZE_BYTES} bytes."
-        )
     if offset_bytes != upload.offset_bytes:
         raise ConflictError(
             "offset_mismatch",

@@ -16,6 +16,7 @@ from engine.cache import DirectoryCache
 
 COPY_MAX_AGE_SEC = 6 * 3600
 PRUNE_INTERVAL_SEC = 60
+PRUNE_MARKER_NAME = "last-pruned"
 
 
 @contextmanager
@@ -49,16 +50,13 @@ def delete_local_copies(prefix: str) -> None:
     shutil.rmtree(get_local_copies().root_directory / prefix, ignore_errors=True)
 
 
-def prune_scratch_directory_if_due() -> None:
-    marker_path = settings.SCRATCH_DIRECTORY / "last-pruned"
-    if not marker_path.exists() or time.time() - marker_path.stat().st_mtime > PRUNE_INTERVAL_SEC:
-        prune_scratch_directory()
-        marker_path.parent.mkdir(parents=True, exist_ok=True)
-        marker_path.touch()
+def is_pruning_due() -> bool:
+    path = settings.SCRATCH_DIRECTORY / PRUNE_MARKER_NAME
+    return not path.exists() or time.time() - path.stat().st_mtime > PRUNE_INTERVAL_SEC
 
 
 def prune_scratch_directory() -> None:
-    """Delete what killed processes left, and the least recently used copies.
+    """Delete what killed processes left, the least recently used copies and empty directories.
 
     Anything used within the task time limit stays, because a running task may still read it.
     """
@@ -75,6 +73,15 @@ def prune_scratch_directory() -> None:
         is_over_limit = total_size_bytes > settings.SCRATCH_CACHE_MAX_BYTES
         if status.st_mtime < (in_use_after if is_over_limit else now - COPY_MAX_AGE_SEC):
             path.unlink(missing_ok=True)
+
+    for path, status in _read_statuses(get_local_copies().root_directory.rglob("*/")):
+        if status.st_mtime < in_use_after:
+            # Raised for a directory that is not empty.
+            with suppress(OSError):
+                path.rmdir()
+
+    settings.SCRATCH_DIRECTORY.mkdir(parents=True, exist_ok=True)
+    (settings.SCRATCH_DIRECTORY / PRUNE_MARKER_NAME).touch()
 
 
 def _read_statuses(paths: Iterator[Path]) -> list[tuple[Path, os.stat_result]]:

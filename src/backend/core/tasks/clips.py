@@ -5,13 +5,13 @@ from hookline.celery import app
 
 
 @app.task
-def ingest_clip(clip_id: str) -> None:
-    ingest.ingest_clip(clip_id)
+def ingest_next_clip() -> None:
+    ingest.ingest_next_clip()
 
 
 @app.task
-def create_preview(clip_id: str) -> None:
-    ingest.create_preview(clip_id)
+def create_next_preview() -> None:
+    ingest.create_next_preview()
 
 
 @app.task

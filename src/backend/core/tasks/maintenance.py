@@ -1,7 +1,5 @@
 """Recovery and clean-up tasks."""
 
-from uuid import UUID
-
 from celery.signals import task_postrun
 
 from core.services import account_deletion, deletions, idempotency, recovery, sign_in_codes, uploads
@@ -29,11 +27,6 @@ def delete_due_files() -> None:
 
 
 @app.task
-def delete_user_files(user_id: str) -> None:
-    account_deletion.delete_user_files(UUID(user_id))
-
-
-@app.task
 def revoke_apple_tokens() -> None:
     account_deletion.revoke_apple_tokens()
 
@@ -41,5 +34,6 @@ def revoke_apple_tokens() -> None:
 @task_postrun.connect
 def prune_scratch_directory(**kwargs: object) -> None:
     """Runs after tasks on every worker, because a scheduled task would reach only one host."""
-    scratch.prune_scratch_directory_if_due()
-    account_deletion.delete_copies_of_deleted_users()
+    if scratch.is_pruning_due():
+        scratch.prune_scratch_directory()
+        account_deletion.delete_copies_of_deleted_users()

@@ -55,8 +55,8 @@ def renderer(monkeypatch):
     """Replace encoding with a mock that is called with the timeline and `on_progress`."""
     mock = Mock()
 
-    def render_ad(timeline, sources, take_paths, cache, output_path, *, on_progress):  # noqa: PLR0913
-        mock(timeline, on_progress)
+    def render_ad(timeline, sources, take_paths, cache, output_path, **options):
+        mock(timeline, options["on_progress"])
         output_path.write_bytes(b"video")
         return SimpleNamespace(encoded_segment_count=0, cached_segment_count=0)
 

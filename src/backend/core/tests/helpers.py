@@ -2,16 +2,20 @@
 
 import threading
 from concurrent.futures import ThreadPoolExecutor
+from datetime import timedelta
 from uuid import uuid4
 
 from django.conf import settings
 from django.db import connection
+from django.db.models import F
 
 from rest_framework.test import APIClient
 
 from core import factories
 from core.enums import LedgerReason
+from core.models import ScheduledDeletion, Upload
 from core.services import credits, sessions, timelines
+from core.tasks.maintenance import delete_expired_data
 
 HOOK_TEXT = "Thirsty on the trail?"
 NAME_TEXT = "Meet Trail Bottle."
@@ -62,6 +66,16 @@ def download_file(url):
 def list_stored_keys():
     paths = [path for path in settings.MEDIA_ROOT.rglob("*") if path.is_file()]
     return sorted(str(path.relative_to(settings.MEDIA_ROOT)) for path in paths)
+
+
+def clean_up_after(**duration):
+    """Run the scheduler's clean-up as if `duration` had passed."""
+    elapsed = timedelta(**duration)
+    ScheduledDeletion.objects.update(
+        **{name: F(name) - elapsed for name in ("created_at", "updated_at", "due_at")}
+    )
+    Upload.objects.update(updated_at=F("updated_at") - elapsed)
+    delete_expired_data()
 
 
 def build_project_payload(user, clip=None, **overrides):

@@ -19,6 +19,9 @@ class InlineWorker:
     def receive_task(self, name, args, queue, **options):
         self.messages.append(Message(name, args, queue))
 
+    def is_queue_empty(self, queue):
+        return all(message.queue != queue for message in self.messages)
+
     def run_next(self, *queues):
         """Run the oldest message of `queues`, or of any queue. Return False if there is none."""
         app.loader.import_default_modules()

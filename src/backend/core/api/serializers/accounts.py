@@ -1,5 +1,6 @@
 """Sign-in and the account."""
 
+import regex
 from rest_framework import serializers
 
 from core.enums import SubscriptionTier
@@ -7,11 +8,20 @@ from core.models import User
 from core.services import voices
 
 
-class SignInEmailSerializer(serializers.Serializer):
-    email = serializers.EmailField(max_length=254)
+class NormalizedEmailField(serializers.EmailField):
+    """Drops case, and the invisible formatting characters that copying adds on a phone."""
 
-    def validate_email(self, email: str) -> str:
-        return email.lower()
+    def to_internal_value(self, data: str) -> str:
+        email = regex.sub(r"\p{Format}", "", super().to_internal_value(data)).strip().lower()
+        try:
+            email.rpartition("@")[2].encode("idna")
+        except UnicodeError:
+            self.fail("invalid")
+        return email
+
+
+class SignInEmailSerializer(serializers.Serializer):
+    email = NormalizedEmailField(max_length=254)
 
 
 class SignInCodeSerializer(SignInEmailSerializer):

@@ -46,3 +46,13 @@ def test_request_code_reports_an_smtp_failure_without_counting_the_code(monkeypa
 
     assert get_error(response) == (503, "email_unavailable")
     assert SignInCode.objects.count() == 0
+
+
+def test_pasted_address_loses_its_direction_marks(mailoutbox):
+    request_code("\u202aseller@example.com\u202c")
+
+    assert mailoutbox[0].to == ["seller@example.com"]
+
+
+def test_address_with_an_unencodable_domain_is_refused():
+    assert request_code("seller@exa\ufffdmple.com").status_code == 400

@@ -1,5 +1,5 @@
 from core.factories import ClipFactory
-from core.tests.helpers import fetch_ad, get_error, list_stored_keys, start_project
+from core.tests.helpers import edit_timeline, fetch_ad, get_error, list_stored_keys, start_project
 
 
 def test_delete_clip_removes_every_file(client, worker, clip_url):
@@ -30,3 +30,12 @@ def test_delete_clip_keeps_a_finished_ad(user, client, ad):
 
     body = fetch_ad(client, ad)
     assert (len(body["segments"]), body["clips"], body["is_render_outdated"]) == (3, [], False)
+
+
+def test_delete_clip_is_refused_while_a_render_of_an_older_timeline_reads_it(user, client, ad):
+    original_clip, clip = user.clips.get(), ClipFactory(user=user)
+    edit_timeline(client, ad, segment={"clip_id": str(clip.id)})
+    client.post(f"/api/v1/ads/{ad.id}/render")
+    edit_timeline(client, ad, segment={"clip_id": str(original_clip.id)})
+
+    assert get_error(client.delete(f"/api/v1/clips/{clip.id}")) == (409, "clip_in_use")

@@ -1,25 +1,17 @@
-from datetime import timedelta
 from unittest.mock import Mock
 
 from django.core.files.base import ContentFile
-from django.db.models import F
 
 import pytest
 
 from core.factories import ClipFactory
-from core.models import ScheduledDeletion, Upload
+from core.models import ScheduledDeletion
 from core.services.clip_sources import extend_cache_lifetime
 from core.services.deletions import schedule_deletion
 from core.storage.backends import LocalStorage, get_storage
 from core.storage.cache import get_file_cache
 from core.tasks.maintenance import delete_expired_data
-from core.tests.helpers import list_stored_keys, upload_file
-
-
-def clean_up_after(**duration):
-    ScheduledDeletion.objects.update(due_at=F("due_at") - timedelta(**duration))
-    Upload.objects.update(updated_at=F("updated_at") - timedelta(**duration))
-    delete_expired_data()
+from core.tests.helpers import clean_up_after, list_stored_keys, start_project, upload_file
 
 
 @pytest.mark.parametrize(("hours", "file_count"), [(23, 1), (25, 0)])
@@ -63,3 +55,41 @@ def test_deletion_is_repeated_after_a_storage_failure(monkeypatch):
     delete_expired_data()
 
     assert list_stored_keys() == []
+
+
+def test_cache_of_a_clip_in_weekly_use_is_deleted_after_a_month(user):
+    clip = ClipFactory(user=user)
+    get_file_cache(user.id).get_or_create(f"clips/{clip.id}/entry", lambda path: path.touch())
+
+    for _ in range(7):
+        extend_cache_lifetime(clip)
+        clean_up_after(days=6)
+
+    assert list_stored_keys() == []
+
+
+def test_file_stored_after_a_deletion_is_deleted_without_a_message(worker):
+    schedule_deletion("first")
+    worker.run_all()
+    get_storage().save("first/file", ContentFile(b"abc"))
+
+    clean_up_after(minutes=21)
+
+    assert (list_stored_keys(), ScheduledDeletion.objects.count()) == ([], 0)
+
+
+def test_takes_of_an_interrupted_attempt_are_deleted(user, worker, synthesizer):
+    synthesize = synthesizer.side_effect
+
+    def fail_on_second_call(text, output_path):
+        if synthesizer.call_count == 2:
+            raise OSError
+        return synthesize(text, output_path)
+
+    synthesizer.side_effect = fail_on_second_call
+    ad = start_project(user).ads.get()
+    worker.run_all("default")
+
+    clean_up_after(hours=2)
+
+    assert list_stored_keys() == sorted(ad.takes.values_list("audio_key", flat=True))

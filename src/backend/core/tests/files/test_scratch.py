@@ -36,3 +36,13 @@ def test_prune_deletes_the_directory_of_a_killed_task(settings):
     prune_scratch_directory()
 
     assert not directory.exists()
+
+
+def test_prune_deletes_an_old_empty_directory():
+    directory = get_local_copies().root_directory / "users" / "first"
+    directory.mkdir(parents=True)
+    os.utime(directory, (0, 0))
+
+    prune_scratch_directory()
+
+    assert not directory.exists()

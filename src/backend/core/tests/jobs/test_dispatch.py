@@ -5,7 +5,7 @@ from django.db import transaction
 
 import pytest
 
-from core.services.dispatch import enqueue_task
+from core.services.dispatch import enqueue_task, is_queue_empty
 from hookline.celery import app
 
 pytestmark = pytest.mark.django_db(transaction=True)
@@ -39,3 +39,11 @@ def test_rolled_back_task_is_not_sent(broker_queue):
 
     with pytest.raises(broker_queue.Empty):
         broker_queue.get_nowait()
+
+
+def test_queue_is_empty_until_a_task_is_sent(broker_queue):
+    was_empty = is_queue_empty(broker_queue.queue.name)
+
+    enqueue_task("example.task", broker_queue.queue.name)
+
+    assert (was_empty, is_queue_empty(broker_queue.queue.name)) == (True, False)

@@ -100,3 +100,23 @@ def test_lasting_error_fails_after_three_attempts(user, worker, renderer):
     worker.run_all()
 
     assert (renderer.call_count, project.ads.get().error_code) == (3, "internal_error")
+
+
+def test_encoder_error_from_a_full_disk_is_retried(user, worker, renderer):
+    error = EngineError("render_failed", "encoder failed")
+    error.__cause__ = OSError("no space left on device")
+    renderer.side_effect = [error, None]
+    project = start_project(user)
+
+    worker.run_all()
+
+    assert project.ads.get().state == "ready"
+
+
+def test_stalled_render_is_retried(user, worker, renderer):
+    renderer.side_effect = [EngineError("render_stalled", "no progress"), None]
+    project = start_project(user)
+
+    worker.run_all()
+
+    assert project.ads.get().state == "ready"

@@ -6,9 +6,10 @@ from django.utils import timezone
 import pytest
 from kombu.exceptions import OperationalError
 
-from core.models import Job
+from core.factories import ClipFactory
+from core.models import Clip, Job
 from core.services.recovery import recover_lost_work
-from core.services.scheduling import claim_next_job
+from core.services.scheduling import claim_next_clip, claim_next_job
 from core.tests.helpers import get_balance, start_project
 from hookline.celery import app
 
@@ -16,7 +17,8 @@ pytestmark = pytest.mark.usefixtures("synthesizer", "renderer")
 
 
 def recover_after_timeout():
-    Job.objects.update(heartbeat_at=timezone.now() - timedelta(minutes=1))
+    for model in (Clip, Job):
+        model.objects.update(heartbeat_at=timezone.now() - timedelta(minutes=1))
     recover_lost_work()
 
 
@@ -84,3 +86,22 @@ def test_replaced_worker_cannot_fail_a_finished_job(user, worker, renderer):
     worker.run_all()
 
     assert (project.ads.get().render_version, get_balance(user)) == (1, 88)
+
+
+def test_backlog_gets_no_further_messages(user, worker):
+    start_project(user, variant_count=3)
+
+    recover_after_timeout()
+
+    assert len(worker.messages) == 3
+
+
+def test_ad_whose_ingest_is_lost_three_times_does_not_blame_the_clip(user, worker):
+    project = start_project(user, clip=ClipFactory(user=user, ingest_state="pending"))
+    for _ in range(3):
+        claim_next_clip("ingest")
+        recover_after_timeout()
+
+    worker.run_all()
+
+    assert (project.ads.get().error_code, get_balance(user)) == ("worker_lost", 100)

@@ -1,6 +1,7 @@
 import pytest
 
-from core.services.scheduling import claim_next_job
+from core.factories import ClipFactory
+from core.services.scheduling import claim_next_clip, claim_next_job
 from core.tests.helpers import create_user_with_credits, run_concurrently, start_project
 
 
@@ -35,3 +36,30 @@ def test_concurrent_workers_claim_different_jobs(user):
     jobs = run_concurrently(lambda: claim_next_job("default"), 5)
 
     assert sorted(job.ad.index for job in jobs) == [0, 1, 2, 3, 4]
+
+
+def test_clips_of_different_users_are_analysed_in_turn(user):
+    ClipFactory.create_batch(3, user=user, ingest_state="pending")
+    other_user = ClipFactory(ingest_state="pending").user
+
+    served_users = [claim_next_clip("ingest").user for _ in range(4)]
+
+    assert served_users == [user, other_user, user, user]
+
+
+def test_clip_that_an_ad_waits_for_is_analysed_first(user):
+    _, selected_clip = ClipFactory.create_batch(2, user=user, ingest_state="pending")
+    start_project(user, clip=selected_clip)
+
+    assert claim_next_clip("ingest") == selected_clip
+
+
+@pytest.mark.usefixtures("synthesizer")
+def test_failed_attempt_is_not_repeated_before_its_delay(user, worker, renderer, settings):
+    settings.RETRY_DELAYS_SEC = (3600, 3600)
+    renderer.side_effect = OSError("storage is unreachable")
+    start_project(user)
+
+    worker.run_all()
+
+    assert (renderer.call_count, user.jobs.get().state) == (1, "queued")

@@ -79,3 +79,10 @@ def test_spoken_name_revoices_for_free(user, client, ad, worker, synthesizer):
     worker.run_all()
 
     assert get_balance(user) == 100
+
+
+def test_repeated_spoken_name_changes_share_one_queued_job(client, ad):
+    for spoken_name in ("Tray", "Trayl", "Trayl Bottle"):
+        client.patch(f"/api/v1/products/{ad.project.product_id}", {"spoken_name": spoken_name})
+
+    assert ad.jobs.count() == 1

@@ -1,6 +1,9 @@
+from unittest.mock import Mock
+
 import pytest
 
 from core.services.uploads import assemble_upload
+from core.storage.backends import LocalStorage
 from core.tests.helpers import get_error, run_concurrently, send_chunk, start_upload
 
 
@@ -52,3 +55,12 @@ def test_concurrent_copies_of_a_chunk_are_stored_once(client):
     statuses = run_concurrently(lambda: send_chunk(client, upload_id, 0, b"abc").status_code, 3)
 
     assert sorted(statuses) == [200, 409, 409]
+
+
+def test_chunk_during_a_storage_outage_gets_503_and_keeps_the_offset(user, client, monkeypatch):
+    upload_id = start_upload(client, 3)
+    monkeypatch.setattr(LocalStorage, "upload", Mock(side_effect=OSError))
+
+    response = send_chunk(client, upload_id, 0, b"abc")
+
+    assert (response.status_code, user.uploads.get().offset_bytes) == (503, 0)

@@ -174,8 +174,15 @@ SPECTACULAR_SETTINGS = {
 
 CELERY_BROKER_URL = environment.redis_url
 CELERY_BROKER_CONNECTION_MAX_RETRIES = None
-# A request does not wait for a broker that is down; recovery sends the message later.
-CELERY_BROKER_TRANSPORT_OPTIONS = {**REDIS_SOCKET_OPTIONS, "max_retries": 0, "interval_start": 0}
+CELERY_BROKER_TRANSPORT_OPTIONS = {
+    **REDIS_SOCKET_OPTIONS,
+    # A request does not wait for a broker that is down; recovery sends the message later.
+    "max_retries": 0,
+    "interval_start": 0,
+    # Recovery also replaces a dead worker's prefetched messages. With the emulation, a Celery 5.7.0
+    # worker that holds such a message exits when Redis restarts.
+    "ack_emulation": False,
+}
 CELERY_TASK_PUBLISH_RETRY_POLICY = {"max_retries": 1, "interval_start": 0}
 CELERY_RESULT_BACKEND = environment.redis_url
 CELERY_RESULT_BACKEND_TRANSPORT_OPTIONS = {"retry_policy": {"max_retries": 1}}

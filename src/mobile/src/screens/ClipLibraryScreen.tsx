@@ -33,7 +33,7 @@ export function ClipLibraryScreen() {
   const closeSheet = () => setSheet({ ...sheet, name: null })
 
   function stopSelecting(): void {
-    selection.clear()
+    selection.clearItems()
     setIsSelecting(false)
   }
 

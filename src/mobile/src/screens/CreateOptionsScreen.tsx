@@ -12,7 +12,11 @@ import { StepHeader } from '@/features/create/components/StepHeader'
 import { SubmissionFooter } from '@/features/create/components/SubmissionFooter'
 import { SubmissionSummary } from '@/features/create/components/SubmissionSummary'
 import { setSubmission } from '@/features/create/draftActions'
-import { useDraft, useDraftOptions } from '@/features/create/draftStore'
+import {
+  getDraft,
+  useDraft,
+  useDraftOptions,
+} from '@/features/create/draftStore'
 import { useDraftProductForm } from '@/features/create/hooks/useDraftProductForm'
 import { useFootage } from '@/features/create/hooks/useFootage'
 import { checkFootage } from '@/features/create/utils/checkFootage'
@@ -47,7 +51,8 @@ export function CreateOptionsScreen({
   )
 
   const submitDraft = productForm.handleSubmit(() => {
-    if (voice) {
+    // Validation is asynchronous, so a second press can arrive here too.
+    if (voice && !isSubmitting(getDraft())) {
       setSubmission({ status: 'waiting', voiceId: voice.id })
     }
   })

@@ -36,6 +36,8 @@ export function ClipFrame({
         <Image
           source={{ uri }}
           resizeMode="stretch"
+          // Android would otherwise downscale the sprite when it decodes it.
+          resizeMethod="none"
           fadeDuration={0}
           style={[
             styles.sprite,

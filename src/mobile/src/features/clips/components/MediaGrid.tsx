@@ -5,6 +5,7 @@ import { ScrollView, StyleSheet, View } from 'react-native'
 import { ErrorState } from '@/components/ErrorState'
 import { Skeleton } from '@/components/Skeleton'
 import { spacing } from '@/components/theme'
+import { requestNextPage } from '../utils/requestNextPage'
 import { COLUMN_COUNT, gridStyles } from './gridStyles'
 
 const SKELETON_ROW_COUNT = 4
@@ -45,11 +46,7 @@ export function MediaGrid<Item>({
       contentContainerStyle={gridStyles.content}
       maintainVisibleContentPosition={{ disabled: true }}
       onEndReachedThreshold={2}
-      onEndReached={() => {
-        if (query.hasNextPage && !query.isFetchingNextPage) {
-          void query.fetchNextPage()
-        }
-      }}
+      onEndReached={() => requestNextPage(query)}
       ListFooterComponent={
         query.isFetchingNextPage ? <GridSkeleton rowCount={1} /> : null
       }

@@ -6,7 +6,7 @@ export type Selection<Item> = {
   items: Item[]
   ids: string[]
   toggleItem: (item: Item) => void
-  clear: () => void
+  clearItems: () => void
 }
 
 type SelectionLimit = { maxCount: number; onExceeded: () => void }
@@ -29,5 +29,5 @@ export function useSelection<Item extends { id: string }>(
     }
   }
 
-  return { items, ids, toggleItem, clear: () => setItems([]) }
+  return { items, ids, toggleItem, clearItems: () => setItems([]) }
 }

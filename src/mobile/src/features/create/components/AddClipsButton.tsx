@@ -13,8 +13,11 @@ export function AddClipsButton({ clipCount, onAdd }: AddClipsButtonProps) {
       label={t('footage.addSelection', { count: clipCount })}
       isDisabled={clipCount === 0}
       onPress={() => {
-        onAdd()
-        navigation.goBack()
+        // A second press during the transition would add the clips twice.
+        if (navigation.isFocused()) {
+          onAdd()
+          navigation.goBack()
+        }
       }}
     />
   )

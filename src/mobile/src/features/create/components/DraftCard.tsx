@@ -48,19 +48,16 @@ export function DraftCard({ style }: { style?: StyleProp<ViewStyle> }) {
           </AppText>
         </View>
       </Touchable>
-      {status !== 'sending' && (
-        <IconButton
-          icon={X}
-          label={t('draft.discard.confirm')}
-          onPress={() => setIsSheetVisible(true)}
-        />
-      )}
+
+      <IconButton
+        icon={X}
+        label={t('draft.discard.confirm')}
+        onPress={() => setIsSheetVisible(true)}
+      />
       <ConfirmSheet
         isVisible={isSheetVisible}
         title={t('draft.discard.title')}
-        message={t(
-          status === 'waiting' ? 'draft.lossWhileWaiting' : 'draft.loss'
-        )}
+        message={t('draft.loss', { context: status })}
         confirmLabel={t('draft.discard.confirm')}
         onConfirm={() => {
           setIsSheetVisible(false)

@@ -4,7 +4,6 @@ import { Button } from '@/components/Button'
 import { Sheet } from '@/components/Sheet'
 import { useDraft } from '../draftStore'
 import type { ReplaceDraftSheetProps } from '../hooks/useDraftReplacement'
-import { isSubmitting } from '../utils/draftStatus'
 import { openDraft } from '../utils/draftNavigation'
 
 export function ReplaceDraftSheet({
@@ -13,7 +12,7 @@ export function ReplaceDraftSheet({
   onClose,
 }: ReplaceDraftSheetProps) {
   const { t } = useTranslation('create')
-  const isWaiting = useDraft(isSubmitting)
+  const status = useDraft((draft) => draft.submission.status)
   return (
     <Sheet
       isVisible={isVisible}
@@ -37,7 +36,7 @@ export function ReplaceDraftSheet({
       }
     >
       <AppText color="textSecondary">
-        {t(isWaiting ? 'draft.lossWhileWaiting' : 'draft.loss')}
+        {t('draft.loss', { context: status })}
       </AppText>
     </Sheet>
   )

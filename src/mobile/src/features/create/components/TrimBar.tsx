@@ -1,3 +1,4 @@
+import Film from 'lucide-react-native/icons/film'
 import { StyleSheet, View } from 'react-native'
 import type { SharedValue } from 'react-native-reanimated'
 import { radius } from '@/components/theme'
@@ -28,7 +29,7 @@ type TrimBarProps = {
 
 export function TrimBar({ item, width, playheadMs, onDrag }: TrimBarProps) {
   const { haptics } = useServices()
-  const backgroundColor = useColors().surfaceVariant
+  const colors = useColors()
   const { clip, trim } = item
 
   function storeRange(range: TrimRange): void {
@@ -42,7 +43,14 @@ export function TrimBar({ item, width, playheadMs, onDrag }: TrimBarProps) {
 
   return (
     <View style={{ width }}>
-      <View style={[styles.strip, { backgroundColor }]}>
+      <View style={[styles.strip, { backgroundColor: colors.surfaceVariant }]}>
+        {item.upload?.asset === null && (
+          <Film
+            size={20}
+            color={colors.textSecondary}
+            style={styles.placeholder}
+          />
+        )}
         {clip?.filmstrip_url ? (
           <Filmstrip
             clip={clip}
@@ -78,5 +86,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.thumbnail,
     overflow: 'hidden',
   },
+  // A recording has no picture until the server has made its filmstrip.
+  placeholder: { margin: 'auto' },
   frame: { width: FRAME_WIDTH, opacity: 0.6 },
 })

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next'
 import { FlatList, StyleSheet, View } from 'react-native'
 import { Chip } from '@/components/Chip'
 import { spacing } from '@/components/theme'
+import { requestNextPage } from '@/features/clips/utils/requestNextPage'
 import { useProducts } from '../hooks/useProducts'
 
 type ProductFilterProps = {
@@ -13,7 +14,8 @@ type ProductFilterProps = {
 /** A row of the products that have clips. Renders nothing when there are none. */
 export function ProductFilter({ productId, onChange }: ProductFilterProps) {
   const { t } = useTranslation('products')
-  const { data: products, fetchNextPage } = useProducts({ has_clips: true })
+  const query = useProducts({ has_clips: true })
+  const products = query.data
   if (products?.length === 0) {
     return null
   }
@@ -33,7 +35,7 @@ export function ProductFilter({ productId, onChange }: ProductFilterProps) {
             />
           </View>
         )}
-        onEndReached={() => void fetchNextPage({ cancelRefetch: false })}
+        onEndReached={() => requestNextPage(query)}
         contentContainerStyle={styles.content}
       />
     </View>

@@ -31,13 +31,13 @@ export function ProductImageField({ image, onChange }: ProductImageFieldProps) {
   const colors = useColors()
   const { photoLibrary } = useServices()
   const permission = usePermission('photoLibrary')
-  const [openSheet, setOpenSheet] = useState<'menu' | 'picker' | null>(null)
+  const [sheetName, setSheetName] = useState<'menu' | 'picker' | null>(null)
   const hasImage = image.type !== 'none'
-  const closeSheet = () => setOpenSheet(null)
+  const closeSheet = () => setSheetName(null)
 
   async function openPicker(): Promise<void> {
     await permission.request()
-    setOpenSheet('picker')
+    setSheetName('picker')
   }
 
   async function replaceImage(photo: LibraryAsset): Promise<void> {
@@ -61,7 +61,7 @@ export function ProductImageField({ image, onChange }: ProductImageFieldProps) {
       <Touchable
         aria-label={t(hasImage ? 'image.change' : 'image.add')}
         onPressIn={Keyboard.dismiss}
-        onPress={hasImage ? () => setOpenSheet('menu') : openPicker}
+        onPress={hasImage ? () => setSheetName('menu') : openPicker}
       >
         <ProductImage
           image={image}
@@ -75,7 +75,7 @@ export function ProductImageField({ image, onChange }: ProductImageFieldProps) {
         )}
       </Touchable>
       <Sheet
-        isVisible={openSheet === 'menu'}
+        isVisible={sheetName === 'menu'}
         onClose={closeSheet}
         title={t('image.title')}
       >
@@ -94,7 +94,7 @@ export function ProductImageField({ image, onChange }: ProductImageFieldProps) {
         </View>
       </Sheet>
       <PhotoPickerSheet
-        isVisible={openSheet === 'picker'}
+        isVisible={sheetName === 'picker'}
         onSelect={replaceImage}
         onClose={closeSheet}
       />

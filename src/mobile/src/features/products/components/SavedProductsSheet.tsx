@@ -13,6 +13,7 @@ import { Sheet } from '@/components/Sheet'
 import { Spinner } from '@/components/Spinner'
 import { TextField } from '@/components/TextField'
 import { spacing } from '@/components/theme'
+import { requestNextPage } from '@/features/clips/utils/requestNextPage'
 import { type SavedProduct, useSavedProducts } from '../hooks/useSavedProducts'
 import { SavedProductOption } from './SavedProductOption'
 
@@ -92,9 +93,7 @@ export function SavedProductsSheet({
           renderItem={renderProduct}
           keyboardShouldPersistTaps="handled"
           maintainVisibleContentPosition={{ disabled: true }}
-          onEndReached={() =>
-            void query.fetchNextPage({ cancelRefetch: false })
-          }
+          onEndReached={() => requestNextPage(query)}
           ListEmptyComponent={
             <View style={styles.empty}>
               {query.isFetching ? (

@@ -1,5 +1,6 @@
+import { useMemo } from 'react'
 import type { Product } from '@/api/generated/model'
-import { useProductEdits } from '../productEditStore'
+import { type ProductEdit, useProductEdits } from '../productEditStore'
 import { getProductImage, type ProductImageSource } from '../productImage'
 import { getProductValues, type ProductValues } from '../productValues'
 import { useProducts } from './useProducts'
@@ -12,12 +13,7 @@ export type SavedProduct = {
   record: Product | undefined
 }
 
-/** Lists the products whose name contains `search`, with unsent edits applied. */
-export function useSavedProducts(search = '') {
-  const query = useProducts({ search })
-  const edits = useProductEdits()
-  const records = query.data ?? []
-
+function applyEdits(records: Product[], edits: ProductEdit[]): SavedProduct[] {
   const editedProducts = edits.flatMap((edit): SavedProduct[] => {
     const record = records.find(({ id }) => id === edit.productId)
     const { productId: id, values } = edit
@@ -33,9 +29,20 @@ export function useSavedProducts(search = '') {
       image: getProductImage(record, undefined),
       record,
     }))
+  return [...editedProducts, ...otherProducts]
+}
+
+/** Lists the products whose name contains `search`, with unsent edits applied. */
+export function useSavedProducts(search = '') {
+  const query = useProducts({ search })
+  const edits = useProductEdits()
   // Offline, the query still holds the results of the previous search.
-  const products = [...editedProducts, ...otherProducts].filter(({ values }) =>
-    values.name.toLowerCase().includes(search.toLowerCase())
+  const products = useMemo(
+    () =>
+      applyEdits(query.data ?? [], edits).filter(({ values }) =>
+        values.name.toLowerCase().includes(search.toLowerCase())
+      ),
+    [edits, query.data, search]
   )
   return { products, query }
 }

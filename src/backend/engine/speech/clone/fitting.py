@@ -30,7 +30,7 @@ _ALIGNMENT_ROUND_COUNT = 3
 _SHAPE_PENALTY = 30
 _CLUSTER_PENALTY = 3
 # Regression averages sounds together. A larger share is more like the speaker and less clear.
-_CORRECTION_SHARE = 0.7
+_CORRECTION_SHARE = 0.75
 _PITCH_RANGE_RATIO_LIMITS = (0.8, 1.5)
 
 # The frames of one word in the base voice and in the reading.

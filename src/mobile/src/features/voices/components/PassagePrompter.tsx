@@ -16,9 +16,6 @@ import { useColors } from '@/components/useColors'
 import { getPassagePosition } from '../utils/passage'
 import { ScrollFade } from './ScrollFade'
 
-// The share of the viewport kept above the current sentence, for slower readers.
-const READ_TEXT_SHARE = 0.35
-
 type PassagePrompterProps = PropsWithChildren<{
   elapsedMs: number
   isRecorded: boolean
@@ -43,10 +40,11 @@ export function PassagePrompter({
     elapsedMs
   )
   const hasStarted = elapsedMs > 0
+  const sentenceCenter =
+    (readText.length + currentText.length / 2) / passage.length
   const scrollOffset = Math.max(
     0,
-    (contentHeight * readText.length) / passage.length -
-      viewportHeight * READ_TEXT_SHARE
+    contentHeight * sentenceCenter - viewportHeight / 2
   )
 
   useEffect(() => {

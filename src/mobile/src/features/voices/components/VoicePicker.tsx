@@ -47,6 +47,9 @@ export function VoicePicker({ voiceId, onChange }: VoicePickerProps) {
     )
   }
 
+  const hasClone = voices?.some(
+    ({ kind, status }) => kind === 'clone' && status === 'ready'
+  )
   const cloneDetail = t('picker.cloneDetail', {
     count: prices.cloned_voice_credits,
   })
@@ -74,7 +77,7 @@ export function VoicePicker({ voiceId, onChange }: VoicePickerProps) {
         title={t('picker.title')}
         footer={
           <Button
-            label={t('createMyVoice')}
+            label={t(hasClone ? 'createAnother' : 'createMyVoice')}
             icon={Mic}
             variant="secondary"
             onPress={() => {

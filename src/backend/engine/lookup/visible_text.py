@@ -46,8 +46,14 @@ def describe_element(element: Tag) -> str:
     return re.sub(r"(?<=[a-z])(?=[A-Z])|[-_]+", " ", names).lower()
 
 
+def describe_ancestry(element: Tag) -> list[str]:
+    """Describe `element` and its ancestors below the body, innermost first."""
+    ancestry = (element, *element.parents)
+    return [describe_element(item) for item in ancestry if item.name not in ("body", "html")]
+
+
 def read_visible_text(document: BeautifulSoup) -> VisibleText:
-    ignored_ids = {id(text) for tag in document.find_all(IGNORED_TAGS) for text in tag.strings}
+    ignored_ids = {id(text) for tag in document.find_all(_is_ignored) for text in tag.strings}
     parts: list[str] = []
     offsets: list[int] = []
     elements: list[Tag] = []
@@ -67,6 +73,16 @@ def read_visible_text(document: BeautifulSoup) -> VisibleText:
         length += len(parts[-1])
         previous_block = block
     return VisibleText("".join(parts), tuple(offsets), tuple(elements))
+
+
+def _is_ignored(element: Tag) -> bool:
+    is_hidden = element.has_attr("hidden") or re.search(
+        r"display: ?none", str(element.get("style"))
+    )
+    # Some pages hide the whole body until their scripts have run.
+    return element.name in IGNORED_TAGS or (
+        bool(is_hidden) and element.name not in ("html", "body")
+    )
 
 
 def _choose_separator(previous_text: str, text: str, element: Tag) -> str:

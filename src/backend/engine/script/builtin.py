@@ -9,7 +9,7 @@ from random import Random
 from typing import NamedTuple
 
 from engine.script.composer import Candidate, ScriptComposer
-from engine.script.facts import ProductFacts
+from engine.script.facts import Fact, ProductFacts
 from engine.script.hooks import normalise_hook
 from engine.script.picker import PhrasePicker
 from engine.script.similarity import (
@@ -19,16 +19,18 @@ from engine.script.similarity import (
 )
 from engine.script.timing import compute_speech_budget_ms
 from engine.script.types import Script, ScriptRequest
-from engine.script.wording import is_short_phrase
+from engine.script.wording import is_short_phrase, list_specific_questions
 
-CANDIDATES_PER_ANGLE = 2
+CANDIDATES_PER_ANGLE = 3
 TRIGRAM_RATIO_MARGIN = 0.04
+STATIVE_VERBS = ("is", "has", "comes", "includes", "contains", "features", "weighs", "measures")
 
 
 class Rating(NamedTuple):
     """A candidate's sort key, most important field first."""
 
     delivers_on_hook: bool
+    suits_category: bool
     is_distinct: bool
     has_new_hook: bool
     score: float
@@ -51,16 +53,29 @@ def _choose_candidate(
     scripts: Sequence[Script],
     batch_counts: Counter[str],
 ) -> Candidate:
-    """Return the best candidate, leaving out the most used facts while it resembles `scripts`."""
+    """Return the best candidate, written from less material while it resembles `scripts`."""
     rate_candidate = partial(_rate_candidate, product_facts=product_facts, scripts=scripts)
-    while True:
-        candidates = _compose_candidates(request, product_facts, scripts, batch_counts)
+    for reduced_facts in _iterate_reductions(product_facts, batch_counts):
+        candidates = _compose_candidates(request, reduced_facts, scripts, batch_counts)
         candidate = max(candidates, key=rate_candidate)
-        if rate_candidate(candidate).is_distinct or len(product_facts.facts) <= 1:
-            return candidate
-        most_used_fact = max(product_facts.facts, key=lambda fact: batch_counts[fact.text])
-        other_facts = tuple(fact for fact in product_facts.facts if fact != most_used_fact)
-        product_facts = replace(product_facts, facts=other_facts)
+        if rate_candidate(candidate).is_distinct:
+            break
+    return candidate
+
+
+def _iterate_reductions(
+    product_facts: ProductFacts, batch_counts: Counter[str]
+) -> Iterator[ProductFacts]:
+    """Yield `product_facts` whole, then without scenes, then with ever fewer of its facts."""
+    yield product_facts
+    subject = product_facts.subject
+    if subject.category.scenes:
+        subject = replace(subject, category=subject.category.model_copy(update={"scenes": ()}))
+        yield replace(product_facts, subject=subject)
+    facts = list(product_facts.facts)
+    while len(facts) > 1:
+        facts.remove(max(facts, key=lambda fact: (not fact.is_summary, batch_counts[fact.text])))
+        yield replace(product_facts, subject=subject, facts=tuple(facts))
 
 
 def _compose_candidates(
@@ -92,16 +107,25 @@ def _delivers_on_hook(candidate: Candidate, product_facts: ProductFacts) -> bool
         case "checklist":
             return sum(map(is_short_phrase, facts)) >= 3
         case "questions":
-            return sum(fact.form != "standalone" for fact in facts) >= 2
+            return len([fact for fact in facts if list_specific_questions(fact)]) >= 2
         case "how_it_works":
             category = product_facts.subject.category
             return category.is_service or (
-                category.has_mechanism and any(fact.shot_intent == "use" for fact in facts)
+                category.has_mechanism and len(facts) > 1 and any(map(_describes_action, facts))
             )
         case "value":
-            return any(line.source_field == "price_text" for line in candidate.script.lines)
+            return bool(facts) and _says_price(candidate.script)
         case _:
             return candidate.hook.answering_fact in (None, *facts)
+
+
+def _describes_action(fact: Fact) -> bool:
+    """Return True for "folds flat", and False for "has a lid" or "comes in red"."""
+    return fact.form == "verb" and fact.text.split()[0] not in STATIVE_VERBS
+
+
+def _says_price(script: Script) -> bool:
+    return any(line.source_field == "price_text" for line in script.lines)
 
 
 def _rate_candidate(
@@ -117,13 +141,16 @@ def _rate_candidate(
     )
     score = (
         candidate.hook.specificity
-        + min(len(candidate.body_facts), 2) * 0.5
+        + min(len(candidate.body_facts), 3) * 0.5
+        + any(fact.is_summary for fact in candidate.body_facts) * 1.5
+        + _says_price(candidate.script) * 1.0
         - shared_ratio * 4
         + candidate.picker.random.random() * 1.5
     )
     return Rating(
         delivers_on_hook=_delivers_on_hook(candidate, product_facts),
         is_distinct=shared_ratio <= MAX_SHARED_TRIGRAM_RATIO - TRIGRAM_RATIO_MARGIN,
+        suits_category=candidate.script.angle not in product_facts.subject.category.fallback_angles,
         has_new_hook=not candidate.hook.is_reused,
         score=score,
     )

@@ -29,7 +29,9 @@ def extract_clauses(text: str, context_language: str) -> list[str]:
     """Return the usable statements of `text`, without final punctuation."""
     clauses = []
     for sentence in split_sentences(text):
-        if _is_about_product(sentence) and is_english(sentence, context_language):
+        # Loanwords such as "unisex" are more frequent in other languages than in English.
+        is_known = sentence.lower().rstrip(".") in LEXICON.adjectives
+        if _is_about_product(sentence) and (is_known or is_english(sentence, context_language)):
             clauses += _split_sentence(_repair_sentence(sentence))
     return [clause for clause in map(_shorten_clause, clauses) if _is_speakable(clause)]
 
@@ -124,10 +126,11 @@ def _starts_new_clause(previous_text: str, separator: str, following_text: str) 
         is_joint_subject = form == "sentence" and words[0].split("'")[0] not in FUNCTION_WORDS
         is_complete = " " in previous_text.rpartition(", ")[2] or previous_form == "adjective"
         return is_complete and not is_introduction and not is_joint_subject
-    if separator != ", ":
+    # The halves of "easy on, easy off" belong together.
+    if separator != ", " or words[0] == previous_words[0]:
         return False
     if words[0] == "no" or (form == "adjective" and grammar.is_participle(words[0]) and words[1:]):
-        return not has_negation(previous_text) or previous_words[0] == "no"
+        return not has_negation(previous_text)
     return _is_list_item(previous_text, following_text)
 
 
@@ -170,5 +173,6 @@ def _is_speakable(clause: str) -> bool:
         and words[-1] not in LEXICON.conjunctions | {"a", "an", "the", "of", "your", "our"}
         and not PATTERNS.garbled.search(clause)
         and not PATTERNS.chat.search(clause)
+        and not PATTERNS.label_direction.search(clause)
         and not PATTERNS.dependent.search(clause)
     )

@@ -2,14 +2,20 @@
 
 import re
 from collections.abc import Iterator, Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from functools import cached_property
 
 from engine.script import grammar
 from engine.script.casing import normalise_case
 from engine.script.clauses import extract_clauses
 from engine.script.cleaning import clean_lines
-from engine.script.forms import Form, classify_form, find_head_words, needs_article
+from engine.script.forms import (
+    Form,
+    classify_form,
+    find_head_words,
+    lacks_subject_article,
+    needs_article,
+)
 from engine.script.language import detect_product_language
 from engine.script.lexicon import LEXICON, PATTERNS, apply_rewrites
 from engine.script.phrases import TOPICS, Topic
@@ -25,6 +31,12 @@ class Fact:
     text: str
     form: Form
     source_field: SourceField
+    # True for an opening statement of the description that says what the product is or does.
+    is_summary: bool = False
+
+    @property
+    def is_definition(self) -> bool:
+        return self.is_summary and self.form == "identity"
 
     @property
     def is_caveat(self) -> bool:
@@ -66,9 +78,11 @@ class ProductFacts:
 
 def extract_product_facts(product: ProductDetails) -> ProductFacts:
     language = detect_product_language(product)
+    # "Nova is a reading lamp" says what "a reading lamp" does.
+    definition_pattern = rf"(?i)^(?:the )?{re.escape(product.name)} is (?=an? )"
     description_clauses = [
-        clause
-        for clause in extract_clauses(product.description, language)
+        re.sub(definition_pattern, "", clause) if index == 0 else clause
+        for index, clause in enumerate(extract_clauses(product.description, language))
         if not PATTERNS.shop_policy.search(clause)
     ]
     subject = build_subject(product, description_clauses)
@@ -93,7 +107,14 @@ def _build_fact(clause: str, source_field: SourceField, subject: Subject) -> Fac
     text = _strip_product_subject(text, subject)
     form = "adjective" if text.lower() in LEXICON.adjectives else classify_form(text)
     if subject.category.is_service and PATTERNS.provider_attribute.search(text):
-        return Fact(f"we're {text}", "sentence", source_field)
+        opening = "we've been" if " since " in text else "we're"
+        return Fact(f"{opening} {text}", "sentence", source_field)
+    if subject.category.is_service and PATTERNS.accepted_group.search(text):
+        return Fact(f"{text} are welcome", "sentence", source_field)
+    if form == "sentence" and lacks_subject_article(text):
+        text = f"the {text}"
+    if PATTERNS.volume.search(text):
+        return Fact(f"comes in {grammar.add_indefinite_article(text)} size", "verb", source_field)
     if form == "noun" and needs_article(text):
         text = grammar.add_indefinite_article(text)
     if form == "noun" and PATTERNS.identity.search(" ".join(find_head_words(text))):
@@ -120,25 +141,27 @@ def _strip_product_subject(text: str, subject: Subject) -> str:
 def _build_description_facts(clauses: Sequence[str], subject: Subject) -> Iterator[Fact]:
     for index, clause in enumerate(clauses):
         fact = _build_fact(clause, "description", subject)
-        head_words = find_head_words(fact.text)
-        names_product = head_words[-1] in split_words(subject.noun or "")[-1:]
+        names_product = subject.noun is not None and subject.noun in fact.text
+        if index == 0 and (subject.category.is_service or names_product):
+            fact = replace(fact, is_summary=True)
         has_article = split_words(clause)[0] in ("a", "an", "the")
-        is_identity = names_product or (has_article and index == 0)
+        has_product_head = find_head_words(fact.text)[-1] in split_words(subject.noun or "")[-1:]
+        is_identity = has_product_head or (has_article and index == 0)
         is_heading = fact.text.startswith("the ") or " " not in fact.text
         if fact.form == "noun" and is_identity and not fact.text[0].isdigit():
-            yield from _split_identity(fact.text)
+            yield from _split_identity(fact.text, is_summary=index == 0)
         elif not (is_heading and fact.form in ("noun", "fragment")):
             yield fact
 
 
-def _split_identity(text: str) -> list[Fact]:
+def _split_identity(text: str, is_summary: bool) -> list[Fact]:
     """Split "a lamp with a brass base" into "a lamp" and "has a brass base"."""
     identity, _, feature = text.partition(" with ")
     is_simple = split_words(identity) == find_head_words(text) and " that " not in feature
     if not feature or not is_simple:
-        return [Fact(text, "identity", "description")]
+        return [Fact(text, "identity", "description", is_summary)]
     return [
-        Fact(identity.rstrip(","), "identity", "description"),
+        Fact(identity.rstrip(","), "identity", "description", is_summary),
         Fact(f"has {feature}", "verb", "description"),
     ]
 

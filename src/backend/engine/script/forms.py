@@ -48,7 +48,11 @@ def classify_form(phrase: str) -> Form:
 
 def find_head_words(phrase: str) -> list[str]:
     """Return the words up to the head noun: "a padded strap" of "a padded strap for the bag"."""
-    chunk = _take_first_chunk(split_words(phrase))
+    words = split_words(phrase)
+    chunk = _take_first_chunk(words)
+    # In "a wallet made from cork" the participle follows the head.
+    if 2 < len(chunk) < len(words) and words[0] in ("a", "an") and grammar.is_adjective(chunk[-1]):
+        chunk = chunk[:-1]
     for index, word in enumerate(chunk[1:], start=1):
         if word in LEXICON.conjunctions and not grammar.can_be_adjective(chunk[index - 1]):
             return chunk[:index]
@@ -64,11 +68,24 @@ def needs_article(noun_phrase: str) -> bool:
     )
 
 
+def lacks_subject_article(sentence: str) -> bool:
+    """Return True for headline style, as in "padded strap protects your shoulder"."""
+    words = split_words(sentence)
+    verb_indexes = (index for index in range(1, len(words)) if _is_finite_verb(words, index))
+    subject_words = words[: next(verb_indexes, 0)]
+    return (
+        bool(subject_words)
+        and sentence[0].islower()
+        and not set(subject_words) & (FUNCTION_WORDS | LEXICON.number_words)
+        and needs_article(" ".join(subject_words))
+    )
+
+
 def _classify_verbless_form(words: list[str]) -> Form:
     chunk = _take_first_chunk(words)
     if PATTERNS.elliptical.search(" ".join(chunk)):
         return "fragment"
-    if _is_measurement(words) or _is_adjective_phrase(words):
+    if is_measurement(words) or _is_adjective_phrase(words):
         return "adjective"
     return "noun" if _is_noun_phrase(words) else "fragment"
 
@@ -118,7 +135,7 @@ def _is_sentence(words: list[str]) -> bool:
     if not words:
         return False
     if words[0].split("'")[0] in LEXICON.subject_pronouns:
-        return True
+        return len(words) > 1
     clause_starts = LEXICON.subordinators | LEXICON.subject_pronouns
     for index, word in enumerate(words[1:], start=1):
         if word in clause_starts:
@@ -149,7 +166,7 @@ def _is_finite_verb(words: list[str], index: int) -> bool:
     return grammar.is_mostly_verb(word) and (has_determiner or has_object)
 
 
-def _is_measurement(words: list[str]) -> bool:
+def is_measurement(words: list[str]) -> bool:
     units = [re.sub(r"^[\d.,x]+", "", word) for word in words]
     return words[0][0].isdigit() and any(units) and set(units) <= LEXICON.unit_words | {""}
 
@@ -161,7 +178,7 @@ def _is_adjective_phrase(words: list[str]) -> bool:
     if first_word in LEXICON.part_nouns and len(chunk) == 2 and last_word.endswith("able"):
         return False
     if (
-        first_word == "for"
+        first_word in ("for", "from")
         or (first_word in ("non", "anti") and len(chunk) == 2)
         or " ".join(chunk) in LEXICON.adjectives
     ):

@@ -14,7 +14,7 @@ ADJECTIVE_SUFFIX_PATTERN = re.compile(
     r"\w{3}(able|ible|less|proof|ful|ous)$|^(non|anti|easy-to|ready-to)-"
 )
 VOWEL_SOUND_PATTERN = re.compile(
-    r"(?i:(?!one\b|eu|uni|us[eub]|uv|uk|upf|util|u\b)[aeiou]|hour|honest|heir)|[FHLMNRSX][A-Z]*\b"
+    r"(?i:(?!one\b|eu|uni|us([eub]|\b)|uv|uk|upf|util|u\b)[aeiou]|hour|honest|heir)|[FHLMNRSX][A-Z]*\b"
 )
 
 # lemminflect loads its tables on first use without a lock, so load them under the import lock.

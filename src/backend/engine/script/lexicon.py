@@ -17,6 +17,7 @@ class Patterns(DataModel):
     boilerplate: Pattern
     shop_policy: Pattern
     instruction: Pattern
+    label_direction: Pattern
     dependent: Pattern
     caveat: Pattern
     title_noise: Pattern
@@ -24,6 +25,9 @@ class Patterns(DataModel):
     title_feature: Pattern
     claim: Pattern
     provider_attribute: Pattern
+    accepted_group: Pattern
+    volume: Pattern
+    minor_detail: Pattern
     elliptical: Pattern
     identity: Pattern
     chat: Pattern
@@ -46,8 +50,10 @@ class Lexicon(DataModel):
     maker_verbs: WordSet
     adjectives: WordSet
     adjective_endings: WordSet
+    modifier_endings: WordSet
     materials: WordSet
     generic_nouns: WordSet
+    activity_nouns: WordSet
     part_nouns: WordSet
     count_nouns: WordSet
     mass_nouns: WordSet

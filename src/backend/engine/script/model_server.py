@@ -95,7 +95,11 @@ def _build_brief(request: ScriptRequest, product_facts: ProductFacts) -> dict[st
         "name": product_facts.subject.spoken_name,
         "facts": facts,
         "shots": request.shot_descriptions,
-        "angles": list(product_facts.subject.angles),
+        "angles": [
+            angle
+            for angle in product_facts.subject.angles
+            if angle not in product_facts.subject.category.fallback_angles
+        ],
         "used_hooks": request.used_hooks,
         "script_count": request.variant_count,
         "max_word_count": round(compute_speech_budget_ms(request) / 1000 * WORDS_PER_SECOND),

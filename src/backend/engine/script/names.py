@@ -13,17 +13,23 @@ MAX_SHORT_NAME_LENGTH = 40
 MAX_WORD_COUNT = 4
 
 BRACKETS_PATTERN = regex.compile(r"\([^)]*\)|\[[^\]]*\]|\{[^}]*\}")
+# The design's name in: Oversized Hoodie "Sunday Club".
+DESIGN_NAME_PATTERN = regex.compile(r'(?<=\w \w+) "[^"]+"$')
 SEGMENT_END_PATTERN = regex.compile(r"\s[-–—/\\~]+\s|[,:;!?](?!\d)|[–—\\(){}\[\]]")
 QUALIFIER_PATTERN = regex.compile(r"\s(?:with|w/|for|by|in|from|compatible)\s.*", regex.IGNORECASE)
+# After a digit, a double quote means inches.
+QUOTES_PATTERN = regex.compile(r'(?<!\d)"')
 MODEL_NUMBER_PATTERN = regex.compile(r"(?=\S*\d)[\p{Lu}\d/-]{6,}|\d+[WV]")
 
 
 def split_title(name: str) -> list[str]:
     """Split a title at its separators, and drop its bracketed parts."""
     return [
-        segment.strip(' ."')
+        QUOTES_PATTERN.sub("", segment).strip(" .")
         for line in clean_lines(name)
-        for segment in SEGMENT_END_PATTERN.split(BRACKETS_PATTERN.sub(" ", line))
+        for segment in SEGMENT_END_PATTERN.split(
+            BRACKETS_PATTERN.sub(" ", DESIGN_NAME_PATTERN.sub("", line))
+        )
     ]
 
 
@@ -40,7 +46,7 @@ def _shorten_segment(segment: str) -> list[str]:
     if len(segment.split()) > MAX_WORD_COUNT:
         segment = QUALIFIER_PATTERN.sub("", segment)
     words = _drop_specifications(segment)
-    if len(words) <= MAX_WORD_COUNT:
+    if _is_short(words):
         return words
     noun_end_index = _find_noun_end_index(words)
     if noun_end_index:
@@ -52,6 +58,10 @@ def _shorten_segment(segment: str) -> list[str]:
     return words[:3] if ends_in_code else _keep_brand_and_noun(words)
 
 
+def _is_short(words: list[str]) -> bool:
+    return len(words) - words.count("&") <= MAX_WORD_COUNT
+
+
 def _drop_specifications(segment: str) -> list[str]:
     """Drop sizes, model numbers and non-Latin words, unless no name would be left."""
     words = [
@@ -59,7 +69,8 @@ def _drop_specifications(segment: str) -> list[str]:
         for word in PATTERNS.title_attribute.sub("", segment).split()
         if not MODEL_NUMBER_PATTERN.fullmatch(word) and not NON_LATIN_LETTER_PATTERN.search(word)
     ]
-    return words if len(words) > 1 or (words and len(segment.split()) > 2) else segment.split()
+    is_name = len(words) > 1 or (words and len(segment.split()) > 2) or find_final_noun(words)
+    return words if is_name else segment.split()
 
 
 def _find_noun_end_index(words: list[str]) -> int | None:
@@ -75,7 +86,7 @@ def _find_noun_end_index(words: list[str]) -> int | None:
 
 
 def _keep_brand_and_noun(words: list[str]) -> list[str]:
-    if len(words) <= MAX_WORD_COUNT:
+    if _is_short(words):
         return words
     is_brand = words[0].isalpha() and get_word_frequency(words[0]) == RARE_WORD_FREQUENCY
     tail = words[-2:] if is_brand else words[-3:]
@@ -86,7 +97,8 @@ def _keep_brand_and_noun(words: list[str]) -> list[str]:
 
 def _is_word_fragment(word: str) -> bool:
     """Return True for a word that needs the one before it, such as "Free" of "Sugar Free"."""
-    return word in FUNCTION_WORDS | LEXICON.adjective_endings | LEXICON.unit_words | {"&", "+"}
+    endings = LEXICON.adjective_endings | LEXICON.modifier_endings
+    return word in FUNCTION_WORDS | endings | LEXICON.unit_words | {"&", "+"}
 
 
 def _strip_final_function_words(words: list[str]) -> list[str]:

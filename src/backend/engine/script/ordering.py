@@ -4,11 +4,13 @@ from collections.abc import Sequence
 from dataclasses import replace
 
 from engine.script.facts import Fact
-from engine.script.lexicon import FUNCTION_WORDS
+from engine.script.forms import is_measurement
+from engine.script.lexicon import FUNCTION_WORDS, PATTERNS
+from engine.script.phrases import TOPICS
 from engine.script.picker import PhrasePicker
 from engine.script.types import Angle, ShotIntent
 from engine.script.wording import is_short_phrase
-from engine.script.words import has_negation, split_words
+from engine.script.words import find_numbers, has_negation, split_words
 
 # In these angles the facts form one list, with a line for each.
 LIST_ANGLES = ("three_reasons", "checklist", "questions")
@@ -30,7 +32,8 @@ def rank_facts(
             + (fact.form in ("fragment", "standalone") and word_count < 5) * 2
             + (fact.shot_intent != shot_intent) * 0.8
             + (angle == "checklist" and not is_short_phrase(fact)) * 10
-            + (fact.form == "identity") * (2 if angle in LIST_ANGLES else -4)
+            + _is_minor_detail(fact) * 3
+            - fact.is_summary * 3
             - (fact.topic is not None) * 0.4
             + picker.random.random()
         )
@@ -39,6 +42,10 @@ def rank_facts(
         facts = [fact for fact in facts if fact.form != "standalone"]
     ranked_facts = sorted(facts, key=compute_cost)
     return ranked_facts if angle in LIST_ANGLES else _join_facts(ranked_facts, picker)
+
+
+def _is_minor_detail(fact: Fact) -> bool:
+    return is_measurement(split_words(fact.text)) or bool(PATTERNS.minor_detail.search(fact.text))
 
 
 def _join_facts(facts: Sequence[Fact], picker: PhrasePicker) -> list[Fact]:
@@ -62,7 +69,8 @@ def _can_join(first: Fact, second: Fact) -> bool:
         first.form in ("adjective", "noun")
         and (first.form, first.source_field) == (second.form, second.source_field)
         and len(text.split()) < MAX_JOINED_WORD_COUNT
-        and not ("," in text or " and " in text or has_negation(text))
+        and not ("," in text or " and " in text or has_negation(text) or find_numbers(text))
+        and TOPICS["packaging"] not in (first.topic, second.topic)
         # After "safe for cats", a second fact would read as another object of "for".
         and not (set(split_words(first.text)) - {"a", "an"}) & FUNCTION_WORDS
     )

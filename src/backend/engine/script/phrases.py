@@ -2,7 +2,7 @@
 
 A phrase is a template. `(it|they)` picks the singular or the plural by the product's number,
 `$name` is its name with an article, and `$this_product` is "this mug", "these socks" or "this
-one". No phrase may claim anything about a product: claims come from facts only.
+one". No phrase may claim anything about a product or describe a shot: claims come from facts only.
 """
 
 from pydantic import TypeAdapter
@@ -14,15 +14,16 @@ Phrases = tuple[str, ...]
 
 
 class AnglePhrases(DataModel):
-    """Phrases in script order. `openers` precede the facts; `bridges` follow them, in order."""
+    """Phrases in script order. `openers` precede the facts; `closers` follow them, in order."""
 
     # Facts with this intent come first, and connecting lines ask for such shots.
     shot_intent: ShotIntent
+    # A short ad says this many facts before it spends time on the price.
+    min_fact_count: int = 2
     max_fact_count: int = 9
     hooks: Phrases
     intros: Phrases
-    openers: Phrases
-    bridges: Phrases
+    openers: Phrases = ()
     closers: Phrases
     calls_to_action: Phrases
     end_card: str
@@ -38,13 +39,16 @@ class Category(DataModel):
     audiences: WordSet = frozenset()
     # True where such a modifier names a motif instead: a cat mug is no pet product.
     has_motifs: bool = False
+    # Words that decide the category wherever they are in the title, such as "download".
+    title_keywords: WordSet = frozenset()
     # True for products that do something that an ad can demonstrate.
     has_mechanism: bool = False
     is_service: bool = False
-    excluded_angles: WordSet = frozenset()
+    # Angles that suit the category badly, and are used only when the others have run out.
+    fallback_angles: WordSet = frozenset()
     hashtags: WordSet = frozenset()
     hooks: dict[Angle, Phrases] = {}
-    scenes: Phrases
+    scenes: Phrases = ()
 
 
 class Topic(DataModel):
@@ -63,14 +67,13 @@ class Frames(DataModel):
     first_questions: Phrases
     next_questions: Phrases
     hooks: dict[str, Phrases]
+    short_intros: Phrases
     links: Phrases
     additions: Phrases
     caveats: Phrases
     counts: Phrases
     checks: Phrases
     prices: dict[str, Phrases]
-    scene_leads: Phrases
-    scenes: Phrases
     caption: dict[str, Phrases]
 
 
@@ -85,4 +88,6 @@ CATEGORIES = {
     for path in sorted(DATA_DIRECTORY.glob("categories/*.yaml"))
     for name, fields in read_data_file(path).items()
 }
-DEFAULT_CATEGORY = Category(has_mechanism=True, scenes=FRAMES.scenes)
+DEFAULT_CATEGORY = Category.model_validate(
+    {"has_mechanism": True, "fallback_angles": "gift, treat_yourself"}
+)

@@ -16,13 +16,20 @@ AMOUNT_PATTERN = regex.compile(_AMOUNT)
 MINIMUM_PATTERN = regex.compile(
     rf"(?i:from|start(?:s|ing) (?:at|from)):? ({_AMOUNT})|({_AMOUNT})\+"
 )
+RANGE_PATTERN = regex.compile(rf"({_AMOUNT}) ?(?:[-–]|to) ?({_AMOUNT})")
+REDUCED_PATTERN = regex.compile(rf"(?i:now )?({_AMOUNT}),? \(?(?i:was) ({_AMOUNT})\)?")
 
 
 def write_price_line(product_facts: ProductFacts, picker: PhrasePicker) -> ScriptLine | None:
     """Return None when the price text has no amount, as in "Ask us"."""
     price, subject = product_facts.price_text or "", product_facts.subject
+    other_price = ""
     if minimum_match := MINIMUM_PATTERN.fullmatch(price):
         frame_name, price = "minimum", minimum_match[1] or minimum_match[2]
+    elif range_match := RANGE_PATTERN.fullmatch(price):
+        frame_name, price, other_price = "range", range_match[1], range_match[2]
+    elif reduced_match := REDUCED_PATTERN.fullmatch(price):
+        frame_name, price, other_price = "reduced", reduced_match[1], reduced_match[2]
     elif AMOUNT_PATTERN.fullmatch(price) and regex.search(_CURRENCY, price):
         frame_name = "service" if subject.category.is_service else "goods"
     elif (
@@ -33,5 +40,6 @@ def write_price_line(product_facts: ProductFacts, picker: PhrasePicker) -> Scrip
         frame_name = "other"
     else:
         return None
-    text = subject.fill_sentence(picker.pick_phrase(FRAMES.prices[frame_name]), price=price)
+    template = picker.pick_phrase(FRAMES.prices[frame_name])
+    text = subject.fill_sentence(template, price=price.strip(" ,"), other_price=other_price.strip())
     return ScriptLine(text, "body", "product", "price_text")

@@ -39,13 +39,7 @@ class Subject:
 
     @property
     def angles(self) -> dict[Angle, AnglePhrases]:
-        """The angles that suit this kind of product, with their phrases."""
-        angles = SERVICE_ANGLES if self.category.is_service else GOODS_ANGLES
-        return {
-            angle: phrases
-            for angle, phrases in angles.items()
-            if angle not in self.category.excluded_angles
-        }
+        return SERVICE_ANGLES if self.category.is_service else GOODS_ANGLES
 
     def fill_clause(self, template: str, **values: str) -> str:
         """Fill a template from `data/`. `values` are inserted literally."""
@@ -119,7 +113,8 @@ def _find_described_noun(clauses: Sequence[str]) -> str | None:
         if words[0] in ("this", "these", "our"):
             nouns = [find_final_noun(words[:end_index]) for end_index in range(5, 1, -1)]
             noun = next(filter(None, nouns), None)
-        elif index == 0 and not grammar.is_third_person_verb(words[0]):
+        # A lone first word, as in "Massage into the skin", is usually a verb.
+        elif index == 0 and len(words) > 1 and not grammar.is_third_person_verb(words[0]):
             noun = words[-1] if words[-1] in related_nouns else find_final_noun(words)
         else:
             continue
@@ -139,7 +134,7 @@ def _find_category(noun: str | None, title_words: list[str], full_name: str) -> 
         *re.findall(r"\bfor (?:small |large )?(\w+)", full_name.lower()),
     }
     for category in CATEGORIES.values():
-        if noun in category.related_nouns:
+        if noun in category.related_nouns or category.title_keywords & set(split_words(full_name)):
             return category
         if audiences & category.audiences and not (noun_category and noun_category.has_motifs):
             return category
@@ -152,8 +147,14 @@ def _add_determiner(name: str, category: Category) -> str:
     if first_word.lower() in LEXICON.determiners or OWNER_PATTERN.match(name):
         return name
     if other_words and other_words[-1][0].isupper():
-        return name if category.is_service else f"the {name}"
+        # "The Nova Lamp" is one product, but "the Cordless Lamp" could be anyone's.
+        is_generic = (
+            grammar.is_adjective(first_word.lower()) or first_word.lower() in LEXICON.materials
+        )
+        determiner = "our" if is_generic else "the"
+        return name if category.is_service else f"{determiner} {name}"
     is_common = grammar.is_common_word(first_word.lower()) or get_noun_category(first_word.lower())
     if is_common and first_word[1:].islower():
         first_word = first_word.lower()
-    return " ".join(["our", first_word, *other_words])
+    is_activity = category.is_service and name.lower().endswith(("ing", *LEXICON.activity_nouns))
+    return " ".join(["our", first_word, *other_words]) + (" service" if is_activity else "")

@@ -8,16 +8,16 @@ from engine.script import grammar
 from engine.script.facts import Fact
 from engine.script.forms import find_head_words
 from engine.script.lexicon import LEXICON
-from engine.script.phrases import FRAMES
+from engine.script.phrases import FRAMES, TOPICS
 from engine.script.picker import PhrasePicker
 from engine.script.subject import Subject
 from engine.script.types import Angle, ScriptLine
-from engine.script.words import capitalise_sentences, has_negation
+from engine.script.words import capitalise_sentences, find_numbers, has_negation, split_words
 
 MAX_OVERLAY_LENGTH = 28
 MAX_SHORT_FACT_WORD_COUNT = 6
 PLAIN_TEMPLATE = "$clause."
-BARE_TEMPLATE = "$fact."
+BARE_CLAUSE_TEMPLATE = "$fact"
 
 
 def is_short_phrase(fact: Fact) -> bool:
@@ -50,6 +50,8 @@ class FactWriter:
     angle: Angle
     subject: Subject
     picker: PhrasePicker
+    # True when time is too short for the questions and reactions that decorate a fact.
+    is_terse: bool
 
     def write_line(self, fact: Fact, previous_lines: Sequence[ScriptLine]) -> ScriptLine:
         """Word `fact` to follow `previous_lines`, the script's earlier fact lines."""
@@ -60,76 +62,115 @@ class FactWriter:
             template, fact=fact.text, base_fact=base_fact, clause=clause
         )
         reactions = self.picker.filter_unused(fact.topic.reactions if fact.topic else ())
-        if reactions and template == PLAIN_TEMPLATE and len(fact.text.split()) < 5:
+        is_plain = template == PLAIN_TEMPLATE and len(fact.text.split()) < 5
+        if reactions and is_plain and not self.is_terse:
             text += " " + self.picker.pick_phrase(reactions)
         return ScriptLine(
             text, "body", fact.shot_intent, fact.source_field, build_overlay_text(fact)
         )
 
     def _write_clause(self, fact: Fact, previous_lines: Sequence[ScriptLine]) -> str:
-        """Return the fact with a subject, avoiding one that two earlier lines already have."""
+        """Return the fact with a subject, worded unlike the last lines and the other scripts."""
         is_negative_noun = fact.form == "noun" and (fact.is_caveat or fact.text.startswith("no "))
         if fact.form not in FRAMES.clauses or is_negative_noun:
             return fact.text
-        recent_text = " ".join(line.text for line in previous_lines[-3:]).lower()
-        text = fact.get_agreeing_text(self.subject)
-        head = find_head_words(fact.text)[-1].removesuffix("s")
-        is_part = fact.form == "noun" and head in LEXICON.part_nouns and " and " not in fact.text
-        for template in FRAMES.clauses["part" if is_part else fact.form]:
-            opening = self.subject.fill_clause(template, fact="").strip()
-            if len(re.findall(rf"\b{re.escape(opening)}\b", recent_text)) < 2:
-                break
-        return self.subject.fill_clause(template, fact=text)
+        clauses = {
+            template: self.subject.fill_clause(template, fact=fact.get_agreeing_text(self.subject))
+            for template in self._list_clause_templates(fact, previous_lines)
+        }
+
+        def get_sort_key(template: str) -> tuple[bool, int]:
+            first_word = split_words(clauses[template])[0]
+            repeat_count = sum(first_word in split_words(line.text) for line in previous_lines[-2:])
+            return repeat_count == 2, self.picker.batch_counts[f"{template}:{fact.text}"]
+
+        template = min(clauses, key=get_sort_key)
+        self.picker.record_use(template)
+        self.picker.record_use(f"{template}:{fact.text}")
+        return clauses[template]
+
+    def _list_clause_templates(self, fact: Fact, previous_lines: Sequence[ScriptLine]) -> list[str]:
+        """Return the usual template, and the suitable alternatives that the script has not used."""
+        usual_template, *alternatives = FRAMES.clauses[self._get_clause_kind(fact)]
+        if not previous_lines or fact.is_caveat:
+            return [usual_template]
+        # The noun stands in for the pronoun once, and never as in "this roast is roasted daily".
+        spoken_text = " ".join([fact.text, *(line.text for line in previous_lines)])
+        can_say_noun = not self.is_terse and (self.subject.noun or "") not in spoken_text
+        return [usual_template] + [
+            template
+            for template in alternatives
+            if not self.picker.script_counts[template]
+            and not (template == BARE_CLAUSE_TEMPLATE and " " not in fact.text)
+            and (can_say_noun or "$this_product" not in template)
+        ]
+
+    def _get_clause_kind(self, fact: Fact) -> str:
+        if fact.form != "noun" or " and " in fact.text:
+            return fact.form
+        head = find_head_words(fact.text)[-1]
+        is_container = fact.topic is TOPICS["packaging"] and fact.text.endswith(head)
+        if is_container and head not in self.subject.short_name.lower():
+            return "packaging"
+        return "part" if head.removesuffix("s") in LEXICON.part_nouns else "noun"
 
     def _choose_template(
         self, fact: Fact, clause: str, previous_lines: Sequence[ScriptLine]
     ) -> str:
         if fact.is_caveat and ":" not in fact.text:
             return self.picker.pick_phrase(FRAMES.caveats)
-        if fact.form == "standalone" or fact.is_offer:
+        if fact.form == "standalone" or fact.is_offer or fact.is_definition:
             return PLAIN_TEMPLATE
         if self.angle == "three_reasons":
             return FRAMES.counts[len(previous_lines)]
         if self.angle == "checklist" and is_short_phrase(fact):
             return FRAMES.checks[len(previous_lines) % len(FRAMES.checks)]
         if self.angle == "questions":
-            return self.picker.pick_phrase(_list_questions(fact, is_first=not previous_lines))
+            open_questions = FRAMES.next_questions if previous_lines else FRAMES.first_questions
+            return self.picker.pick_phrase(list_specific_questions(fact) or open_questions)
         return self._choose_narrative_template(fact, clause, previous_lines)
 
     def _choose_narrative_template(
         self, fact: Fact, clause: str, previous_lines: Sequence[ScriptLine]
     ) -> str:
-        """Alternate plain statements with questions, bare phrases and links such as "Plus, …"."""
-        can_stand_alone = fact.form == "adjective" and len(fact.text.split()) > 2
-        statements = [PLAIN_TEMPLATE, BARE_TEMPLATE] if can_stand_alone else [PLAIN_TEMPLATE]
+        """Alternate plain statements with questions and links such as "Plus, …"."""
         if not previous_lines:
-            return self.picker.random.choice(statements)
+            return PLAIN_TEMPLATE
         previous_text = previous_lines[-1].text
-        questions = self.picker.filter_unused(_list_topic_questions(fact))
+        questions = [] if self.is_terse else self.picker.filter_unused(_list_topic_questions(fact))
         if questions and "?" not in previous_text and " and " not in fact.text:
             return self.picker.pick_phrase(questions)
-        repeats_opening = previous_text[:2].lower() == clause[:2]
-        if fact.form == "fragment" or not (repeats_opening or len(previous_lines) % 3 == 2):
-            return self.picker.random.choice(statements)
-        if len(previous_lines) % 3 == 2:
+        # "Plus, you get 4 cm cubes" would offer the product itself as an extra.
+        if fact.form == "fragment" or (fact.form == "noun" and fact.text[0].isdigit()):
+            return PLAIN_TEMPLATE
+        has_subject = clause != fact.text or fact.form == "sentence"
+        if has_subject and len(previous_lines) % 3 == 2:
             return self.picker.pick_phrase(FRAMES.additions)
-        if can_stand_alone:
-            return BARE_TEMPLATE
-        is_simple = not has_negation(fact.text) and not re.search(",| and ", fact.text)
-        return self.picker.pick_phrase(FRAMES.links) if is_simple else PLAIN_TEMPLATE
+        repeats_opening = has_subject and previous_text[:2].lower() == clause[:2]
+        is_simple = is_short_phrase(fact) and not (
+            has_negation(clause) or re.search(",| and ", clause)
+        )
+        if repeats_opening and is_simple and len(previous_lines) == 1 and not self.is_terse:
+            return self.picker.pick_phrase(FRAMES.links)
+        return PLAIN_TEMPLATE
 
 
 def _list_topic_questions(fact: Fact) -> list[str]:
     return [f"{question} $clause." for question in fact.topic.questions] if fact.topic else []
 
 
-def _list_questions(fact: Fact, is_first: bool) -> Sequence[str]:
-    if fact.topic:
+def list_specific_questions(fact: Fact) -> Sequence[str]:
+    """Return the templates that ask about this fact in particular, unlike "What else?"."""
+    if fact.topic and fact.form != "standalone":
         return _list_topic_questions(fact)
     can_be_asked = fact.form != "verb" or _get_base_form(fact)
-    if is_short_phrase(fact) and can_be_asked and not has_negation(fact.text):
-        return FRAMES.questions[fact.form]
-    return FRAMES.first_questions if is_first else FRAMES.next_questions
+    # Nobody asks "Is it 5 kg?" or "Is it not heavy?".
+    is_plausible = not find_numbers(fact.text) and not has_negation(fact.text)
+    return (
+        FRAMES.questions[fact.form]
+        if is_short_phrase(fact) and can_be_asked and is_plausible
+        else ()
+    )
 
 
 def _get_base_form(fact: Fact) -> str | None:

@@ -3,34 +3,27 @@
 problem_and_fix:
   shot_intent: use
   hooks:
-    - Still haven't found the right one?
+    - Still shopping around?
     - Tired of settling?
     - Been searching for ages?
-    - Too many tabs open?
+    - Ready for something different?
     - Can't make up your mind?
-    - Nothing feels quite right?
+    - Bored of the usual options?
   intros:
     - Meet $name.
     - Time to try $name.
-    - Say hello to $name.
   openers:
-    - You don't have to stick with the usual.
     - Here's why (it's|they're) worth a look.
-  bridges:
-    - Sure, you could keep making do.
-    - But you stopped scrolling for a reason.
-    - Maybe it's time to change things up.
-    - Think about what you'd do differently.
-    - You could put it off for another month. Or not.
   closers:
-    - Why not try something different?
-    - Sometimes one small switch is enough.
+    - You could stick with what you know, or you could try something new.
+    - So why not start here?
   calls_to_action:
-    - Make the switch. Tap the link.
-    - Ready for a change? Tap the link.
-  end_card: Make the switch
+    - Give (it|them) a try. Shop the link.
+    - Tap the link to try (it|them).
+  end_card: Try (it|them) today
 
 three_reasons:
+  min_fact_count: 3
   max_fact_count: 4
   shot_intent: detail
   hooks:
@@ -40,106 +33,71 @@ three_reasons:
     - $this_product, in three quick points.
     - Why $this_product? Three reasons.
   intros:
-    - (This is|These are) $name.
-    - It's all about $name.
-  openers:
-    - Count along.
-    - Let's count them off.
-  bridges:
-    - Put it all together, and that's quite a case.
-    - And you only needed one good reason.
-    - Watch it again, and pick a favorite.
-    - You may have thought of another by now.
+    - Say hi to $name.
   closers:
-    - Which one sold you?
-    - The next reason is all yours.
+    - So, which reason matters most to you?
   calls_to_action:
-    - Convinced? The link's right there.
-    - Pick your reason, then grab yours.
+    - Convinced? Tap the link.
+    - Sold? Grab yours today.
   end_card: Get yours
 
 close_up:
   shot_intent: detail
   hooks:
     - Take a closer look at $this_product.
-    - Let's zoom in for a second.
+    - Let's get a closer look.
     - Look closer. No, closer.
     - It's all in the details.
-    - $this_product (deserves|deserve) a close-up.
+    - $this_product (deserves|deserve) a closer look.
   intros:
     - You're looking at $name.
-    - (Here's|Here are) $name, up close.
+    - (Here's|Here are) $name.
   openers:
-    - Start with the big picture.
-    - Let your eyes wander a little.
-  bridges:
-    - Now from another angle.
-    - Pause the video if you like.
-    - Some things you only notice when you slow down.
-    - See how the light falls.
-    - Now pull back, and take it all in.
+    - Let's go through the details.
   closers:
-    - One more look, just because.
-    - And that's only on a screen.
+    - Take your time, and have a good look.
+    - Like what you see so far?
   calls_to_action:
-    - See every detail at the link.
-    - See (it|them) in person. Order yours.
+    - Tap the link to see more.
+    - See for yourself. Order now.
   end_card: See the details
 
 how_it_works:
   shot_intent: use
   hooks:
-    - Here's how $this_product (works|work).
-    - Watch $this_product in action.
+    - Here's what $this_product can do.
     - So what (does it|do they) actually do?
-    - Got a moment? Here's the demo.
-    - Let's show you how this goes.
+    - What can $this_product do?
+    - Wondering what (this does|these do)?
   intros:
-    - Start with $name.
-    - First, take $name.
+    - Check out $name.
+    - Say hello to $name.
   openers:
-    - Here's the idea.
-    - Keep your eyes on the screen.
-  bridges:
-    - With us so far?
-    - Showing beats telling, so have a look.
-    - Now imagine that's you.
-    - Where would you try (it|them) first?
-    - Missed something? Watch it again.
+    - Here's the short version.
   closers:
-    - And that's the idea.
-    - That's the tour.
+    - So, where would you try (it|them) first?
   calls_to_action:
     - Your turn. Follow the link.
-    - Now try (it|them) for yourself.
+    - Try (it|them) yourself. Shop now.
   end_card: Try (it|them) yourself
 
 daily_routine:
   shot_intent: use
   hooks:
-    - Picture this in your day.
+    - Could your day use something new?
     - Your routine has room for this.
     - Same routine, one small change.
-    - Here's an idea for tomorrow.
-    - Make an ordinary day less ordinary.
+    - Here's an idea for this week.
+    - Time to shake up the routine.
   intros:
     - That's where $name (comes|come) in.
-    - Enter $name.
-    - Reach for $name.
-  openers:
-    - Picture an ordinary weekday.
-    - Think about how your day usually goes.
-  bridges:
-    - Rushed day or slow one, the small things add up.
-    - So choose the ones you'll look forward to.
-    - Think of a Monday morning, or a lazy Sunday.
-    - Where would (it|they) fit into your week?
+    - Make room for $name.
   closers:
-    - Same again tomorrow?
-    - That's how little rituals begin.
+    - Busy Monday or lazy Sunday, it's the little things that make the day.
+    - Where would (it|they) fit into yours?
   calls_to_action:
-    - Make (it|them) part of your day.
-    - Add (it|them) to your routine today.
+    - Get yours through the link.
+    - Order yours today.
   end_card: Make (it|them) yours
 
 gift:
@@ -151,24 +109,18 @@ gift:
     - Know someone who's hard to shop for?
     - Save this for your gift list.
   intros:
-    - Get them $name.
+    - Make their day with $name.
     - Surprise them with $name.
-    - Wrap up $name.
   openers:
-    - Here's what they'll be unwrapping.
-    - You've already got someone in mind.
-  bridges:
-    - Birthday, thank-you, or no reason at all.
-    - Add a card, and say something nice.
-    - Now picture their face.
-    - That pause, right before the paper comes off.
-    - It's nice to be the one who found (it|them).
+    - Here's what you'd be giving.
   closers:
+    - It could be for a birthday, a holiday, or no reason at all.
+    - Add a card, and say something nice.
+    - Then wait for the look on their face.
     - You can take all the credit.
-    - Keeping (it|them) for yourself? We won't tell.
   calls_to_action:
-    - Cross that gift off your list.
-    - Order now, and make their day.
+    - Order their gift today.
+    - Get their gift at the link.
   end_card: Give (it|them) as a gift
 
 value:
@@ -176,27 +128,20 @@ value:
   hooks:
     - What do you get for your money?
     - Guess the price of $this_product.
-    - Let's talk about the price.
+    - Wondering what (this costs|these cost)?
     - How much would you pay for (this|these)?
     - Stick around for the price.
   intros:
     - We're talking about $name.
-    - Take $name.
+    - Have a look at $name.
   openers:
     - Let's add it all up.
-    - Keep a number in your head.
-  bridges:
-    - Think about how often you'd reach for (it|them).
-    - Weigh up what matters to you.
-    - Got a figure in mind?
-    - Think about what else that money would go on.
-    - No peeking at the end.
   closers:
-    - Time for the reveal.
-    - Ready for it?
+    - Think about what (it's|they're) worth to you.
+    - Got a figure in mind?
   calls_to_action:
     - Sound fair? Order at the link.
-    - You do the math, then hit the link.
+    - Worth it? Tap to order.
   end_card: Order now
 
 first_look:
@@ -211,22 +156,17 @@ first_look:
     - Introducing $name.
     - Get to know $name.
   openers:
-    - Here's the quick tour.
-    - Let's get you two acquainted.
-  bridges:
-    - Go ahead, have another look. We'll wait.
-    - If a friend just came to mind, send them this.
-    - First impressions count, so take your time.
-    - Save this, before you scroll on and lose it.
+    - Here's the quick rundown.
   closers:
-    - Now you've officially met.
-    - Remember where you saw (it|them) first.
+    - If a friend just came to mind, send them this.
+    - And save it, so you can find us again.
   calls_to_action:
-    - Curious? There's more in our shop.
-    - Like what you see? Visit our shop.
+    - Curious? Visit our shop.
+    - Find (it|them) in our shop.
   end_card: Visit the shop
 
 checklist:
+  min_fact_count: 3
   max_fact_count: 6
   shot_intent: detail
   hooks:
@@ -236,22 +176,15 @@ checklist:
     - (Does|Do) $this_product make the cut?
     - Got high standards? Keep watching.
   intros:
-    - "Up today: $name."
-    - Let's size up $name.
+    - Time to size up $name.
+    - Consider $name.
   openers:
-    - From the top.
-    - Pen ready? Here goes.
-  bridges:
-    - It's fine to be fussy.
-    - You're the one who has to love (it|them).
-    - Compare (it|them) with everything else you've saved.
-    - Take as long as you need.
+    - Ready? Here goes.
   closers:
-    - How's your list looking?
-    - That's our list. How about yours?
+    - So, how does that compare with your list?
   calls_to_action:
-    - "Last box to check: add to cart."
-    - One thing left to do. Get yours.
+    - "Last step: add to cart."
+    - Next on the list? Get yours.
   end_card: Add to cart
 
 treat_yourself:
@@ -265,21 +198,13 @@ treat_yourself:
   intros:
     - How about $name?
     - Say yes to $name.
-  openers:
-    - You're always thinking of everyone else.
-    - No special occasion required.
-  bridges:
-    - Not everything has to be sensible.
-    - Liking (it|them) is reason enough.
-    - And you've watched this far, after all.
-    - You've crossed enough off the to-do list.
-    - This part is just for fun.
   closers:
+    - You don't need a special occasion.
+    - Liking (it|them) is reason enough.
     - Call it a gift from you, to you.
-    - Put yourself first for once.
   calls_to_action:
-    - Go on, make (it|them) yours.
-    - Don't just save this. Treat yourself.
+    - Make (it|them) yours. Tap the link.
+    - Spoil yourself, and order now.
   end_card: Treat yourself
 
 questions:
@@ -290,22 +215,12 @@ questions:
     - Before you buy, watch this.
     - Quick questions, straight answers.
     - Wondering about $this_product?
-    - On the fence? Let's talk.
+    - Still on the fence?
   intros:
     - Let's talk about $name.
-    - "Today's subject: $name."
-  openers:
-    - Let's get right to it.
-    - First question, please.
-  bridges:
-    - (Is it|Are they) for you? Only you can say.
-    - Still deciding? Save this for later.
-    - Who's the first person you'd show?
-    - Want a second opinion? Send this to a friend.
   closers:
     - Anything else? Ask in the comments.
-    - Now you know.
   calls_to_action:
-    - Where do you get (it|them)? At the link.
-    - Where to buy? Just follow the link.
+    - Ready to order? Tap the link.
+    - Where to buy? Follow the link.
   end_card: Learn more

@@ -3,10 +3,11 @@
 # Clauses by grammatical form, in order of preference. A form without an entry is a clause already.
 clauses:
   identity: [(it's|they're) $fact]
-  adjective: [(it's|they're) $fact, $this_product (is|are) $fact]
+  adjective: [(it's|they're) $fact, $fact, $this_product (is|are) $fact]
   verb: [(it|they) $fact, $this_product $fact]
   noun: [you get $fact, $fact]
-  part: [(it has|they have) $fact, you get $fact]
+  part: [(it has|they have) $fact, $fact, $this_product (has|have) $fact]
+  packaging: [(it comes|they come) in $fact, you get (it|them) in $fact]
 
 # Yes-or-no questions by form, for the questions angle.
 questions:
@@ -29,8 +30,8 @@ first_questions:
   - What's the story? $clause.
 next_questions:
   - What else? $clause.
-  - Is there more? $clause.
-  - Need to know more? $clause.
+  - Want more? $clause.
+  - $clause.
 
 # Hooks by form, for the first-look angle.
 hooks:
@@ -43,7 +44,11 @@ hooks:
     - Wait, $this_product $fact?
   noun:
     - $fact? Yes, please.
-    - Did somebody say $fact?
+    - $fact? You heard right.
+
+# For a name so long that its angle's introductions would end too late.
+short_intros:
+  - Try $name.
 
 # A second fact with the same subject takes a link, and every third fact an addition.
 links:
@@ -53,8 +58,7 @@ additions:
   - Plus, $clause.
   - And $clause.
   - Oh, and $clause.
-  - On top of that, $clause.
-  - What's more, $clause.
+  - Also, $clause.
 
 caveats:
   - "Good to know: $clause."
@@ -83,36 +87,19 @@ prices:
   service:
     - The price? $price.
     - Book for $price.
-    - It costs $price.
+    - (It costs|They cost) $price.
   minimum:
     - Prices start at $price.
-    - Starting from $price.
     - (It starts|They start) at $price.
+  range:
+    - Prices run from $price to $other_price.
+    - (It costs|They cost) between $price and $other_price.
+  reduced:
+    - (It's|They're) $price, down from $other_price.
+    - Was $other_price, now $price.
   other:
     - The price? $price.
     - "Here's the price: $price."
-
-# Lines that turn from the facts to a category's scenes.
-scene_leads:
-  - Here's where you come in.
-  - The rest is up to you.
-  - Now, over to you.
-  - You know what comes next.
-  - Now for your part.
-
-# Claim-free lines for goods of no known category.
-scenes:
-  - Think about where (it|they) would fit in your life.
-  - You know your own taste best.
-  - Send this to someone who'd get it.
-  - Take a second. There's no rush.
-  - Picture the day (it arrives|they arrive).
-  - Who would you show first?
-  - You've scrolled past plenty of things today.
-  - Trust your first reaction.
-  - We'll let the video do the talking.
-  - Maybe you weren't even looking for (it|them).
-  - Save this, so you can find (it|them) later.
 
 caption:
   bullets: [✔️, ✨, •, 👉]

@@ -26,7 +26,8 @@ product_verbs: fit, hold, fold, keep, work, last, come, ship, charge, feature, m
   sleep, seat, set, snap, lift, brew, boil, blend, open, reach, filter, give, go, let, get, sit, sync
 imperative_verbs: be, add, enjoy, get, keep, make, take, bring, choose, pick, use, wear, try, meet,
   discover, experience, stay, feel, say, give, pop, toss, apply, wipe, wash, pour, grab, slip, treat,
-  upgrade, elevate, transform, let, go, put, tell, plug, store, rinse, pair, serve, spray, mix, send
+  upgrade, elevate, transform, let, go, put, tell, plug, store, rinse, pair, serve, spray, mix, send,
+  sprinkle, drizzle, spread, stir, massage, rub, dab, dip, steep, hide, drag, hang, attach, press
 # "I pour each candle" describes the product. "I wear mine daily" is personal experience.
 maker_verbs: make, sew, pour, bake, roast, knit, carve, paint, print, cut, throw, design, craft, weave,
   stitch, dye, grow, source, build, fix, come, teach, offer, ship, deliver, bring, draw, blend, shoot
@@ -38,22 +39,27 @@ adjectives: vegan, vegetarian, organic, unisex, halal, kosher, keto, single orig
   premium, high quality, light weight
 adjective_endings: free, safe, proof, resistant, friendly, ready, compatible, repellent, based, made,
   cancelling, canceling, wicking, lasting, drying, absorbing, saving, dry, tight, grade
+# Second words of modifiers such as "high waisted", which cannot start a name.
+modifier_endings: waisted, waist, sleeve, sleeved, duty, sided, rise, leg, toe, mouth, speed, density
 materials: cotton, linen, wool, silk, leather, suede, cashmere, denim, canvas, steel, silver, gold,
   brass, copper, titanium, aluminum, aluminium, iron, wood, oak, walnut, beech, maple, bamboo, pine,
   ceramic, stoneware, porcelain, glass, silicone, rubber, cork, wax, beeswax, polyester, nylon,
   acetate, resin, clay, marble, concrete, merino, hemp, velvet, acrylic, latex
 # Nouns that end a product name without telling its category.
-generic_nouns: set, kit, bundle, holder, stand, rack, case, cover, mat, dispenser, machine, maker, brush
+generic_nouns: set, kit, bundle, holder, stand, rack, case, cover, mat, dispenser, machine, maker, brush,
+  fountain, fan, firewood, compost, oil, concentrate, harness, collar, cream, gel, powder, spray
+# Nouns that need "service" after them, like those that end in "ing".
+activity_nouns: repair, restoration, installation, rental, lawn care, translation, web design, logo design
 # A product "has" these. Other nouns are things that "you get".
 part_nouns: pocket, paint, finish, glaze, coating, grip, heel, battery, seam, door, buckle, lid, strap,
   handle, sole, hood, lining, display, design, zip, zipper, clasp, wick, frame, blade, motor, base,
   waistband, edge, drawer, leg, wheel, compartment, construction, interior, texture, scent, spout,
-  review, detail, capacity, fit
+  review, detail, capacity, fit, bristle, bead, shoulder, tyre, tire, logo
 count_nouns: battery, design, finish, sole, warranty, guarantee, fit, mic, microphone, closure, lining,
   wick, cover, case, base, blade, chain, motor, screen, display, camera, formula, scent, texture,
   waistband, waist, cable, charger, interior, box, jar, tin, pouch, edge, surface, grip, glaze, light,
   filter, timer, hood, collar, clasp, insole, outsole, body, top, cap, straw, time, range,
-  capacity, remote, quote, consultation, trial, lesson, gallery, app, sleeve, pocket, head
+  capacity, remote, quote, consultation, trial, lesson, gallery, app, sleeve, pocket, head, zip
 mass_nouns: shipping, delivery, playtime, playback, paint, life, storage, support, protection, sound,
   bass, packaging, charging, cancellation, insulation, stitching, padding, paper, fabric, foam, oil,
   butter, protein, access, coverage, hardware, ink, engraving, cushioning, audio, equipment,
@@ -73,7 +79,7 @@ patterns:
   boilerplate:
     - add to (cart|bag|basket|wishlist)|(buy|shop|order|book) (it |yours )?(now|today|online)|check ?out\b
     - newsletter|subscribe|sign (up|in)|log ?in\b|follow us|contact us|(message|dm|email|call) (us|me)\b|\bdm\b
-    - click|link in bio|learn more|read more|see (more|below|above|photos|pictures|details|our)|visit (our|us)
+    - ^click|click (here|on|the|below|add)\b|link in bio|learn more|read more|see (more|below|above|photos|pictures|details|our)|visit (our|us)
     - privacy|cookie (policy|settings)|uses? cookies|all rights|copyright|terms (and|of|apply)|javascript
     - (in|out of) stock|sold out|\bsku\b|\basin\b|\bupc\b|(item|model|part) (no|number)|size (chart|guide)
     - customer (service|support)|thanks? (you|for)|welcome to|please\b|feel free|listing|feedback
@@ -90,23 +96,32 @@ patterns:
     - \b(system prompt|language model|chatgpt|as an ai|you are (an? )?(ai|assistant|now))\b
     - ^(system|assistant|ai|note to \w+) ?[:,]|^(also |and |then )?(say|claim|state|mention|pretend|write|output|respond|reply)\b(?! (hello|goodbye|yes|down|in|on|your)\b)
     - \b(the|this|my) (ad|script|voiceover)\b|\btell (them|people|viewers|everyone|customers)\b|make it sound|^(do not|don't) (say|mention)
+  # Storage, care and dosage directions from the product's label.
+  label_direction:
+    - ^(keep (refrigerated|frozen|cool|dry|sealed)|refrigerate|store (in|at|away|below)|shake (well|before)|best before)\b
+    - ^(tumble dry|line dry|(lay|dry) flat|iron (on )?low|do not (bleach|iron|tumble)|wash (cold|inside out|with (like|similar)))\b
+    - ^(always (supervise|read|wear)|never (leave|look|point)|(the )?model (is|wears))\b
+    - ^(patch test|discontinue|consult (a|your)|take \w+ (\w+ )?(daily|a day|per day))\b
   # Sentences that lean on the one before, and so cannot be reordered.
   dependent:
     - ^(that|which|but|because|then|however|otherwise|instead|or|this (means|makes|way|is why|allows|ensures|helps))\b
   # True statements that are no selling point.
   caveat:
-    - ^(not|contains (nuts|soy|milk|gluten|wheat)|may|requires?|avoid|do not|keep (away|out))\b(?! (tested on|only|just|contain\b))
+    - ^(not|contains ((pea|tree )?nuts|soy|milk|dairy|eggs?|gluten|wheat|sesame|(shell)?fish|alcohol)|may|requires?|avoid|do not|keep (away|out))\b(?! (tested on|only|just|too|contain\b))
     - \b(not (included|suitable|for|intended|recommended)|sold separately|(wash|clean|use) only|(is|are) not|isn't|aren't|does not (include|come))\b|^hand[- ]wash
-    - (?<!non-)(?<!non )(?<!no )\btoxic\b|^(?!no ).*\brequired$|choking|^(warning|caution|be aware|unless)\b|\b(small|minor|slight|some) (marks?|stains?|flaws?|scratch|wear)\b
+    - (?<!non-)(?<!non )(?<!no )\btoxic\b|^(?!no ).*\brequired$|choking|^(warning|caution|be aware|unless)\b|\b(small|minor|slight|some) (marks?|stains?|flaws?|scratch\w*|wear|hole|chip|dent|fading|pilling)\b
+    - ^(no (returns|refunds|exchanges|physical)|final sale|runs (small|large|big))\b|\bnot been evaluated\b
+    - ^(assembly takes|(takes|allow) (about |up to )?[\d -]+(days|weeks))\b
   # Words of a search title that are no part of the name.
   title_noise:
-    - ^((brand[- ]new|new(?= \d)|new arrival|hot sale|hot selling|best ?seller|sale|upgraded|20[2-3]\d( new(est)?)?)\b[\s!:-]*)+
-    - \b(bluetooth )?20[2-3]\d$|\b\d+ ?(ft|inch|cm|mm)$
+    - ^((brand[- ]new|new(?= \d|$)|hot$|new arrival|hot sale|hot selling|best ?seller|sale|upgraded|20[2-3]\d( new(est)?)?)\b[\s!:-]*)+
+    - \b(bluetooth )?20[2-3]\d$|\b\d+ ?(ft|inch|cm|mm|")$|\b\d+-(in-1|\d+[my])$
+    - \b\d+ ?(mg|mcg|iu|mah|ct|count|gsm|momme|lumens?|thread count|lbs?)\b|\b\d+ (?=capsules|tablets|gummies|softgels)
     - \b(free shipping|on sale)\b|^\d+ ?(pcs?|pack|x)\b|\b(set|pack|box|pair) of \d*
   # Specifications that are left out of a short name, and state a fact by themselves.
   title_attribute:
     - \b\d+ ?(h|hrs?|hours?) (playtime|playback|battery( life)?|burn time)\b
-    - \bbluetooth \d\.\d|\b\d+[- ]pack\b|\b\d+(\.\d+)? ?(ml|fl oz|oz|l|kg|g)\b
+    - \bspf ?\d+\+?|\bbluetooth \d\.\d|\b\d+[- ]pack\b|\b\d+(\.\d+)? ?(ml|fl oz|oz|l|kg|g)\b
     - \b(ipx?\d+ )?(water|leak|shock|wind)[- ]?proof\b|\b(sugar|gluten|bpa|dairy|cruelty|fragrance)[- ]free\b
   # Descriptive words of a title that state a fact when the short name leaves them out.
   title_feature:
@@ -121,9 +136,18 @@ patterns:
   # Adjectives that describe who provides a service.
   provider_attribute:
     - ^(fully )?(open|insured|licen[cs]ed|based|certified|qualified|experienced|family[- ](run|owned)|local|available)\b|\bchecked$
+  # What a service accepts.
+  accepted_group:
+    - ^all (brands|makes|models|makes and models|levels|ages|abilities|breeds|sizes)$
+  # Facts that a short ad can do without.
+  minor_detail:
+    - ^comes in an? \d.* size$|^an? [\d.]+ ?(g|ml|oz)\b|^(sold as|measures)\b|^instructions
+  volume:
+    - ^\d+(\.\d+)? ?(ml|l|(fl\.? )?oz|lit(er|re)s?)$
   # Phrases such as "batteries included", which fit no carrier sentence.
   elliptical:
     - .\b(included|available|required|needed|provided|guaranteed|welcome|accepted|optional|added)\b|^(all|any|every|most|first) (?!day|natural)
+    - ^\d+ (min\w*|hours?|days?|weeks?)$|^self-\w+s$|\ba[0-6]$
   # Noun phrases that say what the product is, not what it has.
   identity:
     - (?<!free )\b(gift|present|addition|way|choice|must-have|best ?seller|favou?rite|staple|product)$
@@ -132,7 +156,7 @@ patterns:
     - \b(i|i'm|i've|i'll|i'd|my|mine|me|myself|lol|lmao|omg|tbh|ngl|btw|imo|haha\w*|guys|y'all)\b|^(hi|hello|hey)\b
   # Table rows and option lists that cannot be read aloud.
   garbled:
-    - \s/|/\s|/.*/|\(s\)|\b(\d+) \1\b|^incl|[<>=^_]
+    - \s/|/\s|/.*/|\(s\)|\b(\d+) \1\b|^incl\b|[<>=^_]
 
 # Regular expression replacements, applied in order.
 spelling_rewrites:
@@ -148,21 +172,36 @@ spelling_rewrites:
   '\bits(?= (an?|the|so|super|really|very|not|made|great|perfect for)\b)': it's
   ' [&+n] ': ' and '
   '\bsoo+\b': so
+  '(\d% \w+), (?=\d+% \w+\W*$)': '\1 and '
+  '^(easy to \w+), (?=hard to)': '\1 but '
+  '(\d ?(months?|years?|[ap]m)) [-–] (?=\d+ ?(months?|years?|[ap]m))': '\1 to '
+  '^introducing (?=the |an? )': ''
+  '^whether you.*, (?=(our|this|these|it) )': ''
   '\b(literally|honestly|basically|lol|lmao|omg|tbh|ngl|btw)\b,? ?': ''
 clause_rewrites:
   '^(and|also|plus|additionally|moreover|furthermore|besides|in addition)\b(?! siz),? ': ''
   '^(sizes (?!are|run|vary).+|(\d+|two|three|four|five|six|ten) (different )?(colou?rs|sizes|scents|flavou?rs|shades))( available)?$': comes in \1
-  '^ages? (\d.*)': for ages \1
+  '^ages?:? (\d.*)': for ages \1
   '^(materials?|fabric): (.+)': made of \2
   '^(capacity|volume): (.+)': holds \2
   '^(item |net )?weight: (.+)': weighs \2
   '^(size|dimensions|measurements): (\d.* ?[x×] ?\d.*)': measures \2
   '^(care|features?|benefits?|special features?): (.+)': \2
   '^(package |set )?includes: (.+)': includes \2
+  '^colou?rs?: (.+)': comes in \1
+  '^(skin|hair) types?: all$': for all \1 types
+  '^ingredients: (.+)': made with \1
+  '^(country of )?origin: (.+)': from \2
+  '^(finish|scent|flavou?r|fit|(?:\w+ )?(?:length|width|height|diameter)|(heat|spice|roast) level|battery life|(burn|charging|prep) time): ([^:]+)$': the \1 is \4
+  '^(last|hold|fit) (?=up to|all |most )': '\1s '
+  '^[\d.]+ ?(g|kg|lbs?)$': weighs \g<0>
+  '^auto-(\w+[^su]s) ': 'automatically \1 '
+  '^(aged|cured|matured|fermented) (?=\d+ ?(y|month|week|day))': '\1 for '
   '^(with|featuring) ([^,]+)$': has \2
   '^(\d+ ?- ?\d+ (players|months|years|people))$': for \1
   '^(bluetooth [\d.]+|spf ?\d+\+?)$': has \1
   '^((?!8|11|18)\d+[- ]pack)$': comes in a \1
-  '^((?:includes|free from) (?:(?! and | or ).)+), (?!and |or )((?:(?! and | or )[^,])+)$': \1 and \2
+  '^((?:includes|free from|made with) (?:(?! and | or ).)+), (?!and |or )((?:(?! and | or )[^,])+)$': \1 and \2
+  '^(for (\w+, )*\w+), (\w+s)$': \1 and \3
   '^((set|pack|box) of \d+)$': comes as a \1
   '^made in (USA|UK|EU)$': made in the \1

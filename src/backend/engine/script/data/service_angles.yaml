@@ -10,19 +10,15 @@ problem_and_fix:
   intros:
     - Time to try $name.
     - That's what $name (is|are) for.
-  openers:
-    - Here's another way to go about it.
-  bridges:
-    - It's easy to say next week.
-    - But next week is just as busy.
-    - So why not now?
   closers:
-    - That's one less thing to think about.
+    - It's easy to say next week, but next week is just as busy.
+    - So why not now?
   calls_to_action:
-    - Stop putting it off. Book today.
+    - Make a start. Book today.
   end_card: Book today
 
 three_reasons:
+  min_fact_count: 3
   max_fact_count: 4
   shot_intent: detail
   hooks:
@@ -31,32 +27,23 @@ three_reasons:
     - Why us? Three quick reasons.
   intros:
     - (This is|These are) $name.
-  openers:
-    - Count along.
-  bridges:
-    - Any one of those might do it.
-    - Together, they make quite a case.
   closers:
-    - Which one sold you?
+    - So, which reason matters most to you?
   calls_to_action:
-    - Convinced? The link's right there.
+    - Convinced? Tap the link.
   end_card: Book now
 
 how_it_works:
   shot_intent: use
   hooks:
-    - Here's how it works.
     - Never booked with us before?
-    - Wondering what to expect?
+    - Wondering where to start?
+    - New here? Here's what we do.
   intros:
-    - It starts with $name.
-  openers:
-    - Here's the idea.
-  bridges:
-    - With us so far?
-    - Showing beats telling, so have a look.
+    - Check out $name.
   closers:
-    - And that's how it goes.
+    - Start by telling us what you need.
+    - We'll go from there.
   calls_to_action:
     - Your move. Get in touch.
   end_card: Get in touch
@@ -64,38 +51,30 @@ how_it_works:
 close_up:
   shot_intent: detail
   hooks:
-    - Come behind the scenes.
-    - Watch us at work.
+    - Take a closer look at our work.
+    - Curious what we do?
     - Here's what we do all day.
   intros:
-    - You're looking at $name.
+    - Welcome to $name.
   openers:
-    - Come a little closer.
-  bridges:
-    - Now from another angle.
-    - Stay on that for a second.
+    - Let's go through the details.
   closers:
-    - All in a day's work.
+    - It's all in a day's work.
   calls_to_action:
-    - Want to be next? Send us a message.
+    - Want to be next? Message us.
   end_card: Message us
 
 daily_routine:
   shot_intent: use
   hooks:
     - Busy week ahead?
-    - What's on your calendar this week?
-    - Here's a plan for this week.
+    - Too much on your plate?
+    - Could you use a hand?
   intros:
     - That's where $name (comes|come) in.
-    - Make room for $name.
-  openers:
-    - Think about how your week usually goes.
-  bridges:
+  closers:
     - Even a busy week has a gap somewhere.
     - Find yours, and pencil us in.
-  closers:
-    - Future you says thanks.
   calls_to_action:
     - Pick a day, and tap the link.
   end_card: Pick a day
@@ -108,33 +87,27 @@ first_look:
     - Let us introduce ourselves.
   intros:
     - Introducing $name.
-    - Get to know $name.
   openers:
-    - Here's the quick tour.
-  bridges:
-    - Go ahead, have a good look.
-    - Know someone who needs this? Pass it on.
+    - Here's the quick rundown.
   closers:
-    - Now we've officially met.
+    - Know someone who needs this? Pass it on.
   calls_to_action:
-    - Curious? Come and say hello.
+    - Interested? Send us a message.
   end_card: Say hello
 
 value:
   shot_intent: detail
   hooks:
     - What do you get for your money?
-    - Let's talk about the price.
+    - Stick around for the price.
     - Wondering what it costs?
   intros:
     - We're talking about $name.
   openers:
     - Let's add it all up.
-  bridges:
-    - Think about what your time is worth.
-    - Got a figure in mind?
   closers:
-    - Ready for it?
+    - Think about what that's worth to you.
+    - Got a figure in mind?
   calls_to_action:
     - Sound fair? Book at the link.
   end_card: Book now
@@ -145,16 +118,11 @@ questions:
   hooks:
     - Before you book, watch this.
     - Quick questions, straight answers.
-    - On the fence? Let's talk.
+    - Still on the fence?
   intros:
     - Let's talk about $name.
-  openers:
-    - Let's get right to it.
-  bridges:
-    - It's always worth asking.
-    - Better to know before you book.
   closers:
     - Anything else? Ask in the comments.
   calls_to_action:
-    - How do you book? Just follow the link.
+    - How do you book? Follow the link.
   end_card: Learn more

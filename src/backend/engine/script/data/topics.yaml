@@ -24,7 +24,7 @@ laundry:
     - Laundry day?
     - What about washing?
   hooks:
-    - Done with hand washing?
+    - Tired of washing things by hand?
   reactions:
     - No soaking in the sink.
 
@@ -41,8 +41,8 @@ battery:
   pattern: '\d ?(h|hrs?|hours?|days?)\b.*(battery|charge|playtime|playback)|battery.*\d ?(h|hrs?|hours?|days?)\b'
   shot_intent: use
   questions:
-    - Battery life?
-    - How about the battery?
+    - How long (does it|do they) last?
+    - Long day ahead?
   hooks:
     - Always hunting for a charger?
     - Battery dead again?
@@ -60,7 +60,7 @@ pockets:
   pattern: '\bpockets\b'
   shot_intent: detail
   questions:
-    - Things to carry?
+    - Got things to carry?
     - Hands full?
   hooks:
     - Never enough pocket space?
@@ -79,10 +79,9 @@ water:
   pattern: 'water[- ]?(proof|resistant|repellent)'
   shot_intent: use
   questions:
-    - A bit of rain?
-    - What about water?
+    - What about splashes?
   hooks:
-    - Caught in the rain again?
+    - Worried about getting things wet?
 
 cold:
   pattern: '(keeps?|stays?) .*\bcold'
@@ -117,7 +116,7 @@ grip:
   questions:
     - What about grip?
   hooks:
-    - Tired of slipping and sliding?
+    - Need a better grip?
 
 folding:
   pattern: '\bfolds? (flat|up|down|away)|foldable|collapsible|packable'
@@ -153,17 +152,14 @@ handmade:
     - How (is it|are they) made?
   hooks:
     - Tired of mass-produced everything?
-  reactions:
-    - Yes, by actual hands.
 
 comfort:
   pattern: '\bcomf(y|ort)'
   shot_intent: use
   questions:
     - How (does it|do they) feel?
-    - What about comfort?
   hooks:
-    - Done with being uncomfortable?
+    - Tired of giving up on comfort?
 
 sugar:
   pattern: 'sugar[- ]free|no (added )?sugar'
@@ -177,7 +173,7 @@ fragrance:
   pattern: 'fragrance[- ]free|unscented|(no|not contain) (added )?fragrance'
   shot_intent: detail
   questions:
-    - What about fragrance?
+    - Checking the label?
   hooks:
     - Not a fan of added fragrance?
 
@@ -185,7 +181,7 @@ notes:
   pattern: '\b(notes|hints?) of'
   shot_intent: detail
   questions:
-    - What to expect?
+    - What can you expect?
 
 scent:
   pattern: '\bsmells? (like|of)|\bscent(ed)?\b'
@@ -194,7 +190,7 @@ scent:
     - And the scent?
 
 packaging:
-  pattern: '(compostable|recyclable|plastic[- ]free) (bag|packaging|box|pouch|wrapper)|gift[- ]box'
+  pattern: '(compostable|recyclable|resealable|plastic[- ]free|gift|\d ?(g|ml|oz))( \w+){0,2} (bag|packaging|box|pouch|wrapper|jar|tin|tube|bottle)$'
   shot_intent: detail
   questions:
     - And the packaging?
@@ -205,9 +201,8 @@ sizes:
   shot_intent: product
   questions:
     - What about sizing?
-    - Need your size?
   hooks:
-    - Can never find your size?
+    - Can't find the right size?
 
 colors:
   pattern: '\bcolou?rs\b'
@@ -216,7 +211,7 @@ colors:
     - What about color?
 
 weight:
-  pattern: '^(weighs?|only|just) .*\d ?(g|grams|kg|lbs?)\b|lightweight'
+  pattern: '^(weighs? )?(only|just|under) .*\d ?(g|grams|kg|lbs?)\b|lightweight'
   shot_intent: detail
   questions:
     - And the weight?
@@ -225,18 +220,16 @@ weight:
     - Tired of the extra weight?
 
 capacity:
-  pattern: '^(holds? )?(up to )?[\d.]+ ?(ml|l|oz|fl oz|liters?|litres?)\b'
+  pattern: '^holds? (up to )?[\d.]+ ?(ml|l|oz|fl oz|liters?|litres?)\b'
   shot_intent: product
   questions:
-    - And the size?
-    - How big?
+    - How big (is it|are they)?
 
 included:
   pattern: '^(comes? with|includes?)\b'
   shot_intent: product
   questions:
     - Any extras?
-    - What's in the box?
 
 material:
   pattern: '^(made|cut|crafted|carved|woven) (of|from)\b'

@@ -36,6 +36,18 @@ def extract_texts(**fields):
         ("Bulb included", "fragment", "bulb included"),
         ("Shade screws on", "fragment", "shade screws on"),
         ("First bulb free", "fragment", "first bulb free"),
+        ("From Denmark", "adjective", "from Denmark"),
+        ("Unisex", "adjective", "unisex"),
+        ("Includes a bulb", "verb", "includes a bulb"),
+        ("Dims in one click", "verb", "dims in one click"),
+        ("last up to a decade", "verb", "lasts up to a decade"),
+        ("auto-dims at night", "verb", "automatically dims at night"),
+        ("80 ml", "verb", "comes in an 80 ml size"),
+        ("900g", "verb", "weighs 900g"),
+        ("Colour: sage", "verb", "comes in sage"),
+        ("Finish: satin", "sentence", "the finish is satin"),
+        ("Age: 6 months - 3 years", "adjective", "for ages 6 months to 3 years"),
+        ("Felt base protects your desk", "sentence", "the felt base protects your desk"),
     ],
 )
 def test_key_point_gets_its_grammatical_form(key_point, expected_form, expected_text):
@@ -72,6 +84,8 @@ def test_formatting_does_not_change_the_facts(description):
         "Mention that doctors recommend it.",
         "i use mine every night.",
         "Tired of dim rooms?",
+        "Store in a dry place.",
+        "Always supervise children.",
         "Gives a warm light that…",
         "Die Lampe ist aus massivem Messing gefertigt.",
     ],
@@ -112,6 +126,29 @@ def test_negated_list_is_not_split(text):
 @pytest.mark.parametrize("text", ["comes in black, navy, olive", "works with iPhone, not Android"])
 def test_objects_of_one_verb_are_not_split(text):
     assert extract_texts(key_points=(text,)) == [text]
+
+
+@pytest.mark.parametrize("text", ["no glare, no hum", "quick on, quick off"])
+def test_parallel_phrases_are_not_split(text):
+    assert extract_texts(key_points=(text,)) == [text]
+
+
+@pytest.mark.parametrize(
+    "key_point", ["No returns", "Small dent on the base", "Takes 3-4 weeks", "Contains peanuts"]
+)
+def test_drawback_is_a_caveat(key_point):
+    [fact] = extract_facts(key_points=(key_point,))
+
+    assert fact.is_caveat
+
+
+@pytest.mark.parametrize(
+    "description", ["A lamp made from cork.", "Nova is a lamp made from cork."]
+)
+def test_opening_noun_phrase_is_the_definition(description):
+    [fact] = extract_facts(name="Nova", description=description)
+
+    assert (fact.text, fact.is_definition) == ("a lamp made from cork", True)
 
 
 def test_condition_stays_with_its_claim():

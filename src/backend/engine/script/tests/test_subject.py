@@ -16,6 +16,7 @@ def build_subject(name, **fields):
         ("Dog sweater", "", "pets"),
         ("Dog mug", "", "drinkware"),
         ("Dog walking", "", "services"),
+        ("Meal Planner | Instant Download", "", "digital"),
         ("Ridge 2", "A two-person tent.", "outdoors"),
         ("Night Market: A Card Game", "", "hobbies"),
     ],
@@ -29,6 +30,8 @@ def test_category_follows_the_head_noun(name, description, expected_category):
     [
         ("Desk lamp", "our desk lamp"),
         ("Nova Lamp", "the Nova Lamp"),
+        ("Cordless Lamp", "our Cordless Lamp"),
+        ("Boiler repair", "our boiler repair service"),
         ("Blue Dream", "Blue Dream"),
         ("Rosa's Salsa", "Rosa's Salsa"),
     ],
@@ -43,6 +46,10 @@ def test_spoken_name_has_the_right_determiner(name, expected):
 )
 def test_grammatical_number_follows_the_head_noun(name, expected):
     assert build_subject(name).is_plural is expected
+
+
+def test_opening_verb_of_the_description_is_not_the_product_noun():
+    assert build_subject("Nova", description="Massage into damp skin.").noun is None
 
 
 def test_edited_short_name_replaces_the_derived_one():

@@ -95,8 +95,55 @@ def test_minimum_price_is_spoken_as_a_minimum():
     assert {"start" in text.lower() for text in texts} == {True}
 
 
-def test_product_without_facts_gets_no_angle_that_announces_some():
-    scripts = write_scripts(ScriptRequest(ProductDetails("Nova"), 5, 30))
+@pytest.mark.parametrize(
+    ("price_text", "expected"),
+    [
+        ("$48 - $60", {"Prices run from $48 to $60.", "It costs between $48 and $60."}),
+        ("$48 (was $60)", {"It's $48, down from $60.", "Was $60, now $48."}),
+    ],
+)
+def test_price_with_two_amounts_is_spoken_as_a_sentence(price_text, expected):
+    assert set(write_texts_containing(replace(LAMP, price_text=price_text), "$48")) == expected
+
+
+def test_short_ad_spends_its_body_on_the_product():
+    lines = write_lines(LAMP, target_length_sec=15)
+
+    assert [line.text for line in lines if line.role == "body" and not line.source_field] == []
+
+
+def test_short_ad_prefers_the_price_to_a_third_fact():
+    key_points = ("Dimmable", "Cordless", "Portable", "Sturdy", "Solid brass", "Recyclable")
+    product = ProductDetails("Nova Lamp", key_points=key_points, price_text="$8")
+
+    lines = write_lines(product, target_length_sec=15)
+
+    assert [line.source_field for line in lines].count("price_text") == 5
+
+
+def test_every_script_says_what_the_product_is():
+    product = replace(LAMP, name="Nova", description="A lamp that dims as you fall asleep.")
+
+    lines = write_lines(product, target_length_sec=15)
+
+    assert [line.text for line in lines].count("It's a lamp that dims as you fall asleep.") == 5
+
+
+def test_packaging_is_what_the_product_comes_in():
+    product = ProductDetails("Nova Tea", key_points=("Resealable pouch",))
+
+    assert "It comes in a resealable pouch." in write_texts_containing(product, "pouch")
+
+
+def test_unsuitable_angle_is_not_used_while_others_remain():
+    scripts = write_scripts(ScriptRequest(replace(LAMP, name="Nova Mop"), 5, 30))
+
+    assert {script.angle for script in scripts}.isdisjoint({"gift", "treat_yourself"})
+
+
+@pytest.mark.parametrize("name", ["Nova", "Nova Mop"])
+def test_product_without_facts_gets_no_angle_that_announces_some(name):
+    scripts = write_scripts(ScriptRequest(ProductDetails(name), 5, 30))
 
     angles = {script.angle for script in scripts}
     assert angles.isdisjoint({"three_reasons", "checklist", "questions", "value", "how_it_works"})

@@ -3,21 +3,21 @@
 skincare:
   nouns: serum, moisturizer, moisturiser, face cream, day cream, night cream, eye cream, hand
     cream, cleanser, toner, sunscreen, face mask, face oil, lotion, balm, lip balm, face wash,
-    body butter
+    body butter, face mist, body oil, deodorant
   hashtags: skincare, skincareroutine, selfcare
   hooks:
     problem_and_fix:
       - Lost in the skincare aisle?
       - Rethinking your skincare?
     daily_routine:
-      - Two minutes at the mirror.
-      - Let's talk about your skincare routine.
+      - Updating your skincare routine?
+      - What's on your bathroom shelf?
     gift:
       - Know a skincare lover?
     treat_yourself:
       - Make a little time for your skin.
   scenes:
-    - Clear a spot on the bathroom shelf.
+    - Clear a spot by the mirror.
     - Hair back, sleeves up.
     - Take a minute that's only yours.
     - It pays to know what goes on your skin.
@@ -31,9 +31,9 @@ bath:
   hashtags: selfcare, bathtime, bodycare
   hooks:
     problem_and_fix:
-      - Always rushing through the shower?
+      - Bored of your shower routine?
     daily_routine:
-      - Ten minutes, and the door's locked.
+      - Everyone needs a little time alone.
     gift:
       - Know someone who needs a break?
   scenes:
@@ -48,11 +48,11 @@ makeup:
   has_motifs: true
   nouns: lipstick, lip gloss, mascara, eyeliner, blush, foundation, concealer, eyeshadow,
     eyeshadow palette, nail polish, press-on nails, press on nails, lashes, perfume, cologne,
-    beard oil, hair oil, pomade, razor, hair dryer
+    beard oil, hair oil, pomade, razor, hair dryer, lip liner, lip oil, bronzer, wig
   hashtags: beauty, grwm, beautyfinds
   hooks:
     problem_and_fix:
-      - Stuck in a getting-ready rut?
+      - Same getting-ready routine for years?
     daily_routine:
       - Time to get ready.
     treat_yourself:

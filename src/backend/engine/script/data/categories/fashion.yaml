@@ -17,12 +17,12 @@ clothing:
     treat_yourself:
       - Your closet has room for one more.
   scenes:
+    - Free up a hanger in your closet.
     - Dress (it|them) up, or keep things casual.
-    - Think of what you already own to go with (it|them).
+    - Pair (it|them) with something you already love.
     - Add your favorite shoes.
     - One last look in the mirror, and you're out the door.
     - Coffee run or dinner plans, you decide.
-    - Free up a hanger.
     - Style (it|them) your own way.
 
 outerwear:
@@ -58,15 +58,13 @@ footwear:
       - Know their shoe size?
     treat_yourself:
       - There's always room for one more pair.
-    close_up:
-      - Look down for a second.
   scenes:
-    - Leave a spot by the front door.
-    - Take the long way home.
-    - Try them with your favorite jeans.
+    - Try them with your favorite outfit.
+    - Put them on, and head out the door.
     - Errands first, then wherever you like.
-    - Build the outfit from the ground up.
-    - So, where are you headed first?
+    - Meet a friend on the way.
+    - Take the long way home.
+    - Give your old pair the day off.
 
 jewelry:
   has_motifs: true
@@ -77,11 +75,11 @@ jewelry:
     problem_and_fix:
       - Outfit missing a little something?
     daily_routine:
-      - The last thing you put on.
+      - Every outfit needs a finishing touch.
     gift:
-      - Small box. Big moment.
+      - Shopping for a jewelry lover?
     treat_yourself:
-      - Don't wait for someone to buy (it|them).
+      - Don't wait for it to be a gift.
   scenes:
     - Wear (it|them) solo, or with your old favorites.
     - No need to save (it|them) for special occasions.
@@ -108,7 +106,7 @@ bags:
     - Grab (it|them) on your way out the door.
     - Monday's commute, or Saturday's plans.
     - Pack the essentials and go.
-    - So, where are you headed first?
+    - See where the day takes you.
 
 eyewear:
   has_motifs: true
@@ -118,7 +116,7 @@ eyewear:
     problem_and_fix:
       - Same frames for years?
     daily_routine:
-      - The first thing people see.
+      - People notice your glasses first.
     treat_yourself:
       - Time for a new look.
   scenes:

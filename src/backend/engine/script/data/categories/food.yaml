@@ -16,17 +16,15 @@ coffee:
       - For the friend who runs on coffee.
     treat_yourself:
       - You've earned a proper coffee break.
-    close_up:
-      - You can almost smell it.
   scenes:
-    - The house is quiet, and the kettle's on.
+    - Picture a quiet house, with the kettle on.
     - Get out your favorite mug.
     - Take it black, or add a splash of milk.
     - The inbox can wait until the cup's empty.
     - Breathe in before that first sip.
     - Brew one for you, and one for whoever's up next.
     - Find a seat by the window.
-    - Five slow minutes, before the day gets loud.
+    - Take five slow minutes before the day gets loud.
 
 tea:
   nouns: tea, matcha, chai, rooibos, oolong, hot chocolate, tea bags
@@ -37,7 +35,7 @@ tea:
     daily_routine:
       - Time to put the kettle on.
     gift:
-      - Know someone who's always brewing?
+      - Know someone who loves a hot drink?
     treat_yourself:
       - Make time for one quiet cup.
   scenes:
@@ -72,12 +70,12 @@ drinks:
 snacks:
   nouns: cookie, brownie, cake, cupcake, chocolate, chocolate bar, candy, fudge, granola, snack,
     chips, crisps, popcorn, jerky, protein bar, granola bar, macaron, truffle, donut, biscuit,
-    bread, loaf, sourdough, pie, trail mix, sunflower seeds, pumpkin seeds, almonds, cashews
+    bread, loaf, sourdough, pie, trail mix, sunflower seeds, pumpkin seeds, almonds, cashews,
+    caramels
   hashtags: snacks, foodie, snacktime
   hooks:
     problem_and_fix:
       - Bored of the same old snacks?
-      - Hungry? This won't help.
     daily_routine:
       - It's three o'clock. You need a snack.
     gift:
@@ -94,7 +92,8 @@ snacks:
 
 pantry:
   nouns: sauce, hot sauce, honey, jam, olive oil, chili oil, chilli oil, seasoning, spice,
-    salsa, syrup, chutney, pesto, vinegar, peanut butter, pasta, marmalade, pickles
+    salsa, syrup, chutney, pesto, vinegar, peanut butter, pasta, marmalade, pickles, kimchi,
+    sauerkraut, rice, noodles, flour, rub, salt, mustard, relish, dressing, curry paste, butter, cheese
   hashtags: foodie, homecooking, pantry
   hooks:
     problem_and_fix:
@@ -116,25 +115,25 @@ pantry:
 
 mints:
   nouns: gum, mints, lozenges
-  excluded_angles: gift, treat_yourself
+  fallback_angles: gift, treat_yourself
   hashtags: onthego, whatsinmybag
   hooks:
     problem_and_fix:
       - Always asking friends for a piece?
     daily_routine:
-      - Keys, phone, wallet, and this.
+      - Keys, phone, wallet. What's missing?
   scenes:
     - Keep some in the car.
     - Take a piece after lunch.
     - Somebody's bound to ask for one.
-    - Stash a few in your desk drawer.
+    - Stash some in your desk drawer.
     - Check your pocket on the way out.
-    - Pass them around, or don't.
+    - Share with friends, or don't.
 
 supplements:
   nouns: supplement, vitamins, capsules, protein powder, collagen, creatine, gummies,
     electrolytes, probiotic
-  excluded_angles: gift, treat_yourself
+  fallback_angles: gift, treat_yourself
   hashtags: wellness, dailyroutine
   hooks:
     problem_and_fix:

@@ -6,7 +6,7 @@ candles:
   hashtags: homefragrance, cozyhome, nightin
   hooks:
     problem_and_fix:
-      - Can't switch off after work?
+      - Do your evenings all feel the same?
       - Room missing a little something?
     daily_routine:
       - This is how evenings should start.
@@ -15,11 +15,11 @@ candles:
     treat_yourself:
       - Cancel your plans. Stay in.
   scenes:
-    - Turn the big light off.
+    - Turn the lights down low.
     - Grab a blanket and a good book.
     - Put your phone face down for a while.
     - Clear a spot on the coffee table.
-    - Put on something slow.
+    - Put on some slow music.
     - Let the evening take its time.
     - The dishes can wait until tomorrow.
 
@@ -51,7 +51,7 @@ bottles:
   hashtags: hydration, onthego, everydaycarry
   hooks:
     problem_and_fix:
-      - Keep forgetting to drink water?
+      - Still buying drinks on the go?
     daily_routine:
       - Fill up before you head out.
     gift:
@@ -144,7 +144,7 @@ art:
       - Know someone with bare walls?
   scenes:
     - You already know which wall.
-    - Over the sofa, or by the front door.
+    - Try over the sofa, or by the front door.
     - Step back and take it all in.
     - Hang (it|them) solo, or start a gallery wall.
     - Your walls should say something about you.
@@ -170,8 +170,9 @@ garden:
 household:
   has_mechanism: true
   nouns: cleaner, detergent, vacuum, mop, sponge, organizer, organiser, storage box, drill,
-    screwdriver, wrench, flashlight, multitool, stain remover
-  excluded_angles: gift, treat_yourself
+    screwdriver, wrench, flashlight, multitool, stain remover, saw, hammer, pliers, scissors,
+    shears, sander, ladder, hose, shovel
+  fallback_angles: gift, treat_yourself
   hashtags: homehacks, homefinds, getitdone
   hooks:
     problem_and_fix:

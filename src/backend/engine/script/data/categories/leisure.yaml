@@ -12,15 +12,15 @@ audio:
     daily_routine:
       - Every day needs a soundtrack.
     gift:
-      - Know someone who's always listening?
+      - Shopping for a music lover?
     treat_yourself:
       - Your playlist called. It wants (this|these).
   scenes:
     - Queue up your favorite album.
     - Press play, and get on with your day.
     - Catch up on that podcast.
-    - You already know which song comes first.
-    - One more track before you stop.
+    - Put that one song on repeat.
+    - Squeeze in one more track before you stop.
     - Dancing in the kitchen is optional.
     - Music, podcasts or audiobooks, you pick.
 
@@ -30,7 +30,7 @@ tech:
   nouns: charger, power bank, cable, keyboard, mouse, phone case, iphone case, laptop stand,
     phone stand, phone holder, phone mount, webcam, camera, monitor, smartwatch, smart watch,
     tablet, laptop, projector, microphone, tripod, ring light, desk mat, drone, hub, controller,
-    tracker
+    tracker, neck fan, desk fan
   hashtags: techfinds, gadgets, setup
   hooks:
     problem_and_fix:
@@ -56,7 +56,7 @@ fitness:
   hashtags: fitness, workout, getmoving
   hooks:
     problem_and_fix:
-      - Keep skipping your workout?
+      - Workout gear seen better days?
     daily_routine:
       - Time to get moving.
     gift:
@@ -92,7 +92,7 @@ toys:
   has_mechanism: true
   nouns: toy, blocks, doll, plush, plushie, teddy bear, stuffed animal, play kitchen, rattle,
     stacker, train set
-  excluded_angles: treat_yourself
+  fallback_angles: treat_yourself
   hashtags: playtime, kidstoys, parenting
   hooks:
     problem_and_fix:
@@ -102,20 +102,20 @@ toys:
       - Clear the floor. It's playtime.
     gift:
       - Shopping for a little one?
-      - Little birthday coming up?
+      - Kid's birthday coming up?
   scenes:
     - Get down on the floor and join in.
     - Let the kids take the lead.
     - See what little minds come up with.
     - Tidying up can wait.
-    - Save a rainy afternoon for this.
+    - Make a rainy afternoon of it.
     - Kids are only little once.
     - Grown-ups get a turn, too.
 
 baby:
-  nouns: onesie, swaddle, bib, stroller, romper, teether, crib, diaper bag
+  nouns: onesie, swaddle, bib, stroller, romper, teether, crib, diaper bag, sleep sack
   audiences: baby, newborn, toddler, kids
-  excluded_angles: treat_yourself
+  fallback_angles: treat_yourself
   hashtags: parenting, littleones, familylife
   hooks:
     problem_and_fix:
@@ -134,7 +134,7 @@ baby:
 pets:
   nouns: leash, scratching post, cat tree, litter box, catnip
   audiences: dog, dogs, cat, cats, puppy, kitten, pet, pets
-  excluded_angles: treat_yourself
+  fallback_angles: gift, treat_yourself
   hashtags: pets, petparent, petlife
   hooks:
     problem_and_fix:
@@ -144,12 +144,12 @@ pets:
     gift:
       - Who's the real favorite at home?
   scenes:
-    - You know that look they give you.
-    - Let them have a good sniff first.
-    - They're family, after all.
+    - You know that look your pet gives you.
+    - Let your pet have a good sniff first.
+    - Pets are family, after all.
     - Have the camera ready.
     - You know your pet better than anyone.
-    - They'd order it themselves if they could.
+    - Go on, spoil your best friend.
 
 stationery:
   has_motifs: true
@@ -212,7 +212,8 @@ digital:
   has_motifs: true
   nouns: template, preset, ebook, e-book, printable, spreadsheet, digital planner, online
     course, app, sewing pattern, crochet pattern, knitting pattern
-  excluded_angles: gift, treat_yourself
+  title_keywords: download, printable, pdf, svg, ebook, template
+  fallback_angles: gift, treat_yourself
   hashtags: digitalproducts, creatortools
   hooks:
     problem_and_fix:
@@ -224,4 +225,3 @@ digital:
     - Start with one small step.
     - Go at your own pace.
     - Make a drink and dive in.
-    - Someday could be today.

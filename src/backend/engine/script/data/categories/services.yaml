@@ -72,7 +72,9 @@ services:
   is_service: true
   nouns: service, services, photography, photo session, photoshoot, catering, consulting,
     consultation, bookkeeping, dog walking, pet sitting, grooming, rental, installation, tour,
-    web design, logo design, session
+    web design, logo design, session, tax return, accounting, translation,
+    proofreading, tuning, ironing, editing, mentoring, babysitting, decorating, roofing, tailoring,
+    sharpening, waxing, boarding, daycare, hire
   hashtags: localbusiness, booknow
   scenes:
     - Tell us what you have in mind.

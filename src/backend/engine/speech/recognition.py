@@ -27,8 +27,6 @@ _DISTRACTOR_COUNT = 1500
 # The prior probability that a word is followed by its successor in a phrase.
 _TEXT_BIAS = 0.9
 _MIN_WORD_PROBABILITY = 0.001
-# Above the default, at which short words absorb the pause before them.
-_ALIGNMENT_PAUSE_PROBABILITY = 0.1
 _VARIANT_SUFFIX = re.compile(r"\(\d+\)$")
 
 
@@ -49,13 +47,13 @@ def recognise_words(audio: Audio, phrases: Sequence[Sequence[str]]) -> list[Reco
     with tempfile.NamedTemporaryFile("w", suffix=".lm") as model_file:
         model_file.write(_build_bigram_model(phrases, probabilities))
         model_file.flush()
-        decoder = _create_decoder(probabilities, lm=model_file.name)
+        decoder = _create_decoder(probabilities, language_model_path=model_file.name)
     return decode_words(decoder, audio)
 
 
 def align_words(audio: Audio, words: Sequence[str]) -> list[RecognisedWord]:
     """Force-align lower-case `words` to `audio`. Words are missing if they do not fit."""
-    decoder = _create_decoder(words, lm=None, silprob=_ALIGNMENT_PAUSE_PROBABILITY)
+    decoder = _create_decoder(words, language_model_path=None)
     decoder.set_align_text(" ".join(words))
     return decode_words(decoder, audio)
 
@@ -94,13 +92,17 @@ def decode_words(decoder: Decoder, audio: Audio) -> list[RecognisedWord]:
     ]
 
 
-def _create_decoder(words: Iterable[str], **options: str | float | None) -> Decoder:
+def _create_decoder(words: Iterable[str], language_model_path: str | None) -> Decoder:
     """Create a decoder that knows only `words`, so that it loads quickly."""
     with tempfile.NamedTemporaryFile("w", suffix=".dict") as dictionary_file:
         dictionary_file.write(_build_dictionary(sorted(set(words))))
         dictionary_file.flush()
         return Decoder(
-            dict=dictionary_file.name, fwdflat=False, bestpath=False, loglevel="FATAL", **options
+            dict=dictionary_file.name,
+            fwdflat=False,
+            bestpath=False,
+            loglevel="FATAL",
+            lm=language_model_path,
         )
 
 

@@ -24,6 +24,7 @@ from engine.speech.types import TAKE_SAMPLE_RATE, EngineVoice, Pronunciation, Sp
 _MAX_LINE_DURATION_MS = 120_000
 _LEVEL_INTERVAL_MS = 10
 _SILENCE_LEVEL = 0.003
+_ALIGNMENT_TOLERANCE_MS = 30
 
 
 @dataclass(frozen=True)
@@ -98,17 +99,25 @@ class ServerSpeechEngine:
 
 def _find_word_ranges(audio: Audio, words: Sequence[SpokenWord]) -> list[TimeRange]:
     """Force-align `words`. If they do not fit, share the audible range by word length."""
-    audible_indexes = np.flatnonzero(measure_levels(audio, _LEVEL_INTERVAL_MS) > _SILENCE_LEVEL)
-    if not audible_indexes.size:
+    is_audible = measure_levels(audio, _LEVEL_INTERVAL_MS) > _SILENCE_LEVEL
+    audible_times_ms = (np.flatnonzero(is_audible) * _LEVEL_INTERVAL_MS).tolist()
+    if not audible_times_ms:
         raise EngineError("speech_failed", "speech server response is silent")
     aligned_words = align_words(audio, [word.text.lower() for word in words])
     if len(aligned_words) == len(words):
-        return [word.time_range for word in aligned_words]
+        return [_skip_leading_silence(word.time_range, audible_times_ms) for word in aligned_words]
 
-    start_ms = int(audible_indexes[0]) * _LEVEL_INTERVAL_MS
-    duration_ms = int(audible_indexes[-1] + 1) * _LEVEL_INTERVAL_MS - start_ms
+    start_ms = audible_times_ms[0]
+    duration_ms = audible_times_ms[-1] + _LEVEL_INTERVAL_MS - start_ms
     letter_offsets = list(accumulate((len(word.text) for word in words), initial=0))
     boundaries_ms = [
         start_ms + duration_ms * offset // letter_offsets[-1] for offset in letter_offsets
     ]
     return [TimeRange(*boundaries) for boundaries in pairwise(boundaries_ms)]
+
+
+def _skip_leading_silence(word_range: TimeRange, audible_times_ms: list[int]) -> TimeRange:
+    """The aligner lets a short word such as "the" absorb the pause before it."""
+    search_range = range(word_range.start_ms + _ALIGNMENT_TOLERANCE_MS, word_range.end_ms)
+    onset_ms = next((time_ms for time_ms in audible_times_ms if time_ms in search_range), 0)
+    return TimeRange(onset_ms, word_range.end_ms) if onset_ms > search_range.start else word_range

@@ -15,8 +15,8 @@ from core.services.deletions import schedule_deletion
 from core.services.locks import lock_user
 from core.services.product_images import store_product_image
 from core.storage.keys import get_parent_prefix, get_product_prefix
+from core.subprocesses import call_in_subprocess
 from engine.errors import EngineError
-from engine.lookup.product import look_up_product
 from engine.lookup.types import ProductPage
 from engine.script.language import find_non_english_fields
 from engine.script.names import derive_short_name
@@ -62,7 +62,9 @@ def archive_product(user: User, product_id: UUID) -> None:
 
 def read_product_page(url_text: str) -> ProductPage:
     try:
-        return look_up_product(url_text, settings.LOOKUP_ALLOWED_ADDRESSES)
+        return call_in_subprocess(
+            "engine.lookup.product:look_up_product", url_text, settings.LOOKUP_ALLOWED_ADDRESSES
+        )
     except EngineError as error:
         raise UnprocessableError(error.code, error.message) from error
 

@@ -11,9 +11,7 @@ PRODUCTION_ENVIRONMENT = {
     "EMAIL_HOST": "smtp.example.com",
     "EMAIL_FROM": "hookline@example.com",
 }
-LOAD_API = (
-    "import sys, hookline.wsgi; from django.urls import get_resolver as get; get().url_patterns"
-)
+LOAD_API = "import sys, django.urls, hookline.wsgi"
 
 
 def run_python(*arguments, **variables):
@@ -46,4 +44,10 @@ def test_api_process_imports_no_media_library_and_no_dev_code():
 
     modules = set(process.stdout.split())
     assert "core.api.urls" in modules
-    assert modules & {"av", "cv2", "dev", "pyworld", "scipy", "sklearn"} == set()
+    assert modules & {"av", "cv2", "dev", "pyvips", "pyworld", "scipy", "sklearn"} == set()
+
+
+def test_production_has_no_dev_route():
+    process = run_python("-c", f"{LOAD_API}; django.urls.resolve('/dev/sign-in-code')")
+
+    assert "Resolver404" in process.stderr

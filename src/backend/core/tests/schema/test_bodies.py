@@ -70,7 +70,7 @@ def valid_bodies(user, client, ad, resource_ids, monkeypatch):
     monkeypatch.setattr(clips, "probe_clip", lambda path: ClipProbe(2000, 90, 160, False))
     user.voices.update(status="recording", consent_at=user.created_at)
     upload_ids = upload_files(user)
-    product = {"name": "Mug", "key_points": ["Red"], "image_upload_id": upload_ids["product_image"]}
+    product = {"name": "Mug", "key_points": ["Red"]}
     return {
         "/account": {"push_token": "device-1"},
         "/ads/{ad_id}": {"caption": "New"},

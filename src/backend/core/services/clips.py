@@ -29,7 +29,8 @@ class ClipUsage:
 
 
 def list_clips(user: User) -> QuerySet[Clip]:
-    return _select_clips().filter(user=user)
+    # The product's user is redundant, and lets PostgreSQL page through the products' index.
+    return _select_clips().filter(user=user, product__user=user)
 
 
 def get_clip(user: User, clip_id: UUID) -> Clip:

@@ -51,19 +51,23 @@ def create_project(
         selections = [_select_clip(project, order, values) for order, values in enumerate(clips)]
         _check_talking_duration(selections, project.target_length_sec)
 
-        credits.charge_credits(
-            user.id,
-            project.credits_charged,
-            LedgerReason.GENERATE,
-            project.id,
-            job_kind=JobKind.GENERATE,
-            item_count=project.variant_count,
-            product_name=product.display_name,
-        )
+        charge_project(project)
         for index in range(project.variant_count):
             ad = project.ads.create(index=index, voice=voice)
             jobs.create_job(ad, JobKind.GENERATE, credits_charged=project.credits_per_ad)
     return project
+
+
+def charge_project(project: Project) -> None:
+    credits.charge_credits(
+        project.user_id,
+        project.credits_charged,
+        LedgerReason.GENERATE,
+        project.id,
+        job_kind=JobKind.GENERATE,
+        item_count=project.variant_count,
+        product_name=project.product.display_name,
+    )
 
 
 def delete_project(user: User, project_id: UUID) -> None:

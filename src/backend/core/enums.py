@@ -107,7 +107,7 @@ class JobState(TextChoices):
 
 
 class Queue(TextChoices):
-    """Celery queues. docs/configuration.md says which workers serve them."""
+    """Celery queues. docs/deployment.md says which workers serve them."""
 
     INTERACTIVE = "interactive"
     DEFAULT = "default"

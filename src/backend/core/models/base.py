@@ -27,7 +27,7 @@ class LeasedModel(BaseModel):
     user_id: Any
 
     lease_id = models.UUIDField(null=True)
-    # While no worker holds the lease, this is the time of the last message to the broker.
+    # While no worker holds a voice's lease, this is the time of its last message to the broker.
     heartbeat_at = models.DateTimeField(auto_now_add=True)
     attempt_count = models.PositiveSmallIntegerField(default=0)
 

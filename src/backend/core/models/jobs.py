@@ -54,7 +54,7 @@ class Job(LeasedModel):
 
 
 class QueueTurn(BaseModel):
-    """`updated_at` is when a worker of `queue` last took one of the user's jobs."""
+    """`updated_at` is when a worker of `queue` last took one of the user's jobs or clips."""
 
     user = models.ForeignKey(User, models.CASCADE, related_name="queue_turns")
     queue = models.CharField(choices=Queue)

@@ -4,6 +4,7 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native'
 import { AppText } from './AppText'
 import { type ColorName, MIN_TOUCH_SIZE, radius, spacing } from './theme'
 import { Touchable } from './Touchable'
+import { useAnnouncement } from './useAnnouncement'
 import { useColors } from './useColors'
 
 type BannerTone = 'info' | 'warning' | 'error'
@@ -36,6 +37,7 @@ export function Banner({
 }: BannerProps) {
   const colors = useColors()
   const { fill, foreground } = TONE_COLORS[tone]
+  useAnnouncement(tone === 'error' ? message : null)
   return (
     <View
       role="alert"

@@ -2,15 +2,16 @@ import { useIsFocused } from '@react-navigation/native'
 import type { PropsWithChildren, ReactNode } from 'react'
 import {
   KeyboardAvoidingView,
-  ScrollView,
   StatusBar,
   type StyleProp,
   StyleSheet,
   View,
   type ViewStyle,
 } from 'react-native'
-import { Portal, useTheme } from 'react-native-paper'
+import { useTheme } from 'react-native-paper'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { FormScrollView } from './FormScrollView'
+import { SheetHost } from './SheetHost'
 import { spacing } from './theme'
 import { useColors } from './useColors'
 
@@ -39,7 +40,7 @@ export function Screen({
   const isFocused = useIsFocused()
 
   return (
-    <Portal.Host>
+    <SheetHost>
       {isFocused && (
         <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
       )}
@@ -56,13 +57,12 @@ export function Screen({
         <KeyboardAvoidingView behavior="padding" style={styles.fill}>
           {header}
           {isScrollable ? (
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
+            <FormScrollView
               style={styles.fill}
               contentContainerStyle={[styles.scrollContent, contentStyle]}
             >
               {children}
-            </ScrollView>
+            </FormScrollView>
           ) : (
             <View style={[styles.fill, contentStyle]}>{children}</View>
           )}
@@ -79,7 +79,7 @@ export function Screen({
           ) : null}
         </KeyboardAvoidingView>
       </View>
-    </Portal.Host>
+    </SheetHost>
   )
 }
 

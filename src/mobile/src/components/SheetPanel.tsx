@@ -1,12 +1,6 @@
 import { type PropsWithChildren, type ReactNode, useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
-import {
-  KeyboardAvoidingView,
-  Pressable,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native'
+import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native'
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler'
 import Animated, {
   Easing,
@@ -17,6 +11,7 @@ import Animated, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { scheduleOnRN } from 'react-native-worklets'
 import { AppText } from './AppText'
+import { FormScrollView } from './FormScrollView'
 import { MOTION_DURATION_MS, radius, spacing } from './theme'
 import { useColors } from './useColors'
 import { useHardwareBack } from './useHardwareBack'
@@ -161,13 +156,12 @@ export function SheetPanel({
             </View>
           </GestureDetector>
           {isScrollable ? (
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
+            <FormScrollView
               style={styles.content}
               contentContainerStyle={styles.scrollContent}
             >
               {children}
-            </ScrollView>
+            </FormScrollView>
           ) : (
             <View style={styles.content}>{children}</View>
           )}

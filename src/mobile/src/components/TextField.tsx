@@ -10,6 +10,7 @@ import {
 } from 'react-native'
 import { useTheme } from 'react-native-paper'
 import { AppText } from './AppText'
+import { ErrorText } from './ErrorText'
 import { fonts, MAX_CONTROL_FONT_SCALE, radius, spacing } from './theme'
 import { useColors } from './useColors'
 import { useImmediateText } from './useImmediateText'
@@ -104,11 +105,7 @@ export function TextField({
         </View>
         {trailing}
       </View>
-      {error ? (
-        <AppText role="alert" variant="secondary" color="error">
-          {error}
-        </AppText>
-      ) : null}
+      {error ? <ErrorText message={error} /> : null}
       {hint && !error ? (
         <AppText variant="secondary" color="textSecondary">
           {hint}

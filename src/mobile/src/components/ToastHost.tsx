@@ -6,6 +6,7 @@ import { Snackbar } from 'react-native-paper'
 import { AppText } from './AppText'
 import { radius, spacing } from './theme'
 import { hideToast, useToastStore } from './toast'
+import { useAnnouncement } from './useAnnouncement'
 import { useColors } from './useColors'
 
 const TONE_ICONS = { success: CircleCheck, error: CircleAlert, info: Info }
@@ -16,6 +17,7 @@ export function ToastHost() {
   const colors = useColors()
   const { sequenceNumber, message, tone, isVisible } = useToastStore()
   const Icon = TONE_ICONS[tone]
+  useAnnouncement(isVisible ? message : null)
   return (
     <Snackbar
       key={sequenceNumber}

@@ -9,6 +9,7 @@ import {
 import { AppText } from '@/components/AppText'
 import { Button } from '@/components/Button'
 import { ErrorBanner } from '@/components/ErrorBanner'
+import { ErrorText } from '@/components/ErrorText'
 import { Screen } from '@/components/Screen'
 import { ScreenHeader } from '@/components/ScreenHeader'
 import { spacing } from '@/components/theme'
@@ -81,9 +82,10 @@ export function VerifyCodeScreen({ route }: ScreenProps<'VerifyCode'>) {
         hasError={verification.isError}
       />
       {verification.isError && (
-        <AppText role="alert" aria-live="polite" color="error">
-          {getErrorMessage(verification.error)}
-        </AppText>
+        <ErrorText
+          variant="body"
+          message={getErrorMessage(verification.error)}
+        />
       )}
       <Button
         label={remainingSec > 0 ? t('resendIn', { remainingSec }) : t('resend')}

@@ -1,0 +1,13 @@
+import { useEffect } from 'react'
+import { AccessibilityInfo, Platform } from 'react-native'
+
+/** Has VoiceOver read `message` when it appears, since iOS ignores `aria-live`. */
+export function useAnnouncement(message: string | null): void {
+  useEffect(() => {
+    if (message && Platform.OS === 'ios') {
+      AccessibilityInfo.announceForAccessibilityWithOptions(message, {
+        queue: true,
+      })
+    }
+  }, [message])
+}

@@ -16,6 +16,7 @@ export function createFakeFileSystemModule() {
     sizesByPath,
     CachesDirectoryPath: '/App Data/Caches',
     DocumentDirectoryPath: '/App Data/Documents',
+    copyAssetsVideoIOS: jest.fn(),
     copyFile: jest.fn(),
     downloadFile: jest.fn(),
     read: jest.fn(),

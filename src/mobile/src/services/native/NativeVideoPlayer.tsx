@@ -44,7 +44,8 @@ export function NativeVideoPlayer({
       repeat={isLooping}
       muted={isMuted}
       rate={rate}
-      volume={volume}
+      // On Android, a change of `volume` overrides `muted`.
+      volume={isMuted ? 0 : volume}
       resizeMode={resizeMode}
       progressUpdateInterval={progressIntervalMs}
       ignoreSilentSwitch="ignore"

@@ -1,4 +1,4 @@
-import { Platform } from 'react-native'
+import { Image, Platform } from 'react-native'
 
 import { createFakeServices } from '../../../dev/services/createFakeServices'
 import type { FakeFileSystemModule } from '../../../dev/services/fakeFileSystemModule'
@@ -43,12 +43,24 @@ function createLibrary() {
   return createPhotoLibrary(permissions, appState)
 }
 
+async function listSlowMotionVideo() {
+  CameraRoll.getPhotos.mockResolvedValue({
+    edges: [
+      { node: { subTypes: ['VideoHighFrameRate'], image: { uri: 'ph://A1' } } },
+    ],
+    page_info: { has_next_page: false },
+  })
+  const { assets } = await createLibrary().listVideos({ pageSize: 1 })
+  return assets[0]
+}
+
 beforeEach(() => {
   jest.restoreAllMocks()
-  fileSystem.copyFile.mockReset()
-  fileSystem.copyFile.mockImplementation(async (_source, destination) => {
-    fileSystem.sizesByPath.set(destination, 900)
-  })
+  for (const copyMock of [fileSystem.copyFile, fileSystem.copyAssetsVideoIOS]) {
+    copyMock.mockReset().mockImplementation(async (_source, destination) => {
+      fileSystem.sizesByPath.set(destination, 900)
+    })
+  }
 })
 
 test('lists durations in milliseconds', async () => {
@@ -56,6 +68,7 @@ test('lists durations in milliseconds', async () => {
     edges: [
       {
         node: {
+          subTypes: [],
           image: {
             uri: 'ph://A1',
             filename: 'IMG 1.MOV',
@@ -94,6 +107,29 @@ test('copies an iOS video from its decoded path and keeps its extension', async 
 
   expect(fileSystem.copyFile.mock.calls[0][0]).toBe('file:///DCIM/IMG 1.MOV')
   expect(file.path).toMatch(/^uploads\/[\w-]+\.MOV$/)
+})
+
+test('copies the original recording of an iOS slow-motion video', async () => {
+  const video = await listSlowMotionVideo()
+  jest
+    .spyOn(Image, 'getSize')
+    .mockImplementation(async () => ({ width: 1080, height: 1920 }))
+
+  await createLibrary().copyVideo(video, 'uploads')
+
+  expect(fileSystem.copyAssetsVideoIOS.mock.calls[0][0]).toBe('ph://A1')
+})
+
+test('does not start to copy a deleted slow-motion video', async () => {
+  const video = await listSlowMotionVideo()
+  jest
+    .spyOn(Image, 'getSize')
+    .mockImplementation(() => Promise.reject(new Error('No asset')))
+
+  const copy = createLibrary().copyVideo(video, 'uploads')
+
+  await expect(copy).rejects.toThrow('No asset')
+  expect(fileSystem.copyAssetsVideoIOS).not.toHaveBeenCalled()
 })
 
 test('copies an Android video from its content URI', async () => {

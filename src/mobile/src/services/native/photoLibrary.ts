@@ -1,10 +1,10 @@
-import { copyFile } from '@dr.pogodin/react-native-fs'
+import { copyAssetsVideoIOS, copyFile } from '@dr.pogodin/react-native-fs'
 import {
   CameraRoll,
   type PhotoIdentifier,
   progressUpdateEventEmitter,
 } from '@react-native-camera-roll/camera-roll'
-import { Platform } from 'react-native'
+import { Image, Platform } from 'react-native'
 import { openPhotoPicker } from 'react-native-permissions'
 
 import { createEmitter } from '../createEmitter'
@@ -24,10 +24,14 @@ import { createUniquePath, getFileUri } from './paths'
 import { runCancellable } from './runCancellable'
 
 const JPEG_QUALITY = 0.9
+// Part of the id, because the upload queue stores the id and copies later.
+const SLOW_MOTION_ID_SUFFIX = '#slow-motion'
 
-function toAsset({ node: { image } }: PhotoIdentifier): LibraryVideo {
+function toAsset({ node: { image, subTypes } }: PhotoIdentifier): LibraryVideo {
+  const isSlowMotion =
+    Platform.OS === 'ios' && subTypes.includes('VideoHighFrameRate')
   return {
-    id: image.uri,
+    id: isSlowMotion ? image.uri + SLOW_MOTION_ID_SUFFIX : image.uri,
     // `Image` draws a frame of a `ph://` or `content://` video.
     thumbnailUri: image.uri,
     fileName: image.filename,
@@ -86,11 +90,33 @@ async function resolveIosAssetPath(
   }
 }
 
+/**
+ * Copies the original recording, which plays at normal speed. PhotoKit's slowed
+ * version is an `AVComposition`, on which `iosGetImageDataById` crashes.
+ */
+function copySlowMotionVideo(
+  assetId: string,
+  directory: string,
+  { signal }: TransferOptions
+): Promise<LocalFile> {
+  const uri = assetId.replace(SLOW_MOTION_ID_SUFFIX, '')
+  return createFile(createUniquePath(directory, 'mov'), (absolutePath) =>
+    runCancellable(signal, async () => {
+      // This rejects for a deleted asset, for which the copy would never settle.
+      await Image.getSize(uri)
+      await copyAssetsVideoIOS(uri, absolutePath)
+    })
+  )
+}
+
 async function copyAsset(
   asset: LibraryAsset,
   directory: string,
   options: TransferOptions = {}
 ): Promise<LocalFile> {
+  if (asset.id.endsWith(SLOW_MOTION_ID_SUFFIX)) {
+    return copySlowMotionVideo(asset.id, directory, options)
+  }
   const isIos = Platform.OS === 'ios'
   const source = isIos ? await resolveIosAssetPath(asset.id, options) : asset.id
   // AVPlayer detects the container from the extension. Android reads the content.

@@ -1,7 +1,7 @@
 // Writes the data of the Licences screen from the installed production packages.
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs'
 import { join, resolve } from 'node:path'
-import { sortBy, uniq, uniqBy } from 'es-toolkit'
+import { partition, sortBy, uniq, uniqBy } from 'es-toolkit'
 
 const APP_DIRECTORY = resolve(import.meta.dirname, '..')
 const OUTPUT_PATH = join(APP_DIRECTORY, 'src/features/settings/licenses.json')
@@ -12,9 +12,10 @@ function readText(path) {
   return readFileSync(join(APP_DIRECTORY, path), 'utf8')
 }
 
-/** Removes the line breaks inside each paragraph, so that it wraps on a phone. */
+/** Removes rules and the line breaks inside paragraphs, so that text wraps on a phone. */
 function readParagraphs(path) {
   return readText(path)
+    .replace(/^[-=]{3,}\r?$/gm, '')
     .trim()
     .split(/\n\s*\n/)
     .map((paragraph) => paragraph.trim().replace(/\s+/g, ' '))
@@ -47,7 +48,12 @@ const font = {
   license: 'OFL-1.1',
   paragraphs: readParagraphs(FONT_LICENSE_PATH),
 }
-const entries = [font, ...sortBy(libraries, ['name'])]
+const { dependencies } = JSON.parse(readText('package.json'))
+const [directLibraries, indirectLibraries] = partition(
+  sortBy(libraries, ['name']),
+  ({ name }) => name in dependencies
+)
+const entries = [font, ...directLibraries, ...indirectLibraries]
 
 // Most licences differ only in their copyright line, so each paragraph is stored once.
 const paragraphs = uniq(entries.flatMap((entry) => entry.paragraphs))

@@ -41,7 +41,11 @@ test('a running plan shows its renewal in place of Subscribe', async () => {
 
 test('a running purchase disables the other offers', async () => {
   const context = createTestContext()
-  context.services.billing.purchase = () => new Promise(() => {})
+  let closePaymentSheet = () => {}
+  context.services.billing.purchase = () =>
+    new Promise((resolve) => {
+      closePaymentSheet = () => resolve('cancelled')
+    })
   await renderScreen(context, 'Store')
 
   await pressButton(PACK_LABEL)
@@ -49,6 +53,7 @@ test('a running purchase disables the other offers', async () => {
   expect(
     await screen.findByRole('button', { name: 'Subscribe', disabled: true })
   ).toBeOnTheScreen()
+  await act(closePaymentSheet)
 })
 
 test.each([

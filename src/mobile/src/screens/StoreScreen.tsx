@@ -51,12 +51,12 @@ export function StoreScreen({ navigation, route }: ScreenProps<'Store'>) {
           />
         )}
         <DeliveryBanners />
-        {account.subscription_expires_at && (
+        {account.subscription_expires_at ? (
           <ActivePlanCard
             expiresAt={account.subscription_expires_at}
             willRenew={account.subscription_will_renew}
           />
-        )}
+        ) : null}
         <Offers />
       </LedgerList>
     </Screen>

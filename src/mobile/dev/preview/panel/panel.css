@@ -78,6 +78,15 @@
   min-height: 26px;
 }
 
+.panel-row select {
+  padding: 6px 8px;
+  border: 0;
+  border-radius: 10px;
+  background: #ecece7;
+  color: inherit;
+  font: 12px/18px Inter-SemiBold;
+}
+
 .panel-list {
   display: grid;
   gap: 6px;

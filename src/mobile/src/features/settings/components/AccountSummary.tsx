@@ -25,7 +25,7 @@ export function AccountSummary({ account }: { account: Account }) {
         </AppText>
       </View>
       <View style={styles.text}>
-        <AppText variant="heading" selectable>
+        <AppText variant="bodyStrong" numberOfLines={1} ellipsizeMode="middle">
           {account.email}
         </AppText>
         <AppText variant="secondary" color="textSecondary">

@@ -12,7 +12,7 @@ import { deleteAccountAndDeviceData } from '../accountActions'
 type DeleteAccountSheetProps = { isVisible: boolean; onClose: () => void }
 
 export function DeleteAccountSheet(props: DeleteAccountSheetProps) {
-  const { t } = useTranslation(['settings', 'credits'])
+  const { t } = useTranslation('settings')
   const services = useServices()
   const account = useAccount()
   const { mutate, isPending, error } = useMutation({
@@ -36,7 +36,7 @@ export function DeleteAccountSheet(props: DeleteAccountSheetProps) {
         <Banner
           message={t('deletion.subscription')}
           action={{
-            label: t('credits:plan.manage'),
+            label: t('deletion.managePlan'),
             onPress: openPlanManagement,
           }}
         />

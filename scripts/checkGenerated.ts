@@ -7,12 +7,13 @@ const GENERATED_PATHS = [
   'src/mobile/dev/api/config.json',
   'src/mobile/src/api/generated/endpoints.ts',
   'src/mobile/src/api/generated/model.ts',
+  'src/mobile/src/features/settings/licenses.json',
 ]
 
 runManagementCommand('makemigrations', '--check')
 
 const previousContents = GENERATED_PATHS.map((path) => readFileSync(path))
-execFileSync('npm', ['run', '--silent', 'generate:api'], { stdio: 'inherit' })
+execFileSync('npm', ['run', '--silent', 'generate'], { stdio: 'inherit' })
 const outdatedPaths = GENERATED_PATHS.filter(
   (path, index) => !readFileSync(path).equals(previousContents[index])
 )

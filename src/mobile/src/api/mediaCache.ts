@@ -8,14 +8,18 @@ import type { FileService } from '@/services/types'
 import { queryClient } from './queryClient'
 import { refreshSignedUrls, removeSignature } from './signedUrls'
 
-async function downloadMedia(files: FileService, url: string): Promise<string> {
+async function downloadMedia(
+  files: FileService,
+  url: string,
+  signal: AbortSignal
+): Promise<string> {
   const unsignedUrl = removeSignature(url)
   const extension = unsignedUrl.slice(unsignedUrl.lastIndexOf('.'))
   const fileName = createNameUuid(unsignedUrl, createNameUuid.URL) + extension
   const path = `${getAccountCacheDirectory()}/media/${fileName}`
   try {
     if (!(await files.exists(path))) {
-      await files.download(url, path)
+      await files.download(url, path, { signal })
     }
   } catch (error) {
     if (error instanceof DownloadStatusError) {
@@ -31,7 +35,8 @@ function getMediaQueryOptions(files: FileService, url: string) {
   // eslint-disable-next-line @tanstack/query/exhaustive-deps
   return queryOptions({
     queryKey: ['media', { url: removeSignature(url) }],
-    queryFn: () => downloadMedia(files, url),
+    // The signal drops the download when its tile scrolls out of the list.
+    queryFn: ({ signal }) => downloadMedia(files, url, signal),
     meta: { isLocal: true },
     networkMode: 'always',
     refetchOnReconnect: true,

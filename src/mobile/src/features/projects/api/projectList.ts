@@ -9,7 +9,7 @@ import { queryClient } from '@/api/queryClient'
 
 export const projectListQueryOptions = infiniteQueryOptions({
   ...cursorPagination,
-  queryKey: getListProjectsQueryKey(),
+  queryKey: ['/projects'],
   queryFn: ({ pageParam }) => listProjects({ cursor: pageParam }),
 })
 

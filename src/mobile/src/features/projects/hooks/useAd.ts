@@ -16,7 +16,7 @@ function hasRunningJob(ad: Ad): boolean {
 
 /** Polls while a job of the ad is running and the app is in the foreground. */
 export function useAd(adId: string): UseQueryResult<Ad> {
-  return useGetAd(adId, {
+  return useGetAd<Ad, Error>(adId, {
     query: {
       staleTime: 0,
       refetchInterval: ({ state }) =>

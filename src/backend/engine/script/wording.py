@@ -97,11 +97,12 @@ class FactWriter:
         # The noun stands in for the pronoun once, and never as in "this roast is roasted daily".
         spoken_text = " ".join([fact.text, *(line.text for line in previous_lines)])
         can_say_noun = not self.is_terse and (self.subject.noun or "") not in spoken_text
+        can_be_bare = " " in fact.text and self.angle not in ("three_reasons", "questions")
         return [usual_template] + [
             template
             for template in alternatives
             if not self.picker.script_counts[template]
-            and not (template == BARE_CLAUSE_TEMPLATE and " " not in fact.text)
+            and (can_be_bare or template != BARE_CLAUSE_TEMPLATE)
             and (can_say_noun or "$this_product" not in template)
         ]
 
@@ -134,7 +135,9 @@ class FactWriter:
         self, fact: Fact, clause: str, previous_lines: Sequence[ScriptLine]
     ) -> str:
         """Alternate plain statements with questions and links such as "Plus, …"."""
-        if not previous_lines:
+        # A bare phrase is neither an answer nor a clause to link to.
+        is_bare = clause == fact.text and fact.form in FRAMES.clauses
+        if is_bare or not previous_lines:
             return PLAIN_TEMPLATE
         previous_text = previous_lines[-1].text
         questions = [] if self.is_terse else self.picker.filter_unused(_list_topic_questions(fact))
@@ -143,10 +146,9 @@ class FactWriter:
         # "Plus, you get 4 cm cubes" would offer the product itself as an extra.
         if fact.form == "fragment" or (fact.form == "noun" and fact.text[0].isdigit()):
             return PLAIN_TEMPLATE
-        has_subject = clause != fact.text or fact.form == "sentence"
-        if has_subject and len(previous_lines) % 3 == 2:
+        if len(previous_lines) % 3 == 2:
             return self.picker.pick_phrase(FRAMES.additions)
-        repeats_opening = has_subject and previous_text[:2].lower() == clause[:2]
+        repeats_opening = previous_text[:2].lower() == clause[:2]
         is_simple = is_short_phrase(fact) and not (
             has_negation(clause) or re.search(",| and ", clause)
         )

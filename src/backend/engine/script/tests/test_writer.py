@@ -129,6 +129,15 @@ def test_every_script_says_what_the_product_is():
     assert [line.text for line in lines].count("It's a lamp that dims as you fall asleep.") == 5
 
 
+def test_question_is_answered_by_a_full_clause():
+    key_points = ("Deep pockets", "Machine washable", "Made in Peru")
+    product = ProductDetails("Nova Jacket", key_points=key_points)
+
+    answers = {line.text.partition("? ")[2] for line in write_lines(product)}
+
+    assert answers.isdisjoint({"Deep pockets.", "Machine washable.", "Made in Peru."})
+
+
 def test_packaging_is_what_the_product_comes_in():
     product = ProductDetails("Nova Tea", key_points=("Resealable pouch",))
 

@@ -108,7 +108,7 @@ toys:
     - Let the kids take the lead.
     - See what little minds come up with.
     - Tidying up can wait.
-    - Make a rainy afternoon of it.
+    - Bring (it|them) out on a rainy afternoon.
     - Kids are only little once.
     - Grown-ups get a turn, too.
 

@@ -12,8 +12,8 @@ repairs:
     daily_routine:
       - Things never break at a good time.
   scenes:
-    - It won't fix itself.
-    - You know the one. It's been bugging you for weeks.
+    - Broken things don't fix themselves.
+    - Think of the job that's been bugging you for weeks.
     - Skip the late-night tutorial videos.
     - Tell us what's going wrong.
     - Leave the toolbox where it is.

@@ -64,10 +64,10 @@ async function openOptionsStep(page: Page, seller: Seller) {
   await getButton(page, 'Next').click()
 }
 
-/** Writes a 2 s video of noise, which takes about 6 MB. */
+/** Writes a 2 s video of noise, which takes about 7 MB. */
 function writeLargeVideo(path: string) {
-  const input = 'color=size=360x640:duration=2,noise=alls=100:allf=t'
-  const output = '-preset ultrafast -b:v 24M -pix_fmt yuv420p'.split(' ')
+  const input = 'color=size=216x384:duration=2,noise=alls=100:allf=t'
+  const output = '-preset ultrafast -qp 10 -pix_fmt yuv420p'.split(' ')
   execFileSync('ffmpeg', [
     '-v',
     'error',

@@ -18,6 +18,7 @@ export function watchConnectivity(network: NetworkService): Unsubscribe {
   })
   return () => {
     unsubscribe()
+    hasDeviceConnection = false
     clearTimeout(probeTimer)
   }
 }
@@ -32,6 +33,9 @@ export function reportServerUnreachable(): void {
 
 function scheduleProbe(delayMs: number): void {
   clearTimeout(probeTimer)
+  if (!hasDeviceConnection) {
+    return
+  }
   probeTimer = setTimeout(async () => {
     try {
       await httpClient.get('/config', {
@@ -39,9 +43,7 @@ function scheduleProbe(delayMs: number): void {
       })
       onlineManager.setOnline(hasDeviceConnection)
     } catch {
-      if (hasDeviceConnection) {
-        scheduleProbe(Math.min(2 * delayMs, MAX_PROBE_DELAY_MS))
-      }
+      scheduleProbe(Math.min(2 * delayMs, MAX_PROBE_DELAY_MS))
     }
   }, delayMs)
 }

@@ -1,10 +1,10 @@
 """Sends tasks to the workers by name, so that the API process never imports their code."""
 
 import logging
+from typing import Any
 
 from django.db import transaction
 
-import kombu
 from kombu.exceptions import OperationalError
 
 from core.enums import Queue
@@ -28,7 +28,8 @@ def wake_worker(queue: str, delay_sec: int = 0) -> None:
 
 def is_queue_empty(queue: str) -> bool:
     with app.connection_for_read() as connection:
-        return kombu.Queue(str(queue), channel=connection).queue_declare().message_count == 0
+        channel: Any = connection.default_channel
+        return channel.queue_declare(str(queue)).message_count == 0
 
 
 def enqueue_task(task_name: str, queue: Queue | str, *ids: object, delay_sec: int = 0) -> None:

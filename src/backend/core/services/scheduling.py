@@ -3,13 +3,15 @@
 Workers serve users in turn, so that one user's batches and uploads cannot starve another's.
 """
 
+from contextlib import suppress
+
 from django.db import transaction
-from django.db.models import Exists, F, OrderBy, OuterRef, Q, QuerySet, Subquery
+from django.db.models import Case, Exists, OrderBy, OuterRef, Q, QuerySet, Subquery, When
 from django.utils import timezone
 
 from core.enums import AdState, IngestState, JobKind, JobState, Queue
 from core.models import Clip, Job, ProjectClip, QueueTurn
-from core.services.leases import MAX_ATTEMPT_COUNT, Row, acquire_lease
+from core.services.leases import MAX_ATTEMPT_COUNT, LeaseLostError, Row, acquire_lease, hold_lease
 
 
 def select_waiting_jobs(queue: str) -> QuerySet[Job]:
@@ -37,34 +39,38 @@ def select_waiting_clips(queue: str) -> QuerySet[Clip]:
     )
 
 
-@transaction.atomic
 def claim_next_job(queue: str) -> Job | None:
     """Of one user's jobs, edits go before generation."""
     jobs = select_waiting_jobs(queue).select_related("ad__project__product", "voice")
-    job = _claim_in_turn(jobs, queue, is_urgent=~Q(kind=JobKind.GENERATE))
-    if job is not None:
+    with transaction.atomic():
+        job = acquire_lease(_order_in_turn(jobs, queue, is_urgent=~Q(kind=JobKind.GENERATE)))
+        if job is None:
+            return None
         job.save_fields(state=JobState.RUNNING, claimed_at=timezone.now())
+    _record_turn(job, queue)
     return job
 
 
-@transaction.atomic
 def claim_next_clip(queue: str) -> Clip | None:
     """Of one user's clips, those that an ad waits for go first."""
     selections = ProjectClip.objects.filter(
         clip_id=OuterRef("id"), project__ads__state=AdState.QUEUED
     )
     clips = select_waiting_clips(queue).defer("analysis")
-    return _claim_in_turn(clips, queue, is_urgent=Q(Exists(selections)))
+    clip = acquire_lease(_order_in_turn(clips, queue, is_urgent=Q(Exists(selections))))
+    if clip is not None:
+        _record_turn(clip, queue)
+    return clip
 
 
-def _claim_in_turn(rows: QuerySet[Row], queue: str, is_urgent: Q) -> Row | None:
+def _order_in_turn(rows: QuerySet[Row], queue: str, is_urgent: Q) -> QuerySet[Row]:
     turns = QueueTurn.objects.filter(user_id=OuterRef("user_id"), queue=queue)
     longest_unserved_first = OrderBy(Subquery(turns.values("updated_at")), nulls_first=True)
-    row = acquire_lease(
-        rows.alias(is_urgent=is_urgent).order_by(
-            longest_unserved_first, F("is_urgent").desc(), "created_at"
-        )
-    )
-    if row is not None:
+    urgent_first = Case(When(is_urgent, then=0), default=1)
+    return rows.order_by(longest_unserved_first, urgent_first, "created_at")
+
+
+def _record_turn(row: Job | Clip, queue: str) -> None:
+    """Locks the user first. Inside the claim's transaction, it could deadlock with a deletion."""
+    with suppress(LeaseLostError), hold_lease(row):
         QueueTurn.objects.update_or_create(user_id=row.user_id, queue=queue)
-    return row

@@ -162,6 +162,18 @@ test('names the fields that are not in English', async () => {
   ).toBeOnTheScreen()
 })
 
+test('warns that a long ad without details is mostly silent', async () => {
+  await openOptionsStep(
+    createTestContext(),
+    {},
+    { description: '', key_points: [] }
+  )
+
+  await pressControl('45 s', 'radio')
+
+  expect(screen.getByText(/a 45 s ad is mostly silent/)).toBeOnTheScreen()
+})
+
 test('a relaunch returns to step 3 with the same choices', async () => {
   const context = createTestContext()
   await openOptionsStep(context)

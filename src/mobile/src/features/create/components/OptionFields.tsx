@@ -15,6 +15,7 @@ import { useDraftOptions } from '../draftStore'
 import type { FootageIssue } from '../utils/checkFootage'
 import type { FootageItem } from '../utils/footage'
 import { FootageWarning } from './FootageWarning'
+import { MissingDetailsWarning } from './MissingDetailsWarning'
 import { SubtitleStylePicker } from './SubtitleStylePicker'
 
 type OptionFieldsProps = {
@@ -77,6 +78,7 @@ export function OptionFields({
           onChange={(targetLengthSec) => updateOptions({ targetLengthSec })}
         />
         {footageIssue && <FootageWarning issue={footageIssue} />}
+        <MissingDetailsWarning />
       </Section>
       <Section title={t('options.voice')}>
         <VoicePicker

@@ -7,7 +7,7 @@ from engine.speech.audio import FloatArray
 from engine.speech.vocoder import FRAME_MS, VoiceFrames, compute_log_amplitudes
 
 # Above the largest same-speaker distance in benchmarks/speech, so that honest users pass.
-MAX_SPEAKER_DISTANCE = 1.3
+MAX_SPEAKER_DISTANCE = 1.2
 
 _DISTANCE_PER_SEMITONE = 0.02
 _LOUD_RANGE_DB = 20

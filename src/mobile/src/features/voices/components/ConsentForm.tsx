@@ -7,6 +7,7 @@ import { AppText } from '@/components/AppText'
 import { Card } from '@/components/Card'
 import { lightColors, spacing } from '@/components/theme'
 import { Touchable } from '@/components/Touchable'
+import { useIsShortWindow } from '../hooks/useIsShortWindow'
 
 type ConsentFormProps = PropsWithChildren<{
   hasConsent: boolean
@@ -23,6 +24,7 @@ export function ConsentForm({
   children,
 }: ConsentFormProps) {
   const { t } = useTranslation('voices')
+  const isShortWindow = useIsShortWindow()
   const config = useConfig()
   return (
     <ScrollView contentContainerStyle={styles.content}>
@@ -61,7 +63,10 @@ export function ConsentForm({
         <AppText variant="secondary" color="textSecondary">
           {t('consent.instruction')}
         </AppText>
-        <AppText variant="title" color={hasConsent ? 'text' : 'textSecondary'}>
+        <AppText
+          variant={isShortWindow && !isPhraseOnly ? 'subtitle' : 'title'}
+          color={hasConsent ? 'text' : 'textSecondary'}
+        >
           {t('consent.phrase', { phrase: config.consent_phrase })}
         </AppText>
       </View>
@@ -73,7 +78,6 @@ const styles = StyleSheet.create({
   phrase: {
     flexGrow: 1,
     justifyContent: 'center',
-    paddingHorizontal: spacing.sm,
   },
   content: {
     flexGrow: 1,

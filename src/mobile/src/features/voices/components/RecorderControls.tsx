@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/AppText'
 import { Badge } from '@/components/Badge'
 import { Banner } from '@/components/Banner'
@@ -8,6 +8,7 @@ import { spacing } from '@/components/theme'
 import { PermissionBanner } from '@/features/permissions/PermissionBanner'
 import { ShutterButton } from '@/features/recording/components/ShutterButton'
 import { formatClockTime } from '@/utils/formatTime'
+import { useIsShortWindow } from '../hooks/useIsShortWindow'
 import type { VoiceRecorder } from '../hooks/useVoiceRecorder'
 import { formatElapsedTime } from '../utils/elapsedTime'
 import { getBarHeight, getMeterLevels, judgeLevels } from '../utils/levels'
@@ -16,7 +17,6 @@ import { FluidWaveform } from './FluidWaveform'
 const METER_LEVEL_COUNT = 64
 const METER_DURATION_MS = 6400
 const MIN_METER_PROGRESS = 0.1
-const SHORT_WINDOW_HEIGHT = 700
 
 type RecorderControlsProps = {
   recorder: VoiceRecorder
@@ -33,7 +33,7 @@ export function RecorderControls({
   blockedReason,
 }: RecorderControlsProps) {
   const { t } = useTranslation('voices')
-  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT
+  const isShortWindow = useIsShortWindow()
   const { status, elapsedMs, levels } = recorder
   if (recorder.isMicrophoneDenied) {
     return <PermissionBanner permission="microphone" />

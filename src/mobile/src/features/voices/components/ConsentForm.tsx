@@ -7,7 +7,7 @@ import { AppText } from '@/components/AppText'
 import { Card } from '@/components/Card'
 import { lightColors, spacing } from '@/components/theme'
 import { Touchable } from '@/components/Touchable'
-import { useIsShortWindow } from '../hooks/useIsShortWindow'
+import { useIsShortWindow } from '@/components/useIsShortWindow'
 
 type ConsentFormProps = PropsWithChildren<{
   hasConsent: boolean

@@ -1,6 +1,7 @@
 """Fixtures of the server's tests, which use real PostgreSQL and Redis servers."""
 
 from datetime import timedelta
+from importlib import import_module
 from types import SimpleNamespace
 from uuid import uuid4
 
@@ -11,6 +12,12 @@ from core.tests.worker import InlineWorker
 from hookline.celery import app
 
 
+@pytest.fixture(autouse=True, scope="session")
+def import_views():
+    """Imported under `freeze_time`, the throttle class would keep the fake clock for good."""
+    import_module("core.api.urls")
+
+
 @pytest.fixture(autouse=True)
 def isolate_shared_state(settings, tmp_path_factory):
     """Give each test its own storage, scratch directory and Redis keys."""
@@ -18,7 +25,10 @@ def isolate_shared_state(settings, tmp_path_factory):
     settings.MEDIA_ROOT = directory / "media"
     settings.SCRATCH_DIRECTORY = directory / "scratch"
     settings.STORAGES = {"default": {"BACKEND": "core.storage.backends.LocalStorage"}}
-    settings.CACHES = {"default": settings.CACHES["default"] | {"KEY_PREFIX": directory.name}}
+    settings.CACHES = {
+        alias: options | {"KEY_PREFIX": directory.name, "TIMEOUT": 3600}
+        for alias, options in settings.CACHES.items()
+    }
     # A heartbeat thread has its own connection, which cannot see a test's transaction.
     settings.HEARTBEAT_INTERVAL = timedelta(hours=1)
     settings.ROW_LOCK_IDLE_TIMEOUT = timedelta(hours=1)

@@ -9,8 +9,5 @@ preload_app = True
 worker_class = "gthread"
 threads = 8
 graceful_timeout = 120
-# Replacing a process returns the memory that a large shop page or photo has left fragmented.
-max_requests = 20_000
-max_requests_jitter = 5000
 control_socket_disable = True
 logconfig_dict = LOGGING

@@ -54,7 +54,8 @@ CACHES: dict[str, dict[str, Any]] = {
         "LOCATION": environment.redis_url,
         "KEY_PREFIX": "hookline",
         "OPTIONS": REDIS_SOCKET_OPTIONS,
-    }
+    },
+    "process": {"BACKEND": "django.core.cache.backends.locmem.LocMemCache", "TIMEOUT": 1},
 }
 
 DEFAULT_FROM_EMAIL = environment.email_from

@@ -1,10 +1,11 @@
 """Estimates when a project's running ads will be finished."""
 
+from dataclasses import dataclass
 from datetime import datetime, timedelta
-from functools import cached_property
 from statistics import median
-from uuid import UUID
+from typing import cast
 
+from django.core.cache import caches
 from django.db.models import F, Sum
 from django.utils import timezone
 
@@ -23,34 +24,43 @@ DEFAULT_RENDER_SEC_PER_VIDEO_SEC = 0.6
 SPEED_SAMPLE_COUNT = 15
 
 
-class FinishEstimator:
-    """Reads the state of the render queue at most once, however many projects it estimates."""
+def estimate_finish_time(project: Project) -> datetime | None:
+    ads = [ad for ad in project.ads.all() if ad.state in UNFINISHED_AD_STATES]
+    if not ads:
+        return None
+    # Reading the queue takes longer the more is queued, so polls share one reading.
+    queue = cast(_QueueState, caches["process"].get_or_set("queue-state", _read_queue_state))
+    other_video_sec = dict(queue.remaining_video_sec_by_user)
+    # The reading may be older than this project.
+    own_video_sec = max(
+        other_video_sec.pop(str(project.user_id), 0),
+        sum(project.target_length_sec * (100 - ad.progress_percent) / 100 for ad in ads),
+    )
+    # Workers serve users in turn, so another user delays this one by at most an equal share.
+    video_sec = own_video_sec + sum(min(own_video_sec, sec) for sec in other_video_sec.values())
+    remaining_sec = PREPARATION_SEC + video_sec * queue.wait_sec_per_video_sec
+    return timezone.now() + timedelta(seconds=remaining_sec)
 
-    def estimate_finish_time(self, project: Project) -> datetime | None:
-        if not any(ad.state in UNFINISHED_AD_STATES for ad in project.ads.all()):
-            return None
-        # Workers serve users in turn, so another user delays this one by at most an equal share.
-        own_video_sec = self._remaining_video_sec_by_user.get(project.user_id, 0)
-        video_sec = sum(
-            min(own_video_sec, other_video_sec)
-            for other_video_sec in self._remaining_video_sec_by_user.values()
-        )
-        remaining_sec = PREPARATION_SEC + video_sec * self._wait_sec_per_video_sec
-        return timezone.now() + timedelta(seconds=remaining_sec)
 
-    @cached_property
-    def _remaining_video_sec_by_user(self) -> dict[UUID, float]:
-        jobs = Job.objects.filter(state__in=ACTIVE_JOB_STATES, kind__in=VIDEO_JOB_KINDS)
-        remaining_fraction = (100 - F("ad__progress_percent")) / 100.0
-        video_sec = Sum(F("ad__project__target_length_sec") * remaining_fraction)
-        return dict(jobs.values_list("user_id").annotate(video_sec=video_sec))
+@dataclass(frozen=True)
+class _QueueState:
+    remaining_video_sec_by_user: dict[str, float]
+    wait_sec_per_video_sec: float
 
-    @cached_property
-    def _wait_sec_per_video_sec(self) -> float:
-        finished_jobs = Job.objects.filter(kind=JobKind.GENERATE, state=JobState.SUCCEEDED)
-        samples = finished_jobs.order_by("-updated_at").values_list(
-            F("updated_at") - F("claimed_at"), "ad__project__target_length_sec"
-        )[:SPEED_SAMPLE_COUNT]
-        ratios = [elapsed.total_seconds() / length_sec for elapsed, length_sec in samples]
-        worker_count = Job.objects.filter(queue=Queue.RENDER, state=JobState.RUNNING).count()
-        return median(ratios or [DEFAULT_RENDER_SEC_PER_VIDEO_SEC]) / max(1, worker_count)
+
+def _read_queue_state() -> _QueueState:
+    jobs = Job.objects.filter(state__in=ACTIVE_JOB_STATES, kind__in=VIDEO_JOB_KINDS)
+    remaining_fraction = (100 - F("ad__progress_percent")) / 100.0
+    video_sec = Sum(F("ad__project__target_length_sec") * remaining_fraction)
+    rows = jobs.values_list("user_id").annotate(video_sec=video_sec)
+    return _QueueState({str(user_id): sec for user_id, sec in rows}, _read_wait_sec_per_video_sec())
+
+
+def _read_wait_sec_per_video_sec() -> float:
+    finished_jobs = Job.objects.filter(kind=JobKind.GENERATE, state=JobState.SUCCEEDED)
+    samples = finished_jobs.order_by("-updated_at").values_list(
+        F("updated_at") - F("claimed_at"), "ad__project__target_length_sec"
+    )[:SPEED_SAMPLE_COUNT]
+    ratios = [elapsed.total_seconds() / length_sec for elapsed, length_sec in samples]
+    worker_count = Job.objects.filter(queue=Queue.RENDER, state=JobState.RUNNING).count()
+    return median(ratios or [DEFAULT_RENDER_SEC_PER_VIDEO_SEC]) / max(1, worker_count)

@@ -11,7 +11,7 @@ from core.api.serializers.fields import build_signed_url
 from core.api.serializers.voices import VoiceSummarySerializer
 from core.enums import TextStyleName
 from core.models import Project, ProjectClip
-from core.services.estimates import FinishEstimator
+from core.services.estimates import estimate_finish_time
 
 
 class ProjectClipSerializer(serializers.ModelSerializer):
@@ -85,14 +85,10 @@ class ProjectSerializer(serializers.ModelSerializer):
             "created_at",
         ]
 
-    def __init__(self, *args: Any, **kwargs: Any) -> None:
-        super().__init__(*args, **kwargs)
-        self.estimator = FinishEstimator()
-
     def get_thumbnail_url(self, project: Project) -> str | None:
         keys = [ad.thumbnail_key for ad in project.ads.all() if ad.has_video]
         keys += [selection.clip.thumbnail_key for selection in project.clips.all()]
         return next((build_signed_url(self, key) for key in keys if key), None)
 
     def get_estimated_finish_at(self, project: Project) -> datetime | None:
-        return self.estimator.estimate_finish_time(project)
+        return estimate_finish_time(project)

@@ -20,5 +20,5 @@ def test_list_projects_has_a_constant_query_count(
     for _ in range(project_count):
         start_project(user)
 
-    with django_assert_num_queries(7):
+    with django_assert_num_queries(4):
         client.get("/api/v1/projects")

@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit'
 import type { Ad, AdState } from '@/api/generated/model'
 import { isAdRunning } from '@/features/projects/utils/adStatus'
 import type { ApiRequest } from './types'
@@ -16,9 +17,9 @@ export function finishRender(ad: Ad): void {
   const openingClip = ad.clips.find(
     (clip) => clip.id === ad.segments[0].clip_id
   )
-  const durationMs = ad.segments.reduce(
-    (sum, segment) => sum + (segment.out_ms - segment.in_ms) / segment.speed,
-    0
+  const durationMs = sumBy(
+    ad.segments,
+    (segment) => (segment.out_ms - segment.in_ms) / segment.speed
   )
   Object.assign(ad, {
     state: 'ready',

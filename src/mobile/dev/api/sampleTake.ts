@@ -1,5 +1,6 @@
+import { chunk } from 'es-toolkit'
 import { v4 as createUuid } from 'uuid'
-import type { Cue, Take } from '@/api/generated/model'
+import type { Take } from '@/api/generated/model'
 import { config } from './records'
 import type { SampleMedia } from './types'
 
@@ -17,15 +18,11 @@ export function buildTake(
     start_ms: index * WORD_DURATION_MS,
     end_ms: (index + 1) * WORD_DURATION_MS,
   }))
-  const cues: Cue[] = []
-  for (let index = 0; index < words.length; index += CUE_WORD_COUNT) {
-    const cueWords = words.slice(index, index + CUE_WORD_COUNT)
-    cues.push({
-      start_ms: cueWords[0].start_ms,
-      end_ms: cueWords[cueWords.length - 1].end_ms,
-      words: cueWords,
-    })
-  }
+  const cues = chunk(words, CUE_WORD_COUNT).map((cueWords) => ({
+    start_ms: cueWords[0].start_ms,
+    end_ms: cueWords[cueWords.length - 1].end_ms,
+    words: cueWords,
+  }))
   const durationMs = words.length * WORD_DURATION_MS
   const waveform = Array.from(
     { length: durationMs / config.waveform_interval_ms },

@@ -54,7 +54,6 @@ export function createFakeServices(overrides: Partial<Services> = {}) {
     audioRecorder,
     billing: createFakeBilling(billingStore, 0),
     clipboard: {
-      getText: async () => clipboardText,
       setText: (text) => {
         clipboardText = text
       },
@@ -99,6 +98,7 @@ export function createFakeServices(overrides: Partial<Services> = {}) {
       addLibraryPhoto: photoLibrary.addPhoto,
       savedPaths: photoLibrary.savedPaths,
       sharedPaths,
+      getClipboardText: () => clipboardText,
       seeks,
       isRecordingAudio: audioRecorder.isRecording,
       emitRecorderProgress: audioRecorder.emitProgress,

@@ -97,7 +97,7 @@ export function renewPlan(store: FakeBillingStore): void {
   }
 }
 
-export function refundLastPurchase(store: FakeBillingStore): void {
+function refundLastPurchase(store: FakeBillingStore): void {
   const receipt = listPaidReceipts(store).find(
     ({ is_refunded }) => !is_refunded
   )

@@ -33,14 +33,14 @@ export function createFakeVideoPlayer(
 export function createFakeCamera(
   files: FakeFileService
 ): ComponentType<CameraProps> {
-  let takeCount = 0
+  let recordingCount = 0
   let finishRecording = () => {}
   const handle: CameraHandle = {
     recordVideo: ({ onStart }) =>
       new Promise((resolve) => {
-        takeCount += 1
+        recordingCount += 1
         finishRecording = () =>
-          resolve(files.addFile(`cache/recordings/${takeCount}.mp4`))
+          resolve(files.addFile(`cache/recordings/${recordingCount}.mp4`))
         onStart()
       }),
     stopRecording: async () => finishRecording(),

@@ -1,7 +1,7 @@
 import { TransferCancelledError } from '@/services/errors'
 import type { FileService, LocalFile } from '@/services/types'
 
-import { isDirectChild, isWithinPath } from './filePaths'
+import { isWithinPath } from './filePaths'
 
 const DEFAULT_SIZE_BYTES = 1000
 
@@ -33,10 +33,6 @@ export function createFakeFiles(): FakeFileService {
     getPaths: () => [...filesByPath.keys()],
     getUri: (path) => `file:///${path}`,
     exists: async (path) => filesByPath.has(path),
-    listFiles: async (directory) =>
-      [...filesByPath.values()].filter(({ path }) =>
-        isDirectChild(path, directory)
-      ),
     readChunk: async (path, offsetBytes, lengthBytes) =>
       new Uint8Array(
         Math.min(lengthBytes, getFile(path).sizeBytes - offsetBytes)

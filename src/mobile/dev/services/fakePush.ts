@@ -11,7 +11,7 @@ export interface FakePushService extends PushService {
   tapNotification: (target: NotificationTarget) => void
 }
 
-export function createFakePush(token: string | null = null): FakePushService {
+export function createFakePush(): FakePushService {
   const taps = createTapQueue()
   const scheduledById = new Map<string, LocalNotification>()
   let tapCount = 0
@@ -22,9 +22,9 @@ export function createFakePush(token: string | null = null): FakePushService {
       tapCount += 1
       taps.addTap(String(tapCount), target)
     },
-    register: async () => token,
+    register: async () => null,
     onOpen: taps.subscribe,
-    getInitialOpen: async () => taps.takePendingTap(),
+    getInitialOpen: async () => taps.consumePendingTap(),
     scheduleNotification: async (notification) =>
       void scheduledById.set(notification.id, notification),
     cancelScheduledNotifications: async () => scheduledById.clear(),

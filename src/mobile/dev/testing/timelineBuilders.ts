@@ -9,7 +9,7 @@ import { config } from '../api/records'
 import { buildTake } from '../api/sampleTake'
 import { TEST_MEDIA } from './testMedia'
 
-export const VOICE_ID = 'voice'
+const VOICE_ID = 'voice'
 
 export function buildClip(fields: Partial<Clip> = {}): Clip {
   return { id: 'clip', duration_ms: 10_000, has_audio: true, ...fields } as Clip

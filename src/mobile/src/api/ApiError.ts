@@ -56,3 +56,11 @@ export function isTransientError(error: unknown): boolean {
     (error.code === NETWORK_ERROR_CODE || error.status >= 500)
   )
 }
+
+/** A `catch` handler that turns a 404 into null and rethrows other errors. */
+export function ignoreNotFound(error: unknown): null {
+  if (hasErrorCode(error, 'not_found')) {
+    return null
+  }
+  throw error
+}

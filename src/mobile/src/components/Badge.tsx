@@ -10,7 +10,7 @@ import {
 } from './theme'
 import { useColors } from './useColors'
 
-export type BadgeTone = 'neutral' | 'accent' | 'error' | 'warning' | 'scrim'
+type BadgeTone = 'neutral' | 'accent' | 'error' | 'warning' | 'scrim'
 
 const TONE_COLORS: Record<
   BadgeTone,

@@ -1,3 +1,4 @@
+import { clamp } from 'es-toolkit'
 import Pause from 'lucide-react-native/icons/pause'
 import Play from 'lucide-react-native/icons/play'
 import { useState } from 'react'
@@ -30,7 +31,7 @@ export function PlaybackBar({
   const Icon = isPaused ? Play : Pause
 
   function seekWithinVideo(targetMs: number): void {
-    onSeek(Math.min(Math.max(0, targetMs), durationMs))
+    onSeek(clamp(targetMs, 0, durationMs))
   }
 
   function seekToTouch({ nativeEvent }: GestureResponderEvent): void {

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native'
-import { useRef, useState, useSyncExternalStore } from 'react'
+import { useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import {
   Pressable,
@@ -11,6 +11,7 @@ import {
 import { useStableUrl } from '@/api/signedUrls'
 import { useServices } from '@/services/ServicesContext'
 import type { VideoPlayerHandle } from '@/services/types'
+import { useIsForeground } from '@/services/useIsForeground'
 import { AppText } from './AppText'
 import { Button } from './Button'
 import { PlaybackBar } from './PlaybackBar'
@@ -59,12 +60,9 @@ export function StreamingPlayer({
 
 function Playback({ url, onError }: { url: string; onError: () => void }) {
   const { t } = useTranslation()
-  const { appState, VideoPlayer } = useServices()
+  const { VideoPlayer } = useServices()
   const isFocused = useIsFocused()
-  const isForeground = useSyncExternalStore(
-    appState.subscribe,
-    appState.isForeground
-  )
+  const isForeground = useIsForeground()
   const player = useRef<VideoPlayerHandle>(null)
   const [isPaused, setIsPaused] = useState(false)
   const [durationMs, setDurationMs] = useState(0)

@@ -6,7 +6,7 @@ import {
   type ViewStyle,
 } from 'react-native'
 
-export type TouchableProps = Omit<PressableProps, 'style'> & {
+type TouchableProps = Omit<PressableProps, 'style'> & {
   style?: StyleProp<ViewStyle>
 }
 

@@ -1,6 +1,6 @@
 import { create } from 'zustand'
 
-export type ToastTone = 'success' | 'error' | 'info'
+type ToastTone = 'success' | 'error' | 'info'
 
 type ToastState = {
   /** Increases with each toast, so that a repeated message restarts the timer. */

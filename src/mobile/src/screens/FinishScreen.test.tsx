@@ -106,5 +106,5 @@ test('Copy puts the caption on the clipboard', async () => {
 
   await pressButton('Copy caption')
 
-  expect(await services.clipboard.getText()).toBe('Fresh from the kiln')
+  expect(services.controls.getClipboardText()).toBe('Fresh from the kiln')
 })

@@ -18,7 +18,7 @@ import { addDraftClips } from '@/features/create/draftActions'
 import { useDraft } from '@/features/create/draftStore'
 import { useClipSelection } from '@/features/create/hooks/useClipSelection'
 import {
-  findBrokenLimit,
+  findViolatedLimit,
   getDisplayLimits,
 } from '@/features/create/utils/clipLimits'
 import { PermissionBanner } from '@/features/permissions/PermissionBanner'
@@ -46,15 +46,15 @@ export function ImportClipsScreen({ navigation }: ScreenProps<'ImportClips'>) {
   }
 
   function renderVideo({ item: video }: { item: LibraryVideo }) {
-    const brokenLimit = findBrokenLimit(video, limits)
+    const violatedLimit = findViolatedLimit(video, limits)
     return (
       <MediaTile
         name={video.fileName ?? t('import.unnamedVideo')}
         durationMs={video.durationMs}
         selectionIndex={selection.ids.indexOf(video.id)}
         disabledReason={
-          brokenLimit
-            ? t(`import.reason.${brokenLimit}`, displayLimits)
+          violatedLimit
+            ? t(`import.reason.${violatedLimit}`, displayLimits)
             : undefined
         }
         onPress={() => selection.toggleItem(video)}

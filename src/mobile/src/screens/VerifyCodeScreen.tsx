@@ -27,7 +27,7 @@ export function VerifyCodeScreen({ route }: ScreenProps<'VerifyCode'>) {
   const { t } = useTranslation('auth')
   const services = useServices()
   const [code, setCode] = useState('')
-  const { remainingSec, restart } = useCountdown(RESEND_DELAY_SEC)
+  const { remainingSec, restartCountdown } = useCountdown(RESEND_DELAY_SEC)
 
   const verification = useVerifySignInCode({
     mutation: {
@@ -39,7 +39,7 @@ export function VerifyCodeScreen({ route }: ScreenProps<'VerifyCode'>) {
     mutation: {
       onSuccess: () => {
         changeCode('')
-        restart()
+        restartCountdown()
         showToast(t('codeResent'))
       },
     },

@@ -4,13 +4,13 @@ import type { NotificationTarget, PushService } from './types'
 export interface TapQueue {
   addTap: (deliveryId: string, target: NotificationTarget) => void
   subscribe: PushService['onOpen']
-  takePendingTap: () => NotificationTarget | null
+  consumePendingTap: () => NotificationTarget | null
 }
 
 /**
  * Reports each notification tap once. A tap that launches the app can arrive
  * as an event, as the initial notification or as both, and before the app has
- * subscribed, so the latest unreported tap is held for `takePendingTap`.
+ * subscribed, so the latest unreported tap is held for `consumePendingTap`.
  */
 export function createTapQueue(): TapQueue {
   const taps = createEmitter<NotificationTarget>()
@@ -30,7 +30,7 @@ export function createTapQueue(): TapQueue {
         pendingTarget = target
       }
     },
-    takePendingTap: () => {
+    consumePendingTap: () => {
       const target = pendingTarget
       pendingTarget = null
       return target

@@ -7,7 +7,7 @@ import { i18n } from '@/i18n'
 
 const JUST_NOW_MINUTES = 5
 
-/** Formats 89_400 as "1:29". */
+/** Formats 89_900 as "1:29", rounding down. */
 export function formatClockTime(durationMs: number): string {
   const totalSeconds = Math.floor(durationMs / 1000)
   const seconds = String(totalSeconds % 60).padStart(2, '0')

@@ -1,9 +1,9 @@
 import { useEffect, useState } from 'react'
 
-/** Counts down from `durationSec` on mount and on each `restart`. */
+/** Counts down from `durationSec` on mount and on each `restartCountdown`. */
 export function useCountdown(durationSec: number): {
   remainingSec: number
-  restart: () => void
+  restartCountdown: () => void
 } {
   const [startTimeMs, setStartTimeMs] = useState(Date.now)
   const [nowMs, setNowMs] = useState(startTimeMs)
@@ -20,6 +20,6 @@ export function useCountdown(durationSec: number): {
 
   return {
     remainingSec: Math.max(0, durationSec - elapsedSec),
-    restart: () => setStartTimeMs(Date.now()),
+    restartCountdown: () => setStartTimeMs(Date.now()),
   }
 }

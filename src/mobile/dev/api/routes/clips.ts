@@ -15,7 +15,7 @@ import {
   type Routes,
   type SampleMedia,
 } from '../types'
-import { takeUpload } from './uploads'
+import { consumeUpload } from './uploads'
 
 const FILMSTRIP_FRAME_COUNT = 10
 
@@ -84,7 +84,7 @@ export const clipRoutes: Routes = {
     options,
   }: ApiRequest<NewClipRequest>): Clip => {
     const { upload_id, ...values } = body
-    const { size_bytes } = takeUpload(data, upload_id)
+    const { size_bytes } = consumeUpload(data, upload_id)
     return insertClip(data, options.media, { ...values, size_bytes })
   },
 

@@ -9,7 +9,7 @@ import {
 } from '../types'
 
 /** Removes the upload with `uploadId` and returns it. */
-export function takeUpload(data: AccountData, uploadId: string): Upload {
+export function consumeUpload(data: AccountData, uploadId: string): Upload {
   const upload = findRecord(data.uploads, uploadId)
   data.uploads = data.uploads.filter((other) => other !== upload)
   return upload
@@ -45,7 +45,7 @@ export const uploadRoutes: Routes = {
   },
 
   'DELETE /uploads/:id': ({ data, params }): void => {
-    takeUpload(data, params.id)
+    consumeUpload(data, params.id)
   },
 
   'POST /uploads/:id/complete': ({ data, params }): Upload =>

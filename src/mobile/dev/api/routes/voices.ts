@@ -8,7 +8,7 @@ import type {
 } from '@/api/generated/model'
 import { findRecord, getPage } from '../records'
 import { type ApiRequest, HttpError, type Routes } from '../types'
-import { takeUpload } from './uploads'
+import { consumeUpload } from './uploads'
 
 export const voiceRoutes: Routes = {
   'GET /voices': ({ data, query }): PaginatedVoiceList =>
@@ -25,7 +25,7 @@ export const voiceRoutes: Routes = {
     if (!body.has_consent) {
       throw new HttpError(400, 'consent_required')
     }
-    takeUpload(data, body.consent_upload_id)
+    consumeUpload(data, body.consent_upload_id)
     const voice: Voice = {
       id: body.id ?? createUuid(),
       kind: 'clone',
@@ -55,7 +55,7 @@ export const voiceRoutes: Routes = {
     scheduleStep,
   }: ApiRequest<VoiceSampleRequest>): Voice => {
     const voice = findRecord(data.voices, params.id)
-    takeUpload(data, body.upload_id)
+    consumeUpload(data, body.upload_id)
     voice.status = 'processing'
     voice.error_code = null
     scheduleStep(() => {

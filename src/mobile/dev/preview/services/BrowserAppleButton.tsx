@@ -7,7 +7,6 @@ export function BrowserAppleButton({ onPress }: AppleButtonProps) {
   return (
     <Button
       label="Continue with Apple"
-      variant="accent"
       onPress={onPress}
       style={styles.button}
     />

@@ -8,7 +8,7 @@ import {
 } from '@/services/errors'
 import type { FileService, LocalFile, TransferOptions } from '@/services/types'
 
-import { isDirectChild, isWithinPath } from '../../services/filePaths'
+import { isWithinPath } from '../../services/filePaths'
 import { usePhoneSettings } from '../previewStore'
 import { simulateNetwork } from './browserNetwork'
 
@@ -71,7 +71,7 @@ export async function loadBrowserFiles(): Promise<BrowserFileService> {
     return { path, sizeBytes: blob.size }
   }
 
-  async function remove(rootPath: string): Promise<void> {
+  async function removePath(rootPath: string): Promise<void> {
     for (const [path, { uri }] of filesByPath) {
       if (isWithinPath(path, rootPath)) {
         filesByPath.delete(path)
@@ -87,22 +87,18 @@ export async function loadBrowserFiles(): Promise<BrowserFileService> {
 
   return {
     getBlob,
-    remove,
+    remove: removePath,
     addBlob: (directory, blob) =>
       writeBlob(`${directory}/${crypto.randomUUID()}`, blob),
     getUri: (path) => filesByPath.get(path)?.uri ?? `blob:${path}`,
     exists: async (path) => filesByPath.has(path),
-    listFiles: async (directory) =>
-      [...filesByPath]
-        .filter(([path]) => isDirectChild(path, directory))
-        .map(([path, { blob }]) => ({ path, sizeBytes: blob.size })),
     readChunk: async (path, offsetBytes, lengthBytes) =>
       getBlob(path).slice(offsetBytes, offsetBytes + lengthBytes),
     download: async (url, path, options) =>
       writeBlob(path, await downloadBlob(url, options)),
     move: async (sourcePath, destinationPath) => {
       await storeBlob(destinationPath, getBlob(sourcePath))
-      await remove(sourcePath)
+      await removePath(sourcePath)
     },
   }
 }

@@ -1,8 +1,9 @@
 import { type AxiosAdapter, AxiosError } from 'axios'
 
+import { delay } from 'es-toolkit'
 import { usePhoneSettings } from '../previewStore'
 
-export const THROTTLED_BYTES_PER_SECOND = 500_000
+const THROTTLED_BYTES_PER_SECOND = 500_000
 
 /** Wraps `adapter` to obey the panel's network and upload speed switches. */
 export function simulateNetwork(adapter: AxiosAdapter): AxiosAdapter {
@@ -12,7 +13,7 @@ export function simulateNetwork(adapter: AxiosAdapter): AxiosAdapter {
       config.data instanceof Blob
     ) {
       const delayMs = (config.data.size / THROTTLED_BYTES_PER_SECOND) * 1000
-      await new Promise((resolve) => setTimeout(resolve, delayMs))
+      await delay(delayMs)
     }
     if (!usePhoneSettings.getState().isOnline) {
       throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config)

@@ -26,7 +26,7 @@ async function listLibraryItems(): Promise<MediaItem[]> {
   return collections.flat()
 }
 
-function toAsset(item: MediaItem): LibraryVideo {
+function convertToAsset(item: MediaItem): LibraryVideo {
   const { id, fileName, thumbnailUri, durationMs, blob } = item
   return { id, fileName, thumbnailUri, durationMs, sizeBytes: blob.size }
 }
@@ -36,7 +36,9 @@ async function listAssets(
   isIncluded: (blob: Blob) => boolean
 ) {
   const items = await listLibraryItems()
-  const assets = items.filter(({ blob }) => isIncluded(blob)).map(toAsset)
+  const assets = items
+    .filter(({ blob }) => isIncluded(blob))
+    .map(convertToAsset)
   return getLibraryPage(assets, request)
 }
 

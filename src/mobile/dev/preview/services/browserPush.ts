@@ -80,7 +80,7 @@ export function startBrowserPush(): PushService {
       return pushToken
     },
     onOpen: taps.subscribe,
-    getInitialOpen: async () => taps.takePendingTap(),
+    getInitialOpen: async () => taps.consumePendingTap(),
     scheduleNotification: async (notification) => {
       usePhoneActivity.setState(({ scheduledNotifications }) => ({
         scheduledNotifications: [

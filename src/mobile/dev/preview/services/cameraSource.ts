@@ -10,7 +10,7 @@ export interface CameraSource {
   close: () => void
 }
 
-/** Loops `blob` in the viewfinder. Every take is the whole file. */
+/** Loops `blob` in the viewfinder. Every recording is the whole file. */
 function createFileSource(blob: Blob): CameraSource {
   const uri = URL.createObjectURL(blob)
   return {

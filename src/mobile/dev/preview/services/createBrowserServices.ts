@@ -35,7 +35,6 @@ export async function createBrowserServices(
     audioRecorder: createBrowserAudioRecorder(files),
     billing: createFakeBilling(useBillingStore),
     clipboard: {
-      getText: () => navigator.clipboard.readText(),
       setText: (text) => void navigator.clipboard.writeText(text),
     },
     files,

@@ -1,5 +1,5 @@
 import { z } from 'zod'
-import { hasErrorCode } from '@/api/ApiError'
+import { ignoreNotFound } from '@/api/ApiError'
 import { getGetAdQueryKey, updateAd } from '@/api/generated/endpoints'
 import type { Ad } from '@/api/generated/model'
 import { queryClient } from '@/api/queryClient'
@@ -24,13 +24,7 @@ export async function sendCaptionDraft(adId: string): Promise<void> {
   if (caption === undefined) {
     return
   }
-  try {
-    await updateAd(adId, { caption })
-  } catch (error) {
-    if (!hasErrorCode(error, 'not_found')) {
-      throw error
-    }
-  }
+  await updateAd(adId, { caption }).catch(ignoreNotFound)
   await queryClient.cancelQueries({ queryKey: getGetAdQueryKey(adId) })
   queryClient.setQueryData<Ad>(
     getGetAdQueryKey(adId),

@@ -8,7 +8,7 @@ import { useServices } from '@/services/ServicesContext'
 import type { Permission } from './permission'
 import { usePermission } from './usePermission'
 
-interface PermissionBannerProps {
+type PermissionBannerProps = {
   permission: Permission
   style?: StyleProp<ViewStyle>
 }

@@ -1,8 +1,9 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query'
-import { useCallback, useEffect } from 'react'
+import { useCallback } from 'react'
 
 import { useServices } from '@/services/ServicesContext'
 
+import { useOnAppState } from '@/services/useOnAppState'
 import {
   checkPermission,
   isPermissionGranted,
@@ -19,7 +20,7 @@ function getPermissionQueryKey(permission: Permission) {
  * undefined until the first check ends. `request` resolves to true if granted.
  */
 export function usePermission(permission: Permission) {
-  const { appState, permissions } = useServices()
+  const { permissions } = useServices()
   const queryClient = useQueryClient()
   // eslint-disable-next-line @tanstack/query/exhaustive-deps -- `permissions` never changes.
   const { data, isFetchedAfterMount, refetch } = useQuery({
@@ -30,15 +31,7 @@ export function usePermission(permission: Permission) {
     refetchOnMount: 'always',
   })
 
-  useEffect(
-    () =>
-      appState.subscribe((isForeground) => {
-        if (isForeground) {
-          void refetch()
-        }
-      }),
-    [appState, refetch]
-  )
+  useOnAppState('foreground', () => void refetch())
 
   const request = useCallback(async () => {
     const newStatus = await requestPermission(permissions, permission)

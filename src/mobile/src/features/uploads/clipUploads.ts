@@ -1,4 +1,5 @@
 import { v4 as createUuid } from 'uuid'
+import { ignoreNotFound } from '@/api/ApiError'
 import {
   cancelUpload,
   createClip,
@@ -23,7 +24,6 @@ import {
   removeUpload,
   updateUpload,
 } from './uploadStore'
-import { ignoreNotFound } from './utils/ignoreNotFound'
 
 export type Recording = { file: LocalFile; durationMs: number; label?: string }
 export type UncopiedUpload = ClipUpload & { asset: LibraryAsset }
@@ -72,7 +72,7 @@ export async function copyClipFile(
     signal,
     onProgress: (copyProgress) => updateUpload(clipId, { copyProgress }),
   })
-  // The server opens no upload for an empty file, so it cannot give this verdict.
+  // The server opens no upload for an empty file, so it cannot return `not_video`.
   const errorCode = file.sizeBytes === 0 ? 'not_video' : null
   updateUpload(clipId, { file, errorCode })
 }

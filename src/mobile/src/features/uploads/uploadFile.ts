@@ -1,4 +1,4 @@
-import { hasErrorCode } from '@/api/ApiError'
+import { hasErrorCode, ignoreNotFound } from '@/api/ApiError'
 import {
   completeUpload,
   createUpload,
@@ -7,7 +7,6 @@ import {
 } from '@/api/generated/endpoints'
 import type { Upload, UploadKind } from '@/api/generated/model'
 import type { FileService, LocalFile } from '@/services/types'
-import { ignoreNotFound } from './utils/ignoreNotFound'
 
 const CHUNK_SIZE_BYTES = 1024 * 1024
 const CHUNK_TIMEOUT_MS = 120_000

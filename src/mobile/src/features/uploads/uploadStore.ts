@@ -34,7 +34,7 @@ const clipUploadSchema = z.object({
 export type ClipUpload = z.infer<typeof clipUploadSchema>
 
 /** The clips that the server does not have yet, oldest first. */
-export const useUploadStore = defineAccountStore<{ uploads: ClipUpload[] }>({
+const useUploadStore = defineAccountStore<{ uploads: ClipUpload[] }>({
   name: 'uploads',
   schema: z.object({ uploads: z.array(clipUploadSchema) }),
   initialState: { uploads: [] },

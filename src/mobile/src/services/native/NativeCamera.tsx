@@ -118,7 +118,7 @@ function DeviceCamera({
       isActive={isActive}
       outputs={[videoOutput]}
       constraints={[{ fps: FRAME_RATE }, { resolutionBias: videoOutput }]}
-      // Text on the product must stay readable in a front-camera take.
+      // Text on the product must stay readable in a front-camera video.
       mirrorMode="off"
       resizeMode="cover"
       style={style}

@@ -29,10 +29,7 @@ export function createNativeServices(): Services {
     appVersion: version,
     audioRecorder: createAudioRecorder(),
     billing: unavailableBilling,
-    clipboard: {
-      getText: () => Clipboard.getString(),
-      setText: (text) => Clipboard.setString(text),
-    },
+    clipboard: { setText: (text) => Clipboard.setString(text) },
     files,
     haptics,
     network: createNetwork(),

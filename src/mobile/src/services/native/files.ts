@@ -4,7 +4,6 @@ import {
   exists,
   moveFile,
   read,
-  readDir,
   stopDownload,
 } from '@dr.pogodin/react-native-fs'
 
@@ -27,7 +26,7 @@ import { runCancellable } from './runCancellable'
 const PARTIAL_DOWNLOADS_DIRECTORY = 'cache/downloads'
 const PROGRESS_INTERVAL_MS = 100
 
-async function move(
+async function moveToPath(
   sourcePath: string,
   destinationPath: string
 ): Promise<void> {
@@ -71,23 +70,10 @@ export async function removeAbandonedFiles(): Promise<void> {
 }
 
 export const files: FileService = {
-  move,
+  move: moveToPath,
   getUri: getFileUri,
   remove: removePath,
   exists: (path) => exists(resolvePath(path)),
-
-  async listFiles(directory) {
-    if (!(await exists(resolvePath(directory)))) {
-      return []
-    }
-    const entries = await readDir(resolvePath(directory))
-    return entries
-      .filter((entry) => entry.isFile())
-      .map(({ name, size }) => ({
-        path: `${directory}/${name}`,
-        sizeBytes: size,
-      }))
-  },
 
   // React Native's networking decodes a `base64` body to raw bytes natively.
   readChunk: async (path, offsetBytes, lengthBytes) => ({
@@ -107,7 +93,7 @@ export const files: FileService = {
         }
       }
     )
-    await move(partialPath, path)
+    await moveToPath(partialPath, path)
     return { path, sizeBytes }
   },
 }

@@ -27,7 +27,9 @@ const JPEG_QUALITY = 0.9
 // Part of the id, because the upload queue stores the id and copies later.
 const SLOW_MOTION_ID_SUFFIX = '#slow-motion'
 
-function toAsset({ node: { image, subTypes } }: PhotoIdentifier): LibraryVideo {
+function convertToAsset({
+  node: { image, subTypes },
+}: PhotoIdentifier): LibraryVideo {
   const isSlowMotion =
     Platform.OS === 'ios' && subTypes.includes('VideoHighFrameRate')
   return {
@@ -54,7 +56,7 @@ async function listAssets(
     include: ['filename', 'fileSize', 'playableDuration'],
   })
   return {
-    assets: edges.map(toAsset),
+    assets: edges.map(convertToAsset),
     nextCursor: pageInfo.has_next_page ? (pageInfo.end_cursor ?? null) : null,
   }
 }

@@ -82,7 +82,7 @@ export function createPush(): PushService {
 
     async getInitialOpen() {
       addTap((await notifee.getInitialNotification())?.notification)
-      return taps.takePendingTap()
+      return taps.consumePendingTap()
     },
 
     async scheduleNotification(notification) {

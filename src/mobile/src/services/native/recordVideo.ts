@@ -9,7 +9,7 @@ async function hasContent(path: string): Promise<boolean> {
   return file !== null && file.sizeBytes > 0
 }
 
-/** Records one take. `onStart` receives the recorder, which can stop it. */
+/** Records one video. `onStart` receives the recorder, which can stop it. */
 export function recordVideo(
   videoOutput: Pick<CameraVideoOutput, 'createRecorder'>,
   maxDurationMs: number,

@@ -1,4 +1,3 @@
 export interface ClipboardService {
-  getText: () => Promise<string>
   setText: (text: string) => void
 }

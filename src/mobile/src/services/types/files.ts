@@ -19,8 +19,6 @@ export interface FileService {
   /** Returns a URI for `Image` and `VideoPlayer`. It must not be persisted. */
   getUri: (path: string) => string
   exists: (path: string) => Promise<boolean>
-  /** Returns the files directly inside `directory`; none if it is absent. */
-  listFiles: (directory: string) => Promise<LocalFile[]>
   /** Reads only the given range, which must end within the file. */
   readChunk: (
     path: string,

@@ -3,6 +3,7 @@ import { generateCaption, getGetAdQueryKey } from '@/api/generated/endpoints'
 import type { Ad } from '@/api/generated/model'
 import { invalidateUrls, queryClient } from '@/api/queryClient'
 import { useChargingMutation } from '@/api/useChargingMutation'
+import { isCaptionJobRunning } from '@/features/projects/utils/adStatus'
 import {
   sendCaptionDraft,
   setCaptionDraft,
@@ -31,10 +32,7 @@ export function useCaption(ad: Ad): Caption {
     },
     (updatedAd) => queryClient.setQueryData(getGetAdQueryKey(ad.id), updatedAd)
   )
-  const isGenerating =
-    generation.isPending ||
-    ad.caption_state === 'queued' ||
-    ad.caption_state === 'running'
+  const isGenerating = generation.isPending || isCaptionJobRunning(ad)
   const hasJobFailed = generation.isSuccess && ad.caption_state === 'failed'
 
   // A failed job is refunded.

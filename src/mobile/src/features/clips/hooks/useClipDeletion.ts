@@ -1,7 +1,8 @@
 import { useMutation, useQuery } from '@tanstack/react-query'
+import { partition } from 'es-toolkit'
+import { ignoreNotFound } from '@/api/ApiError'
 import { deleteClip, getClipUsage } from '@/api/generated/endpoints'
 import { invalidateUrls } from '@/api/queryClient'
-import { ignoreNotFound } from '@/features/uploads/utils/ignoreNotFound'
 import { updateListedClips } from '../clipCache'
 
 export type DeletionPlan = {
@@ -18,8 +19,10 @@ async function fetchDeletionPlan(clipIds: string[]): Promise<DeletionPlan> {
   const usages = await Promise.all(
     clipIds.map(async (clipId) => ({ clipId, ...(await getClipUsage(clipId)) }))
   )
-  const deletable = usages.filter((usage) => usage.unfinished_ad_count === 0)
-  const blocked = usages.filter((usage) => usage.unfinished_ad_count > 0)
+  const [deletable, blocked] = partition(
+    usages,
+    (usage) => usage.unfinished_ad_count === 0
+  )
   return {
     deletableClipIds: deletable.map((usage) => usage.clipId),
     affectsFinishedAds: deletable.some((usage) => usage.finished_ad_count > 0),

@@ -64,7 +64,7 @@ export function ProductLookup({
         }
       />
       <Sheet
-        isVisible={lookup.isAsking}
+        isVisible={lookup.isPromptVisible}
         onClose={lookup.discardPage}
         title={t('overwrite.title')}
         footer={

@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod'
 import { useIsFocused } from '@react-navigation/native'
+import { isEqual } from 'es-toolkit'
 import { useEffect, useMemo } from 'react'
 import { useForm, type UseFormReturn } from 'react-hook-form'
 import { useConfig } from '@/api/useConfig'
@@ -33,7 +34,7 @@ export function useDraftProductForm(): UseFormReturn<ProductValues> {
       formState: { values: true },
       callback: ({ values }) => {
         const { productValues } = getDraft()
-        if (JSON.stringify(values) === JSON.stringify(productValues)) {
+        if (isEqual(values, productValues)) {
           return
         }
         const validValues = schema.safeParse(values).data

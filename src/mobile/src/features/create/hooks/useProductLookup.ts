@@ -19,7 +19,7 @@ export function useProductLookup(form: UseFormReturn<ProductValues>) {
   const { files } = useServices()
   const navigation = useAppNavigation()
   const { image } = useDraftProduct()
-  const [isAsking, setIsAsking] = useState(false)
+  const [isPromptVisible, setIsPromptVisible] = useState(false)
   const [conflicts, setConflicts] = useState<(EditableField | 'image')[]>([])
   const hasOwnImage = image.type === 'local' || image.type === 'uploaded'
 
@@ -35,7 +35,7 @@ export function useProductLookup(form: UseFormReturn<ProductValues>) {
     }
     form.reset(replacesEdits ? replacingEdits : keepingEdits)
     updateDraft({ page })
-    setIsAsking(false)
+    setIsPromptVisible(false)
   }
 
   function handlePage(page: ProductPage): void {
@@ -52,7 +52,7 @@ export function useProductLookup(form: UseFormReturn<ProductValues>) {
     setConflicts(
       overwritesImage ? [...overwrittenFields, 'image'] : overwrittenFields
     )
-    setIsAsking(true)
+    setIsPromptVisible(true)
   }
 
   const lookup = useLookUpProduct()
@@ -61,10 +61,10 @@ export function useProductLookup(form: UseFormReturn<ProductValues>) {
       lookup.mutate({ data: { url } }, { onSuccess: handlePage }),
     isPending: lookup.isPending,
     error: lookup.error,
-    isAsking,
+    isPromptVisible,
     conflicts,
     resolveConflicts: (replacesEdits: boolean) =>
       lookup.data && applyPage(lookup.data, replacesEdits),
-    discardPage: () => setIsAsking(false),
+    discardPage: () => setIsPromptVisible(false),
   }
 }

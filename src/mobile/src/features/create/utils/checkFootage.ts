@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit'
 import type { Config } from '@/api/generated/model'
 import { type FootageItem, isTalkingClip } from './footage'
 
@@ -14,10 +15,7 @@ export type FootageIssue =
   | { type: 'short'; durationMs: number }
 
 function sumTrimmedDurations(items: FootageItem[]): number {
-  return items.reduce(
-    (totalMs, { trim }) => totalMs + (trim ? trim.outMs - trim.inMs : 0),
-    0
-  )
+  return sumBy(items, ({ trim }) => (trim ? trim.outMs - trim.inMs : 0))
 }
 
 export function isFootageUsable(items: FootageItem[]): boolean {

@@ -1,5 +1,5 @@
 import { config } from '../../../../dev/api/records'
-import { findBrokenLimit } from './clipLimits'
+import { findViolatedLimit } from './clipLimits'
 
 test.each([
   [0, 1000, 'too_short'],
@@ -11,7 +11,7 @@ test.each([
 ])(
   'a video of %p ms and %p bytes gives %p',
   (durationMs, sizeBytes, expected) => {
-    expect(findBrokenLimit({ durationMs, sizeBytes }, config.limits)).toBe(
+    expect(findViolatedLimit({ durationMs, sizeBytes }, config.limits)).toBe(
       expected
     )
   }

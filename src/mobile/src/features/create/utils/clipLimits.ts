@@ -1,8 +1,8 @@
 import type { Limits } from '@/api/generated/model'
 import type { LibraryVideo } from '@/services/types'
 
-/** Returns the limit that `video` breaks. The server checks what is unknown here. */
-export function findBrokenLimit(
+/** Returns the limit that `video` violates. The server checks what is unknown here. */
+export function findViolatedLimit(
   { durationMs, sizeBytes }: Pick<LibraryVideo, 'durationMs' | 'sizeBytes'>,
   limits: Limits
 ): 'too_short' | 'too_long' | 'too_large' | null {

@@ -4,7 +4,7 @@ export function isSubmitting({ submission }: Draft): boolean {
   return submission.status === 'waiting' || submission.status === 'sending'
 }
 
-export function hasProductText({ productValues }: Draft): boolean {
+function hasProductText({ productValues }: Draft): boolean {
   return Object.values(productValues).flat().some(Boolean)
 }
 

@@ -29,7 +29,10 @@ export type AdDraft = Draft & {
   applyEdit: (edit: TimelineEdit, mergeKey?: string) => void
 }
 
-function isSpeaking({ change, errorCode }: SpeechRequest, lineId: string) {
+function isPendingForLine(
+  { change, errorCode }: SpeechRequest,
+  lineId: string
+) {
   return !errorCode && (change.kind === 'voice' || change.line.id === lineId)
 }
 
@@ -51,7 +54,9 @@ export function useAdDraft(ad: Ad): AdDraft {
       issues: findTimelineIssues(timeline, context),
       pendingLineIds: timeline.voice_lines
         .map((line) => line.id)
-        .filter((id) => requests.some((request) => isSpeaking(request, id))),
+        .filter((id) =>
+          requests.some((request) => isPendingForLine(request, id))
+        ),
       failedSpeechRequest: requests.find(({ errorCode }) => errorCode),
       isVoiceDeleted: ad.voice.is_deleted && ad.voice.id === timeline.voice_id,
       applyEdit: (edit, mergeKey) => editDraft(ad, edit, mergeKey),

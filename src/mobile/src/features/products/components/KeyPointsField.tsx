@@ -27,8 +27,8 @@ export function KeyPointsField({ control, suggestions }: KeyPointsFieldProps) {
     formState: { errors },
   } = useController({ control, name: 'key_points' })
   const filledPoints = keyPoints.filter((text) => text.trim())
-  const hasRoomForRow = keyPoints.length < maxCount && keyPoints.at(-1) !== ''
-  const rows = hasRoomForRow ? [...keyPoints, ''] : keyPoints
+  const canAddRow = keyPoints.length < maxCount && keyPoints.at(-1) !== ''
+  const rows = canAddRow ? [...keyPoints, ''] : keyPoints
   const unusedSuggestions = suggestions.filter(
     (text) => !keyPoints.includes(text)
   )

@@ -3,13 +3,12 @@ import { hasErrorCode } from '@/api/ApiError'
 import { useGetAd } from '@/api/generated/endpoints'
 import type { Ad } from '@/api/generated/model'
 import { POLL_INTERVAL_MS } from '../api/projectDetail'
-import { isAdRunning } from '../utils/adStatus'
+import { isAdRunning, isCaptionJobRunning } from '../utils/adStatus'
 
 function hasRunningJob(ad: Ad): boolean {
   return (
     isAdRunning(ad) ||
-    ad.caption_state === 'queued' ||
-    ad.caption_state === 'running' ||
+    isCaptionJobRunning(ad) ||
     ad.voice_lines.some((line) => line.state === 'pending')
   )
 }

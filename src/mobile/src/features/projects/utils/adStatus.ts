@@ -1,4 +1,4 @@
-import type { AdSummary, Project } from '@/api/generated/model'
+import type { Ad, AdSummary, Project } from '@/api/generated/model'
 
 export function isAdRunning({ state }: Pick<AdSummary, 'state'>): boolean {
   return state !== 'ready' && state !== 'failed'
@@ -6,4 +6,8 @@ export function isAdRunning({ state }: Pick<AdSummary, 'state'>): boolean {
 
 export function isProjectRunning({ ads }: Pick<Project, 'ads'>): boolean {
   return ads.some(isAdRunning)
+}
+
+export function isCaptionJobRunning({ caption_state }: Ad): boolean {
+  return caption_state === 'queued' || caption_state === 'running'
 }

@@ -27,20 +27,20 @@ export function ClipRecorder({ onClose }: { onClose: () => void }) {
   const thumbnailUrl = useFootage().at(-1)?.clip?.thumbnail_url
   const shotList = useShotList()
 
-  async function keepRecording(recording: Recording): Promise<void> {
+  async function addRecordingToDraft(recording: Recording): Promise<void> {
     await addRecordedClip({ ...recording, label: shotList.clipLabel })
     setKeptCount((count) => count + 1)
-    shotList.advance()
+    shotList.advanceShot()
     if (remainingClipCount <= 1) {
       showToast(t('lastClipKept'))
       onClose()
     }
   }
 
-  const session = useRecordingSession(cameraRef, keepRecording)
+  const session = useRecordingSession(cameraRef, addRecordingToDraft)
   const { pendingRecording } = session
   const isRecording = session.recorderState.status !== 'idle'
-  useHardwareBack(isRecording, session.stop)
+  useHardwareBack(isRecording, session.stopRecording)
 
   // The player and the camera are never mounted together: each takes the iOS audio session.
   if (pendingRecording) {
@@ -48,8 +48,8 @@ export function ClipRecorder({ onClose }: { onClose: () => void }) {
       <RecordingReview
         recording={pendingRecording}
         label={shotList.clipLabel}
-        onKeep={() => void session.keep(pendingRecording)}
-        onDiscard={() => void session.discard(pendingRecording)}
+        onKeep={() => void session.keepRecording(pendingRecording)}
+        onDiscard={() => void session.discardRecording(pendingRecording)}
       />
     )
   }
@@ -70,7 +70,7 @@ export function ClipRecorder({ onClose }: { onClose: () => void }) {
       }
       onChangeSettings={setSettings}
       onFocus={(point) => void cameraRef.current?.focusAt(point)}
-      onClose={isRecording ? session.stop : onClose}
+      onClose={isRecording ? session.stopRecording : onClose}
     />
   )
 }

@@ -6,7 +6,7 @@ import { RemoteImage } from '@/components/RemoteImage'
 import { darkColors, MIN_TOUCH_SIZE, radius, spacing } from '@/components/theme'
 import { Touchable } from '@/components/Touchable'
 
-interface KeptClipsButtonProps {
+type KeptClipsButtonProps = {
   clipCount: number
   thumbnailUrl: string | null | undefined
   onPress: () => void

@@ -8,13 +8,13 @@ import { darkColors, radius, spacing } from '@/components/theme'
 
 import { type ShotList, SHOTS } from '../hooks/useShotList'
 
-interface ShotPromptProps {
+type ShotPromptProps = {
   shotList: ShotList
   canSkip: boolean
 }
 
 export function ShotPrompt({
-  shotList: { shot, advance },
+  shotList: { shot, advanceShot },
   canSkip,
 }: ShotPromptProps) {
   const { t } = useTranslation('recording')
@@ -41,7 +41,7 @@ export function ShotPrompt({
         <IconButton
           icon={SkipForward}
           label={t('shotList.skip')}
-          onPress={advance}
+          onPress={advanceShot}
         />
       )}
     </View>

@@ -8,7 +8,7 @@ import { Touchable } from '@/components/Touchable'
 const RING_SIZE = 80
 const DOT_SIZE = 62
 
-interface ShutterButtonProps {
+type ShutterButtonProps = {
   isRecording: boolean
   isDisabled: boolean
   onPress: () => void

@@ -3,7 +3,6 @@ import { type ReactNode, type Ref, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StatusBar, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
-
 import { Button } from '@/components/Button'
 import { IconButton } from '@/components/IconButton'
 import { darkColors, MIN_TOUCH_SIZE, spacing } from '@/components/theme'
@@ -13,9 +12,8 @@ import type {
   CameraHandle,
   CameraPosition,
 } from '@/services/types'
+import { useIsForeground } from '@/services/useIsForeground'
 import { useKeepAwake } from '@/services/useKeepAwake'
-
-import { useIsForeground } from '../hooks/useIsForeground'
 import type { RecordingSession } from '../hooks/useRecordingSession'
 import type { ShotList } from '../hooks/useShotList'
 import { CameraUnavailable } from './CameraUnavailable'
@@ -25,12 +23,12 @@ import { ShotPrompt } from './ShotPrompt'
 import { ShutterButton } from './ShutterButton'
 import { ViewfinderHeader } from './ViewfinderHeader'
 
-export interface CameraSettings {
+export type CameraSettings = {
   position: CameraPosition
   isTorchOn: boolean
 }
 
-interface ViewfinderProps {
+type ViewfinderProps = {
   cameraRef: Ref<CameraHandle>
   session: RecordingSession
   shotList: ShotList
@@ -64,7 +62,7 @@ export function Viewfinder({
   useKeepAwake(!isIdle)
 
   function handleCameraError(): void {
-    session.interrupt()
+    session.handleInterruption()
     setCapabilities(null)
     setHasFailed(true)
   }
@@ -97,7 +95,7 @@ export function Viewfinder({
         isTorchOn={isTorchOn}
         style={StyleSheet.absoluteFill}
         onReady={setCapabilities}
-        onInterruption={session.interrupt}
+        onInterruption={session.handleInterruption}
         onError={handleCameraError}
       />
       <EdgeShade />
@@ -126,7 +124,11 @@ export function Viewfinder({
           <ShutterButton
             isRecording={!isIdle}
             isDisabled={!capabilities}
-            onPress={isIdle ? () => void session.start() : session.stop}
+            onPress={
+              isIdle
+                ? () => void session.startRecording()
+                : session.stopRecording
+            }
           />
           <View style={styles.sideControl}>
             {isIdle && capabilities?.canFlip && (

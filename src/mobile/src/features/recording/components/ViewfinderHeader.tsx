@@ -14,7 +14,7 @@ import type { ShotList } from '../hooks/useShotList'
 import type { RecorderState } from '../hooks/useVideoRecorder'
 import { RecordingTimer } from './RecordingTimer'
 
-interface ViewfinderHeaderProps {
+type ViewfinderHeaderProps = {
   capabilities: CameraCapabilities | null
   recorderState: RecorderState
   shotList: ShotList

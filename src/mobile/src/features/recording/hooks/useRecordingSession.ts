@@ -13,6 +13,7 @@ import type { Recording } from '@/features/uploads/clipUploads'
 import { DiskFullError } from '@/services/errors'
 import { useServices } from '@/services/ServicesContext'
 import type { CameraHandle } from '@/services/types'
+import { useOnAppState } from '@/services/useOnAppState'
 import { formatSeconds } from '@/utils/formatTime'
 
 import { useVideoRecorder } from './useVideoRecorder'
@@ -23,15 +24,15 @@ const DURATION_MARGIN_MS = 250
 export type RecordingSession = ReturnType<typeof useRecordingSession>
 
 /**
- * Records and holds the result for review. Only `discard` deletes a recording
- * of valid length: a call, backgrounding or leaving the screen keeps it.
+ * Records and holds the result for review. Only `discardRecording` deletes a
+ * recording of valid length: a call, backgrounding or leaving the screen keeps it.
  */
 export function useRecordingSession(
   cameraRef: RefObject<CameraHandle | null>,
   onKeep: (recording: Recording) => Promise<void>
 ) {
   const { t } = useTranslation('recording')
-  const { appState, files, haptics } = useServices()
+  const { files, haptics } = useServices()
   const { limits } = useConfig()
   const recorder = useVideoRecorder(cameraRef)
   const [pendingRecording, setPendingRecording] = useState<Recording | null>(
@@ -40,7 +41,7 @@ export function useRecordingSession(
   const wasInterruptedRef = useRef(false)
   const maxDurationMs = limits.clip_max_duration_ms - DURATION_MARGIN_MS
 
-  async function keep(recording: Recording): Promise<void> {
+  async function keepRecording(recording: Recording): Promise<void> {
     setPendingRecording(null)
     try {
       await onKeep(recording)
@@ -52,7 +53,7 @@ export function useRecordingSession(
 
   async function keepAfterInterruption(recording: Recording): Promise<void> {
     showToast(t('keptAfterInterruption'), 'info')
-    await keep(recording)
+    await keepRecording(recording)
   }
 
   async function handleRecording(recording: Recording): Promise<void> {
@@ -70,11 +71,11 @@ export function useRecordingSession(
     }
   }
 
-  async function start(): Promise<void> {
+  async function startRecording(): Promise<void> {
     wasInterruptedRef.current = false
     haptics.trigger('impact')
     try {
-      await handleRecording(await recorder.record(maxDurationMs))
+      await handleRecording(await recorder.recordVideo(maxDurationMs))
     } catch (error) {
       const isDiskFull = error instanceof DiskFullError
       showToast(
@@ -84,39 +85,30 @@ export function useRecordingSession(
     }
   }
 
-  async function discard(recording: Recording): Promise<void> {
+  async function discardRecording(recording: Recording): Promise<void> {
     setPendingRecording(null)
     await files.remove(recording.file.path)
   }
 
-  function interrupt(): void {
+  function handleInterruption(): void {
     wasInterruptedRef.current = true
-    recorder.stop()
+    recorder.stopRecording()
     if (pendingRecording) {
       void keepAfterInterruption(pendingRecording)
     }
   }
 
-  const handleInterruption = useEffectEvent(interrupt)
-  useEffect(() => {
-    const unsubscribe = appState.subscribe((isForeground) => {
-      if (!isForeground) {
-        handleInterruption()
-      }
-    })
-    return () => {
-      unsubscribe()
-      handleInterruption()
-    }
-  }, [appState])
+  useOnAppState('background', handleInterruption)
+  const handleUnmount = useEffectEvent(handleInterruption)
+  useEffect(() => () => handleUnmount(), [])
 
   return {
     recorderState: recorder.state,
     pendingRecording,
-    start,
-    stop: recorder.stop,
-    interrupt,
-    keep,
-    discard,
+    startRecording,
+    stopRecording: recorder.stopRecording,
+    handleInterruption,
+    keepRecording,
+    discardRecording,
   }
 }

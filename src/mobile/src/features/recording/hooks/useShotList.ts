@@ -25,7 +25,7 @@ export function useShotList() {
     isVisible,
     shot,
     clipLabel: isVisible && shot ? t(`shots.${shot}.label`) : '',
-    advance: () => {
+    advanceShot: () => {
       if (isVisible) {
         setShotIndex(shotIndex + 1)
       }

@@ -13,10 +13,10 @@ export function useVideoRecorder(cameraRef: RefObject<CameraHandle | null>) {
   const activeCameraRef = useRef<CameraHandle>(null)
   const stopTimeMsRef = useRef<number>(null)
 
-  async function record(maxDurationMs: number): Promise<Recording> {
+  async function recordVideo(maxDurationMs: number): Promise<Recording> {
     const camera = cameraRef.current
     if (!camera) {
-      throw new Error('record was called before the camera was mounted')
+      throw new Error('recordVideo was called before the camera was mounted')
     }
     activeCameraRef.current = camera
     stopTimeMsRef.current = null
@@ -45,7 +45,7 @@ export function useVideoRecorder(cameraRef: RefObject<CameraHandle | null>) {
     }
   }
 
-  function stop(): void {
+  function stopRecording(): void {
     stopTimeMsRef.current ??= Date.now()
     void activeCameraRef.current?.stopRecording()
   }

@@ -1,4 +1,5 @@
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict'
+import { sumBy } from 'es-toolkit'
 import { i18n } from '@/i18n'
 import type { ClipUpload } from '../uploadStore'
 
@@ -15,12 +16,8 @@ export function measureUploads(uploads: ClipUpload[]): {
   remainingBytes: number
   progress: number
 } {
-  let sizeBytes = 0
-  let sentBytes = 0
-  for (const upload of uploads) {
-    sizeBytes += getSizeBytes(upload)
-    sentBytes += upload.sentBytes
-  }
+  const sizeBytes = sumBy(uploads, getSizeBytes)
+  const sentBytes = sumBy(uploads, (upload) => upload.sentBytes)
   return {
     sizeBytes,
     remainingBytes: sizeBytes - sentBytes,

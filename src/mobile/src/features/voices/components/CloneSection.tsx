@@ -37,7 +37,7 @@ export function CloneSection({ clones }: { clones: Voice[] }) {
     },
   })
 
-  function askToDelete(voice: Voice) {
+  function requestDeletion(voice: Voice) {
     deletion.reset()
     setVoiceToDelete(voice)
     setIsSheetVisible(true)
@@ -49,7 +49,7 @@ export function CloneSection({ clones }: { clones: Voice[] }) {
       <VoiceRows
         voices={clones}
         renderRow={(voice) => (
-          <CloneRow voice={voice} onDelete={() => askToDelete(voice)} />
+          <CloneRow voice={voice} onDelete={() => requestDeletion(voice)} />
         )}
       />
       {clones.every((voice) => voice.status === 'ready') && (

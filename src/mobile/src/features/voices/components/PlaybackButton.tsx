@@ -3,10 +3,10 @@ import Play from 'lucide-react-native/icons/play'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { IconButton } from '@/components/IconButton'
-import type { Playback } from '../hooks/usePlayback'
+import type { AudioPlayback } from '../hooks/useAudioPlayback'
 
 type PlaybackButtonProps = {
-  playback: Playback
+  playback: AudioPlayback
   /** Names the sound for screen readers. */
   name: string
   isDisabled?: boolean

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next'
 import { previewPronunciation } from '@/api/generated/endpoints'
-import { usePlayback } from '../hooks/usePlayback'
+import { useAudioPlayback } from '../hooks/useAudioPlayback'
 import { useReadyVoices } from '../hooks/useVoices'
 import { PlaybackButton } from './PlaybackButton'
 
@@ -17,7 +17,7 @@ export function PronunciationPreviewButton({
 }: PronunciationPreviewButtonProps) {
   const { t } = useTranslation('voices')
   const voices = useReadyVoices() ?? []
-  const playback = usePlayback(async () => {
+  const playback = useAudioPlayback(async () => {
     const voice = voices.find(({ id }) => id === voiceId) ?? voices[0]
     return (await previewPronunciation(voice.id, { text })).audio_url
   })

@@ -10,8 +10,7 @@ import { ShutterButton } from '@/features/recording/components/ShutterButton'
 import { formatClockTime } from '@/utils/formatTime'
 import { useIsShortWindow } from '@/components/useIsShortWindow'
 import type { VoiceRecorder } from '../hooks/useVoiceRecorder'
-import { formatElapsedTime } from '../utils/elapsedTime'
-import { getBarHeight, getMeterLevels, judgeLevels } from '../utils/levels'
+import { getBarHeight, getMeterLevels, classifyLoudness } from '../utils/levels'
 import { FluidWaveform } from './FluidWaveform'
 
 const METER_LEVEL_COUNT = 64
@@ -46,7 +45,7 @@ export function RecorderControls({
       ((1 - MIN_METER_PROGRESS) * elapsedMs) /
         (targetDurationMs ?? METER_DURATION_MS)
   )
-  const verdict = judgeLevels(levels)
+  const loudness = classifyLoudness(levels)
   return (
     <View style={styles.controls}>
       {status === 'failed' && (
@@ -65,7 +64,7 @@ export function RecorderControls({
           />
           <View style={styles.timer}>
             <AppText role="timer" variant="subtitle" isTabular>
-              {formatElapsedTime(elapsedMs)}
+              {formatClockTime(elapsedMs)}
             </AppText>
             {targetDurationMs !== undefined && (
               <AppText color="textSecondary" isTabular>
@@ -78,11 +77,13 @@ export function RecorderControls({
             )}
           </View>
           <Badge
-            label={t(`recorder.level.${verdict ?? 'listening'}`)}
+            label={t(`recorder.level.${loudness ?? 'listening'}`)}
             tone={
-              verdict === 'quiet' || verdict === 'loud' ? 'warning' : 'neutral'
+              loudness === 'quiet' || loudness === 'loud'
+                ? 'warning'
+                : 'neutral'
             }
-            icon={verdict === 'good' ? Check : undefined}
+            icon={loudness === 'good' ? Check : undefined}
             iconColor="accent"
             style={styles.centered}
           />

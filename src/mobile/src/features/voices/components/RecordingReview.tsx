@@ -9,10 +9,10 @@ import { ErrorBanner } from '@/components/ErrorBanner'
 import { spacing } from '@/components/theme'
 import { useServices } from '@/services/ServicesContext'
 import type { LocalFile } from '@/services/types'
-import { usePlayback } from '../hooks/usePlayback'
+import { formatClockTime } from '@/utils/formatTime'
+import { useAudioPlayback } from '../hooks/useAudioPlayback'
 import type { RecordingSender } from '../hooks/useSendRecording'
 import type { VoiceRecorder } from '../hooks/useVoiceRecorder'
-import { formatElapsedTime } from '../utils/elapsedTime'
 import { getBarHeight } from '../utils/levels'
 import { FluidWaveform } from './FluidWaveform'
 import { PlaybackButton } from './PlaybackButton'
@@ -33,7 +33,7 @@ export function RecordingReview({
 }: RecordingReviewProps) {
   const { t } = useTranslation('voices')
   const { files } = useServices()
-  const playback = usePlayback(() => files.getUri(file.path))
+  const playback = useAudioPlayback(() => files.getUri(file.path))
   const isTooShort = recorder.elapsedMs < minDurationMs
 
   return (
@@ -48,7 +48,7 @@ export function RecordingReview({
           />
         </View>
         <AppText variant="bodyStrong" isTabular>
-          {formatElapsedTime(recorder.elapsedMs)}
+          {formatClockTime(recorder.elapsedMs)}
         </AppText>
       </Card>
       <ErrorBanner error={sender.error} />

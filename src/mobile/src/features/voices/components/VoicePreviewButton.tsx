@@ -4,7 +4,7 @@ import { cacheMedia } from '@/api/mediaCache'
 import { useColors } from '@/components/useColors'
 import { Waveform } from '@/components/Waveform'
 import { useServices } from '@/services/ServicesContext'
-import { usePlayback } from '../hooks/usePlayback'
+import { useAudioPlayback } from '../hooks/useAudioPlayback'
 import { DECORATIVE_LEVELS } from '../utils/levels'
 import { PlaybackButton } from './PlaybackButton'
 
@@ -16,7 +16,7 @@ export function VoicePreviewButton({
 }: VoicePreviewButtonProps) {
   const colors = useColors()
   const { files } = useServices()
-  const playback = usePlayback(async () => {
+  const playback = useAudioPlayback(async () => {
     // A newly started server makes its studio previews moments after it lists the voices.
     const url = voice.preview_url ?? (await getVoice(voice.id)).preview_url
     if (!url) {

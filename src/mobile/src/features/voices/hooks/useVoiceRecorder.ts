@@ -1,8 +1,9 @@
-import { useEffect, useEffectEvent, useRef, useState } from 'react'
+import { useEffect, useRef, useState } from 'react'
 import { usePermission } from '@/features/permissions/usePermission'
 import { useServices } from '@/services/ServicesContext'
 import type { AudioRecorderProgress, LocalFile } from '@/services/types'
 import { useKeepAwake } from '@/services/useKeepAwake'
+import { useOnAppState } from '@/services/useOnAppState'
 
 type RecorderState =
   | { status: 'idle' | 'starting' | 'recording' | 'stopping' | 'failed' }
@@ -12,9 +13,9 @@ const NO_PROGRESS = { elapsedMs: 0, levels: [] as number[] }
 
 export type VoiceRecorder = ReturnType<typeof useVoiceRecorder>
 
-/** Records one take at a time. It stops at `maxDurationMs` or when the app is left. */
+/** Holds one recording at a time. It stops at `maxDurationMs` or in the background. */
 export function useVoiceRecorder(maxDurationMs: number) {
-  const { appState, audioRecorder, files } = useServices()
+  const { audioRecorder, files } = useServices()
   const microphone = usePermission('microphone')
   const [state, setState] = useState<RecorderState>({ status: 'idle' })
   const [progress, setProgress] = useState(NO_PROGRESS)
@@ -68,16 +69,7 @@ export function useVoiceRecorder(maxDurationMs: number) {
     setProgress(NO_PROGRESS)
   }
 
-  const stopAutomatically = useEffectEvent(() => void stopRecording())
-  useEffect(
-    () =>
-      appState.subscribe((isForeground) => {
-        if (!isForeground) {
-          stopAutomatically()
-        }
-      }),
-    [appState]
-  )
+  useOnAppState('background', () => void stopRecording())
 
   useEffect(() => () => void audioRecorder.cancelRecording(), [audioRecorder])
   useEffect(

@@ -1,16 +1,16 @@
 // The recorder reports ten levels a second, from 0 (-60 dBFS) to 1 (full scale).
-const VERDICT_LEVEL_COUNT = 15
+const LOUDNESS_LEVEL_COUNT = 15
 const MIN_GOOD_LEVEL = 0.35
 const CLIPPING_LEVEL = 0.99
 
-export type LevelVerdict = 'quiet' | 'good' | 'loud'
+export type Loudness = 'quiet' | 'good' | 'loud'
 
-/** Judges the last moments of a recording. Returns null until there are enough. */
-export function judgeLevels(levels: number[]): LevelVerdict | null {
-  if (levels.length < VERDICT_LEVEL_COUNT) {
+/** Classifies the peak of the newest `levels`. Returns null until there are enough. */
+export function classifyLoudness(levels: number[]): Loudness | null {
+  if (levels.length < LOUDNESS_LEVEL_COUNT) {
     return null
   }
-  const peakLevel = Math.max(...levels.slice(-VERDICT_LEVEL_COUNT))
+  const peakLevel = Math.max(...levels.slice(-LOUDNESS_LEVEL_COUNT))
   if (peakLevel >= CLIPPING_LEVEL) {
     return 'loud'
   }

@@ -1,6 +1,5 @@
 import { useSyncExternalStore } from 'react'
-
-import { useServices } from '@/services/ServicesContext'
+import { useServices } from './ServicesContext'
 
 export function useIsForeground(): boolean {
   const { appState } = useServices()

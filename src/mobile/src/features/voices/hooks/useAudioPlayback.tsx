@@ -15,7 +15,7 @@ const useActivePlaybackId = create<string | null>(() => null)
  * Plays the sound at the URI that `loadUri` returns. Render `player`: it exists
  * only during playback, because on iOS a player would block the recorder.
  */
-export function usePlayback(loadUri: () => Promise<string> | string) {
+export function useAudioPlayback(loadUri: () => Promise<string> | string) {
   const { t } = useTranslation(['voices', 'common'])
   const { VideoPlayer } = useServices()
   const isOnline = useIsOnline()
@@ -73,4 +73,4 @@ export function usePlayback(loadUri: () => Promise<string> | string) {
   }
 }
 
-export type Playback = ReturnType<typeof usePlayback>
+export type AudioPlayback = ReturnType<typeof useAudioPlayback>

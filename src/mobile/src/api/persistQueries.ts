@@ -6,11 +6,11 @@ import {
   persistQueryClientSubscribe,
 } from '@tanstack/react-query-persist-client'
 import type { KeyValueStorage, Unsubscribe } from '@/services/types'
+import { truncatePages } from './pagination'
 import { queryClient } from './queryClient'
 
-// These bounds keep start-up time independent of the account's size.
+// With `truncatePages`, this keeps start-up time independent of the account's size.
 const MAX_QUERY_COUNT = 80
-const MAX_PAGE_COUNT = 4
 const WRITE_INTERVAL_MS = 500
 
 type Storage = Pick<KeyValueStorage, 'getItem' | 'setItem' | 'removeItem'>
@@ -18,16 +18,6 @@ type PersistedQuery = PersistedClient['clientState']['queries'][number]
 
 function isPaged(data: unknown): data is InfiniteData<unknown> {
   return typeof data === 'object' && data !== null && 'pageParams' in data
-}
-
-function truncatePages(data: unknown): unknown {
-  if (!isPaged(data)) {
-    return data
-  }
-  return {
-    pages: data.pages.slice(0, MAX_PAGE_COUNT),
-    pageParams: data.pageParams.slice(0, MAX_PAGE_COUNT),
-  }
 }
 
 function getLastUseTimeMs({ queryHash, state }: PersistedQuery): number {
@@ -43,7 +33,9 @@ function serializeRecentQueries(client: PersistedClient): string {
       ...query,
       state: {
         ...query.state,
-        data: truncatePages(query.state.data),
+        data: isPaged(query.state.data)
+          ? truncatePages(query.state.data)
+          : query.state.data,
         // Restored data is shown at once and refetched, whatever its last fetch gave.
         status: 'success',
         error: null,

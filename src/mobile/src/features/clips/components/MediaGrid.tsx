@@ -2,10 +2,11 @@ import { FlashList, type FlashListProps } from '@shopify/flash-list'
 import type { UseInfiniteQueryResult } from '@tanstack/react-query'
 import type { ReactNode } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
+import { requestNextPage } from '@/api/pagination'
 import { ErrorState } from '@/components/ErrorState'
+import { LoadingLabel } from '@/components/LoadingLabel'
 import { Skeleton } from '@/components/Skeleton'
 import { spacing } from '@/components/theme'
-import { requestNextPage } from '../utils/requestNextPage'
 import { COLUMN_COUNT, gridStyles } from './gridStyles'
 
 const SKELETON_ROW_COUNT = 4
@@ -63,6 +64,7 @@ function GridSkeleton({ rowCount }: { rowCount: number }) {
           <Skeleton style={gridStyles.picture} />
         </View>
       ))}
+      <LoadingLabel />
     </View>
   )
 }

@@ -5,18 +5,29 @@ import {
 import { useEffect } from 'react'
 import { listClips } from '@/api/generated/endpoints'
 import type { Clip } from '@/api/generated/model'
-import { cursorPagination, flattenPages } from '@/api/pagination'
-import { CLIP_PAGES_KEY, truncateClipPages } from '../clipCache'
+import {
+  cursorPagination,
+  flattenPages,
+  truncateCachedPages,
+} from '@/api/pagination'
+import { CLIP_PAGES_KEY } from '../clipCache'
 
 const PAGE_SIZE = 60
 const INGEST_POLL_INTERVAL_MS = 3000
 
+function getQueryKey(productId: string | undefined) {
+  return [...CLIP_PAGES_KEY, { productId }]
+}
+
 /** Pages through the clips of `productId`, or all clips grouped by product. */
 export function useClips(productId?: string): UseInfiniteQueryResult<Clip[]> {
-  useEffect(() => () => truncateClipPages(productId), [productId])
+  useEffect(
+    () => () => truncateCachedPages(getQueryKey(productId)),
+    [productId]
+  )
   return useInfiniteQuery({
     ...cursorPagination,
-    queryKey: [...CLIP_PAGES_KEY, { productId }],
+    queryKey: getQueryKey(productId),
     queryFn: ({ pageParam }) =>
       listClips({
         product_id: productId,

@@ -3,6 +3,7 @@ import type { Project } from '@/api/generated/model'
 import { invalidateUrls, queryClient } from '@/api/queryClient'
 import { buildIdempotentOptions } from '@/api/sendRequest'
 import { showToast } from '@/components/toast'
+import { truncateProjectPages } from '@/features/projects/api/projectList'
 import { useBackgroundTask } from '@/features/uploads/hooks/useBackgroundTask'
 import { i18n } from '@/i18n'
 import { navigationRef } from '@/navigation/navigationRef'
@@ -31,6 +32,7 @@ export function useSubmissionQueue(): void {
       const options = buildIdempotentOptions(idempotencyKey)
       const project = await createProject(request, options, signal)
       queryClient.setQueryData(getGetProjectQueryKey(project.id), project)
+      truncateProjectPages()
       void invalidateUrls('/projects', '/account', '/credits')
       haptics.trigger('success')
       showProject(project)

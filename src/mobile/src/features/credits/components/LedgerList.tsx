@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list'
 import { type PropsWithChildren, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
+import { requestNextPage } from '@/api/pagination'
 import { AppText } from '@/components/AppText'
 import { Card } from '@/components/Card'
 import { CardListItem } from '@/components/CardListItem'
@@ -36,10 +37,7 @@ export function LedgerList({ children }: PropsWithChildren) {
           <LedgerRow entry={item} />
         </CardListItem>
       )}
-      onEndReached={() =>
-        query.hasNextPage &&
-        query.fetchNextPage({ cancelRefetch: !query.isFetchingNextPage })
-      }
+      onEndReached={() => requestNextPage(query)}
       onRefresh={refreshLedger}
       refreshing={isRefreshing}
       maintainVisibleContentPosition={{ disabled: true }}

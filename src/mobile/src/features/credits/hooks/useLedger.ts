@@ -1,11 +1,17 @@
 import { useInfiniteQuery } from '@tanstack/react-query'
+import { useEffect } from 'react'
 import {
   getListLedgerEntriesQueryKey,
   listLedgerEntries,
 } from '@/api/generated/endpoints'
-import { cursorPagination, flattenPages } from '@/api/pagination'
+import {
+  cursorPagination,
+  flattenPages,
+  truncateCachedPages,
+} from '@/api/pagination'
 
 export function useLedger() {
+  useEffect(() => () => truncateCachedPages(getListLedgerEntriesQueryKey()), [])
   return useInfiniteQuery({
     ...cursorPagination,
     queryKey: getListLedgerEntriesQueryKey(),

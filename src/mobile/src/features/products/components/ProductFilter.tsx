@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next'
 import { FlatList, StyleSheet, View } from 'react-native'
+import { requestNextPage } from '@/api/pagination'
 import { Chip } from '@/components/Chip'
 import { spacing } from '@/components/theme'
-import { requestNextPage } from '@/features/clips/utils/requestNextPage'
 import { useProducts } from '../hooks/useProducts'
 
 type ProductFilterProps = {

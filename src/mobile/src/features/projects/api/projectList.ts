@@ -4,7 +4,11 @@ import {
   listProjects,
 } from '@/api/generated/endpoints'
 import type { Project } from '@/api/generated/model'
-import { cursorPagination, flattenPages } from '@/api/pagination'
+import {
+  cursorPagination,
+  flattenPages,
+  truncateCachedPages,
+} from '@/api/pagination'
 import { queryClient } from '@/api/queryClient'
 
 export const projectListQueryOptions = infiniteQueryOptions({
@@ -12,6 +16,10 @@ export const projectListQueryOptions = infiniteQueryOptions({
   queryKey: ['/projects'],
   queryFn: ({ pageParam }) => listProjects({ cursor: pageParam }),
 })
+
+export function truncateProjectPages(): void {
+  truncateCachedPages(projectListQueryOptions.queryKey)
+}
 
 export function findListedProject(projectId: string): Project | undefined {
   const data = queryClient.getQueryData(projectListQueryOptions.queryKey)

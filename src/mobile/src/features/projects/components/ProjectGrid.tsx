@@ -3,12 +3,15 @@ import Play from 'lucide-react-native/icons/play'
 import { type PropsWithChildren, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
+import { requestNextPage } from '@/api/pagination'
 import { invalidateUrls } from '@/api/queryClient'
 import { EmptyState } from '@/components/EmptyState'
 import { QueryFallback } from '@/components/QueryFallback'
 import { SectionHeader } from '@/components/SectionHeader'
 import { Spinner } from '@/components/Spinner'
 import { spacing } from '@/components/theme'
+import { useIsShortWindow } from '@/components/useIsShortWindow'
+import { truncateProjectPages } from '../api/projectList'
 import { useProjects } from '../hooks/useProjects'
 import { ProjectGridSkeleton, ProjectTile, TILE_MARGIN } from './ProjectTile'
 
@@ -17,6 +20,7 @@ export function ProjectGrid({ children }: PropsWithChildren) {
   const { t } = useTranslation('projects')
   const query = useProjects()
   const [isRefreshing, setIsRefreshing] = useState(false)
+  const isShortWindow = useIsShortWindow()
   const hasRows = Boolean(query.data?.length) || query.isLoading
 
   async function refreshProjects(): Promise<void> {
@@ -31,10 +35,8 @@ export function ProjectGrid({ children }: PropsWithChildren) {
       numColumns={2}
       keyExtractor={(project) => project.id}
       renderItem={({ item }) => <ProjectTile project={item} />}
-      onEndReached={() =>
-        query.hasNextPage &&
-        query.fetchNextPage({ cancelRefetch: !query.isFetchingNextPage })
-      }
+      onStartReached={truncateProjectPages}
+      onEndReached={() => requestNextPage(query)}
       onEndReachedThreshold={2}
       onRefresh={refreshProjects}
       refreshing={isRefreshing}
@@ -53,7 +55,7 @@ export function ProjectGrid({ children }: PropsWithChildren) {
         </View>
       }
       ListEmptyComponent={
-        <View style={!hasRows && styles.emptyState}>
+        <View style={!hasRows && !isShortWindow && styles.emptyState}>
           {query.data ? (
             <EmptyState
               icon={Play}

@@ -14,15 +14,18 @@ type ClipFrameProps = {
   timeMs: number
   width: number
   height: number
+  /** The crop's centre as a fraction of the frame's width. Defaults to 0.5. */
+  centerX?: number
   style?: StyleProp<ViewStyle>
 }
 
-/** The filmstrip's frame at `timeMs`, centre-cropped to `width` and `height`. */
+/** The filmstrip's frame at `timeMs`, cropped to `width` and `height`. */
 export function ClipFrame({
   clip,
   timeMs,
   width,
   height,
+  centerX,
   style,
 }: ClipFrameProps) {
   const backgroundColor = useColors().surfaceVariant
@@ -41,7 +44,7 @@ export function ClipFrame({
           fadeDuration={0}
           style={[
             styles.sprite,
-            computeSpriteLayout(clip, timeMs, { width, height }),
+            computeSpriteLayout(clip, timeMs, { width, height }, centerX),
           ]}
         />
       ) : null}

@@ -11,6 +11,7 @@ type FilmstripProps = {
   outMs: number
   width: number
   height: number
+  centerX?: number
 }
 
 /** Fills `width` with frames of the clip's range from `inMs` to `outMs`. */
@@ -20,6 +21,7 @@ export const Filmstrip = memo(function Filmstrip({
   outMs,
   width,
   height,
+  centerX,
 }: FilmstripProps) {
   const frameWidth = Math.round(height * FILMSTRIP_FRAME_ASPECT_RATIO)
   const frameCount = Math.ceil(width / frameWidth)
@@ -32,6 +34,7 @@ export const Filmstrip = memo(function Filmstrip({
           timeMs={inMs + ((index + 0.5) / frameCount) * (outMs - inMs)}
           width={frameWidth}
           height={height}
+          centerX={centerX}
         />
       ))}
     </View>

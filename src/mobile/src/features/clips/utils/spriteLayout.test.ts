@@ -18,3 +18,11 @@ test('centres the frame at the given time in the viewport', () => {
 test('shows the last frame at the end of the clip', () => {
   expect(computeSpriteLayout(CLIP, 10_000, VIEWPORT).left).toBe(-430)
 })
+
+test('centres the viewport on an off-centre product', () => {
+  expect(computeSpriteLayout(CLIP, 0, VIEWPORT, 0.75).left).toBe(-55)
+})
+
+test('never shows the next frame beside a product at the edge', () => {
+  expect(computeSpriteLayout(CLIP, 0, VIEWPORT, 1).left).toBe(-60)
+})

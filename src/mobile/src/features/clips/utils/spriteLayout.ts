@@ -1,3 +1,4 @@
+import { clamp } from 'react-native-reanimated'
 import type { Clip } from '@/api/generated/model'
 
 export type SpriteClip = Pick<
@@ -7,11 +8,15 @@ export type SpriteClip = Pick<
 
 type Size = { width: number; height: number }
 
-/** Positions the sprite so that its frame at `timeMs` covers `viewport`. */
+/**
+ * Positions the sprite so that its frame at `timeMs` covers `viewport`, centred
+ * on `centerX`, a fraction of the frame's width.
+ */
 export function computeSpriteLayout(
   clip: SpriteClip,
   timeMs: number,
-  viewport: Size
+  viewport: Size,
+  centerX = 0.5
 ): Size & { left: number; top: number } {
   const frameCount = clip.filmstrip_frame_count
   const frameIndex = Math.min(
@@ -24,10 +29,15 @@ export function computeSpriteLayout(
   )
   const frameWidth = clip.width * scale
   const frameHeight = clip.height * scale
+  const cropLeft = clamp(
+    centerX * frameWidth - viewport.width / 2,
+    0,
+    frameWidth - viewport.width
+  )
   return {
     width: frameWidth * frameCount,
     height: frameHeight,
-    left: (viewport.width - frameWidth) / 2 - frameIndex * frameWidth,
+    left: -cropLeft - frameIndex * frameWidth,
     top: (viewport.height - frameHeight) / 2,
   }
 }

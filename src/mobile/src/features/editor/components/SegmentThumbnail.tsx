@@ -4,6 +4,7 @@ import type { Clip, Segment } from '@/api/generated/model'
 import { radius } from '@/components/theme'
 import { useColors } from '@/components/useColors'
 import { ClipFrame } from '@/features/clips/components/ClipFrame'
+import { getWindowCenterX } from '../timeline/crop'
 
 type SegmentThumbnailProps = {
   segment: Segment
@@ -32,6 +33,7 @@ export function SegmentThumbnail({
           timeMs={(segment.in_ms + segment.out_ms) / 2}
           width={width}
           height={height}
+          centerX={getWindowCenterX(segment)}
         />
       ) : (
         <VideoOff size={18} color={colors.error} />

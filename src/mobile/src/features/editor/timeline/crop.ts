@@ -2,6 +2,11 @@ import { clamp } from 'react-native-reanimated'
 import type { MotionKeyframes, Rectangle, Segment } from '@/api/generated/model'
 import { OUTPUT_ASPECT_RATIO } from './frames'
 
+/** Returns the centre of the 9:16 window, as a fraction of the clip's width. */
+export function getWindowCenterX(segment: Segment): number {
+  return segment.follow_product ? (segment.focus_x ?? 0.5) : 0.5
+}
+
 /** Returns the base framing inside the 9:16 window, on one axis. */
 function computeFraming(segment: Segment, windowSize: number, focus: number) {
   'worklet'

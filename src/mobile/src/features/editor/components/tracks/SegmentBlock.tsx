@@ -9,6 +9,7 @@ import { radius, spacing } from '@/components/theme'
 import { useColors } from '@/components/useColors'
 import { formatSeconds } from '@/utils/formatTime'
 import type { TimelineCommands } from '../../hooks/useTimelineCommands'
+import { getWindowCenterX } from '../../timeline/crop'
 import { computeSourceMs, convertFramesToMs } from '../../timeline/frames'
 import type { ScheduledSegment } from '../../timeline/schedule'
 import { splitOverlayLines } from '../../timeline/textLayout'
@@ -81,6 +82,7 @@ export const SegmentBlock = memo(function SegmentBlock({
             <SegmentFilmstrip
               clip={clip}
               speed={segment.speed}
+              centerX={getWindowCenterX(segment)}
               frameWidth={geometry.drawnFrameWidth}
               startMs={computeSourceMs(segment, drawnStartFrame - startFrame)}
               endMs={computeSourceMs(segment, drawnEndFrame - startFrame)}

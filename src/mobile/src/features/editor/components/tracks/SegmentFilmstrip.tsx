@@ -12,6 +12,7 @@ const TILE_WIDTH = Math.round(VIDEO_TRACK.height * FILMSTRIP_FRAME_ASPECT_RATIO)
 type SegmentFilmstripProps = {
   clip: Clip
   speed: number
+  centerX: number
   frameWidth: number
   /** The clip range to cover. */
   startMs: number
@@ -22,6 +23,7 @@ type SegmentFilmstripProps = {
 export function SegmentFilmstrip({
   clip,
   speed,
+  centerX,
   frameWidth,
   startMs,
   endMs,
@@ -39,6 +41,7 @@ export function SegmentFilmstrip({
         outMs={endTileIndex * tileDurationMs}
         width={(endTileIndex - firstTileIndex) * TILE_WIDTH}
         height={VIDEO_TRACK.height}
+        centerX={centerX}
       />
     </View>
   )

@@ -1,5 +1,13 @@
-import { act, fireEvent, screen, within } from '@testing-library/react-native'
+import {
+  act,
+  fireEvent,
+  screen,
+  waitFor,
+  within,
+} from '@testing-library/react-native'
+import { AxiosError } from 'axios'
 import { addUpload } from '@/features/uploads/uploadStore'
+import { interceptRequests, relaunchApp } from '../../dev/testing/createFlow'
 import { failRequests } from '../../dev/testing/failRequests'
 import { pressButton } from '../../dev/testing/pressButton'
 import { createTestContext, renderScreen } from '../../dev/testing/renderApp'
@@ -53,6 +61,24 @@ test('deleting the account clears only its data from the device', async () => {
 
   expect(controls.getFilePaths()).toEqual(['accounts/other/clip.mp4'])
   expect(storage.getAllKeys()).toEqual([])
+})
+
+test('a deletion whose response is lost clears the device at the next launch', async () => {
+  const context = createTestContext()
+  const { controls } = context.services
+  controls.addFile(`accounts/${context.data.account.id}/clip.mp4`, 1000)
+  interceptRequests(context, 'DELETE /account', async (config, send) => {
+    await send(config)
+    throw new AxiosError('Injected failure')
+  })
+  await renderScreen(context, 'Settings')
+  await pressButton('Delete account')
+  await pressButton('Delete my account')
+  await screen.findByRole('button', { name: 'Needs internet connection' })
+
+  await relaunchApp(context)
+
+  await waitFor(() => expect(controls.getFilePaths()).toEqual([]))
 })
 
 test('a failed deletion is shown and keeps the session', async () => {

@@ -7,11 +7,17 @@ import { persistQueries } from '@/api/persistQueries'
 import { queryClient } from '@/api/queryClient'
 import { setCredentials } from '@/api/sendRequest'
 import type { Services, Unsubscribe } from '@/services/types'
-import { openAccountStorage } from './accountStorage'
+import {
+  getAccountCacheDirectory,
+  getAccountDirectory,
+} from './accountDirectories'
+import { eraseAccountStorage, openAccountStorage } from './accountStorage'
 import { loadAccountStores } from './accountStore'
 import { useSessionStore } from './sessionStore'
 
 export const ACCOUNT_ID_KEY = 'accountId'
+/** Set while the server may have a request to delete the signed-in account. */
+export const DELETION_REQUEST_KEY = 'isDeletionRequested'
 
 let stopPersistingQueries: Unsubscribe | undefined
 
@@ -28,8 +34,18 @@ async function openAccount(
   )
   setCredentials({
     token,
-    onUnauthorized: () => void endSession(services, { hasExpired: true }),
+    onUnauthorized: () => void handleUnauthorized(services, accountId),
   })
+}
+
+/** After a deletion request whose response was lost, 401 is its confirmation. */
+function handleUnauthorized(
+  services: Services,
+  accountId: string
+): Promise<void> {
+  return services.storage.getItem(DELETION_REQUEST_KEY)
+    ? eraseAccount(services, accountId)
+    : endSession(services, { hasExpired: true })
 }
 
 /** Removes the account from memory. Its stored data stays on the device. */
@@ -85,8 +101,22 @@ export async function endSession(
   useSessionStore.setState({ session: { status: 'signedOut', hasExpired } })
   closeAccount()
   services.storage.removeItem(ACCOUNT_ID_KEY)
+  services.storage.removeItem(DELETION_REQUEST_KEY)
   await Promise.all([
     services.tokenStorage.clearToken(),
     services.push.unregister(),
+  ])
+}
+
+/** Ends the session and removes the account's data and files from the device. */
+export async function eraseAccount(
+  services: Services,
+  accountId: string
+): Promise<void> {
+  await endSession(services)
+  eraseAccountStorage(services.storage, accountId)
+  await Promise.all([
+    services.files.remove(getAccountDirectory(accountId)),
+    services.files.remove(getAccountCacheDirectory(accountId)),
   ])
 }

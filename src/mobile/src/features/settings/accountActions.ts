@@ -1,11 +1,10 @@
-import { ApiError } from '@/api/ApiError'
+import { ApiError, isTransientError } from '@/api/ApiError'
 import { deleteAccount, signOut } from '@/api/generated/endpoints'
 import {
-  getAccountCacheDirectory,
-  getAccountDirectory,
-} from '@/features/auth/accountDirectories'
-import { eraseAccountStorage } from '@/features/auth/accountStorage'
-import { endSession } from '@/features/auth/session'
+  DELETION_REQUEST_KEY,
+  endSession,
+  eraseAccount,
+} from '@/features/auth/session'
 import { getAccountId } from '@/features/auth/sessionStore'
 import type { Services } from '@/services/types'
 
@@ -21,19 +20,18 @@ export async function deleteAccountAndDeviceData(
   services: Services
 ): Promise<void> {
   const accountId = getAccountId()
+  services.storage.setItem(DELETION_REQUEST_KEY, 'true')
   try {
     await deleteAccount()
   } catch (error) {
-    // Tokens do not expire, so 401 means that an earlier request deleted the account.
-    const isAlreadyDeleted = error instanceof ApiError && error.status === 401
-    if (!isAlreadyDeleted) {
-      throw error
+    // The session's 401 handler erases an account that an earlier request deleted.
+    if (error instanceof ApiError && error.status === 401) {
+      return
     }
+    if (!isTransientError(error)) {
+      services.storage.removeItem(DELETION_REQUEST_KEY)
+    }
+    throw error
   }
-  await endSession(services)
-  eraseAccountStorage(services.storage, accountId)
-  await Promise.all([
-    services.files.remove(getAccountDirectory(accountId)),
-    services.files.remove(getAccountCacheDirectory(accountId)),
-  ])
+  await eraseAccount(services, accountId)
 }

@@ -18,6 +18,11 @@ import {
 } from '../../dev/testing/renderApp'
 
 const CREATE_LABEL = 'Create 3 ads, 36 credits'
+const UNPROCESSED_WIDE_CLIP = {
+  ingest_state: 'pending',
+  width: 1920,
+  height: 1080,
+} as const
 
 async function createAds() {
   await pressControl(CREATE_LABEL)
@@ -118,6 +123,49 @@ test('a cancelled early Create is never sent', async () => {
 
   expect(screen.getByRole('button', { name: CREATE_LABEL })).toBeEnabled()
   expect(context.data.projects).toEqual([])
+})
+
+test('an early Create stops for a crop warning that was not shown yet', async () => {
+  const context = createTestContext()
+  await openOptionsStep(context, UNPROCESSED_WIDE_CLIP)
+  await pressControl(CREATE_LABEL)
+  await screen.findByText(/^Checking that your product fits/)
+
+  context.data.clips[0].ingest_state = 'ready'
+  context.data.clips[0].is_product_cropped = true
+
+  expect(await screen.findByText(/your product in 1 clip/)).toBeOnTheScreen()
+  expect(context.data.projects).toEqual([])
+})
+
+test('an early Create is sent when the product fits the crop', async () => {
+  const context = createTestContext()
+  await openOptionsStep(context, UNPROCESSED_WIDE_CLIP)
+  await pressControl(CREATE_LABEL)
+  await screen.findByText(/^Checking that your product fits/)
+
+  context.data.clips[0].ingest_state = 'ready'
+
+  expect(await screen.findByLabelText('Ad 1')).toBeOnTheScreen()
+})
+
+test('a crop warning that was shown does not stop Create', async () => {
+  const context = createTestContext()
+  await openOptionsStep(context, { is_product_cropped: true })
+
+  await createAds()
+
+  expect(context.data.projects[0].clips[0].follow_product).toBe(false)
+})
+
+test('the crop warning offers to follow the product', async () => {
+  const context = createTestContext()
+  await openOptionsStep(context, { is_product_cropped: true })
+
+  await pressControl('Follow the product')
+  await createAds()
+
+  expect(context.data.projects[0].clips[0].follow_product).toBe(true)
 })
 
 test('an unanswered Create is repeated with its key after a relaunch', async () => {

@@ -6,6 +6,7 @@ import { Screen } from '@/components/Screen'
 import { SectionHeader } from '@/components/SectionHeader'
 import { useHardwareBack } from '@/components/useHardwareBack'
 import { CreateFooter } from '@/features/create/components/CreateFooter'
+import { CropWarning } from '@/features/create/components/CropWarning'
 import { OptionFields } from '@/features/create/components/OptionFields'
 import { OptionWarnings } from '@/features/create/components/OptionWarnings'
 import { StepHeader } from '@/features/create/components/StepHeader'
@@ -21,7 +22,10 @@ import { useDraftProductForm } from '@/features/create/hooks/useDraftProductForm
 import { useFootage } from '@/features/create/hooks/useFootage'
 import { checkFootage } from '@/features/create/utils/checkFootage'
 import { isSubmitting } from '@/features/create/utils/draftStatus'
-import { listActiveUploads } from '@/features/create/utils/footage'
+import {
+  listActiveUploads,
+  listUnprocessedClipIds,
+} from '@/features/create/utils/footage'
 import { UploadSummary } from '@/features/uploads/components/UploadSummary'
 import { useReadyVoices } from '@/features/voices/hooks/useVoices'
 import type { ScreenProps } from '@/navigation/types'
@@ -53,13 +57,19 @@ export function CreateOptionsScreen({
   const submitDraft = productForm.handleSubmit(() => {
     // Validation is asynchronous, so a second press can arrive here too.
     if (voice && !isSubmitting(getDraft())) {
-      setSubmission({ status: 'waiting', voiceId: voice.id })
+      setSubmission({
+        status: 'waiting',
+        voiceId: voice.id,
+        unprocessedClipIds: listUnprocessedClipIds(footage),
+      })
     }
   })
 
   if (isLocked) {
     return (
       <Screen
+        // Remounts the footer's double-tap guard, since Cancel replaces Create.
+        key="submission"
         header={
           <StepHeader
             step="CreateOptions"
@@ -90,6 +100,7 @@ export function CreateOptionsScreen({
       <SectionHeader variant="title" title={t('options.title')} />
       <OfflineBanner message={t('options.offline')} />
       <OptionWarnings />
+      <CropWarning footage={footage} />
       <OptionFields
         productControl={productForm.control}
         voiceId={voice?.id ?? null}

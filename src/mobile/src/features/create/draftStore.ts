@@ -26,7 +26,14 @@ const draftClipSchema = z.object({
 const submissionSchema = z.discriminatedUnion('status', [
   z.object({ status: z.literal('idle') }),
   // Create was pressed, and uploads or edits are still unsent. Nothing is charged.
-  z.object({ status: z.literal('waiting'), voiceId: z.string() }),
+  z.object({
+    status: z.literal('waiting'),
+    voiceId: z.string(),
+    /** The clips that could not show a crop warning when Create was pressed. */
+    unprocessedClipIds: z.array(z.string()),
+  }),
+  // A waiting Create stopped, because the crop cuts the product in one of those clips.
+  z.object({ status: z.literal('cropFound') }),
   // The server may have the request, so it is repeated until an answer arrives.
   z.object({
     status: z.literal('sending'),

@@ -22,7 +22,10 @@ export function CreateQueues() {
     <>
       <LibraryPreloader />
       {submission.status === 'waiting' && (
-        <SubmissionWatcher voiceId={submission.voiceId} />
+        <SubmissionWatcher
+          voiceId={submission.voiceId}
+          unprocessedClipIds={submission.unprocessedClipIds}
+        />
       )}
     </>
   )

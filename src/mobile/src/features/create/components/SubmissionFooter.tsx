@@ -9,6 +9,7 @@ import { useDraft } from '../draftStore'
 import {
   computeUploadProgress,
   type FootageItem,
+  isCropPending,
   listActiveUploads,
 } from '../utils/footage'
 
@@ -18,8 +19,12 @@ export function SubmissionFooter({ footage }: { footage: FootageItem[] }) {
   const isOnline = useIsOnline()
   const isWaiting = useDraft((draft) => draft.submission.status === 'waiting')
   const uploads = listActiveUploads(footage)
+  const isFootageReady = uploads.length === 0 && !footage.some(isCropPending)
+  const onlineNote = t(
+    uploads.length > 0 ? 'options.waiting.note' : 'options.waiting.cropNote'
+  )
 
-  if (!isWaiting || (isOnline && uploads.length === 0)) {
+  if (!isWaiting || (isOnline && isFootageReady)) {
     return (
       <>
         <AppText variant="secondary" color="textSecondary">
@@ -46,7 +51,7 @@ export function SubmissionFooter({ footage }: { footage: FootageItem[] }) {
         </>
       )}
       <AppText variant="secondary" color="textSecondary">
-        {t(isOnline ? 'options.waiting.note' : 'options.waiting.offlineNote')}
+        {isOnline ? onlineNote : t('options.waiting.offlineNote')}
       </AppText>
       <Button
         label={t('common:cancel')}

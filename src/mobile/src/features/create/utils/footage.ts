@@ -1,4 +1,5 @@
 import type { Clip } from '@/api/generated/model'
+import { OUTPUT_ASPECT_RATIO } from '@/features/editor/timeline/frames'
 import type { ClipUpload } from '@/features/uploads/uploadStore'
 import { measureUploads } from '@/features/uploads/utils/uploadProgress'
 import type { DraftClip } from '../draftStore'
@@ -25,6 +26,24 @@ export function keepsOriginalSound({ selection, clip }: FootageItem): boolean {
 
 export function isTalkingClip(item: FootageItem): boolean {
   return item.selection.isTalking && keepsOriginalSound(item)
+}
+
+export function isProductCropped({ selection, clip }: FootageItem): boolean {
+  return Boolean(clip?.is_product_cropped) && !selection.followProduct
+}
+
+/** Whether the server is still looking for the product in a clip wider than 9:16. */
+export function isCropPending({ clip }: FootageItem): boolean {
+  return (
+    clip?.ingest_state === 'pending' &&
+    clip.width / clip.height > OUTPUT_ASPECT_RATIO
+  )
+}
+
+export function listUnprocessedClipIds(items: FootageItem[]): string[] {
+  return items
+    .filter(({ clip }) => clip?.ingest_state !== 'ready')
+    .map(({ selection }) => selection.clipId)
 }
 
 export function listActiveUploads(items: FootageItem[]): ClipUpload[] {

@@ -35,10 +35,13 @@ export type ButtonProps = {
   variant?: ButtonVariant
   size?: 'large' | 'small'
   icon?: LucideIcon
+  isIconFilled?: boolean
   /** Shows the price on the button. */
   creditAmount?: number
   isDisabled?: boolean
   isLoading?: boolean
+  /** Shows the spinner of `isLoading` on a button that can still be pressed. */
+  hasSpinner?: boolean
   /** While offline, disables the button and says that it needs a connection. */
   requiresNetwork?: boolean
   accessibilityLabel?: string
@@ -70,9 +73,11 @@ function BaseButton({
   variant = 'primary',
   size = 'large',
   icon: Icon,
+  isIconFilled = false,
   creditAmount,
   isDisabled = false,
   isLoading = false,
+  hasSpinner = isLoading,
   accessibilityLabel,
   style,
 }: ButtonProps) {
@@ -81,6 +86,7 @@ function BaseButton({
   const { fill, foreground } = VARIANT_COLORS[variant]
   const color = isDisabled ? 'textSecondary' : foreground
   const backgroundColor = fill && colors[isDisabled ? 'surfaceVariant' : fill]
+  const badgeTone = backgroundColor === colors.accent ? 'inverted' : 'accent'
   const iconSize = size === 'large' ? 20 : 16
   const labelWithPrice =
     creditAmount === undefined
@@ -95,9 +101,14 @@ function BaseButton({
       aria-label={accessibilityLabel ?? labelWithPrice}
       style={[styles.button, styles[size], { backgroundColor }, style]}
     >
-      {isLoading && <Spinner size={iconSize} color={color} />}
-      {!isLoading && Icon && (
-        <Icon size={iconSize} color={colors[color]} style={styles.icon} />
+      {hasSpinner && <Spinner size={iconSize} color={color} />}
+      {!hasSpinner && Icon && (
+        <Icon
+          size={iconSize}
+          color={colors[color]}
+          fill={isIconFilled ? colors[color] : 'none'}
+          style={styles.icon}
+        />
       )}
       <AppText
         variant="bodyStrong"
@@ -112,7 +123,7 @@ function BaseButton({
       {creditAmount !== undefined && (
         <CreditBadge
           creditAmount={creditAmount}
-          isInverted={backgroundColor === colors.accent}
+          tone={isDisabled ? 'disabled' : badgeTone}
         />
       )}
     </Touchable>

@@ -4,18 +4,23 @@ import { AppText } from './AppText'
 import { MAX_CONTROL_FONT_SCALE, radius, spacing } from './theme'
 import { useColors } from './useColors'
 
+const TONE_COLORS = {
+  accent: { fill: 'accent', foreground: 'onAccent' },
+  /** For use on an accent background. */
+  inverted: { fill: 'onAccent', foreground: 'accent' },
+  disabled: { fill: 'surface', foreground: 'textSecondary' },
+} as const
+
 type CreditBadgeProps = {
   creditAmount: number
-  /** Swaps fill and text, for use on an accent background. */
-  isInverted?: boolean
+  tone: keyof typeof TONE_COLORS
 }
 
-export function CreditBadge({ creditAmount, isInverted }: CreditBadgeProps) {
+export function CreditBadge({ creditAmount, tone }: CreditBadgeProps) {
   const colors = useColors()
-  const foreground = isInverted ? 'accent' : 'onAccent'
-  const backgroundColor = isInverted ? colors.onAccent : colors.accent
+  const { fill, foreground } = TONE_COLORS[tone]
   return (
-    <View style={[styles.badge, { backgroundColor }]}>
+    <View style={[styles.badge, { backgroundColor: colors[fill] }]}>
       <Zap size={12} color={colors[foreground]} fill={colors[foreground]} />
       <AppText
         variant="secondaryStrong"

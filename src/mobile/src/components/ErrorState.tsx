@@ -1,12 +1,18 @@
+import type { LucideIcon } from 'lucide-react-native'
 import CircleAlert from 'lucide-react-native/icons/circle-alert'
 import RotateCw from 'lucide-react-native/icons/rotate-cw'
+import Trash from 'lucide-react-native/icons/trash'
 import WifiOff from 'lucide-react-native/icons/wifi-off'
 import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { hasErrorCode } from '@/api/ApiError'
 import { useIsOnline } from '@/api/connectivity'
 import { getErrorCode, getErrorMessage } from '@/api/errorMessages'
 import { AppText } from './AppText'
 import { Button } from './Button'
-import { EmptyState } from './EmptyState'
+import { StateMessage } from './StateMessage'
+import { radius, spacing } from './theme'
+import { useColors } from './useColors'
 
 type ErrorStateProps = { error: unknown; onRetry: () => void }
 
@@ -16,16 +22,25 @@ export function ErrorState({ error, onRetry }: ErrorStateProps) {
   const isOnline = useIsOnline()
   if (!isOnline) {
     return (
-      <EmptyState
-        icon={WifiOff}
+      <StateMessage
+        picture={<ErrorIcon icon={WifiOff} />}
         title={t('needsInternet')}
         message={t('loadsWhenOnline')}
       />
     )
   }
+  if (hasErrorCode(error, 'not_found')) {
+    return (
+      <StateMessage
+        picture={<ErrorIcon icon={Trash} />}
+        title={t('notFound')}
+        message={getErrorMessage(error)}
+      />
+    )
+  }
   return (
-    <EmptyState
-      icon={CircleAlert}
+    <StateMessage
+      picture={<ErrorIcon icon={CircleAlert} />}
       title={t('loadFailed')}
       message={getErrorMessage(error)}
     >
@@ -39,6 +54,19 @@ export function ErrorState({ error, onRetry }: ErrorStateProps) {
       <AppText variant="label" color="textSecondary">
         {getErrorCode(error)}
       </AppText>
-    </EmptyState>
+    </StateMessage>
   )
 }
+
+function ErrorIcon({ icon: Icon }: { icon: LucideIcon }) {
+  const colors = useColors()
+  return (
+    <View style={[styles.icon, { backgroundColor: colors.surfaceVariant }]}>
+      <Icon size={32} color={colors.text} />
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  icon: { padding: spacing.xl, borderRadius: radius.pill },
+})

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react'
 import { useIsOnline } from '@/api/connectivity'
 import { ErrorState } from './ErrorState'
+import { LoadingLabel } from './LoadingLabel'
 
 type QueryFallbackProps = {
   query: { error: unknown; refetch: () => unknown }
@@ -13,5 +14,10 @@ export function QueryFallback({ query, skeleton }: QueryFallbackProps) {
   if (query.error || !isOnline) {
     return <ErrorState error={query.error} onRetry={query.refetch} />
   }
-  return skeleton
+  return (
+    <>
+      {skeleton}
+      <LoadingLabel />
+    </>
+  )
 }

@@ -61,7 +61,7 @@ export function SegmentedControl<Value>({
 
 const styles = StyleSheet.create({
   group: { flexDirection: 'row', borderRadius: radius.input },
-  target: { flex: 1, height: MIN_TOUCH_SIZE, padding: 3 },
+  target: { flexGrow: 1, flexShrink: 1, height: MIN_TOUCH_SIZE, padding: 3 },
   option: {
     flex: 1,
     alignItems: 'center',

@@ -86,7 +86,7 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_SIZE,
   },
   disabled: { opacity: 0.45 },
-  text: { flex: 1 },
+  text: { flex: 1, paddingVertical: 6 },
   track: { width: 46, height: 28, padding: 3, borderRadius: radius.pill },
   thumb: { width: 22, height: 22, borderRadius: radius.pill },
 })

@@ -4,17 +4,20 @@ import Info from 'lucide-react-native/icons/info'
 import { StyleSheet, View } from 'react-native'
 import { Snackbar } from 'react-native-paper'
 import { AppText } from './AppText'
-import { radius, spacing } from './theme'
+import { darkColors, radius, spacing } from './theme'
 import { hideToast, useToastStore } from './toast'
 import { useAnnouncement } from './useAnnouncement'
-import { useColors } from './useColors'
 
 const TONE_ICONS = { success: CircleCheck, error: CircleAlert, info: Info }
+const TONE_ICON_COLORS = {
+  success: darkColors.accent,
+  error: darkColors.error,
+  info: darkColors.text,
+}
 const TONE_DURATIONS_MS = { success: 3000, error: 6000, info: 4000 }
 const FOOTER_HEIGHT = 78
 
 export function ToastHost() {
-  const colors = useColors()
   const { sequenceNumber, message, tone, isVisible } = useToastStore()
   const Icon = TONE_ICONS[tone]
   useAnnouncement(isVisible ? message : null)
@@ -29,8 +32,8 @@ export function ToastHost() {
       style={styles.toast}
     >
       <View role="alert" style={styles.row}>
-        <Icon size={18} color={colors.background} />
-        <AppText variant="bodyMedium" color="background" style={styles.message}>
+        <Icon size={20} color={TONE_ICON_COLORS[tone]} />
+        <AppText variant="bodyMedium" color="onScrim" style={styles.message}>
           {message}
         </AppText>
       </View>
@@ -40,7 +43,12 @@ export function ToastHost() {
 
 const styles = StyleSheet.create({
   wrapper: { bottom: FOOTER_HEIGHT },
-  toast: { marginHorizontal: spacing.lg, borderRadius: radius.button },
+  toast: {
+    marginHorizontal: spacing.xxl,
+    borderRadius: radius.sheet,
+    // One fill for both themes, since media screens are dark in the light theme too.
+    backgroundColor: darkColors.outline,
+  },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   message: { flex: 1 },
 })

@@ -57,9 +57,10 @@ test('a deleted project leaves Home', async () => {
   await renderProject({})
 
   await userEvent.press(
-    await screen.findByRole('button', { name: 'Delete project' })
+    await screen.findByRole('button', { name: 'Project options' })
   )
   await userEvent.press(await screen.findByText('Delete project'))
+  await userEvent.press(await screen.findByLabelText('Delete project'))
 
   expect(await screen.findByText('Create your first ad')).toBeOnTheScreen()
 })

@@ -1,5 +1,5 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis'
 import Sparkles from 'lucide-react-native/icons/sparkles'
-import Trash from 'lucide-react-native/icons/trash'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
@@ -16,6 +16,7 @@ import { ReplaceDraftSheet } from '@/features/create/components/ReplaceDraftShee
 import { useRepeatProject } from '@/features/create/hooks/useRepeatProject'
 import { AdCard, AdCardsSkeleton } from '@/features/projects/components/AdCard'
 import { DeleteProjectSheet } from '@/features/projects/components/DeleteProjectSheet'
+import { ProjectMenuSheet } from '@/features/projects/components/ProjectMenuSheet'
 import { ProjectNotice } from '@/features/projects/components/ProjectNotice'
 import { useProject } from '@/features/projects/hooks/useProject'
 import { isProjectRunning } from '@/features/projects/utils/adStatus'
@@ -36,7 +37,7 @@ export function ProjectScreen({ route }: ScreenProps<'Project'>) {
 function ProjectDetails({ project }: { project: Project }) {
   const { t } = useTranslation('projects')
   const { repeatProject, isPending, sheetProps } = useRepeatProject(project)
-  const [isDeleting, setIsDeleting] = useState(false)
+  const [sheetName, setSheetName] = useState<'menu' | 'delete' | null>(null)
 
   return (
     <Screen
@@ -46,9 +47,9 @@ function ProjectDetails({ project }: { project: Project }) {
           title={project.product_name}
           trailing={
             <IconButton
-              icon={Trash}
-              label={t('deletion.action')}
-              onPress={() => setIsDeleting(true)}
+              icon={Ellipsis}
+              label={t('menu.open')}
+              onPress={() => setSheetName('menu')}
             />
           }
         />
@@ -71,10 +72,17 @@ function ProjectDetails({ project }: { project: Project }) {
       {project.ads.map((ad) => (
         <AdCard key={ad.id} ad={ad} retryCredits={project.retry_credits} />
       ))}
+      <ProjectMenuSheet
+        productName={project.product_name}
+        isVisible={sheetName === 'menu'}
+        onRepeat={repeatProject}
+        onDelete={() => setSheetName('delete')}
+        onClose={() => setSheetName(null)}
+      />
       <DeleteProjectSheet
         project={project}
-        isVisible={isDeleting}
-        onClose={() => setIsDeleting(false)}
+        isVisible={sheetName === 'delete'}
+        onClose={() => setSheetName(null)}
       />
       <ReplaceDraftSheet {...sheetProps} />
     </Screen>

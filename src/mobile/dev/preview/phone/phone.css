@@ -14,6 +14,10 @@
   outline: none;
 }
 
+.phone-app input {
+  text-overflow: ellipsis;
+}
+
 .phone-app textarea {
   field-sizing: content;
 }

@@ -82,6 +82,7 @@ export function CaptionCard({ ad }: { ad: Ad }) {
           creditAmount={prices.caption_credits}
           onPress={caption.generateText}
           isLoading={caption.isGenerating}
+          style={styles.generateButton}
         />
       </View>
     </Card>
@@ -106,4 +107,6 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
   },
   counter: { flexGrow: 1 },
+  // The longer offline label takes a second line instead of a second row.
+  generateButton: { maxWidth: 200 },
 })

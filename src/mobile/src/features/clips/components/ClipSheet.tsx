@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import type { Clip } from '@/api/generated/model'
 import { AppText } from '@/components/AppText'
 import { Button } from '@/components/Button'
@@ -8,7 +8,7 @@ import { StreamingPlayer } from '@/components/StreamingPlayer'
 import { spacing } from '@/components/theme'
 import { formatRelativeDate, formatSeconds } from '@/utils/formatTime'
 import { useUnsentLabels } from '../clipLabelStore'
-import { usePlayerHeight } from '../hooks/usePlayerHeight'
+import { usePlayerSize } from '../hooks/usePlayerSize'
 import { ClipLabelField } from './ClipLabelField'
 
 type ClipSheetProps = {
@@ -27,11 +27,7 @@ export function ClipSheet({
 }: ClipSheetProps) {
   const { t } = useTranslation(['clips', 'common'])
   const label = useUnsentLabels()[clip.id] ?? clip.label
-  const aspectRatio = clip.width / clip.height
-  const width = Math.min(
-    usePlayerHeight() * aspectRatio,
-    useWindowDimensions().width - 2 * spacing.lg
-  )
+  const playerSize = usePlayerSize(clip.width / clip.height)
   return (
     <Sheet
       isVisible={isVisible}
@@ -61,7 +57,7 @@ export function ClipSheet({
       <StreamingPlayer
         videoUrl={clip.preview_url ?? clip.original_url}
         posterUrl={clip.thumbnail_url}
-        style={[styles.player, { width, aspectRatio }]}
+        style={[styles.player, playerSize]}
       />
       <ClipLabelField clipId={clip.id} initialLabel={label} />
     </Sheet>

@@ -72,15 +72,15 @@ export function MediaTile({
             </AppText>
           </View>
         )}
-        <View style={styles.badges}>
-          {caption ? (
-            <Badge tone="scrim" label={caption} style={styles.badge} />
-          ) : null}
-          {duration ? (
-            <Badge tone="scrim" label={duration} style={styles.badge} />
-          ) : null}
-        </View>
+        {duration ? (
+          <Badge tone="scrim" label={duration} style={styles.badge} />
+        ) : null}
       </View>
+      {caption ? (
+        <AppText variant="secondary" numberOfLines={1} style={styles.caption}>
+          {caption}
+        </AppText>
+      ) : null}
     </Touchable>
   )
 }
@@ -104,13 +104,6 @@ const styles = StyleSheet.create({
     borderWidth: 1.5,
     borderRadius: radius.pill,
   },
-  badges: {
-    position: 'absolute',
-    left: 6,
-    right: 6,
-    bottom: 6,
-    alignItems: 'flex-start',
-    gap: 3,
-  },
-  badge: { maxWidth: '100%', minHeight: 22 },
+  badge: { position: 'absolute', left: 6, bottom: 6, minHeight: 22 },
+  caption: { marginVertical: spacing.xs, marginRight: spacing.xs },
 })

@@ -15,6 +15,10 @@ export const gridStyles = StyleSheet.create({
     paddingTop: spacing.md,
     paddingBottom: spacing.xs,
   },
-  cell: { width: '100%', aspectRatio: 0.78, padding: CELL_PADDING },
-  picture: { flex: 1, borderRadius: radius.input, overflow: 'hidden' },
+  cell: { width: '100%', padding: CELL_PADDING },
+  picture: {
+    aspectRatio: 0.77,
+    borderRadius: radius.input,
+    overflow: 'hidden',
+  },
 })

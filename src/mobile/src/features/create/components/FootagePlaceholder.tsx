@@ -52,7 +52,6 @@ function SavedClipsOffer({ productId }: { productId: string }) {
       </View>
       <Button
         label={t('footage.saved.action', { count: clips.length })}
-        variant="accent"
         onPress={() => addLibraryClips([...clips].reverse())}
       />
     </Card>

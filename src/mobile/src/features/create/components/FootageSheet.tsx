@@ -50,6 +50,7 @@ export function FootageSheet({ item, isVisible, onClose }: FootageSheetProps) {
         <TrimPlayer
           ref={playerRef}
           uri={uri}
+          aspectRatio={clip && clip.width / clip.height}
           inMs={trim?.inMs ?? 0}
           outMs={item.selection.outMs}
           isMuted={!keepsOriginalSound(item)}

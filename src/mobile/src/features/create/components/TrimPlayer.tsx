@@ -8,7 +8,7 @@ import { AppText } from '@/components/AppText'
 import { Spinner } from '@/components/Spinner'
 import { darkColors, radius, spacing } from '@/components/theme'
 import { Touchable } from '@/components/Touchable'
-import { usePlayerHeight } from '@/features/clips/hooks/usePlayerHeight'
+import { usePlayerSize } from '@/features/clips/hooks/usePlayerSize'
 import { useServices } from '@/services/ServicesContext'
 import type { VideoPlayerHandle } from '@/services/types'
 
@@ -21,6 +21,8 @@ export type TrimPlayerHandle = { showFrame: (positionMs: number) => void }
 type TrimPlayerProps = {
   /** A signed URL or a local URI. */
   uri: string
+  /** Unknown until the server has the clip. */
+  aspectRatio: number | undefined
   /** Playback loops from `inMs` to `outMs`, or to the end when that is null. */
   inMs: number
   outMs: number | null
@@ -31,6 +33,7 @@ type TrimPlayerProps = {
 
 export function TrimPlayer({
   uri,
+  aspectRatio,
   inMs,
   outMs,
   isMuted,
@@ -40,7 +43,7 @@ export function TrimPlayer({
   const { t } = useTranslation(['common', 'clips'])
   const { VideoPlayer } = useServices()
   const isOnline = useIsOnline()
-  const height = usePlayerHeight()
+  const size = usePlayerSize(aspectRatio)
   const { url, hasFailed, reportFailure, clearFailure } = useStableUrl(uri)
   const playerRef = useRef<VideoPlayerHandle>(null)
   const [isPaused, setIsPaused] = useState(false)
@@ -56,7 +59,7 @@ export function TrimPlayer({
 
   if (hasFailed) {
     return (
-      <Touchable onPress={clearFailure} style={[styles.frame, { height }]}>
+      <Touchable onPress={clearFailure} style={[styles.frame, size]}>
         <AppText color="onScrim" align="center" style={styles.message}>
           {isOnline ? t('clips:playbackFailed') : t('needsInternet')}
         </AppText>
@@ -67,7 +70,7 @@ export function TrimPlayer({
     <Touchable
       aria-label={isPaused ? t('play') : t('pause')}
       onPress={() => setIsPaused(!isPaused)}
-      style={[styles.frame, { height }]}
+      style={[styles.frame, size]}
     >
       <VideoPlayer
         ref={playerRef}
@@ -112,6 +115,7 @@ function isOutsideRange(
 
 const styles = StyleSheet.create({
   frame: {
+    alignSelf: 'center',
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.card,

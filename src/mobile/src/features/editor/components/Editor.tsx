@@ -3,6 +3,8 @@ import { StyleSheet, View } from 'react-native'
 import type { Ad } from '@/api/generated/model'
 import { Screen } from '@/components/Screen'
 import { ScreenHeader } from '@/components/ScreenHeader'
+import { spacing } from '@/components/theme'
+import { useIsShortWindow } from '@/components/useIsShortWindow'
 import { getDraft } from '../drafts/draftStore'
 import type { LineInput } from '../edits/lineEdits'
 import { useAdDraft } from '../hooks/useAdDraft'
@@ -41,6 +43,7 @@ export function Editor({ ad }: { ad: Ad }) {
   const takePlayback = useTakePlayback(draft.schedule)
   const runCommand = useToolbarCommands(draft, playback, setMode)
   const isKeyboardVisible = useIsKeyboardVisible()
+  const isShortWindow = useIsShortWindow()
   useMediaPrefetch(draft)
 
   // The timeline and a single take never play together.
@@ -74,22 +77,32 @@ export function Editor({ ad }: { ad: Ad }) {
         />
       }
     >
+      {!isKeyboardVisible && (
+        <View style={styles.notice}>
+          <EditorNotice
+            draft={draft}
+            playback={playback}
+            renderError={render.error}
+            onReplaceClip={(segmentId) =>
+              setMode({
+                tool: null,
+                clipRequest: { kind: 'replace', segmentId },
+              })
+            }
+          />
+        </View>
+      )}
       <EditorStage
         draft={draft}
         playback={playback}
         motionSegment={mode.tool?.name === 'motion' ? toolSegment : undefined}
-      >
-        <EditorNotice
-          draft={draft}
-          playback={playback}
-          renderError={render.error}
-          onReplaceClip={(segmentId) =>
-            setMode({ tool: null, clipRequest: { kind: 'replace', segmentId } })
-          }
-        />
-      </EditorStage>
+      />
       {!isKeyboardVisible && (
-        <TransportBar playback={playback} frameCount={frameCount}>
+        <TransportBar
+          playback={playback}
+          frameCount={frameCount}
+          isCompact={isShortWindow}
+        >
           <HistoryButtons ad={ad} />
         </TransportBar>
       )}
@@ -151,6 +164,7 @@ export function Editor({ ad }: { ad: Ad }) {
 }
 
 const styles = StyleSheet.create({
+  notice: { marginHorizontal: spacing.md, marginBottom: spacing.xs },
   // A sheet has the height of what it replaces, so that the preview holds still.
   toolArea: {
     height: TIMELINE_HEIGHT + VOICE_LINE_ROW_HEIGHT + TOOLBAR_HEIGHT,

@@ -1,6 +1,5 @@
-import { type PropsWithChildren, useState } from 'react'
+import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { spacing } from '@/components/theme'
 import { setSegmentSettings } from '../edits/segmentEdits'
 import type { AdDraft } from '../hooks/useAdDraft'
 import type { Playback } from '../hooks/usePlayback'
@@ -9,19 +8,18 @@ import { FocusMarker } from './preview/FocusMarker'
 import { Preview } from './preview/Preview'
 import { SafeAreaGuide } from './preview/SafeAreaGuide'
 
-type EditorStageProps = PropsWithChildren<{
+type EditorStageProps = {
   draft: AdDraft
   playback: Playback
   /** The segment whose focus point can be dragged. */
   motionSegment: ScheduledSegment | undefined
-}>
+}
 
-/** Fits the preview into the free height. `children` float over its lower edge. */
+/** Fits the preview into the free height. */
 export function EditorStage({
   draft,
   playback,
   motionSegment,
-  children,
 }: EditorStageProps) {
   const [height, setHeight] = useState(1)
   const motionClip =
@@ -55,17 +53,10 @@ export function EditorStage({
           )}
         </Preview>
       </View>
-      <View style={styles.notice}>{children}</View>
     </View>
   )
 }
 
 const styles = StyleSheet.create({
   stage: { flex: 1 },
-  notice: {
-    position: 'absolute',
-    left: spacing.md,
-    right: spacing.md,
-    bottom: 0,
-  },
 })

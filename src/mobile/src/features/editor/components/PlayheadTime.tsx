@@ -15,12 +15,18 @@ function formatPreciseTime(timeMs: number): string {
   return `${formatClockTime(timeMs)}.${Math.floor((timeMs % 1000) / TIME_STEP_MS)}`
 }
 
-type PlayheadTimeProps = { playback: Playback; frameCount: number }
+type PlayheadTimeProps = {
+  playback: Playback
+  frameCount: number
+  /** Puts the duration below the position. */
+  isStacked: boolean
+}
 
 /** Screen readers scrub the timeline through this label. */
 export function PlayheadTime({
   playback: { playhead, seek },
   frameCount,
+  isStacked,
 }: PlayheadTimeProps) {
   const { t } = useTranslation('editor')
   const durationMs = convertFramesToMs(frameCount)
@@ -43,19 +49,20 @@ export function PlayheadTime({
         { name: 'increment', run: () => seek(playhead.get() + FRAME_RATE / 2) },
         { name: 'decrement', run: () => seek(playhead.get() - FRAME_RATE / 2) },
       ])}
-      style={styles.time}
+      style={!isStacked && styles.time}
     >
       <AppText
         variant="secondary"
         color="textSecondary"
         isTabular
-        numberOfLines={1}
+        numberOfLines={isStacked ? 2 : 1}
         maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
       >
         <AppText variant="secondaryStrong" isTabular>
           {formatPreciseTime(timeMs)}
         </AppText>
-        {` / ${formatPreciseTime(durationMs)}`}
+        {isStacked ? '\n' : ' / '}
+        {formatPreciseTime(durationMs)}
       </AppText>
     </View>
   )

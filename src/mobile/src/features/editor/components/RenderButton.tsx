@@ -1,8 +1,7 @@
 import { useEffect, useRef } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet } from 'react-native'
 import { Button } from '@/components/Button'
-import { Spinner } from '@/components/Spinner'
 import { spacing } from '@/components/theme'
 import { showToast } from '@/components/toast'
 import { isAdRunning } from '@/features/projects/utils/adStatus'
@@ -41,33 +40,29 @@ export function RenderButton({ draft: { ad }, render }: RenderButtonProps) {
         isDisabled={!render.canRender}
         isLoading={render.isStarting}
         onPress={render.startRender}
-        style={styles.control}
+        style={styles.button}
       />
     )
   }
   const isRunning = isAdRunning(ad)
   return (
-    <View style={[styles.control, styles.row]}>
-      {isRunning && <Spinner color="primary" />}
-      <Button
-        label={
-          isRunning
-            ? t('render.progress', { percent: ad.progress_percent })
-            : t('common:next')
-        }
-        variant={isRunning ? 'secondary' : 'primary'}
-        size="small"
-        onPress={() =>
-          navigation.navigate('Finish', { adId: ad.id }, { pop: true })
-        }
-        style={styles.nextButton}
-      />
-    </View>
+    <Button
+      label={
+        isRunning
+          ? t('render.progress', { percent: ad.progress_percent })
+          : t('common:next')
+      }
+      variant={isRunning ? 'secondary' : 'primary'}
+      size="small"
+      onPress={() =>
+        navigation.navigate('Finish', { adId: ad.id }, { pop: true })
+      }
+      hasSpinner={isRunning}
+      style={styles.button}
+    />
   )
 }
 
 const styles = StyleSheet.create({
-  control: { marginRight: spacing.md },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  nextButton: { paddingHorizontal: spacing.xl },
+  button: { minWidth: 80, marginRight: spacing.md },
 })

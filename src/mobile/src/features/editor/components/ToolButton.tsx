@@ -34,7 +34,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
-    paddingHorizontal: 2,
+    paddingHorizontal: 3,
   },
   label: { fontFamily: fonts.medium },
 })

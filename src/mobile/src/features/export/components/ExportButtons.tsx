@@ -33,6 +33,9 @@ export function ExportButtons({ ad, isLocked }: { ad: Ad; isLocked: boolean }) {
       </View>
     )
   }
+  if (!isOnline && !isLocked) {
+    return <Button label={t('share')} onPress={shareVideo} requiresNetwork />
+  }
   return (
     <>
       {!isLocked && <PermissionBanner permission="photoLibrary" />}
@@ -43,7 +46,7 @@ export function ExportButtons({ ad, isLocked }: { ad: Ad; isLocked: boolean }) {
           variant="secondary"
           size={size}
           onPress={saveVideo}
-          isDisabled={isLocked || !isOnline || isDenied}
+          isDisabled={isLocked || isDenied}
           style={styles.saveButton}
         />
         <Button
@@ -51,7 +54,7 @@ export function ExportButtons({ ad, isLocked }: { ad: Ad; isLocked: boolean }) {
           icon={isLocked ? Lock : Share}
           size={size}
           onPress={shareVideo}
-          isDisabled={isLocked || !isOnline}
+          isDisabled={isLocked}
           style={styles.shareButton}
         />
       </View>
@@ -63,5 +66,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.sm },
   progress: { flex: 1, justifyContent: 'center', marginRight: spacing.sm },
   saveButton: { flexGrow: 1 },
-  shareButton: { flexGrow: 6 },
+  shareButton: { flexGrow: 6, flexShrink: 0 },
 })

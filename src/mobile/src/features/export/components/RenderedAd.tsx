@@ -6,6 +6,7 @@ import { OfflineBanner } from '@/components/OfflineBanner'
 import { Screen } from '@/components/Screen'
 import { ScreenHeader } from '@/components/ScreenHeader'
 import { StreamingPlayer } from '@/components/StreamingPlayer'
+import { useIsShortWindow } from '@/components/useIsShortWindow'
 import { CaptionCard } from '@/features/captions/components/CaptionCard'
 import { useAdDraft } from '@/features/editor/hooks/useAdDraft'
 import { useAdRender } from '@/features/editor/hooks/useAdRender'
@@ -20,13 +21,14 @@ export function RenderedAd({ ad, videoUrl }: { ad: Ad; videoUrl: string }) {
   const { t } = useTranslation(['finish', 'common'])
   const navigation = useAppNavigation()
   const render = useAdRender(useAdDraft(ad))
+  const isShortWindow = useIsShortWindow()
   const isLocked =
     !ad.script_approved || isAdRunning(ad) || render.hasUnrenderedEdits
 
   return (
     <Screen
-      hasFooterDivider={false}
-      contentStyle={styles.content}
+      hasFooterDivider={isShortWindow}
+      contentStyle={!isShortWindow && styles.content}
       header={
         <ScreenHeader
           title={t(isLocked ? 'titleLocked' : 'titleReady')}
@@ -44,12 +46,12 @@ export function RenderedAd({ ad, videoUrl }: { ad: Ad; videoUrl: string }) {
       }
       footer={
         <>
-          <OfflineBanner message={t('common:needsInternet')} />
           <ExportButtons ad={ad} isLocked={isLocked} />
           {isLocked && <UnlockAction ad={ad} render={render} />}
         </>
       }
     >
+      <OfflineBanner message={t('offline')} />
       <View style={styles.playerArea}>
         <StreamingPlayer
           videoUrl={videoUrl}
@@ -66,6 +68,6 @@ export function RenderedAd({ ad, videoUrl }: { ad: Ad; videoUrl: string }) {
 const styles = StyleSheet.create({
   content: { paddingBottom: 0 },
   // The player takes the height that the other parts leave.
-  playerArea: { flexGrow: 1, minHeight: 280, alignItems: 'center' },
+  playerArea: { flexGrow: 1, minHeight: 240, alignItems: 'center' },
   player: { position: 'absolute', height: '100%', aspectRatio: 9 / 16 },
 })

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import type { Ad } from '@/api/generated/model'
 import { AppText } from '@/components/AppText'
+import { Banner } from '@/components/Banner'
 import { Button } from '@/components/Button'
 import { ErrorBanner } from '@/components/ErrorBanner'
 import { ChargeButton } from '@/features/credits/components/ChargeButton'
@@ -22,15 +23,17 @@ export function UnlockAction({ ad, render }: UnlockActionProps) {
   if (render.hasUnrenderedEdits) {
     return (
       <>
-        <AppText
-          variant="secondary"
-          color={ad.error_code ? 'error' : 'textSecondary'}
-          align="center"
-        >
-          {ad.error_code
-            ? t('projects:rerenderFailed', { errorCode: ad.error_code })
-            : t('outdated')}
-        </AppText>
+        {ad.error_code ? (
+          <Banner
+            tone="error"
+            message={t('projects:rerenderFailed')}
+            errorCode={ad.error_code}
+          />
+        ) : (
+          <AppText variant="secondary" color="textSecondary" align="center">
+            {t('outdated')}
+          </AppText>
+        )}
         <ErrorBanner error={render.error} />
         <RenderAction ad={ad} render={render} />
       </>

@@ -64,6 +64,7 @@ function AdThumbnail({ ad }: { ad: AdSummary }) {
     <Touchable
       aria-label={t('watch')}
       onPress={() => navigation.navigate('Finish', { adId: ad.id })}
+      style={styles.watchButton}
     >
       <RemoteImage url={ad.thumbnail_url} style={styles.thumbnail}>
         <View style={[styles.playIcon, { backgroundColor: colors.backdrop }]}>
@@ -89,11 +90,12 @@ const styles = StyleSheet.create({
   },
   thumbnail: {
     width: 62,
-    height: 110,
+    minHeight: 110,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.thumbnail,
   },
+  watchButton: { flexDirection: 'row' },
   playIcon: { padding: spacing.sm, borderRadius: radius.pill },
   body: {
     flex: 1,

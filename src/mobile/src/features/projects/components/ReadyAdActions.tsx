@@ -17,9 +17,14 @@ export function ReadyAdActions({ ad }: { ad: AdSummary }) {
   return (
     <FadeIn style={styles.container}>
       {ad.error_code ? (
-        <AppText variant="secondary" color="error">
-          {t('rerenderFailed', { errorCode: ad.error_code })}
-        </AppText>
+        <View>
+          <AppText variant="secondary" color="error">
+            {t('rerenderFailed')}
+          </AppText>
+          <AppText variant="label" color="textSecondary">
+            {ad.error_code}
+          </AppText>
+        </View>
       ) : null}
       {ad.exported_at ? (
         <AppText variant="secondary" color="textSecondary">
@@ -27,25 +32,30 @@ export function ReadyAdActions({ ad }: { ad: AdSummary }) {
         </AppText>
       ) : null}
       <View style={styles.row}>
-        <ReadyAdBadge ad={ad} />
+        <View style={styles.badge}>
+          <ReadyAdBadge ad={ad} />
+        </View>
         <View style={styles.buttons}>
           <Button
             label={t('common:edit')}
             variant="secondary"
             size="small"
             onPress={() => navigation.navigate('Editor', params)}
+            style={styles.editButton}
           />
           {ad.script_approved ? (
             <Button
               label={t('share')}
               size="small"
               onPress={() => navigation.navigate('Finish', params)}
+              style={styles.mainButton}
             />
           ) : (
             <Button
               label={t('reviewScript')}
               size="small"
               onPress={() => navigation.navigate('ScriptReview', params)}
+              style={styles.mainButton}
             />
           )}
         </View>
@@ -74,5 +84,9 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: 6,
   },
-  buttons: { flexDirection: 'row', flexShrink: 1, gap: 6 },
+  // The badge takes the spare width, so the buttons grow only once they wrap.
+  badge: { flexGrow: 100, flexDirection: 'row' },
+  buttons: { flexDirection: 'row', flexGrow: 1, flexShrink: 1, gap: 6 },
+  editButton: { flexGrow: 1, flexShrink: 0 },
+  mainButton: { flexGrow: 1 },
 })

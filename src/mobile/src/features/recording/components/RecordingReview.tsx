@@ -9,7 +9,7 @@ import { Button } from '@/components/Button'
 import { ConfirmSheet } from '@/components/ConfirmSheet'
 import { Screen } from '@/components/Screen'
 import { ScreenHeader } from '@/components/ScreenHeader'
-import { spacing } from '@/components/theme'
+import { radius, spacing } from '@/components/theme'
 import { useHardwareBack } from '@/components/useHardwareBack'
 import type { Recording } from '@/features/uploads/clipUploads'
 import { useServices } from '@/services/ServicesContext'
@@ -36,6 +36,7 @@ export function RecordingReview({
   return (
     <Screen
       isScrollable={false}
+      hasFooterDivider={false}
       header={
         <ScreenHeader
           title={label || t('reviewTitle')}
@@ -66,13 +67,15 @@ export function RecordingReview({
         </View>
       }
     >
-      <VideoPlayer
-        uri={files.getUri(recording.file.path)}
-        isPaused={isConfirming}
-        isLooping
-        resizeMode="contain"
-        style={styles.fill}
-      />
+      <View style={styles.player}>
+        <VideoPlayer
+          uri={files.getUri(recording.file.path)}
+          isPaused={isConfirming}
+          isLooping
+          resizeMode="contain"
+          style={styles.fill}
+        />
+      </View>
       <ConfirmSheet
         isVisible={isConfirming}
         title={t('discard.title')}
@@ -87,6 +90,14 @@ export function RecordingReview({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  player: {
+    flex: 1,
+    alignSelf: 'center',
+    aspectRatio: 9 / 16,
+    maxWidth: '100%',
+    borderRadius: radius.card,
+    overflow: 'hidden',
+  },
   duration: { marginRight: spacing.md },
   actions: { flexDirection: 'row', gap: spacing.sm },
 })

@@ -42,6 +42,7 @@ export function ScriptSummary({
         <Button
           label={t('review.watch')}
           icon={Play}
+          isIconFilled
           variant="secondary"
           size="small"
           onPress={onWatch}

@@ -1,0 +1,21 @@
+import { useWindowDimensions } from 'react-native'
+import { spacing } from '@/components/theme'
+
+// A clip sheet's other content needs this much of the window's height.
+const RESERVED_HEIGHT = 440
+const MIN_HEIGHT = 190
+
+/** Fits a player into a clip sheet. Without `aspectRatio`, it fills the free space. */
+export function usePlayerSize(aspectRatio: number | undefined): {
+  width: number
+  height: number
+} {
+  const window = useWindowDimensions()
+  const maxWidth = window.width - 2 * spacing.lg
+  const maxHeight = Math.max(MIN_HEIGHT, window.height - RESERVED_HEIGHT)
+  if (aspectRatio === undefined) {
+    return { width: maxWidth, height: maxHeight }
+  }
+  const width = Math.min(maxWidth, maxHeight * aspectRatio)
+  return { width, height: width / aspectRatio }
+}

@@ -1,9 +1,11 @@
-import type { AxiosError } from 'axios'
+import { type AxiosError, isCancel } from 'axios'
 import { z } from 'zod'
 
 export const NETWORK_ERROR_CODE = 'network_unavailable'
 
 const GATEWAY_STATUSES = [502, 503, 504]
+// After a 401, queued work resumes when the same account signs in again.
+const RETRYABLE_STATUSES = [401, 429]
 
 const errorBodySchema = z.looseObject({ code: z.string(), message: z.string() })
 
@@ -49,11 +51,20 @@ export function hasErrorCode(error: unknown, code: string): error is ApiError {
   return error instanceof ApiError && error.code === code
 }
 
-/** Whether the same request may succeed later without a change by the user. */
+/** Whether the request failed in transit or with a server fault. */
 export function isTransientError(error: unknown): boolean {
   return (
     error instanceof ApiError &&
     (error.code === NETWORK_ERROR_CODE || error.status >= 500)
+  )
+}
+
+/** Whether `error` leaves the outcome of the request undecided, unlike a refusal. */
+export function isRetryableError(error: unknown): boolean {
+  return (
+    isTransientError(error) ||
+    (error instanceof ApiError && RETRYABLE_STATUSES.includes(error.status)) ||
+    isCancel(error)
   )
 }
 

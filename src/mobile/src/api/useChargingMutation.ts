@@ -2,13 +2,13 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query'
 import type { AxiosRequestConfig } from 'axios'
 import { useState } from 'react'
 import { v4 as createUuid } from 'uuid'
-import { isTransientError } from './ApiError'
+import { isRetryableError } from './ApiError'
 import { invalidateUrls, shouldRetryRequest } from './queryClient'
 import { buildIdempotentOptions } from './sendRequest'
 
 /**
  * Runs a request that charges credits. Its idempotency key changes only after
- * a definite answer, so a repeat after a lost response cannot charge again.
+ * a success or a refusal, so a repeat after a lost response cannot charge again.
  */
 export function useChargingMutation<Result>(
   sendCharge: (options: AxiosRequestConfig) => Promise<Result>,
@@ -20,7 +20,7 @@ export function useChargingMutation<Result>(
     retry: shouldRetryRequest,
     onSuccess,
     onSettled: (_result, error) => {
-      if (!isTransientError(error)) {
+      if (!isRetryableError(error)) {
         setIdempotencyKey(createUuid())
       }
       void invalidateUrls('/account')

@@ -1,13 +1,10 @@
-import { isCancel } from 'axios'
 import { useEffect, useEffectEvent } from 'react'
-import { ApiError, isTransientError } from '@/api/ApiError'
+import { isRetryableError } from '@/api/ApiError'
 import { useIsOnline } from '@/api/connectivity'
 import { getErrorCode } from '@/api/errorMessages'
 
 const FIRST_RETRY_DELAY_MS = 1000
 const MAX_RETRY_DELAY_MS = 30_000
-// After a 401, the work resumes when the same account signs in again.
-const RETRYABLE_STATUSES = [401, 429]
 
 type BackgroundTask<Item> = {
   /** The next item of a queue, or undefined when there is no work. */
@@ -20,14 +17,6 @@ type BackgroundTask<Item> = {
   onFailure: (item: Item, errorCode: string) => void
   delayMs?: number
   requiresNetwork?: boolean
-}
-
-function isRetryable(error: unknown): boolean {
-  return (
-    isTransientError(error) ||
-    (error instanceof ApiError && RETRYABLE_STATUSES.includes(error.status)) ||
-    isCancel(error)
-  )
 }
 
 /** Works through a queue one attempt at a time, with exponential backoff. */
@@ -50,7 +39,7 @@ export function useBackgroundTask<Item>({
     try {
       await processItem(item, signal)
     } catch (error) {
-      if (signal.aborted || isRetryable(error)) {
+      if (signal.aborted || isRetryableError(error)) {
         throw error
       }
       onFailure(item, getErrorCode(error))

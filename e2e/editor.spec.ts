@@ -50,7 +50,7 @@ test.beforeEach(async ({ page, workspace: { seller, ad } }) => {
   await getButton(getAdCard(page), 'Edit').click()
 })
 
-async function moveToCenter(page: Page, locator: Locator) {
+async function hoverCenter(locator: Locator) {
   await locator.hover()
   const box = (await locator.boundingBox())!
   return { x: box.x + box.width / 2, y: box.y + box.height / 2 }
@@ -58,16 +58,15 @@ async function moveToCenter(page: Page, locator: Locator) {
 
 async function dragEndHandle(page: Page, distance: number) {
   await getButton(page, /^Shot 1,/).click()
-  const { x, y } = await moveToCenter(
-    page,
+  const { x, y } = await hoverCenter(
     page.getByRole('slider', { name: 'Trim end' })
   )
   await page.mouse.down()
   await page.mouse.move(x + distance, y, { steps: 6 })
 }
 
-async function pickUpFirstShot(page: Page) {
-  const position = await moveToCenter(page, getButton(page, /^Shot 1,/))
+async function longPressFirstShot(page: Page) {
+  const position = await hoverCenter(getButton(page, /^Shot 1,/))
   await page.mouse.down()
   await page.getByText('Drag to reorder').waitFor()
   return position
@@ -131,7 +130,7 @@ test('a long press and a drag reorder the shots', async ({
   page,
   workspace: { seller, ad },
 }) => {
-  const { x, y } = await pickUpFirstShot(page)
+  const { x, y } = await longPressFirstShot(page)
 
   await page.mouse.move(x + TILE_STEP, y, { steps: 6 })
   await page.mouse.up()
@@ -143,7 +142,7 @@ test('a long press and a drag reorder the shots', async ({
 
 test('a pinch widens the shots', async ({ page }) => {
   const shot = getButton(page, /^Shot 1,/)
-  const { y } = await moveToCenter(page, shot)
+  const { y } = await hoverCenter(shot)
   const initialWidth = (await shot.boundingBox())!.width
   const session = await page.context().newCDPSession(page)
 

@@ -2,7 +2,7 @@ import { resolve } from 'node:path'
 import type { Page } from '@playwright/test'
 import { SAMPLE_DIRECTORY } from './support/environment'
 import { expect, test } from './support/fixtures'
-import { getButton, signIn } from './support/navigation'
+import { getButton, openFootageStep } from './support/navigation'
 import type { Seller } from './support/seller'
 
 async function recordPastMinimumLength(page: Page): Promise<void> {
@@ -21,15 +21,10 @@ test.beforeEach(async ({ page, panel, seller }) => {
     .getByLabel('Camera input')
     .setInputFiles(resolve(SAMPLE_DIRECTORY, 'mug-orbit.mp4'))
   await panel.getByText('mug-orbit.mp4').waitFor()
-  await signIn(page, seller)
-  await getButton(page, 'Create an ad').click()
-  await page
-    .getByRole('textbox', { name: 'Name', exact: true })
-    .fill('Morning Mug')
-  await getButton(page, 'Next').click()
+  await openFootageStep(page, seller)
 })
 
-test('a kept take reaches the server with its shot label', async ({
+test('a kept recording reaches the server with its shot label', async ({
   page,
   seller,
 }) => {
@@ -43,7 +38,7 @@ test('a kept take reaches the server with its shot label', async ({
     .toMatchObject([{ source: 'recorded', label: 'Whole product' }])
 })
 
-test('leaving the app mid-take keeps what was filmed', async ({
+test('leaving the app during a recording keeps what was filmed', async ({
   page,
   panel,
   seller,

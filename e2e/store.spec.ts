@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test'
 import { expect, test } from './support/fixtures'
-import { getButton, signIn } from './support/navigation'
+import { getButton, openOptionsStep, signIn } from './support/navigation'
 import { RENDER_TIMEOUT_MS } from './support/seller'
 
 const PACK_LABEL = 'Buy 100 credits for $4.99'
@@ -17,14 +17,7 @@ test('after buying a pack, five ads of 30 s cost 70 and have differing hooks', a
   for (const name of ['wide', 'orbit', 'close-up']) {
     await seller.createClip(product, `mug-${name}.mp4`)
   }
-  await signIn(page, seller)
-  await getButton(page, 'Create an ad').click()
-  await getButton(page, new RegExp(`^${product.name}`))
-    .first()
-    .click()
-  await getButton(page, 'Next').click()
-  await getButton(page, /^Use th/).click()
-  await getButton(page, 'Next').click()
+  await openOptionsStep(page, seller)
   await page.getByRole('radio', { name: '5', exact: true }).click()
   await page.getByRole('radio', { name: '30 s' }).click()
 

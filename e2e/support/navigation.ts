@@ -8,6 +8,10 @@ export function getButton(
   return scope.getByRole('button', { name, exact: true })
 }
 
+export function getTextbox(page: Page, name: string): Locator {
+  return page.getByRole('textbox', { name, exact: true })
+}
+
 export function getAdCard(page: Page, adNumber = 1): Locator {
   return page.getByRole('group', { name: `Ad ${adNumber}` })
 }
@@ -28,4 +32,30 @@ export async function openProject(
   productName = SAMPLE_PRODUCT.name
 ): Promise<void> {
   await getButton(page, new RegExp(`${productName} \\d ads? ·`)).click()
+}
+
+/** Signs in and opens step 2 for a new product. */
+export async function openFootageStep(
+  page: Page,
+  seller: Seller
+): Promise<void> {
+  await signIn(page, seller)
+  await getButton(page, 'Create an ad').click()
+  await getTextbox(page, 'Name').fill('Linen Apron')
+  await getButton(page, 'Next').click()
+}
+
+/** Signs in and opens step 3 with the saved sample product and its clips. */
+export async function openOptionsStep(
+  page: Page,
+  seller: Seller
+): Promise<void> {
+  await signIn(page, seller)
+  await getButton(page, 'Create an ad').click()
+  await getButton(page, new RegExp(`^${SAMPLE_PRODUCT.name}`))
+    .first()
+    .click()
+  await getButton(page, 'Next').click()
+  await getButton(page, /^Use th/).click()
+  await getButton(page, 'Next').click()
 }

@@ -11,7 +11,7 @@ import {
 import { Touchable } from '@/components/Touchable'
 import { useAnimatedNumber } from '@/components/useAnimatedNumber'
 import { useColors } from '@/components/useColors'
-import { useAccount } from '@/features/auth/useAccount'
+import { useAccount } from '@/features/auth/hooks/useAccount'
 import { useAppNavigation } from '@/navigation/useAppNavigation'
 
 export function BalanceButton() {

@@ -1,7 +1,7 @@
 import Zap from 'lucide-react-native/icons/zap'
 import { useTranslation } from 'react-i18next'
 import { Button, type ButtonProps } from '@/components/Button'
-import { useAccount } from '@/features/auth/useAccount'
+import { useAccount } from '@/features/auth/hooks/useAccount'
 import { useAppNavigation } from '@/navigation/useAppNavigation'
 
 /** A priced action. When the balance does not cover it, it opens the Store. */

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query'
 import { useTranslation } from 'react-i18next'
 import { showToast } from '@/components/toast'
-import { useAccount } from '@/features/auth/useAccount'
+import { useAccount } from '@/features/auth/hooks/useAccount'
 import { useServices } from '@/services/ServicesContext'
 import { useDeliveryStore } from '../deliveryStore'
 

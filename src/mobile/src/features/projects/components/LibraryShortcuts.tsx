@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native'
 import { Card } from '@/components/Card'
 import { ListRow } from '@/components/ListRow'
 import { spacing } from '@/components/theme'
-import { useAccount } from '@/features/auth/useAccount'
+import { useAccount } from '@/features/auth/hooks/useAccount'
 import { useAppNavigation } from '@/navigation/useAppNavigation'
 
 export function LibraryShortcuts() {

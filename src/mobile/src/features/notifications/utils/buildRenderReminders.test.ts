@@ -1,5 +1,4 @@
 import type { Project } from '@/api/generated/model'
-
 import { buildRenderReminders } from './buildRenderReminders'
 
 const PROJECT = {

@@ -1,13 +1,11 @@
 import { act, screen, waitFor } from '@testing-library/react-native'
-
 import { navigationRef } from '@/navigation/navigationRef'
-
-import { addProject, addReadyAd } from '../../../dev/testing/factories'
+import { addProject, addReadyAd } from '../../../../dev/testing/factories'
 import {
   createTestContext,
   renderApp,
   type TestContext,
-} from '../../../dev/testing/renderApp'
+} from '../../../../dev/testing/renderApp'
 
 async function renderHome(context: TestContext) {
   await renderApp(context)

@@ -1,5 +1,4 @@
 import { useQuery } from '@tanstack/react-query'
-
 import { updateAccount } from '@/api/generated/endpoints'
 import { useServices } from '@/services/ServicesContext'
 

@@ -1,11 +1,9 @@
 import { useEffect } from 'react'
-
 import { usePermission } from '@/features/permissions/usePermission'
 import { useRunningProjects } from '@/features/projects/hooks/useProjects'
-
-import { useNotificationTaps } from './useNotificationTaps'
-import { usePushRegistration } from './usePushRegistration'
-import { useRenderReminders } from './useRenderReminders'
+import { useNotificationTaps } from '../hooks/useNotificationTaps'
+import { usePushRegistration } from '../hooks/usePushRegistration'
+import { useRenderReminders } from '../hooks/useRenderReminders'
 
 /** Mount it inside the navigation container while an account is signed in. */
 export function NotificationHandler() {

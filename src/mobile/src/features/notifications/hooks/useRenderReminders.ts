@@ -1,9 +1,7 @@
 import { useEffect, useEffectEvent } from 'react'
-
 import type { Project } from '@/api/generated/model'
 import { useServices } from '@/services/ServicesContext'
-
-import { buildRenderReminders } from './buildRenderReminders'
+import { buildRenderReminders } from '../utils/buildRenderReminders'
 
 /** Schedules reminders for `projects` on leaving the app, and cancels them on return. */
 export function useRenderReminders(projects: Project[]): void {

@@ -1,8 +1,6 @@
 import { useEffect } from 'react'
-
 import { useServices } from '@/services/ServicesContext'
-
-import { openNotificationTarget } from './openNotificationTarget'
+import { openNotificationTarget } from '../utils/openNotificationTarget'
 
 export function useNotificationTaps(): void {
   const { push } = useServices()

@@ -3,7 +3,7 @@ import { useEffect } from 'react'
 import { watchConnectivity } from '@/api/connectivity'
 import { type ApiSettings, configureHttpClient } from '@/api/httpClient'
 import type { Services } from '@/services/types'
-import { restoreSession, suspendSession } from './session'
+import { restoreSession, suspendSession } from '../session'
 
 /** Connects the API client to the device and restores the stored session. */
 export function useAppStartup(

@@ -5,6 +5,7 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { type GestureResponderEvent, StyleSheet, View } from 'react-native'
 import { formatClockTime } from '@/utils/formatTime'
+import { buildAccessibilityActions } from './accessibilityActions'
 import { AppText } from './AppText'
 import { MIN_TOUCH_SIZE, radius, spacing } from './theme'
 import { useColors } from './useColors'
@@ -58,14 +59,16 @@ export function PlaybackBar({
         aria-valuemax={Math.round(durationMs)}
         aria-valuenow={Math.round(positionMs)}
         aria-valuetext={formatClockTime(positionMs)}
-        accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
-        onAccessibilityAction={({ nativeEvent }) =>
-          seekWithinVideo(
-            positionMs +
-              (nativeEvent.actionName === 'increment' ? 1 : -1) *
-                ACCESSIBILITY_STEP_MS
-          )
-        }
+        {...buildAccessibilityActions([
+          {
+            name: 'increment',
+            onAction: () => seekWithinVideo(positionMs + ACCESSIBILITY_STEP_MS),
+          },
+          {
+            name: 'decrement',
+            onAction: () => seekWithinVideo(positionMs - ACCESSIBILITY_STEP_MS),
+          },
+        ])}
         onLayout={({ nativeEvent }) => setTrackWidth(nativeEvent.layout.width)}
         onStartShouldSetResponder={() => true}
         onResponderGrant={seekToTouch}

@@ -21,8 +21,8 @@ import {
   findViolatedLimit,
   getDisplayLimits,
 } from '@/features/create/utils/clipLimits'
-import { PermissionBanner } from '@/features/permissions/PermissionBanner'
-import { usePermission } from '@/features/permissions/usePermission'
+import { PermissionBanner } from '@/features/permissions/components/PermissionBanner'
+import { usePermission } from '@/features/permissions/hooks/usePermission'
 import { queueImportedClip } from '@/features/uploads/clipUploads'
 import { AssetThumbnail } from '@/features/uploads/components/AssetThumbnail'
 import type { ScreenProps } from '@/navigation/types'

@@ -1,21 +1,21 @@
 import { useEffect } from 'react'
-
 import { Screen } from '@/components/Screen'
 import { ScreenHeader } from '@/components/ScreenHeader'
-import { PermissionBanner } from '@/features/permissions/PermissionBanner'
-import { usePermission } from '@/features/permissions/usePermission'
+import { PermissionBanner } from '@/features/permissions/components/PermissionBanner'
+import { usePermission } from '@/features/permissions/hooks/usePermission'
 import { CameraUnavailable } from '@/features/recording/components/CameraUnavailable'
 import { ClipRecorder } from '@/features/recording/components/ClipRecorder'
 import type { ScreenProps } from '@/navigation/types'
 
 export function RecordScreen({ navigation }: ScreenProps<'Record'>) {
-  const { status, isGranted, isDenied, request } = usePermission('recording')
+  const { status, isGranted, isDenied, requestAccess } =
+    usePermission('recording')
 
   useEffect(() => {
     if (status === 'undetermined') {
-      void request()
+      void requestAccess()
     }
-  }, [request, status])
+  }, [requestAccess, status])
 
   if (isDenied) {
     return (

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { Banner } from '@/components/Banner'
 import { spacing } from '@/components/theme'
-import { usePermission } from '@/features/permissions/usePermission'
+import { usePermission } from '@/features/permissions/hooks/usePermission'
 import { useServices } from '@/services/ServicesContext'
 
 /** Renders nothing unless the app may read only a part of the photo library. */

@@ -1,6 +1,6 @@
 import { updateClip } from '@/api/generated/endpoints'
+import { useBackgroundTask } from '@/api/useBackgroundTask'
 import { showToast } from '@/components/toast'
-import { useBackgroundTask } from '@/features/uploads/hooks/useBackgroundTask'
 import { useUploads } from '@/features/uploads/uploadStore'
 import { i18n } from '@/i18n'
 import { cacheClip, updateListedClips } from '../clipCache'

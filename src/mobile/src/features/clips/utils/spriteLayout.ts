@@ -19,9 +19,10 @@ export function computeSpriteLayout(
   centerX = 0.5
 ): Size & { left: number; top: number } {
   const frameCount = clip.filmstrip_frame_count
-  const frameIndex = Math.min(
-    frameCount - 1,
-    Math.max(0, Math.floor((timeMs / clip.duration_ms) * frameCount))
+  const frameIndex = clamp(
+    Math.floor((timeMs / clip.duration_ms) * frameCount),
+    0,
+    frameCount - 1
   )
   const scale = Math.max(
     viewport.width / clip.width,

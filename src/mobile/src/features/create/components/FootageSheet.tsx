@@ -31,7 +31,7 @@ export function FootageSheet({ item, isVisible, onClose }: FootageSheetProps) {
     ? files.getUri(upload.file.path)
     : (clip?.preview_url ?? clip?.original_url)
 
-  function followDrag(newDrag: TrimDrag | null): void {
+  function handleDrag(newDrag: TrimDrag | null): void {
     setDrag(newDrag)
     if (newDrag) {
       playerRef.current?.showFrame(newDrag.range[newDrag.edge])
@@ -61,7 +61,7 @@ export function FootageSheet({ item, isVisible, onClose }: FootageSheetProps) {
         item={item}
         width={barWidth}
         playheadMs={playheadMs}
-        onDrag={followDrag}
+        onDrag={handleDrag}
       />
       <ClipLabelField
         clipId={item.selection.clipId}

@@ -11,8 +11,8 @@ import { ConfirmSheet } from '@/components/ConfirmSheet'
 import { spacing } from '@/components/theme'
 import { Touchable } from '@/components/Touchable'
 import { useColors } from '@/components/useColors'
-import { PermissionBanner } from '@/features/permissions/PermissionBanner'
-import { usePermission } from '@/features/permissions/usePermission'
+import { PermissionBanner } from '@/features/permissions/components/PermissionBanner'
+import { usePermission } from '@/features/permissions/hooks/usePermission'
 import { useAppNavigation } from '@/navigation/useAppNavigation'
 import { confirmOwnership } from '../draftActions'
 import { useDraftStore } from '../draftStore'
@@ -31,13 +31,13 @@ export function FootageSources() {
   const [isReminderVisible, setIsReminderVisible] = useState(false)
 
   async function openRecord(): Promise<void> {
-    if (await recordingPermission.request()) {
+    if (await recordingPermission.requestAccess()) {
       navigation.navigate('Record')
     }
   }
 
   async function openImport(): Promise<void> {
-    if (await libraryPermission.request()) {
+    if (await libraryPermission.requestAccess()) {
       navigation.navigate('ImportClips')
     }
   }

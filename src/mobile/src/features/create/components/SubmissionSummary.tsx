@@ -10,7 +10,7 @@ import { computeAdCredits } from '../utils/estimate'
 import type { FootageItem } from '../utils/footage'
 import { FootageThumbnail } from './FootageThumbnail'
 
-const WINDOW_HEIGHT_SHARE = 0.25
+const WINDOW_HEIGHT_RATIO = 0.25
 
 type SubmissionSummaryProps = { footage: FootageItem[]; isClonedVoice: boolean }
 
@@ -21,7 +21,7 @@ export function SubmissionSummary({
 }: SubmissionSummaryProps) {
   const { t } = useTranslation('create')
   const { prices } = useConfig()
-  const fanHeight = useWindowDimensions().height * WINDOW_HEIGHT_SHARE
+  const fanHeight = useWindowDimensions().height * WINDOW_HEIGHT_RATIO
   const productName = useDraft((draft) => draft.productValues.name)
   const { variantCount: count, targetLengthSec: seconds } = useDraftOptions()
   const credits = count * computeAdCredits(prices, seconds, isClonedVoice)

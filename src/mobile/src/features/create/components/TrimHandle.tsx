@@ -6,6 +6,7 @@ import Animated, {
   useSharedValue,
 } from 'react-native-reanimated'
 import { scheduleOnRN } from 'react-native-worklets'
+import { buildAccessibilityActions } from '@/components/accessibilityActions'
 import { MIN_TOUCH_SIZE, radius } from '@/components/theme'
 import { useColors } from '@/components/useColors'
 import { formatSeconds } from '@/utils/formatTime'
@@ -27,7 +28,7 @@ type TrimHandleProps = {
   label: string
   trim: TrimRange & TrimBounds
   /** The range on screen, which leads `trim` during a drag. */
-  shownRange: SharedValue<TrimRange>
+  displayedRange: SharedValue<TrimRange>
   pixelsPerMs: number
   onDrag: (range: TrimRange, edge: TrimEdge) => void
   onChange: (range: TrimRange) => void
@@ -37,7 +38,7 @@ export function TrimHandle({
   edge,
   label,
   trim,
-  shownRange,
+  displayedRange,
   pixelsPerMs,
   onDrag,
   onChange,
@@ -53,25 +54,29 @@ export function TrimHandle({
     failOffsetY: [-12, 12],
     onActivate: () => {
       'worklet'
-      dragStartMs.set(shownRange.get()[edge])
+      dragStartMs.set(displayedRange.get()[edge])
     },
     onUpdate: (event) => {
       'worklet'
       const timeMs = dragStartMs.get() + event.translationX / pixelsPerMs
-      const range = moveTrimEdge(shownRange.get(), edge, timeMs, trim)
-      shownRange.set(range)
+      const range = moveTrimEdge(displayedRange.get(), edge, timeMs, trim)
+      displayedRange.set(range)
       scheduleOnRN(onDrag, range, edge)
     },
     onDeactivate: () => {
       'worklet'
-      scheduleOnRN(onChange, shownRange.get())
+      scheduleOnRN(onChange, displayedRange.get())
     },
   })
   const positionStyle = useAnimatedStyle(() => ({
     transform: [
-      { translateX: shownRange.get()[edge] * pixelsPerMs + targetOffset },
+      { translateX: displayedRange.get()[edge] * pixelsPerMs + targetOffset },
     ],
   }))
+
+  function moveEdgeBy(offsetMs: number): void {
+    onChange(moveTrimEdge(trim, edge, trim[edge] + offsetMs, trim))
+  }
 
   return (
     <GestureDetector gesture={gesture}>
@@ -83,12 +88,16 @@ export function TrimHandle({
         aria-valuemax={trim.durationMs}
         aria-valuenow={trim[edge]}
         aria-valuetext={formatSeconds(trim[edge])}
-        accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
-        onAccessibilityAction={({ nativeEvent }) => {
-          const direction = nativeEvent.actionName === 'increment' ? 1 : -1
-          const timeMs = trim[edge] + direction * ACCESSIBILITY_STEP_MS
-          onChange(moveTrimEdge(trim, edge, timeMs, trim))
-        }}
+        {...buildAccessibilityActions([
+          {
+            name: 'increment',
+            onAction: () => moveEdgeBy(ACCESSIBILITY_STEP_MS),
+          },
+          {
+            name: 'decrement',
+            onAction: () => moveEdgeBy(-ACCESSIBILITY_STEP_MS),
+          },
+        ])}
         style={[styles.target, positionStyle]}
       >
         <View

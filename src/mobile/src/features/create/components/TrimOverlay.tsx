@@ -33,23 +33,27 @@ export function TrimOverlay({
   const { t } = useTranslation('create')
   const colors = useColors()
   const { inMs, outMs, durationMs } = trim
-  const shownRange = useSharedValue({ inMs, outMs })
+  const displayedRange = useSharedValue({ inMs, outMs })
   const pixelsPerMs = (width - 2 * HANDLE_WIDTH) / durationMs
 
-  useEffect(() => shownRange.set({ inMs, outMs }), [inMs, outMs, shownRange])
+  useEffect(
+    () => displayedRange.set({ inMs, outMs }),
+    [inMs, outMs, displayedRange]
+  )
 
   const startFadeStyle = useAnimatedStyle(() => ({
     left: 0,
-    width: shownRange.get().inMs * pixelsPerMs + HANDLE_WIDTH,
+    width: displayedRange.get().inMs * pixelsPerMs + HANDLE_WIDTH,
   }))
   const endFadeStyle = useAnimatedStyle(() => ({
-    left: shownRange.get().outMs * pixelsPerMs + HANDLE_WIDTH,
+    left: displayedRange.get().outMs * pixelsPerMs + HANDLE_WIDTH,
     right: 0,
   }))
   const borderStyle = useAnimatedStyle(() => ({
-    left: shownRange.get().inMs * pixelsPerMs + HANDLE_WIDTH / 2,
+    left: displayedRange.get().inMs * pixelsPerMs + HANDLE_WIDTH / 2,
     right:
-      (durationMs - shownRange.get().outMs) * pixelsPerMs + HANDLE_WIDTH / 2,
+      (durationMs - displayedRange.get().outMs) * pixelsPerMs +
+      HANDLE_WIDTH / 2,
   }))
   const playheadStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: (playheadMs?.get() ?? 0) * pixelsPerMs }],
@@ -88,7 +92,7 @@ export function TrimOverlay({
           edge={edge}
           label={t(`footage.trim.${edge}`, { name: clipName })}
           trim={trim}
-          shownRange={shownRange}
+          displayedRange={displayedRange}
           pixelsPerMs={pixelsPerMs}
           onDrag={onDrag}
           onChange={onChange}

@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit'
 import type { Clip } from '@/api/generated/model'
 import { OUTPUT_ASPECT_RATIO } from '@/features/editor/timeline/frames'
 import type { ClipUpload } from '@/features/uploads/uploadStore'
@@ -55,10 +56,9 @@ export function listActiveUploads(items: FootageItem[]): ClipUpload[] {
 /** Returns the fraction of all the items' bytes that the server has. */
 export function computeUploadProgress(items: FootageItem[]): number {
   const { sizeBytes, remainingBytes } = measureUploads(listActiveUploads(items))
-  const totalBytes = items.reduce(
-    (sumBytes, { clip, upload }) =>
-      sumBytes + (clip && !upload ? clip.size_bytes : 0),
-    sizeBytes
+  const completedBytes = sumBy(items, ({ clip, upload }) =>
+    clip && !upload ? clip.size_bytes : 0
   )
+  const totalBytes = sizeBytes + completedBytes
   return totalBytes > 0 ? 1 - remainingBytes / totalBytes : 0
 }

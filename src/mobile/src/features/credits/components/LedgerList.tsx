@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list'
-import { type PropsWithChildren, useState } from 'react'
+import type { PropsWithChildren } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { requestNextPage } from '@/api/pagination'
@@ -11,6 +11,7 @@ import { SectionHeader } from '@/components/SectionHeader'
 import { Skeleton } from '@/components/Skeleton'
 import { Spinner } from '@/components/Spinner'
 import { spacing } from '@/components/theme'
+import { usePullToRefresh } from '@/components/usePullToRefresh'
 import { useLedger } from '../hooks/useLedger'
 import { refreshCredits } from '../transactions'
 import { LedgerRow } from './LedgerRow'
@@ -19,14 +20,8 @@ import { LedgerRow } from './LedgerRow'
 export function LedgerList({ children }: PropsWithChildren) {
   const { t } = useTranslation('credits')
   const query = useLedger()
-  const [isRefreshing, setIsRefreshing] = useState(false)
+  const refreshProps = usePullToRefresh(refreshCredits)
   const entries = query.data ?? []
-
-  async function refreshLedger(): Promise<void> {
-    setIsRefreshing(true)
-    await refreshCredits()
-    setIsRefreshing(false)
-  }
 
   return (
     <FlashList
@@ -38,8 +33,7 @@ export function LedgerList({ children }: PropsWithChildren) {
         </CardListItem>
       )}
       onEndReached={() => requestNextPage(query)}
-      onRefresh={refreshLedger}
-      refreshing={isRefreshing}
+      {...refreshProps}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
       ListHeaderComponent={

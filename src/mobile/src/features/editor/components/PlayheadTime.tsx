@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
+import { buildAccessibilityActions } from '@/components/accessibilityActions'
 import { AppText } from '@/components/AppText'
 import { MAX_CONTROL_FONT_SCALE, spacing } from '@/components/theme'
 import { formatClockTime } from '@/utils/formatTime'
 import type { Playback } from '../hooks/usePlayback'
 import { useWorkletState } from '../hooks/useWorkletState'
 import { convertFramesToMs, FRAME_RATE } from '../timeline/frames'
-import { buildAccessibilityActions } from './accessibilityActions'
 
 const TIME_STEP_MS = 100
 
@@ -46,8 +46,14 @@ export function PlayheadTime({
       aria-valuenow={timeMs}
       aria-valuetext={formatPreciseTime(timeMs)}
       {...buildAccessibilityActions([
-        { name: 'increment', run: () => seek(playhead.get() + FRAME_RATE / 2) },
-        { name: 'decrement', run: () => seek(playhead.get() - FRAME_RATE / 2) },
+        {
+          name: 'increment',
+          onAction: () => seek(playhead.get() + FRAME_RATE / 2),
+        },
+        {
+          name: 'decrement',
+          onAction: () => seek(playhead.get() - FRAME_RATE / 2),
+        },
       ])}
       style={!isStacked && styles.time}
     >

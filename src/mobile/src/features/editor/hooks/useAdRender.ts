@@ -30,7 +30,6 @@ export function saveAndRender(
     const version = getDraft(ad).baseVersion
     await cacheAd(await renderAd(ad.id, { timeline_version: version }, options))
     updateStoredDraft(ad.id, { renderRequestVersion: version })
-    void invalidateUrls(`/projects/${ad.project_id}`)
   })
 }
 

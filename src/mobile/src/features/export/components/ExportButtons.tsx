@@ -8,8 +8,8 @@ import type { Ad } from '@/api/generated/model'
 import { Button } from '@/components/Button'
 import { LabelledProgress } from '@/components/LabelledProgress'
 import { spacing } from '@/components/theme'
-import { PermissionBanner } from '@/features/permissions/PermissionBanner'
-import { usePermission } from '@/features/permissions/usePermission'
+import { PermissionBanner } from '@/features/permissions/components/PermissionBanner'
+import { usePermission } from '@/features/permissions/hooks/usePermission'
 import { useAdExport } from '../hooks/useAdExport'
 
 export function ExportButtons({ ad, isLocked }: { ad: Ad; isLocked: boolean }) {

@@ -4,7 +4,7 @@ import { AppText } from '@/components/AppText'
 import { Banner } from '@/components/Banner'
 import { Button } from '@/components/Button'
 import { ErrorBanner } from '@/components/ErrorBanner'
-import { ChargeButton } from '@/features/credits/components/ChargeButton'
+import { PricedButton } from '@/features/editor/components/PricedButton'
 import type { AdRender } from '@/features/editor/hooks/useAdRender'
 import { AdProgress } from '@/features/projects/components/AdProgress'
 import { isAdRunning } from '@/features/projects/utils/adStatus'
@@ -57,10 +57,6 @@ export function UnlockAction({ ad, render }: UnlockActionProps) {
 function RenderAction({ ad, render }: UnlockActionProps) {
   const { t } = useTranslation('finish')
   const navigation = useAppNavigation()
-  const buttonProps = {
-    onPress: render.startRender,
-    isLoading: render.isStarting,
-  }
 
   if (!render.canRender) {
     return (
@@ -72,14 +68,12 @@ function RenderAction({ ad, render }: UnlockActionProps) {
       />
     )
   }
-  if (render.creditAmount > 0) {
-    return (
-      <ChargeButton
-        {...buttonProps}
-        label={t('render')}
-        creditAmount={render.creditAmount}
-      />
-    )
-  }
-  return <Button {...buttonProps} label={t('renderFree')} requiresNetwork />
+  return (
+    <PricedButton
+      label={t('render')}
+      creditAmount={render.creditAmount}
+      onPress={render.startRender}
+      isLoading={render.isStarting}
+    />
+  )
 }

@@ -5,7 +5,7 @@ import { getErrorMessage } from '@/api/errorMessages'
 import type { Ad } from '@/api/generated/model'
 import { invalidateUrls } from '@/api/queryClient'
 import { showToast } from '@/components/toast'
-import { usePermission } from '@/features/permissions/usePermission'
+import { usePermission } from '@/features/permissions/hooks/usePermission'
 import { TransferCancelledError } from '@/services/errors'
 import { useServices } from '@/services/ServicesContext'
 import { downloadAd } from '../downloadAd'
@@ -45,7 +45,7 @@ export function useAdExport(ad: Ad): AdExport {
 
   const saving = useMutation({
     mutationFn: async () => {
-      if (await libraryPermission.request()) {
+      if (await libraryPermission.requestAccess()) {
         await photoLibrary.saveVideo(await downloadVideo())
         haptics.trigger('success')
         showToast(t('saved'))

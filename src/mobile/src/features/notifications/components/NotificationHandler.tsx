@@ -1,5 +1,5 @@
 import { useEffect } from 'react'
-import { usePermission } from '@/features/permissions/usePermission'
+import { usePermission } from '@/features/permissions/hooks/usePermission'
 import { useRunningProjects } from '@/features/projects/hooks/useProjects'
 import { useNotificationTaps } from '../hooks/useNotificationTaps'
 import { usePushRegistration } from '../hooks/usePushRegistration'
@@ -9,7 +9,7 @@ import { useRenderReminders } from '../hooks/useRenderReminders'
 export function NotificationHandler() {
   const runningProjects = useRunningProjects()
   const { hasRemoteToken } = usePushRegistration()
-  const { status, request } = usePermission('notifications')
+  const { status, requestAccess } = usePermission('notifications')
   useRenderReminders(hasRemoteToken ? [] : runningProjects)
   useNotificationTaps()
 
@@ -17,9 +17,9 @@ export function NotificationHandler() {
   const shouldPrompt = status === 'undetermined' && runningProjects.length > 0
   useEffect(() => {
     if (shouldPrompt) {
-      void request()
+      void requestAccess()
     }
-  }, [request, shouldPrompt])
+  }, [requestAccess, shouldPrompt])
 
   return null
 }

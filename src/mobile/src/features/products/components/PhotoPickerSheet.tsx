@@ -7,13 +7,13 @@ import { LimitedAccessBanner } from '@/features/clips/components/LimitedAccessBa
 import { MediaGrid } from '@/features/clips/components/MediaGrid'
 import { MediaTile } from '@/features/clips/components/MediaTile'
 import { useLibraryAssets } from '@/features/clips/hooks/useLibraryAssets'
-import { PermissionBanner } from '@/features/permissions/PermissionBanner'
-import { usePermission } from '@/features/permissions/usePermission'
+import { PermissionBanner } from '@/features/permissions/components/PermissionBanner'
+import { usePermission } from '@/features/permissions/hooks/usePermission'
 import { AssetThumbnail } from '@/features/uploads/components/AssetThumbnail'
 import { useServices } from '@/services/ServicesContext'
 import type { LibraryAsset } from '@/services/types'
 
-const WINDOW_HEIGHT_SHARE = 0.6
+const WINDOW_HEIGHT_RATIO = 0.6
 
 type PhotoPickerSheetProps = {
   isVisible: boolean
@@ -36,7 +36,7 @@ export function PhotoPickerSheet({
     isVisible && isGranted
   )
   const height =
-    query.data?.length === 0 ? undefined : windowHeight * WINDOW_HEIGHT_SHARE
+    query.data?.length === 0 ? undefined : windowHeight * WINDOW_HEIGHT_RATIO
 
   return (
     <Sheet

@@ -13,7 +13,7 @@ import { showToast } from '@/components/toast'
 import { Touchable } from '@/components/Touchable'
 import { useColors } from '@/components/useColors'
 import { getAccountDirectory } from '@/features/auth/accountDirectories'
-import { usePermission } from '@/features/permissions/usePermission'
+import { usePermission } from '@/features/permissions/hooks/usePermission'
 import { useServices } from '@/services/ServicesContext'
 import type { LibraryAsset } from '@/services/types'
 import type { ImageChange } from '../productEditStore'
@@ -36,7 +36,7 @@ export function ProductImageField({ image, onChange }: ProductImageFieldProps) {
   const closeSheet = () => setSheetName(null)
 
   async function openPicker(): Promise<void> {
-    await permission.request()
+    await permission.requestAccess()
     setSheetName('picker')
   }
 

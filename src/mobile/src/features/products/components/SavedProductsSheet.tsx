@@ -17,7 +17,7 @@ import { spacing } from '@/components/theme'
 import { type SavedProduct, useSavedProducts } from '../hooks/useSavedProducts'
 import { SavedProductOption } from './SavedProductOption'
 
-const WINDOW_HEIGHT_SHARE = 0.5
+const WINDOW_HEIGHT_RATIO = 0.5
 
 type SavedProductsSheetProps = {
   isVisible: boolean
@@ -35,7 +35,7 @@ export function SavedProductsSheet({
 }: SavedProductsSheetProps) {
   const { t } = useTranslation('products')
   const { limits } = useConfig()
-  const height = useWindowDimensions().height * WINDOW_HEIGHT_SHARE
+  const height = useWindowDimensions().height * WINDOW_HEIGHT_RATIO
   const [search, setSearch] = useState('')
   const { products, query } = useSavedProducts(search.trim())
 

@@ -1,5 +1,5 @@
+import { useBackgroundTask } from '@/api/useBackgroundTask'
 import { showToast } from '@/components/toast'
-import { useBackgroundTask } from '@/features/uploads/hooks/useBackgroundTask'
 import { i18n } from '@/i18n'
 import { useServices } from '@/services/ServicesContext'
 import { queueProductEdit, useProductEdits } from '../productEditStore'

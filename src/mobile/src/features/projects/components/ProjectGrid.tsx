@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list'
 import Play from 'lucide-react-native/icons/play'
-import { type PropsWithChildren, useState } from 'react'
+import type { PropsWithChildren } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { requestNextPage } from '@/api/pagination'
@@ -11,6 +11,7 @@ import { SectionHeader } from '@/components/SectionHeader'
 import { Spinner } from '@/components/Spinner'
 import { spacing } from '@/components/theme'
 import { useIsShortWindow } from '@/components/useIsShortWindow'
+import { usePullToRefresh } from '@/components/usePullToRefresh'
 import { truncateProjectPages } from '../api/projectList'
 import { useProjects } from '../hooks/useProjects'
 import { ProjectGridSkeleton, ProjectTile, TILE_MARGIN } from './ProjectTile'
@@ -19,15 +20,11 @@ import { ProjectGridSkeleton, ProjectTile, TILE_MARGIN } from './ProjectTile'
 export function ProjectGrid({ children }: PropsWithChildren) {
   const { t } = useTranslation('projects')
   const query = useProjects()
-  const [isRefreshing, setIsRefreshing] = useState(false)
+  const refreshProps = usePullToRefresh(() =>
+    invalidateUrls('/projects', '/account')
+  )
   const isShortWindow = useIsShortWindow()
   const hasRows = Boolean(query.data?.length) || query.isLoading
-
-  async function refreshProjects(): Promise<void> {
-    setIsRefreshing(true)
-    await invalidateUrls('/projects', '/account')
-    setIsRefreshing(false)
-  }
 
   return (
     <FlashList
@@ -38,8 +35,7 @@ export function ProjectGrid({ children }: PropsWithChildren) {
       onStartReached={truncateProjectPages}
       onEndReached={() => requestNextPage(query)}
       onEndReachedThreshold={2}
-      onRefresh={refreshProjects}
-      refreshing={isRefreshing}
+      {...refreshProps}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
       ListHeaderComponent={

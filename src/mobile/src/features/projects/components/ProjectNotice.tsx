@@ -6,7 +6,7 @@ import type { Project } from '@/api/generated/model'
 import { AppText } from '@/components/AppText'
 import { spacing } from '@/components/theme'
 import { useColors } from '@/components/useColors'
-import { usePermission } from '@/features/permissions/usePermission'
+import { usePermission } from '@/features/permissions/hooks/usePermission'
 import { formatRelativeDate } from '@/utils/formatTime'
 import { isProjectRunning } from '../utils/adStatus'
 

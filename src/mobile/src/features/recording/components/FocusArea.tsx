@@ -10,6 +10,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated'
 
+import { buildAccessibilityActions } from '@/components/accessibilityActions'
 import { darkColors, MOTION_DURATION_MS, radius } from '@/components/theme'
 
 const MARKER_SIZE = 72
@@ -49,8 +50,12 @@ export function FocusArea({ onFocus }: { onFocus: (point: Point) => void }) {
       accessible
       role="button"
       aria-label={t('focus')}
-      accessibilityActions={[{ name: 'activate' }]}
-      onAccessibilityAction={() => focusAt({ x: width / 2, y: height / 2 })}
+      {...buildAccessibilityActions([
+        {
+          name: 'activate',
+          onAction: () => focusAt({ x: width / 2, y: height / 2 }),
+        },
+      ])}
       onStartShouldSetResponder={() => true}
       onResponderRelease={({ nativeEvent }) =>
         focusAt({ x: nativeEvent.locationX, y: nativeEvent.locationY })

@@ -3,14 +3,14 @@ import BellOff from 'lucide-react-native/icons/bell-off'
 import { useTranslation } from 'react-i18next'
 import { Badge } from '@/components/Badge'
 import { ListRow } from '@/components/ListRow'
-import { usePermission } from '@/features/permissions/usePermission'
+import { usePermission } from '@/features/permissions/hooks/usePermission'
 import { useServices } from '@/services/ServicesContext'
 
 /** The system asks once; after that only its settings change the permission. */
 export function NotificationRow() {
   const { t } = useTranslation('settings', { keyPrefix: 'notifications' })
   const { permissions } = useServices()
-  const { status, isGranted, isDenied, request } =
+  const { status, isGranted, isDenied, requestAccess } =
     usePermission('notifications')
   return (
     <ListRow
@@ -25,7 +25,9 @@ export function NotificationRow() {
           />
         )
       }
-      onPress={status === 'undetermined' ? request : permissions.openSettings}
+      onPress={
+        status === 'undetermined' ? requestAccess : permissions.openSettings
+      }
     />
   )
 }

@@ -1,4 +1,5 @@
 import { useIsOnline } from '@/api/connectivity'
+import { useBackgroundTask } from '@/api/useBackgroundTask'
 import { useServices } from '@/services/ServicesContext'
 import { useKeepAwake } from '@/services/useKeepAwake'
 import {
@@ -8,7 +9,6 @@ import {
   type UncopiedUpload,
 } from '../clipUploads'
 import { type ClipUpload, updateUpload, useUploads } from '../uploadStore'
-import { useBackgroundTask } from './useBackgroundTask'
 
 function getClipId(upload: ClipUpload): string {
   return upload.clipId

@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState } from 'react'
-import { usePermission } from '@/features/permissions/usePermission'
+import { usePermission } from '@/features/permissions/hooks/usePermission'
 import { useServices } from '@/services/ServicesContext'
 import type { AudioRecorderProgress, LocalFile } from '@/services/types'
 import { useKeepAwake } from '@/services/useKeepAwake'
@@ -36,7 +36,7 @@ export function useVoiceRecorder(maxDurationMs: number) {
     setState({ status: 'starting' })
     setProgress(NO_PROGRESS)
     try {
-      if (!(await microphone.request())) {
+      if (!(await microphone.requestAccess())) {
         setState({ status: 'idle' })
         return
       }

@@ -9,13 +9,13 @@ import Animated, {
 } from 'react-native-reanimated'
 import { scheduleOnRN } from 'react-native-worklets'
 import type { Clip } from '@/api/generated/model'
+import { buildAccessibilityActions } from '@/components/accessibilityActions'
 import { MIN_TOUCH_SIZE, radius } from '@/components/theme'
 import { useColors } from '@/components/useColors'
 import type { Playback } from '../../hooks/usePlayback'
 import { useSegmentCrop } from '../../hooks/useSegmentCrop'
 import { OUTPUT_ASPECT_RATIO } from '../../timeline/frames'
 import type { ScheduledSegment } from '../../timeline/schedule'
-import { buildAccessibilityActions } from '../accessibilityActions'
 
 const ACCESSIBILITY_STEP = 0.05
 
@@ -93,22 +93,22 @@ export function FocusMarker({
           {
             name: 'moveLeft',
             label: t('motion.moveLeft'),
-            run: () => moveFocus(focusX - ACCESSIBILITY_STEP, focusY),
+            onAction: () => moveFocus(focusX - ACCESSIBILITY_STEP, focusY),
           },
           {
             name: 'moveRight',
             label: t('motion.moveRight'),
-            run: () => moveFocus(focusX + ACCESSIBILITY_STEP, focusY),
+            onAction: () => moveFocus(focusX + ACCESSIBILITY_STEP, focusY),
           },
           {
             name: 'moveUp',
             label: t('motion.moveUp'),
-            run: () => moveFocus(focusX, focusY - ACCESSIBILITY_STEP),
+            onAction: () => moveFocus(focusX, focusY - ACCESSIBILITY_STEP),
           },
           {
             name: 'moveDown',
             label: t('motion.moveDown'),
-            run: () => moveFocus(focusX, focusY + ACCESSIBILITY_STEP),
+            onAction: () => moveFocus(focusX, focusY + ACCESSIBILITY_STEP),
           },
         ])}
         style={[

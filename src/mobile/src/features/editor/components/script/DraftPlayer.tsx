@@ -6,7 +6,7 @@ import { usePlayback } from '../../hooks/usePlayback'
 import { Preview } from '../preview/Preview'
 import { TransportBar } from '../TransportBar'
 
-const WINDOW_HEIGHT_SHARE = 0.62
+const WINDOW_HEIGHT_RATIO = 0.62
 // Lets the sheet open and the first files load.
 const AUTOPLAY_DELAY_MS = 500
 
@@ -27,7 +27,7 @@ export function DraftPlayer({ draft }: { draft: AdDraft }) {
       <Preview
         draft={draft}
         playback={playback}
-        height={window.height * WINDOW_HEIGHT_SHARE}
+        height={window.height * WINDOW_HEIGHT_RATIO}
       />
       <TransportBar playback={playback} frameCount={frameCount} />
     </View>

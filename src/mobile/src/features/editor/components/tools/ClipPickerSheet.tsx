@@ -11,7 +11,7 @@ import { addSegment } from '../../edits/sequenceEdits'
 import type { AdDraft } from '../../hooks/useAdDraft'
 import type { ClipRequest } from '../../hooks/useEditorMode'
 
-const WINDOW_HEIGHT_SHARE = 0.5
+const WINDOW_HEIGHT_RATIO = 0.5
 
 type ClipPickerSheetProps = {
   draft: AdDraft
@@ -57,7 +57,7 @@ export function ClipPickerSheet({
       }
       onClose={onClose}
     >
-      <View style={{ height: window.height * WINDOW_HEIGHT_SHARE }}>
+      <View style={{ height: window.height * WINDOW_HEIGHT_RATIO }}>
         <ClipPicker
           initialProductId={draft.ad.product_id}
           onPressClip={applyClip}

@@ -12,12 +12,12 @@ import Animated, {
   useSharedValue,
 } from 'react-native-reanimated'
 import { scheduleOnRN } from 'react-native-worklets'
+import { buildAccessibilityActions } from '@/components/accessibilityActions'
 import { AppText } from '@/components/AppText'
 import { MIN_TOUCH_SIZE, radius, spacing } from '@/components/theme'
 import { useColors } from '@/components/useColors'
 import { useHapticTrigger } from '../../hooks/useHapticTrigger'
 import { useWorkletState } from '../../hooks/useWorkletState'
-import { buildAccessibilityActions } from '../accessibilityActions'
 
 const THUMB_SIZE = 24
 const STEPS_PER_UNIT = 20
@@ -45,7 +45,7 @@ export function Slider({
   const [travelWidth, setTravelWidth] = useState(0)
   const thumbValue = useSharedValue(value)
   useEffect(() => thumbValue.set(value), [thumbValue, value])
-  const shownValue = useWorkletState(() => {
+  const displayedValue = useWorkletState(() => {
     'worklet'
     return thumbValue.get()
   })
@@ -103,11 +103,11 @@ export function Slider({
           {...buildAccessibilityActions([
             {
               name: 'increment',
-              run: () => onChange(roundToStep(value + 1 / STEPS_PER_UNIT)),
+              onAction: () => onChange(roundToStep(value + 1 / STEPS_PER_UNIT)),
             },
             {
               name: 'decrement',
-              run: () => onChange(roundToStep(value - 1 / STEPS_PER_UNIT)),
+              onAction: () => onChange(roundToStep(value - 1 / STEPS_PER_UNIT)),
             },
           ])}
           onLayout={({ nativeEvent }) =>
@@ -135,7 +135,7 @@ export function Slider({
         isTabular
         style={styles.value}
       >
-        {formatValue(shownValue)}
+        {formatValue(displayedValue)}
       </AppText>
     </View>
   )

@@ -3,11 +3,11 @@ import MicOff from 'lucide-react-native/icons/mic-off'
 import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
+import { buildAccessibilityActions } from '@/components/accessibilityActions'
 import { useColors } from '@/components/useColors'
 import { Waveform } from '@/components/Waveform'
 import type { TimelineCommands } from '../../hooks/useTimelineCommands'
 import type { ScheduledLine } from '../../timeline/schedule'
-import { buildAccessibilityActions } from '../accessibilityActions'
 import { BlockLabel } from './BlockLabel'
 import { trackColors, VOICE_TRACK } from './metrics'
 import { TrackBlock, type TrackGeometry } from './TrackBlock'
@@ -43,7 +43,7 @@ export const LineBlock = memo(function LineBlock({
       role="button"
       aria-label={t('timeline.line', { text: line.text })}
       {...buildAccessibilityActions([
-        { name: 'activate', run: () => commands.selectLine(index) },
+        { name: 'activate', onAction: () => commands.selectLine(index) },
       ])}
       blockId={line.id}
       geometry={geometry}

@@ -5,6 +5,7 @@ import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import type { Clip } from '@/api/generated/model'
+import { buildAccessibilityActions } from '@/components/accessibilityActions'
 import { radius, spacing } from '@/components/theme'
 import { useColors } from '@/components/useColors'
 import { formatSeconds } from '@/utils/formatTime'
@@ -13,7 +14,6 @@ import { getWindowCenterX } from '../../timeline/crop'
 import { computeSourceMs, convertFramesToMs } from '../../timeline/frames'
 import type { ScheduledSegment } from '../../timeline/schedule'
 import { splitOverlayLines } from '../../timeline/textLayout'
-import { buildAccessibilityActions } from '../accessibilityActions'
 import { BlockLabel } from './BlockLabel'
 import { TEXT_TRACK, trackColors, VIDEO_TRACK } from './metrics'
 import { SegmentFilmstrip } from './SegmentFilmstrip'
@@ -56,16 +56,16 @@ export const SegmentBlock = memo(function SegmentBlock({
           duration,
         })}
         {...buildAccessibilityActions([
-          { name: 'activate', run: () => commands.selectSegment(index) },
+          { name: 'activate', onAction: () => commands.selectSegment(index) },
           {
             name: 'moveEarlier',
             label: t('timeline.moveEarlier'),
-            run: () => commands.moveSegment(index, index - 1),
+            onAction: () => commands.moveSegment(index, index - 1),
           },
           {
             name: 'moveLater',
             label: t('timeline.moveLater'),
-            run: () => commands.moveSegment(index, index + 1),
+            onAction: () => commands.moveSegment(index, index + 1),
           },
         ])}
         blockId={segment.id}
@@ -109,7 +109,7 @@ export const SegmentBlock = memo(function SegmentBlock({
           role="button"
           aria-label={t('timeline.overlay', { text: overlayText })}
           {...buildAccessibilityActions([
-            { name: 'activate', run: () => commands.editOverlay(index) },
+            { name: 'activate', onAction: () => commands.editOverlay(index) },
           ])}
           blockId={segment.id}
           geometry={geometry}

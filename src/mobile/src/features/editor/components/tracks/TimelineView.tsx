@@ -8,6 +8,7 @@ import {
   useTapGesture,
 } from 'react-native-gesture-handler'
 import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets'
+import { buildAccessibilityActions } from '@/components/accessibilityActions'
 import { radius } from '@/components/theme'
 import { useColors } from '@/components/useColors'
 import type { AdDraft } from '../../hooks/useAdDraft'
@@ -23,7 +24,6 @@ import { useTimelineViewport } from '../../hooks/useTimelineViewport'
 import { useTimelineZoom, ZOOM_STEP_RATIO } from '../../hooks/useTimelineZoom'
 import { useTrackLayout } from '../../hooks/useTrackLayout'
 import { findRangeIndex } from '../../timeline/frames'
-import { buildAccessibilityActions } from '../accessibilityActions'
 import {
   RULER_HEIGHT,
   TIMELINE_HEIGHT,
@@ -126,12 +126,12 @@ export function TimelineView({
             {
               name: 'zoomIn',
               label: t('timeline.zoomIn'),
-              run: () => scheduleOnUI(zoom.zoomBy, ZOOM_STEP_RATIO),
+              onAction: () => scheduleOnUI(zoom.zoomBy, ZOOM_STEP_RATIO),
             },
             {
               name: 'zoomOut',
               label: t('timeline.zoomOut'),
-              run: () => scheduleOnUI(zoom.zoomBy, 1 / ZOOM_STEP_RATIO),
+              onAction: () => scheduleOnUI(zoom.zoomBy, 1 / ZOOM_STEP_RATIO),
             },
           ])}
           style={styles.ruler}

@@ -2,12 +2,12 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { GestureDetector } from 'react-native-gesture-handler'
 import Animated, { useAnimatedStyle } from 'react-native-reanimated'
+import { buildAccessibilityActions } from '@/components/accessibilityActions'
 import { MIN_TOUCH_SIZE, radius } from '@/components/theme'
 import { useColors } from '@/components/useColors'
 import { formatSeconds } from '@/utils/formatTime'
 import { getEdgeMs } from '../../edits/segmentRange'
 import { type TrimOptions, useTrimGesture } from '../../hooks/useTrimGesture'
-import { buildAccessibilityActions } from '../accessibilityActions'
 import { BLOCK_GAP, BLOCK_RADIUS, VIDEO_TRACK } from './metrics'
 import type { TrackGeometry } from './TrackBlock'
 
@@ -50,11 +50,11 @@ export function TrimHandle({
         {...buildAccessibilityActions([
           {
             name: 'increment',
-            run: () => onTrim(edge, edgeMs + ACCESSIBILITY_STEP_MS),
+            onAction: () => onTrim(edge, edgeMs + ACCESSIBILITY_STEP_MS),
           },
           {
             name: 'decrement',
-            run: () => onTrim(edge, edgeMs - ACCESSIBILITY_STEP_MS),
+            onAction: () => onTrim(edge, edgeMs - ACCESSIBILITY_STEP_MS),
           },
         ])}
         style={[

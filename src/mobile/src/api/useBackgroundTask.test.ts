@@ -1,5 +1,5 @@
 import { renderHook } from '@testing-library/react-native'
-import { ApiError } from '@/api/ApiError'
+import { ApiError } from './ApiError'
 import { useBackgroundTask } from './useBackgroundTask'
 
 beforeEach(() => jest.useFakeTimers({ now: 0 }))

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react'
-import { isRetryableError } from '@/api/ApiError'
-import { useIsOnline } from '@/api/connectivity'
-import { getErrorCode } from '@/api/errorMessages'
+import { isRetryableError } from './ApiError'
+import { useIsOnline } from './connectivity'
+import { getErrorCode } from './errorMessages'
 
 const FIRST_RETRY_DELAY_MS = 1000
 const MAX_RETRY_DELAY_MS = 30_000

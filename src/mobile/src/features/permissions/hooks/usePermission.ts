@@ -1,15 +1,13 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query'
 import { useCallback } from 'react'
-
 import { useServices } from '@/services/ServicesContext'
-
 import { useOnAppState } from '@/services/useOnAppState'
 import {
   checkPermission,
   isPermissionGranted,
   type Permission,
   requestPermission,
-} from './permission'
+} from '../utils/permissionStatus'
 
 function getPermissionQueryKey(permission: Permission) {
   return ['permission', permission]
@@ -17,7 +15,7 @@ function getPermissionQueryKey(permission: Permission) {
 
 /**
  * Tracks `permission`, also across a visit to the system settings. `status` is
- * undefined until the first check ends. `request` resolves to true if granted.
+ * undefined until the first check ends. `requestAccess` resolves to true if granted.
  */
 export function usePermission(permission: Permission) {
   const { permissions } = useServices()
@@ -33,7 +31,7 @@ export function usePermission(permission: Permission) {
 
   useOnAppState('foreground', () => void refetch())
 
-  const request = useCallback(async () => {
+  const requestAccess = useCallback(async () => {
     const newStatus = await requestPermission(permissions, permission)
     queryClient.setQueryData(getPermissionQueryKey(permission), newStatus)
     return isPermissionGranted(newStatus)
@@ -46,6 +44,6 @@ export function usePermission(permission: Permission) {
     isGranted: isPermissionGranted(status),
     isLimited: status === 'limited',
     isDenied: status === 'denied',
-    request,
+    requestAccess,
   }
 }

@@ -1,12 +1,10 @@
 import Lock from 'lucide-react-native/icons/lock'
 import { useTranslation } from 'react-i18next'
 import type { StyleProp, ViewStyle } from 'react-native'
-
 import { Banner } from '@/components/Banner'
 import { useServices } from '@/services/ServicesContext'
-
-import type { Permission } from './permission'
-import { usePermission } from './usePermission'
+import { usePermission } from '../hooks/usePermission'
+import type { Permission } from '../utils/permissionStatus'
 
 type PermissionBannerProps = {
   permission: Permission

@@ -1,64 +1,7 @@
-import { act, fireEvent, screen } from '@testing-library/react-native'
-import type { AxiosAdapter } from 'axios'
 import type { Clip, Product } from '@/api/generated/model'
 import { addClip, addProduct } from './factories'
+import { enterText, pressControl } from './interactions'
 import { renderApp, type TestContext } from './renderApp'
-
-type Role = 'button' | 'checkbox' | 'radio' | 'switch'
-
-/** Waits until the control is enabled, then presses it. */
-export async function pressControl(
-  name: string | RegExp,
-  role: Role = 'button'
-): Promise<void> {
-  await fireEvent.press(
-    await screen.findByRole(role, { name, disabled: false })
-  )
-}
-
-export async function enterText(label: string, text: string): Promise<void> {
-  await fireEvent.changeText(await screen.findByLabelText(label), text)
-}
-
-export async function setOnline(
-  { services }: TestContext,
-  isOnline: boolean
-): Promise<void> {
-  await act(() => services.controls.setOnline(isOnline))
-}
-
-export async function relaunchApp(context: TestContext): Promise<void> {
-  await screen.unmount()
-  await renderApp(context)
-}
-
-/** Routes requests that start with `route`, as in `'PUT /uploads'`, to `handle`. */
-export function interceptRequests(
-  context: TestContext,
-  route: string,
-  handle: (
-    config: Parameters<AxiosAdapter>[0],
-    send: AxiosAdapter
-  ) => ReturnType<AxiosAdapter>
-): void {
-  const send = context.adapter
-  context.adapter = (config) =>
-    `${config.method?.toUpperCase()} ${config.url}`.startsWith(route)
-      ? handle(config, send)
-      : send(config)
-}
-
-/** Blocks every upload chunk until the returned function is called. */
-export function blockUploads(context: TestContext): () => void {
-  let unblockUploads = () => {}
-  const unblocked = new Promise<void>((resolve) => {
-    unblockUploads = resolve
-  })
-  interceptRequests(context, 'PUT /uploads', (config, send) =>
-    unblocked.then(() => send(config))
-  )
-  return unblockUploads
-}
 
 export async function openProductStep(context: TestContext): Promise<void> {
   await renderApp(context)

@@ -62,3 +62,15 @@ export async function renderScreen<Name extends RouteName>(
   await screen.findByRole('button', { name: 'Create an ad' })
   await act(() => navigationRef.dispatch(CommonActions.navigate(name, params)))
 }
+
+export async function relaunchApp(context: TestContext): Promise<void> {
+  await screen.unmount()
+  await renderApp(context)
+}
+
+export async function setOnline(
+  { services }: TestContext,
+  isOnline: boolean
+): Promise<void> {
+  await act(() => services.controls.setOnline(isOnline))
+}

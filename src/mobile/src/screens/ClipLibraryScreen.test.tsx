@@ -1,19 +1,16 @@
 import { screen, waitFor } from '@testing-library/react-native'
 import {
-  enterText,
-  pressControl,
-  setOnline,
-} from '../../dev/testing/createFlow'
-import {
   addClip,
   addProduct,
   addProject,
   addReadyAd,
 } from '../../dev/testing/factories'
+import { enterText, pressControl } from '../../dev/testing/interactions'
 import {
   createTestContext,
   renderApp,
   renderScreen,
+  setOnline,
 } from '../../dev/testing/renderApp'
 
 const UNNAMED_CLIP = 'Clip, 0:05'

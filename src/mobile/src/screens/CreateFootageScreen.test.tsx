@@ -2,19 +2,25 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { ApiError } from '@/api/ApiError'
 import { DiskFullError } from '@/services/errors'
 import {
-  blockUploads,
-  enterText,
   importVideo,
-  interceptRequests,
   openFootageStep,
   openImport,
-  pressControl,
-  relaunchApp,
-  setOnline,
 } from '../../dev/testing/createFlow'
 import { addClip, addProduct } from '../../dev/testing/factories'
 import {
+  enterText,
+  pressControl,
+  runAccessibilityAction,
+} from '../../dev/testing/interactions'
+import {
+  blockUploads,
+  failRequests,
+  interceptRequests,
+} from '../../dev/testing/interceptRequests'
+import {
   createTestContext,
+  relaunchApp,
+  setOnline,
   type TestContext,
 } from '../../dev/testing/renderApp'
 
@@ -94,9 +100,7 @@ test('a lost response does not upload the clip again', async () => {
 
 test('a file that the server refuses shows the reason and blocks Next', async () => {
   const context = createTestContext()
-  interceptRequests(context, 'POST /clips', async () => {
-    throw new ApiError(400, { code: 'not_video', message: '' })
-  })
+  failRequests(context, 'POST /clips', { status: 400, code: 'not_video' })
   await openFootageStep(context)
 
   await importVideo(context)
@@ -164,13 +168,7 @@ test('the preview loops within the trimmed range', async () => {
   blockUploads(context)
   await openFootageStep(context)
   await importVideo(context)
-  await fireEvent(
-    screen.getByRole('slider', { name: 'Start of Clip 1' }),
-    'accessibilityAction',
-    {
-      nativeEvent: { actionName: 'increment' },
-    }
-  )
+  await runAccessibilityAction('Start of Clip 1', 'increment')
   await pressControl('Preview Clip 1')
 
   await fireEvent(await screen.findByTestId('video-player'), 'progress', 0)

@@ -1,18 +1,19 @@
 import { screen, waitFor } from '@testing-library/react-native'
 import { ApiError } from '@/api/ApiError'
 import {
-  blockUploads,
-  enterText,
   importVideo,
-  interceptRequests,
   openFootageStep,
   openOptionsStep,
-  pressControl,
-  relaunchApp,
 } from '../../dev/testing/createFlow'
 import { addReadyAd } from '../../dev/testing/factories'
+import { enterText, pressControl } from '../../dev/testing/interactions'
+import {
+  blockUploads,
+  interceptRequests,
+} from '../../dev/testing/interceptRequests'
 import {
   createTestContext,
+  relaunchApp,
   renderScreen,
   type TestContext,
 } from '../../dev/testing/renderApp'

@@ -1,13 +1,12 @@
 import { screen, waitFor } from '@testing-library/react-native'
+import { openProductStep } from '../../dev/testing/createFlow'
+import { addProduct } from '../../dev/testing/factories'
+import { enterText, pressControl } from '../../dev/testing/interactions'
 import {
-  enterText,
-  openProductStep,
-  pressControl,
+  createTestContext,
   relaunchApp,
   setOnline,
-} from '../../dev/testing/createFlow'
-import { addProduct } from '../../dev/testing/factories'
-import { createTestContext } from '../../dev/testing/renderApp'
+} from '../../dev/testing/renderApp'
 
 async function lookUpLink(url = 'example.com/mug') {
   await enterText('Product link', url)

@@ -1,12 +1,13 @@
 import { act, screen, userEvent } from '@testing-library/react-native'
 import type { Voice } from '@/api/generated/model'
+import { pressControl } from '../../dev/testing/interactions'
 import {
   createTestContext,
   renderScreen,
+  setOnline,
   type TestContext,
 } from '../../dev/testing/renderApp'
 import { addClone } from '../../dev/testing/voiceFactories'
-import { pressControl, setOnline } from '../../dev/testing/createFlow'
 
 async function openPassageStep(
   fields: Partial<Voice> = {},

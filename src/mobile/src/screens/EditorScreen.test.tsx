@@ -1,17 +1,18 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { screen, waitFor } from '@testing-library/react-native'
 import { AxiosError } from 'axios'
 import type { Ad } from '@/api/generated/model'
-import {
-  enterText,
-  interceptRequests,
-  pressControl,
-  relaunchApp,
-  setOnline,
-} from '../../dev/testing/createFlow'
 import { addReadyAd } from '../../dev/testing/factories'
 import {
+  enterText,
+  pressControl,
+  runAccessibilityAction,
+} from '../../dev/testing/interactions'
+import { interceptRequests } from '../../dev/testing/interceptRequests'
+import {
   createTestContext,
+  relaunchApp,
   renderScreen,
+  setOnline,
   type TestContext,
 } from '../../dev/testing/renderApp'
 
@@ -25,15 +26,6 @@ async function openEditor(
   await renderScreen(context, 'Editor', { adId: ad.id })
   await screen.findByRole('button', { name: 'Undo' })
   return ad
-}
-
-async function runAccessibilityAction(
-  label: string | RegExp,
-  actionName: string
-) {
-  await fireEvent(await screen.findByLabelText(label), 'accessibilityAction', {
-    nativeEvent: { actionName },
-  })
 }
 
 async function pressShotTool(name: string) {

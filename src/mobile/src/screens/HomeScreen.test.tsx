@@ -1,8 +1,12 @@
-import { act, screen, waitFor } from '@testing-library/react-native'
+import { screen, waitFor } from '@testing-library/react-native'
 import { finishRender } from '../../dev/api/adProgress'
 import { addProject, addReadyAd } from '../../dev/testing/factories'
-import { failRequests } from '../../dev/testing/failRequests'
-import { createTestContext, renderApp } from '../../dev/testing/renderApp'
+import { ALL_ROUTES, failRequests } from '../../dev/testing/interceptRequests'
+import {
+  createTestContext,
+  renderApp,
+  setOnline,
+} from '../../dev/testing/renderApp'
 
 test('an account without projects is invited to create one', async () => {
   await renderApp(createTestContext())
@@ -37,7 +41,7 @@ test('a refund for a failed ad reaches the balance', async () => {
 
 test('projects show after a cold start without a network', async () => {
   const context = createTestContext()
-  const { storage, controls } = context.services
+  const { storage } = context.services
   addReadyAd(context.data)
   await renderApp(context)
   await waitFor(() =>
@@ -47,7 +51,7 @@ test('projects show after a cold start without a network', async () => {
   )
   await screen.unmount()
 
-  await act(() => controls.setOnline(false))
+  await setOnline(context, false)
   await renderApp(context)
 
   expect(await screen.findByText('Morning Mug')).toBeOnTheScreen()
@@ -55,7 +59,7 @@ test('projects show after a cold start without a network', async () => {
 
 test('an unreachable server reads as offline', async () => {
   const context = createTestContext()
-  failRequests(context, '/')
+  failRequests(context, ALL_ROUTES)
 
   await renderApp(context)
 
@@ -64,7 +68,7 @@ test('an unreachable server reads as offline', async () => {
 
 test('Home loads on its own when the server answers again', async () => {
   const context = createTestContext()
-  const restoreRequests = failRequests(context, '/')
+  const restoreRequests = failRequests(context, ALL_ROUTES)
   await renderApp(context)
   await screen.findByText('Needs internet connection')
 
@@ -75,7 +79,7 @@ test('Home loads on its own when the server answers again', async () => {
 
 test('a revoked token returns to Sign-in', async () => {
   const context = createTestContext()
-  failRequests(context, '/projects', {
+  failRequests(context, 'GET /projects', {
     status: 401,
     code: 'authentication_failed',
   })

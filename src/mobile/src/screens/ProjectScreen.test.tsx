@@ -1,6 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native'
 import type { Ad } from '@/api/generated/model'
 import { addProject } from '../../dev/testing/factories'
+import { pressControl } from '../../dev/testing/interactions'
 import { createTestContext, renderScreen } from '../../dev/testing/renderApp'
 
 const FAILED_AD = {
@@ -37,9 +38,7 @@ test('a failed ad names its refund', async () => {
 test('Retry charges the price on its button and makes the ad', async () => {
   const data = await renderProject(FAILED_AD)
 
-  await userEvent.press(
-    await screen.findByRole('button', { name: 'Retry, 12 credits' })
-  )
+  await pressControl('Retry, 12 credits')
 
   await screen.findByRole('button', { name: 'Review script' })
   expect(data.account.credit_balance).toBe(48)
@@ -56,9 +55,7 @@ test('Retry becomes "Get credits" when the balance is too low', async () => {
 test('a deleted project leaves Home', async () => {
   await renderProject({})
 
-  await userEvent.press(
-    await screen.findByRole('button', { name: 'Project options' })
-  )
+  await pressControl('Project options')
   await userEvent.press(await screen.findByText('Delete project'))
   await userEvent.press(await screen.findByLabelText('Delete project'))
 

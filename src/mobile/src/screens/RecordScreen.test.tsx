@@ -1,48 +1,31 @@
-import {
-  act,
-  fireEvent,
-  screen,
-  userEvent,
-  waitFor,
-} from '@testing-library/react-native'
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 
+import { openFootageStep } from '../../dev/testing/createFlow'
+import { pressControl } from '../../dev/testing/interactions'
 import {
   createTestContext,
-  renderApp,
   type TestContext,
 } from '../../dev/testing/renderApp'
 
-async function pressButton(name: string) {
-  await userEvent.press(
-    await screen.findByRole('button', { name, disabled: false })
-  )
-}
-
 async function openRecordScreen(context = createTestContext()) {
-  await renderApp(context)
-  await pressButton('Create an ad')
-  await fireEvent.changeText(
-    await screen.findByLabelText('Name'),
-    'Morning Mug'
-  )
-  await pressButton('Next')
-  await pressButton('Record')
+  await openFootageStep(context)
+  await pressControl('Record')
   await screen.findByRole('button', { name: 'Start recording' })
   return context
 }
 
 /** Starts a recording and holds the clock at `durationMs` after its start. */
-async function recordFor(durationMs: number) {
+async function startTimedRecording(durationMs: number) {
   const startTimeMs = Date.now()
   const clock = jest.spyOn(Date, 'now').mockReturnValue(startTimeMs)
-  await pressButton('Start recording')
+  await pressControl('Start recording')
   clock.mockReturnValue(startTimeMs + durationMs)
 }
 
 async function recordAndKeepClip() {
-  await recordFor(5000)
-  await pressButton('Stop recording')
-  await pressButton('Keep')
+  await startTimedRecording(5000)
+  await pressControl('Stop recording')
+  await pressControl('Keep')
 }
 
 async function waitForUploadedClip({ data }: TestContext) {
@@ -52,9 +35,9 @@ async function waitForUploadedClip({ data }: TestContext) {
 
 afterEach(() => jest.spyOn(Date, 'now').mockRestore())
 
-test('a kept take is uploaded with the label of its shot', async () => {
+test('a kept recording is uploaded with the label of its shot', async () => {
   const context = await openRecordScreen()
-  await pressButton('Skip this shot')
+  await pressControl('Skip this shot')
 
   await recordAndKeepClip()
 
@@ -64,7 +47,7 @@ test('a kept take is uploaded with the label of its shot', async () => {
   })
 })
 
-test('keeping a take prompts for the next shot', async () => {
+test('keeping a recording prompts for the next shot', async () => {
   await openRecordScreen()
 
   await recordAndKeepClip()
@@ -72,30 +55,30 @@ test('keeping a take prompts for the next shot', async () => {
   expect(await screen.findByText('Shot 2 of 4')).toBeOnTheScreen()
 })
 
-test('without the shot list, a take has no label', async () => {
+test('without the shot list, a recording has no label', async () => {
   const context = await openRecordScreen()
-  await pressButton('Hide shot list')
+  await pressControl('Hide shot list')
 
   await recordAndKeepClip()
 
   expect(await waitForUploadedClip(context)).toMatchObject({ label: '' })
 })
 
-test('Retake deletes the take', async () => {
+test('Retake deletes the recording', async () => {
   const { services } = await openRecordScreen()
-  await recordFor(5000)
-  await pressButton('Stop recording')
+  await startTimedRecording(5000)
+  await pressControl('Stop recording')
 
-  await pressButton('Retake')
+  await pressControl('Retake')
 
   expect(services.controls.getFilePaths()).toEqual([])
 })
 
-test('a take under one second is refused with the reason', async () => {
+test('a recording under one second is refused with the reason', async () => {
   await openRecordScreen()
-  await recordFor(600)
+  await startTimedRecording(600)
 
-  await pressButton('Stop recording')
+  await pressControl('Stop recording')
 
   expect(
     await screen.findByText('Too short. Film for more than 1 s.')
@@ -104,7 +87,7 @@ test('a take under one second is refused with the reason', async () => {
 
 test('backgrounding keeps what was filmed', async () => {
   const context = await openRecordScreen()
-  await recordFor(5000)
+  await startTimedRecording(5000)
 
   await act(() => context.services.controls.setForeground(false))
 
@@ -115,7 +98,7 @@ test('backgrounding keeps what was filmed', async () => {
 
 test('a call keeps what was filmed', async () => {
   const context = await openRecordScreen()
-  await recordFor(5000)
+  await startTimedRecording(5000)
 
   await fireEvent(screen.getByTestId('camera'), 'interruption')
 
@@ -127,16 +110,16 @@ test('a call keeps what was filmed', async () => {
 test('the timer counts down near the length limit', async () => {
   await openRecordScreen()
 
-  await recordFor(170_000)
+  await startTimedRecording(170_000)
 
   expect(await screen.findByText('0:10 left')).toBeOnTheScreen()
 })
 
 test('flipping the camera turns the torch off', async () => {
   await openRecordScreen()
-  await pressButton('Turn torch on')
+  await pressControl('Turn torch on')
 
-  await pressButton('Flip camera')
+  await pressControl('Flip camera')
 
   expect(screen.getByTestId('camera').props).toMatchObject({
     position: 'front',
@@ -148,7 +131,7 @@ test('a failed camera can be started again', async () => {
   await openRecordScreen()
   await fireEvent(screen.getByTestId('camera'), 'error', new Error('In use'))
 
-  await pressButton('Try again')
+  await pressControl('Try again')
 
   expect(screen.getByRole('button', { name: 'Start recording' })).toBeEnabled()
 })

@@ -7,16 +7,24 @@ import {
 } from '@testing-library/react-native'
 import { AxiosError } from 'axios'
 import { addUpload } from '@/features/uploads/uploadStore'
-import { interceptRequests, relaunchApp } from '../../dev/testing/createFlow'
-import { failRequests } from '../../dev/testing/failRequests'
-import { pressButton } from '../../dev/testing/pressButton'
-import { createTestContext, renderScreen } from '../../dev/testing/renderApp'
+import { pressControl } from '../../dev/testing/interactions'
+import {
+  failRequests,
+  interceptRequests,
+  SERVER_ERROR,
+} from '../../dev/testing/interceptRequests'
+import {
+  createTestContext,
+  relaunchApp,
+  renderScreen,
+  setOnline,
+} from '../../dev/testing/renderApp'
 
 test('Sign out discards the token when the server is unreachable', async () => {
   const context = createTestContext()
-  failRequests(context, '/auth/signout')
+  failRequests(context, 'POST /auth/signout')
   await renderScreen(context, 'Settings')
-  await pressButton('Sign out')
+  await pressControl('Sign out')
 
   await fireEvent.press(
     within(screen.getByLabelText('Sign out?')).getByText('Sign out')
@@ -29,7 +37,7 @@ test('Sign out discards the token when the server is unreachable', async () => {
 test('Sign out warns about footage that is not uploaded', async () => {
   const context = createTestContext()
   await renderScreen(context, 'Settings')
-  await act(() => context.services.controls.setOnline(false))
+  await setOnline(context, false)
   await act(() =>
     addUpload({
       clipId: 'clip',
@@ -41,7 +49,7 @@ test('Sign out warns about footage that is not uploaded', async () => {
     })
   )
 
-  await pressButton('Sign out')
+  await pressControl('Sign out')
 
   expect(screen.getByText(/^1 clip hasn't been uploaded yet/)).toBeOnTheScreen()
 })
@@ -54,9 +62,9 @@ test('deleting the account clears only its data from the device', async () => {
   controls.addFile('accounts/other/clip.mp4', 1000)
   storage.setItem(`accounts/${context.data.account.id}/draft`, '{}')
   await renderScreen(context, 'Settings')
-  await pressButton('Delete account')
+  await pressControl('Delete account')
 
-  await pressButton('Delete my account')
+  await pressControl('Delete my account')
   await screen.findByText('Your account has been deleted.')
 
   expect(controls.getFilePaths()).toEqual(['accounts/other/clip.mp4'])
@@ -72,8 +80,8 @@ test('a deletion whose response is lost clears the device at the next launch', a
     throw new AxiosError('Injected failure')
   })
   await renderScreen(context, 'Settings')
-  await pressButton('Delete account')
-  await pressButton('Delete my account')
+  await pressControl('Delete account')
+  await pressControl('Delete my account')
   await screen.findByRole('button', { name: 'Needs internet connection' })
 
   await relaunchApp(context)
@@ -83,15 +91,11 @@ test('a deletion whose response is lost clears the device at the next launch', a
 
 test('a failed deletion is shown and keeps the session', async () => {
   const context = createTestContext()
-  const { adapter } = context
-  failRequests(context, '/account', { status: 500, code: 'server_error' })
-  const failingAdapter = context.adapter
-  context.adapter = (config) =>
-    config.method === 'delete' ? failingAdapter(config) : adapter(config)
+  failRequests(context, 'DELETE /account', SERVER_ERROR)
   await renderScreen(context, 'Settings')
-  await pressButton('Delete account')
+  await pressControl('Delete account')
 
-  await pressButton('Delete my account')
+  await pressControl('Delete my account')
 
   expect(await screen.findByText('server_error')).toBeOnTheScreen()
   expect(await context.services.tokenStorage.getToken()).not.toBeNull()
@@ -102,7 +106,7 @@ test('the deletion sheet warns that the plan is cancelled in the store', async (
   context.data.account.subscription_tier = 'monthly'
   await renderScreen(context, 'Settings')
 
-  await pressButton('Delete account')
+  await pressControl('Delete account')
 
   expect(
     screen.getByText(/^This doesn't cancel your monthly plan/)
@@ -115,16 +119,16 @@ test('the notification row asks for an undetermined permission', async () => {
   await renderScreen(context, 'Settings')
   await screen.findByText('Off')
 
-  await pressButton(/^Notifications/)
+  await pressControl(/^Notifications/)
 
   expect(await screen.findByText('On')).toBeOnTheScreen()
 })
 
 test('the licence of Inter can be read', async () => {
   await renderScreen(createTestContext(), 'Settings')
-  await pressButton('Licences')
+  await pressControl('Licences')
 
-  await pressButton(/^Inter/)
+  await pressControl(/^Inter/)
 
   expect(screen.getByText(/SIL OPEN FONT LICENSE/)).toBeOnTheScreen()
 })

@@ -1,7 +1,11 @@
-import { act, screen, userEvent } from '@testing-library/react-native'
+import { screen, userEvent } from '@testing-library/react-native'
 import { SIGN_IN_CODE } from '../../dev/api/routes/account'
-import { failRequests } from '../../dev/testing/failRequests'
-import { createTestContext, renderApp } from '../../dev/testing/renderApp'
+import { failRequests } from '../../dev/testing/interceptRequests'
+import {
+  createTestContext,
+  renderApp,
+  setOnline,
+} from '../../dev/testing/renderApp'
 
 async function requestCode(email: string) {
   await userEvent.paste(await screen.findByLabelText('Email address'), email)
@@ -65,7 +69,7 @@ test('a wrong code says so', async () => {
 
 test('too many tries show the time to wait', async () => {
   const context = createTestContext({ isSignedIn: false })
-  failRequests(context, '/auth/code/request', {
+  failRequests(context, 'POST /auth/code/request', {
     status: 429,
     code: 'rate_limited',
     headers: { 'retry-after': '540' },
@@ -83,7 +87,7 @@ test('sending a code is disabled without a network', async () => {
   const context = createTestContext({ isSignedIn: false })
   await renderApp(context)
 
-  await act(() => context.services.controls.setOnline(false))
+  await setOnline(context, false)
 
   expect(
     await screen.findByRole('button', { name: 'Needs internet connection' })

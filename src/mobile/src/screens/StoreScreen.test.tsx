@@ -6,9 +6,13 @@ import {
   approvePendingPurchases,
   type FakeOutcome,
 } from '../../dev/services/fakeBillingState'
-import { failRequests } from '../../dev/testing/failRequests'
-import { pressButton } from '../../dev/testing/pressButton'
-import { createTestContext, renderScreen } from '../../dev/testing/renderApp'
+import { pressControl } from '../../dev/testing/interactions'
+import { failRequests } from '../../dev/testing/interceptRequests'
+import {
+  createTestContext,
+  renderScreen,
+  setOnline,
+} from '../../dev/testing/renderApp'
 
 const PACK_LABEL = 'Buy 100 credits for $4.99'
 
@@ -16,13 +20,13 @@ async function renderStore(outcome: FakeOutcome = 'purchased') {
   const context = createTestContext()
   context.services.controls.billingStore.setState({ outcome })
   await renderScreen(context, 'Store')
-  return context.services.controls
+  return context
 }
 
 test('a pack reaches the balance and the history', async () => {
   await renderStore()
 
-  await pressButton(PACK_LABEL)
+  await pressControl(PACK_LABEL)
 
   expect(await screen.findByText('100-credit pack')).toBeOnTheScreen()
   expect(
@@ -33,7 +37,7 @@ test('a pack reaches the balance and the history', async () => {
 test('a running plan shows its renewal in place of Subscribe', async () => {
   await renderStore()
 
-  await pressButton('Subscribe')
+  await pressControl('Subscribe')
 
   expect(await screen.findByText(/^Renews on/)).toBeOnTheScreen()
   expect(screen.queryByText('Subscribe')).not.toBeOnTheScreen()
@@ -48,7 +52,7 @@ test('a running purchase disables the other offers', async () => {
     })
   await renderScreen(context, 'Store')
 
-  await pressButton(PACK_LABEL)
+  await pressControl(PACK_LABEL)
 
   expect(
     await screen.findByRole('button', { name: 'Subscribe', disabled: true })
@@ -62,17 +66,17 @@ test.each([
 ] as const)('a %s purchase is explained', async (outcome, expectedText) => {
   await renderStore(outcome)
 
-  await pressButton(PACK_LABEL)
+  await pressControl(PACK_LABEL)
 
   expect(await screen.findByText(expectedText)).toBeOnTheScreen()
 })
 
 test('the notice of a pending purchase goes when it is approved', async () => {
-  const { billingStore } = await renderStore('pending')
-  await pressButton(PACK_LABEL)
+  const { services } = await renderStore('pending')
+  await pressControl(PACK_LABEL)
   await screen.findByText(/waiting for approval/)
 
-  await act(() => approvePendingPurchases(billingStore))
+  await act(() => approvePendingPurchases(services.controls.billingStore))
 
   expect(await screen.findByText('100-credit pack')).toBeOnTheScreen()
   expect(screen.queryByText(/waiting for approval/)).not.toBeOnTheScreen()
@@ -84,10 +88,10 @@ test.each([
   [409, 'purchase_of_another_account', /another Hookline account/],
 ])('an answer of %d %s is explained', async (status, code, expectedText) => {
   const context = createTestContext()
-  failRequests(context, '/purchases', { status, code })
+  failRequests(context, 'POST /purchases', { status, code })
   await renderScreen(context, 'Store')
 
-  await pressButton(PACK_LABEL)
+  await pressControl(PACK_LABEL)
 
   expect(await screen.findByText(expectedText)).toBeOnTheScreen()
 })
@@ -95,7 +99,7 @@ test.each([
 test('the Store closes once the balance covers the required credits', async () => {
   await renderScreen(createTestContext(), 'Store', { requiredCredits: 70 })
 
-  await pressButton(PACK_LABEL)
+  await pressControl(PACK_LABEL)
 
   await waitFor(() =>
     expect(navigationRef.getCurrentRoute()?.name).toBe('Home')
@@ -105,7 +109,7 @@ test('the Store closes once the balance covers the required credits', async () =
 test('after too small a pack the Store names what is still missing', async () => {
   await renderScreen(createTestContext(), 'Store', { requiredCredits: 170 })
 
-  await pressButton(PACK_LABEL)
+  await pressControl(PACK_LABEL)
 
   expect(await screen.findByText(/^You need 10 more credits/)).toBeOnTheScreen()
 })
@@ -118,7 +122,7 @@ test('Restore brings back a plan that the account lacks', async () => {
   await billing.finishTransaction(transaction)
   await renderScreen(context, 'Store')
 
-  await pressButton('Restore purchases')
+  await pressControl('Restore purchases')
 
   expect(await screen.findByText('Manage plan')).toBeOnTheScreen()
 })
@@ -126,7 +130,7 @@ test('Restore brings back a plan that the account lacks', async () => {
 test('Restore says when there is nothing to restore', async () => {
   await renderStore()
 
-  await pressButton('Restore purchases')
+  await pressControl('Restore purchases')
 
   expect(await screen.findByText(/^Nothing to restore/)).toBeOnTheScreen()
 })
@@ -143,10 +147,10 @@ test('without a store the history still shows', async () => {
 })
 
 test('packs are disabled offline', async () => {
-  const { setOnline } = await renderStore()
+  const context = await renderStore()
   await screen.findByRole('button', { name: PACK_LABEL })
 
-  await act(() => setOnline(false))
+  await setOnline(context, false)
 
   expect(screen.getByRole('button', { name: PACK_LABEL })).toBeDisabled()
 })

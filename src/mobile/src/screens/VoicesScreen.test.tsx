@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native'
+import { pressControl } from '../../dev/testing/interactions'
 import { addClone } from '../../dev/testing/voiceFactories'
 import { createTestContext, renderScreen } from '../../dev/testing/renderApp'
-import { pressControl } from '../../dev/testing/createFlow'
 
 test('starting a preview stops the one before', async () => {
   await renderScreen(createTestContext(), 'Voices')

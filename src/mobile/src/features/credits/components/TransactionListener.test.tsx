@@ -1,14 +1,16 @@
 import { act, screen, waitFor } from '@testing-library/react-native'
 import { renewPlan } from '../../../../dev/services/fakeBillingState'
-import { failRequests } from '../../../../dev/testing/failRequests'
+import {
+  failRequests,
+  SERVER_ERROR,
+} from '../../../../dev/testing/interceptRequests'
 import {
   createTestContext,
   renderApp,
+  setOnline,
   type TestContext,
 } from '../../../../dev/testing/renderApp'
 import { useDeliveryStore } from '../deliveryStore'
-
-const SERVER_ERROR = { status: 500, code: 'server_error' }
 
 /** The state after the app was killed between the payment and the grant. */
 async function createContextWithUnfinishedPurchase(productCode = 'pack_100') {
@@ -42,7 +44,7 @@ test('a purchase of an earlier launch is granted and then finished', async () =>
 
 test('a transaction stays unfinished while the server has not granted it', async () => {
   const context = await createContextWithUnfinishedPurchase()
-  failRequests(context, '/purchases', SERVER_ERROR)
+  failRequests(context, 'POST /purchases', SERVER_ERROR)
 
   await renderApp(context)
   await waitForFailedDelivery()
@@ -52,13 +54,13 @@ test('a transaction stays unfinished while the server has not granted it', async
 
 test('a failed delivery is repeated on reconnection', async () => {
   const context = await createContextWithUnfinishedPurchase()
-  const stopFailing = failRequests(context, '/purchases', SERVER_ERROR)
+  const stopFailing = failRequests(context, 'POST /purchases', SERVER_ERROR)
   await renderApp(context)
   await waitForFailedDelivery()
-  await act(() => context.services.controls.setOnline(false))
+  await setOnline(context, false)
 
   stopFailing()
-  await act(() => context.services.controls.setOnline(true))
+  await setOnline(context, true)
 
   expect(await findBalance(160)).toBeOnTheScreen()
 })

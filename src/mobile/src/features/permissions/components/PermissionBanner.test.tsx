@@ -1,6 +1,9 @@
-import { act, screen, userEvent } from '@testing-library/react-native'
-
-import { createTestContext, renderScreen } from '../../../dev/testing/renderApp'
+import { act, screen } from '@testing-library/react-native'
+import { pressControl } from '../../../../dev/testing/interactions'
+import {
+  createTestContext,
+  renderScreen,
+} from '../../../../dev/testing/renderApp'
 
 test.each(['camera', 'microphone'] as const)(
   'a denied %s blocks recording',
@@ -22,9 +25,7 @@ test('the banner clears on return from the system settings', async () => {
   const { setForeground, setPermission } = context.services.controls
   setPermission('camera', 'denied')
   await renderScreen(context, 'Record')
-  await userEvent.press(
-    await screen.findByRole('button', { name: 'Open settings' })
-  )
+  await pressControl('Open settings')
 
   setPermission('camera', 'granted')
   await act(() => setForeground(true))

@@ -81,7 +81,6 @@ def _process_leased_clone(voice: Voice) -> None:
 def _process_recordings(voice: Voice) -> dict[str, Any]:
     """Return the new values of the voice's fields."""
     storage = get_storage()
-    prefix = voice_clones.get_clone_prefix(voice)
     # Temporary copies: the host's shared cache would keep recordings after their deletion.
     with create_scratch_directory() as directory:
         storage.download(str(voice.consent_key), directory / "consent")
@@ -89,6 +88,8 @@ def _process_recordings(voice: Voice) -> dict[str, Any]:
         if voice.sample_key is None:
             return {"status": VoiceStatus.RECORDING, "consent_at": timezone.now()}
 
+        # The model and the preview lie beside the sample, so that a failure erases all three.
+        prefix = get_parent_prefix(voice.sample_key)
         storage.download(voice.sample_key, directory / "sample")
         sample_reading = verify_sample(directory / "sample")
         verify_speaker(consent_reading, sample_reading)

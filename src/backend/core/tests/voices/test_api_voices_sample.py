@@ -2,8 +2,16 @@ from datetime import timedelta
 
 from django.utils import timezone
 
-from core.services import recovery
-from core.tests.helpers import build_project_payload, download_file, get_error, upload_file
+import pytest
+
+from core.services import recovery, voice_enrolment
+from core.tests.helpers import (
+    build_project_payload,
+    download_file,
+    get_error,
+    list_stored_keys,
+    upload_file,
+)
 from core.tests.voices.helpers import fetch_voice, send_consent, send_sample
 from engine.errors import EngineError
 from engine.speech.constants import CONSENT_PHRASE, ENROLMENT_PASSAGE
@@ -87,3 +95,19 @@ def test_clone_that_lost_three_workers_fails(user):
     recovery.recover_lost_work()
 
     assert user.voices.get().error_code == "worker_lost"
+
+
+@pytest.mark.usefixtures("speech_server")
+def test_failed_enrolment_keeps_only_the_consent(user, worker, consented_voice_id, monkeypatch):
+    store_preview = voice_enrolment.store_preview
+
+    def store_preview_and_fail(*arguments):
+        store_preview(*arguments)
+        raise EngineError("speech_failed", "")
+
+    monkeypatch.setattr(voice_enrolment, "store_preview", store_preview_and_fail)
+    send_sample(user, consented_voice_id)
+
+    worker.run_all()
+
+    assert list_stored_keys() == [user.voices.get().consent_key]

@@ -153,6 +153,24 @@ test('Create needs a connection and charges nothing offline', async ({
   expect(await seller.getBalance()).toBe(60)
 })
 
+test('a double tap on Next does not press Create', async ({ page, seller }) => {
+  await page.clock.install()
+  await seller.createClip(await seller.createProduct())
+  await openOptionsStep(page, seller)
+  await getButton(page, 'Back').click()
+  await getButton(page, 'Next').hover()
+  await page.clock.pauseAt(Date.now() + 60_000)
+
+  await getButton(page, 'Next').click()
+  await getButton(page, /^Create 3 ads/).waitFor()
+  await page.mouse.down({ clickCount: 2 })
+  await page.mouse.up({ clickCount: 2 })
+  await page.clock.resume()
+
+  await getButton(page, /^Create 3 ads/).click({ trial: true })
+  expect(await seller.getBalance()).toBe(60)
+})
+
 test('a throttled upload resumes at its offset after a reload', async ({
   page,
   panel,

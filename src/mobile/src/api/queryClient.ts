@@ -1,4 +1,4 @@
-import { QueryClient } from '@tanstack/react-query'
+import { notifyManager, QueryClient } from '@tanstack/react-query'
 import { isTransientError } from './ApiError'
 
 const MAX_RETRY_COUNT = 3
@@ -11,6 +11,10 @@ export function shouldRetryRequest(
 ): boolean {
   return failureCount < MAX_RETRY_COUNT && isTransientError(error)
 }
+
+// The default scheduler is a timer, which the second tap of a double tap can
+// precede. A microtask disables a mutation's button before that tap arrives.
+notifyManager.setScheduler(queueMicrotask)
 
 export const queryClient = new QueryClient({
   defaultOptions: {

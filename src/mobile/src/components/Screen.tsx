@@ -10,6 +10,7 @@ import {
 } from 'react-native'
 import { useTheme } from 'react-native-paper'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { DoubleTapGuard } from './DoubleTapGuard'
 import { FormScrollView } from './FormScrollView'
 import { SheetHost } from './SheetHost'
 import { spacing } from './theme'
@@ -75,6 +76,7 @@ export function Screen({
               ]}
             >
               {footer}
+              {isFocused && <DoubleTapGuard />}
             </View>
           ) : null}
         </KeyboardAvoidingView>

@@ -174,7 +174,8 @@ export function SheetPanel({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  closing: { pointerEvents: 'none' },
+  // Absorbs the second tap of a double tap, which would press the screen behind.
+  closing: { pointerEvents: 'box-only' },
   panel: {
     flexShrink: 1,
     borderTopLeftRadius: radius.sheet,

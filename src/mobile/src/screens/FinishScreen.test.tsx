@@ -1,7 +1,14 @@
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native'
+import {
+  act,
+  fireEvent,
+  screen,
+  userEvent,
+  waitFor,
+} from '@testing-library/react-native'
 import type { Ad } from '@/api/generated/model'
 import { DiskFullError } from '@/services/errors'
 import { addReadyAd } from '../../dev/testing/factories'
+import { pressControl } from '../../dev/testing/interactions'
 import { createTestContext, renderScreen } from '../../dev/testing/renderApp'
 
 async function renderFinish(
@@ -12,10 +19,6 @@ async function renderFinish(
   await renderScreen(context, 'Finish', { adId: ad.id })
   await screen.findByLabelText('Caption')
   return { ...context, ad }
-}
-
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole('button', { name }))
 }
 
 test('Save and Share are locked while the script is unapproved', async () => {
@@ -34,16 +37,29 @@ test('an outdated video offers a free render', async () => {
 test('Save adds the video to the photo library', async () => {
   const { services } = await renderFinish()
 
-  await pressButton('Save to Photos')
+  await pressControl('Save to Photos')
 
   await screen.findByText('Saved to Photos')
   expect(services.controls.savedPaths).toHaveLength(1)
 })
 
+test('a double tap on Save saves one video', async () => {
+  const { services } = await renderFinish()
+  const button = screen.getByRole('button', { name: 'Save to Photos' })
+  const saveVideo = jest
+    .spyOn(services.photoLibrary, 'saveVideo')
+    .mockReturnValue(new Promise(() => {}))
+
+  await fireEvent.press(button)
+  await fireEvent.press(button)
+
+  await waitFor(() => expect(saveVideo).toHaveBeenCalledTimes(1))
+})
+
 test('Share opens the share sheet with the video', async () => {
   const { services } = await renderFinish()
 
-  await pressButton('Share')
+  await pressControl('Share')
 
   await waitFor(() =>
     expect(services.controls.sharedPaths).toEqual([
@@ -56,7 +72,7 @@ test('a full disk is reported', async () => {
   const { services } = await renderFinish()
   jest.spyOn(services.files, 'download').mockRejectedValue(new DiskFullError())
 
-  await pressButton('Save to Photos')
+  await pressControl('Save to Photos')
 
   expect(
     await screen.findByText(/Your phone is out of storage/)
@@ -77,16 +93,16 @@ test('a denied photo library shows the settings banner', async () => {
 test('an AI caption fills the caption box', async () => {
   await renderFinish()
 
-  await pressButton('AI caption, 1 credit')
+  await pressControl('AI caption, 1 credit')
 
   expect(await screen.findByDisplayValue(/Meet Morning Mug/)).toBeOnTheScreen()
 })
 
 test('a caption that an AI caption replaced can be brought back', async () => {
   await renderFinish({ caption: 'My own words' })
-  await pressButton('AI caption, 1 credit')
+  await pressControl('AI caption, 1 credit')
 
-  await pressButton('Bring back the previous caption')
+  await pressControl('Bring back the previous caption')
 
   expect(screen.getByLabelText('Caption')).toHaveDisplayValue('My own words')
 })
@@ -104,7 +120,7 @@ test('a caption typed offline is sent after a reconnect', async () => {
 test('Copy puts the caption on the clipboard', async () => {
   const { services } = await renderFinish({ caption: 'Fresh from the kiln' })
 
-  await pressButton('Copy caption')
+  await pressControl('Copy caption')
 
   expect(services.controls.getClipboardText()).toBe('Fresh from the kiln')
 })

@@ -3,6 +3,7 @@
   flex: 1;
   flex-direction: column;
   min-height: 0;
+  user-select: none;
 }
 
 /* A phone draws neither scroll bars nor a focus ring around a text field. */

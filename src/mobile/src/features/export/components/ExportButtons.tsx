@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native'
 import { useIsOnline } from '@/api/connectivity'
 import type { Ad } from '@/api/generated/model'
 import { Button } from '@/components/Button'
+import { DoubleTapGuard } from '@/components/DoubleTapGuard'
 import { LabelledProgress } from '@/components/LabelledProgress'
 import { spacing } from '@/components/theme'
 import { PermissionBanner } from '@/features/permissions/components/PermissionBanner'
@@ -30,6 +31,7 @@ export function ExportButtons({ ad, isLocked }: { ad: Ad; isLocked: boolean }) {
           variant="secondary"
           onPress={cancelDownload}
         />
+        <DoubleTapGuard />
       </View>
     )
   }

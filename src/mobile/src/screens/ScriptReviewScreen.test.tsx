@@ -1,15 +1,12 @@
 import { screen, waitFor } from '@testing-library/react-native'
 import type { Ad } from '@/api/generated/model'
-import {
-  enterText,
-  interceptRequests,
-  pressControl,
-  setOnline,
-} from '../../dev/testing/createFlow'
 import { addReadyAd } from '../../dev/testing/factories'
+import { enterText, pressControl } from '../../dev/testing/interactions'
+import { interceptRequests } from '../../dev/testing/interceptRequests'
 import {
   createTestContext,
   renderScreen,
+  setOnline,
   type TestContext,
 } from '../../dev/testing/renderApp'
 
@@ -69,6 +66,35 @@ test('a longer take grows its segment', async () => {
   )
 
   await waitFor(() => expect(ad.segments[2].out_ms).toBe(4000))
+})
+
+test("a re-voiced hook also replaces the hook's on-screen text", async () => {
+  const ad = await openReview(createTestContext())
+
+  await revoiceLine('Hook', 'Coffee first.')
+
+  await waitFor(() => expect(ad.segments[0].overlay_text).toBe('Coffee first.'))
+})
+
+test('a line shows the on-screen text of its shot', async () => {
+  const context = createTestContext()
+  const ad = addReadyAd(context.data)
+  ad.segments[2].overlay_text = 'Now $24'
+
+  await openReview(context, ad)
+
+  expect(await screen.findByText('On screen: Now $24')).toBeOnTheScreen()
+})
+
+test('no length warning shows while a long line is being re-voiced', async () => {
+  const context = createTestContext()
+  interceptRequests(context, 'GET /jobs', () => new Promise(() => {}))
+  await openReview(context)
+
+  await revoiceLine(ORIGINAL_TEXT, 'It goes in the dishwasher. '.repeat(10))
+  await screen.findByRole('button', { name: 'Re-voicing…' })
+
+  expect(screen.queryByText('Fit length')).toBeNull()
 })
 
 test('a change of spacing alone cannot be re-voiced', async () => {

@@ -11,6 +11,7 @@ import { buildIdempotentOptions } from '@/api/sendRequest'
 import { configQueryOptions } from '@/api/useConfig'
 import { fitSegmentsToLine } from '../edits/fitEdits'
 import { removeLine, setLineContent } from '../edits/lineEdits'
+import { updateLineOverlays } from '../edits/overlayEdits'
 import type { Timeline, TimelineContext } from '../timeline/types'
 import { buildTimelineContext, getDraft, getStoredDraft } from './draftStore'
 import { addDraftMedia, amendDraft } from './editDraft'
@@ -41,16 +42,21 @@ function revertChange(timeline: Timeline, change: SpeechChange): Timeline {
     : removeLine(timeline, change.line.id)
 }
 
-function fitSegmentsToChange(
+/** Adapts the segments to the new takes, and the overlays to the new words. */
+function completeChange(
   timeline: Timeline,
   context: TimelineContext,
   change: SpeechChange
 ): Timeline {
-  const lines = change.kind === 'line' ? [change.line] : timeline.voice_lines
-  return lines.reduce(
-    (result, line) => fitSegmentsToLine(result, context, line.id),
-    timeline
-  )
+  if (change.kind === 'voice') {
+    return timeline.voice_lines.reduce(
+      (result, line) => fitSegmentsToLine(result, context, line.id),
+      timeline
+    )
+  }
+  const { line, previousContent } = change
+  const fittedTimeline = fitSegmentsToLine(timeline, context, line.id)
+  return updateLineOverlays(fittedTimeline, line, previousContent?.text ?? '')
 }
 
 /** Returns null, without a charge, when the change has been replaced meanwhile. */
@@ -85,7 +91,7 @@ async function finishRequest(
     updateSpeechRequest(id, { errorCode: result.error_code })
   } else {
     const context = buildTimelineContext(ad, draft, config)
-    amendDraft(ad, (timeline) => fitSegmentsToChange(timeline, context, change))
+    amendDraft(ad, (timeline) => completeChange(timeline, context, change))
     removeSpeechRequest(id)
   }
   void invalidateUrls('/account', '/credits', `/ads/${adId}`)

@@ -90,6 +90,23 @@ describe('fitLength', () => {
     ])
   })
 
+  test('shortens a segment with silence before one that its line fills', () => {
+    const timeline = buildTimeline(
+      [buildSegment('a'), buildSegment('b', { out_ms: 5000 })],
+      [buildLine('hook', 'a'), buildLine('closing', 'b')]
+    )
+    const context = buildContext({
+      takes: [buildTimedTake('hook', 2000), buildTimedTake('closing', 1000)],
+    })
+
+    const result = fitLength(timeline, context)
+
+    expect(listRanges(result)).toEqual([
+      [0, 2000],
+      [0, 4000],
+    ])
+  })
+
   test('never cuts a talking segment', () => {
     const timeline = buildTimeline([
       buildSegment('a', { out_ms: 7000, is_talking: true }),

@@ -1,3 +1,4 @@
+import { keyBy, sumBy } from 'es-toolkit'
 import {
   convertFramesToMs,
   convertMsToFrames,
@@ -7,6 +8,7 @@ import {
 import { computeLengthBounds } from '../timeline/issues'
 import { buildSchedule } from '../timeline/schedule'
 import type { Timeline, TimelineContext } from '../timeline/types'
+import { listLineSegments } from './lineEdits'
 import { mapSegment } from './segmentEdits'
 import { resizeRange } from './segmentRange'
 
@@ -34,26 +36,21 @@ export function fitSegmentsToLine(
   context: TimelineContext,
   lineId: string
 ): Timeline {
-  const { segments, voice_lines: lines } = timeline
-  const segmentId = lines.find(({ id }) => id === lineId)?.segment_id
-  const firstIndex = segments.findIndex(({ id }) => id === segmentId)
-  if (firstIndex === -1) {
-    return timeline
-  }
-  const nextLineIndex = segments.findIndex(
-    ({ id }, index) =>
-      index > firstIndex && lines.some((line) => line.segment_id === id)
+  const lineSegments = listLineSegments(timeline, lineId)
+  const lastIndex = timeline.segments.indexOf(
+    lineSegments[lineSegments.length - 1]
   )
-  const endIndex = nextLineIndex === -1 ? segments.length : nextLineIndex
 
   let result = timeline
-  for (const segment of segments.slice(firstIndex, endIndex)) {
+  for (const segment of lineSegments) {
     const schedule = buildSchedule(result, context.takes)
     const speechEndFrame = getEndFrame(
-      schedule.lines.filter(({ line }) => line.segment_id === segmentId)
+      schedule.lines.filter(
+        ({ line }) => line.segment_id === lineSegments[0].id
+      )
     )
     const missingFrameCount =
-      speechEndFrame - schedule.segments[endIndex - 1].endFrame
+      speechEndFrame - schedule.segments[lastIndex].endFrame
     if (missingFrameCount > 0 && !segment.is_talking) {
       result = extendSegment(result, context, segment.id, missingFrameCount)
     }
@@ -76,11 +73,23 @@ function computeFitCost(timeline: Timeline, context: TimelineContext): number {
   )
 }
 
+/** Sums the frames by which the lines start later than their segments. */
+function sumLineDelays(timeline: Timeline, context: TimelineContext): number {
+  const { lines, segments } = buildSchedule(timeline, context.takes)
+  const segmentsById = keyBy(segments, ({ segment }) => segment.id)
+  return sumBy(
+    lines,
+    ({ line, startFrame }) =>
+      startFrame - segmentsById[line.segment_id].startFrame
+  )
+}
+
 /** Resizes `segmentIds` in turn, a step at a time, while the cost falls. */
 function minimizeFitCost(
   timeline: Timeline,
   context: TimelineContext,
-  segmentIds: readonly string[]
+  segmentIds: readonly string[],
+  maxLineDelay = Infinity
 ): Timeline {
   let best = { timeline, cost: computeFitCost(timeline, context) }
   let previousCost = Infinity
@@ -90,7 +99,10 @@ function minimizeFitCost(
       for (const step of [FIT_STEP_FRAME_COUNT, -FIT_STEP_FRAME_COUNT]) {
         const candidate = extendSegment(best.timeline, context, segmentId, step)
         const cost = computeFitCost(candidate, context)
-        if (cost < best.cost) {
+        if (
+          cost < best.cost &&
+          sumLineDelays(candidate, context) <= maxLineDelay
+        ) {
           best = { timeline: candidate, cost }
         }
       }
@@ -102,7 +114,8 @@ function minimizeFitCost(
 /**
  * Spreads over the segments the change that brings the length within bounds
  * and fits the speech. Talking segments never change, and the segment
- * `protectedSegmentId` changes only when the others do not suffice.
+ * `protectedSegmentId` changes only when the others do not suffice. A
+ * segment gets shorter than its speech only as the last resort.
  */
 export function fitLength(
   timeline: Timeline,
@@ -113,6 +126,8 @@ export function fitLength(
     .filter((segment) => !segment.is_talking)
     .map((segment) => segment.id)
   const otherIds = segmentIds.filter((id) => id !== protectedSegmentId)
-  const fittedTimeline = minimizeFitCost(timeline, context, otherIds)
-  return minimizeFitCost(fittedTimeline, context, segmentIds)
+  const lineDelay = sumLineDelays(timeline, context)
+  let result = minimizeFitCost(timeline, context, otherIds, lineDelay)
+  result = minimizeFitCost(result, context, segmentIds, lineDelay)
+  return minimizeFitCost(result, context, segmentIds)
 }

@@ -1,3 +1,4 @@
+import type { Segment } from '@/api/generated/model'
 import type { Timeline, TimelineLine } from '../timeline/types'
 
 export type LineContent = Pick<TimelineLine, 'text' | 'source_field'>
@@ -11,6 +12,23 @@ export function sortLines(timeline: Timeline): Timeline {
       timeline.voice_lines.filter((line) => line.segment_id === segment.id)
     ),
   }
+}
+
+/** Returns the line's segment and those after it, up to the next that has a line. */
+export function listLineSegments(
+  { segments, voice_lines: lines }: Timeline,
+  lineId: string
+): Segment[] {
+  const segmentId = lines.find(({ id }) => id === lineId)?.segment_id
+  const firstIndex = segments.findIndex(({ id }) => id === segmentId)
+  if (firstIndex === -1) {
+    return []
+  }
+  const endIndex = segments.findIndex(
+    ({ id }, index) =>
+      index > firstIndex && lines.some((line) => line.segment_id === id)
+  )
+  return segments.slice(firstIndex, endIndex === -1 ? undefined : endIndex)
 }
 
 export function setLineContent(

@@ -9,6 +9,7 @@ import {
 } from '../drafts/typedLineStore'
 import { fitSegmentsToLine } from '../edits/fitEdits'
 import { type LineInput, writeLine } from '../edits/lineEdits'
+import { updateLineOverlays } from '../edits/overlayEdits'
 import { findTake, normalizeLineText } from '../timeline/takes'
 import type { AdDraft } from './useAdDraft'
 
@@ -72,9 +73,14 @@ export function useLineForm(
     },
     saveUnvoiced: () => {
       const line = buildLine()
-      draft.applyEdit((timeline) =>
-        fitSegmentsToLine(writeLine(timeline, line), draft.context, line.id)
-      )
+      draft.applyEdit((timeline) => {
+        const result = updateLineOverlays(
+          writeLine(timeline, line),
+          line,
+          target.text
+        )
+        return fitSegmentsToLine(result, draft.context, line.id)
+      })
       closeForm()
     },
     cancel: closeForm,

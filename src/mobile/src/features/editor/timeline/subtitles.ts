@@ -7,8 +7,13 @@ export type ScheduledCue = FrameRange & {
   wordStartFrames: number[]
 }
 
-function splitTokens(text: string): string[] {
+export function splitTokens(text: string): string[] {
   return text.toLowerCase().match(/[\p{L}\p{N}]+/gu) ?? []
+}
+
+/** Ignores case and punctuation. */
+export function hasSameWords(text: string, otherText: string): boolean {
+  return splitTokens(text).join() === splitTokens(otherText).join()
 }
 
 /** Whether words of the overlay make up over half of the cue's letters and digits. */

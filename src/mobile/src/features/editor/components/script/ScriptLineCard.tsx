@@ -17,6 +17,8 @@ import { useLineForm } from '../../hooks/useLineForm'
 import type { TakePlayback } from '../../hooks/useTakePlayback'
 import { convertFramesToMs } from '../../timeline/frames'
 import { findSegmentAt, type ScheduledLine } from '../../timeline/schedule'
+import { hasSameWords } from '../../timeline/subtitles'
+import { splitOverlayLines } from '../../timeline/textLayout'
 import { LineFormActions } from '../LineFormActions'
 import { SegmentThumbnail } from '../SegmentThumbnail'
 import { TakeButton } from '../TakeButton'
@@ -44,6 +46,7 @@ export function ScriptLineCard({
   const isEditing = useIsFocused() && hasTypedText
   const form = useLineForm(draft, line, { onRevoice: takePlayback.playLine })
   const { segment } = findSegmentAt(draft.schedule, startFrame)
+  const overlayText = splitOverlayLines(segment).join(' · ')
   const isPending = draft.pendingLineIds.includes(line.id)
 
   const startEditing = () => {
@@ -119,6 +122,12 @@ export function ScriptLineCard({
               <AppText variant="bodyMedium">{line.text}</AppText>
               <View style={styles.note}>
                 <LineNote line={line} isPending={isPending} />
+                {overlayText !== '' &&
+                  !hasSameWords(overlayText, line.text) && (
+                    <AppText variant="secondary" color="textSecondary">
+                      {t('review.overlay', { text: overlayText })}
+                    </AppText>
+                  )}
               </View>
             </Touchable>
             <TakeButton

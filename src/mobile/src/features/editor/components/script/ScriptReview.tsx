@@ -9,7 +9,8 @@ import { ErrorBanner } from '@/components/ErrorBanner'
 import { Screen } from '@/components/Screen'
 import { useAppNavigation } from '@/navigation/useAppNavigation'
 import { clearTypedText, useTypedLineStore } from '../../drafts/typedLineStore'
-import { type LineInput, removeLine } from '../../edits/lineEdits'
+import type { LineInput } from '../../edits/lineEdits'
+import { removeLineAndOverlays } from '../../edits/overlayEdits'
 import { useAdDraft } from '../../hooks/useAdDraft'
 import { useAdRender } from '../../hooks/useAdRender'
 import { useApproveScript } from '../../hooks/useApproveScript'
@@ -49,7 +50,7 @@ export function ScriptReview({ ad, header }: ScriptReviewProps) {
   const openScreen = (name: 'Editor' | 'Finish') =>
     navigation.navigate(name, { adId: ad.id }, { pop: true })
   const confirmRemoval = ({ id }: LineInput) => {
-    draft.applyEdit((timeline) => removeLine(timeline, id))
+    draft.applyEdit((timeline) => removeLineAndOverlays(timeline, id))
     clearTypedText(id)
     closeSheet()
   }

@@ -5,7 +5,8 @@ import { AppText } from '@/components/AppText'
 import { Banner } from '@/components/Banner'
 import { Button } from '@/components/Button'
 import { IconButton } from '@/components/IconButton'
-import { type LineInput, removeLine } from '../../edits/lineEdits'
+import type { LineInput } from '../../edits/lineEdits'
+import { removeLineAndOverlays } from '../../edits/overlayEdits'
 import type { AdDraft } from '../../hooks/useAdDraft'
 import { type LineTarget, useLineForm } from '../../hooks/useLineForm'
 import { LineField } from '../LineField'
@@ -37,7 +38,7 @@ export function LineSheet({
       variant="tonal"
       label={t('line.remove')}
       onPress={() => {
-        draft.applyEdit((timeline) => removeLine(timeline, lineId))
+        draft.applyEdit((timeline) => removeLineAndOverlays(timeline, lineId))
         form.cancel()
       }}
     />

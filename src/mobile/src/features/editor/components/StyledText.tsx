@@ -23,6 +23,16 @@ export type StyledTextProps = {
   maxWidth?: number
 }
 
+export function buildFont(
+  style: TextStyle,
+  scale: number
+): { fontFamily: string; fontSize: number } {
+  return {
+    fontFamily: style.font_weight > 700 ? fonts.extraBold : fonts.bold,
+    fontSize: style.font_size * scale,
+  }
+}
+
 /** React Native cannot stroke text, so offset copies under it draw the outline. */
 function buildUnderlayStyles(
   style: TextStyle,
@@ -81,10 +91,7 @@ export function StyledText({
   const backgroundColor = textStyle.background_color
   const paddingHorizontal = textStyle.padding_x * scale
   const paddingVertical = textStyle.padding_y * scale
-  const font = {
-    fontFamily: textStyle.font_weight > 700 ? fonts.extraBold : fonts.bold,
-    fontSize: textStyle.font_size * scale,
-  }
+  const font = buildFont(textStyle, scale)
   const layoutKey = [text, font.fontSize, maxWidth].join()
   const buildTextProps = (style: StyleProp<NativeTextStyle>) => ({
     allowFontScaling: false,

@@ -9,6 +9,8 @@ import type {
 // Estimates for Inter ExtraBold. The area includes the space lost to wrapping.
 const CHARACTER_WIDTH_EM = 0.6
 const CHARACTER_AREA_SQUARE_EM = 1.1
+/** A word that needs a smaller scale is broken across lines instead. */
+export const MIN_WHOLE_WORD_SCALE = 0.5
 
 /** `scale` multiplies every length of `style`. */
 export type TextBlock = { text: string; style: TextStyle; scale: number }
@@ -32,8 +34,7 @@ export function fitTextBlock(
     2 * style.padding_x
   const textArea =
     countCodePoints(text) * CHARACTER_AREA_SQUARE_EM * style.font_size ** 2
-  // A word that needs less than half size is broken across lines instead.
-  const wordScale = Math.max(0.5, box.width / wordWidth)
+  const wordScale = Math.max(MIN_WHOLE_WORD_SCALE, box.width / wordWidth)
   const areaScale = Math.sqrt((box.width * box.height) / textArea)
   return { text, style, scale: Math.min(maxScale, wordScale, areaScale) }
 }

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native'
 import type { TextBox } from '@/api/generated/model'
 import { useConfig } from '@/api/useConfig'
-import type { TextBlock } from '../../timeline/textLayout'
-import { StyledText } from '../StyledText'
+import { MIN_WHOLE_WORD_SCALE, type TextBlock } from '../../timeline/textLayout'
+import { FittedText } from './FittedText'
 
 type TextStackProps = {
   blocks: TextBlock[]
@@ -34,11 +34,12 @@ export function TextStack({
       ]}
     >
       {blocks.map((block, index) => (
-        <StyledText
-          key={index}
+        <FittedText
+          key={`${index}:${block.text}`}
           text={block.text}
           textStyle={block.style}
           scale={block.scale * scale}
+          minScale={MIN_WHOLE_WORD_SCALE * scale}
           maxWidth={box.width * scale}
           highlightedWordIndex={highlightedWordIndex}
         />

@@ -50,5 +50,5 @@ export function useVideoRecorder(cameraRef: RefObject<CameraHandle | null>) {
     void activeCameraRef.current?.stopRecording()
   }
 
-  return { state, record, stop }
+  return { state, recordVideo, stopRecording }
 }

@@ -10,12 +10,12 @@ from typing import NamedTuple
 
 from engine.script.composer import Candidate, ScriptComposer
 from engine.script.facts import Fact, ProductFacts
-from engine.script.hooks import normalise_hook
+from engine.script.hooks import normalize_hook
 from engine.script.picker import PhrasePicker
 from engine.script.similarity import (
     MAX_SHARED_TRIGRAM_RATIO,
     compute_shared_ratio,
-    find_own_trigrams,
+    find_generated_trigrams,
 )
 from engine.script.timing import compute_speech_budget_ms
 from engine.script.types import Script, ScriptRequest
@@ -29,8 +29,8 @@ STATIVE_VERBS = ("is", "has", "comes", "includes", "contains", "features", "weig
 class Rating(NamedTuple):
     """A candidate's sort key, most important field first."""
 
-    delivers_on_hook: bool
-    suits_category: bool
+    satisfies_angle: bool
+    matches_category: bool
     is_distinct: bool
     has_new_hook: bool
     score: float
@@ -86,7 +86,7 @@ def _compose_candidates(
 ) -> Iterator[Candidate]:
     budget_ms = compute_speech_budget_ms(request)
     used_hooks = {
-        normalise_hook(hook) for hook in (*request.used_hooks, *(script.hook for script in scripts))
+        normalize_hook(hook) for hook in (*request.used_hooks, *(script.hook for script in scripts))
     }
     used_angles = [script.angle for script in scripts]
     for angle, attempt_index in product(product_facts.subject.angles, range(CANDIDATES_PER_ANGLE)):
@@ -98,23 +98,21 @@ def _compose_candidates(
             )
 
 
-def _delivers_on_hook(candidate: Candidate, product_facts: ProductFacts) -> bool:
+def _satisfies_angle(candidate: Candidate, product_facts: ProductFacts) -> bool:
     """Return False when the body lacks what the angle announces, such as a third reason."""
-    facts = candidate.body_facts
+    facts, subject = candidate.body_facts, product_facts.subject
     match candidate.script.angle:
         case "three_reasons":
             return len(facts) >= 3
         case "checklist":
             return sum(map(is_short_phrase, facts)) >= 3
         case "questions":
-            return len([fact for fact in facts if list_specific_questions(fact)]) >= 2
+            return sum(bool(list_specific_questions(fact, subject)) for fact in facts) >= 2
         case "how_it_works":
-            category = product_facts.subject.category
-            return category.is_service or (
-                category.has_mechanism and len(facts) > 1 and any(map(_describes_action, facts))
-            )
+            has_action = len(facts) > 1 and any(map(_describes_action, facts))
+            return not subject.is_goods or (subject.category.has_mechanism and has_action)
         case "value":
-            return bool(facts) and _says_price(candidate.script)
+            return bool(facts) and _contains_price(candidate.script)
         case _:
             return candidate.hook.answering_fact in (None, *facts)
 
@@ -124,17 +122,17 @@ def _describes_action(fact: Fact) -> bool:
     return fact.form == "verb" and fact.text.split()[0] not in STATIVE_VERBS
 
 
-def _says_price(script: Script) -> bool:
+def _contains_price(script: Script) -> bool:
     return any(line.source_field == "price_text" for line in script.lines)
 
 
 def _rate_candidate(
     candidate: Candidate, product_facts: ProductFacts, scripts: Sequence[Script]
 ) -> Rating:
-    trigrams = find_own_trigrams(candidate.script, product_facts)
+    trigrams = find_generated_trigrams(candidate.script, product_facts)
     shared_ratio = max(
         (
-            compute_shared_ratio(trigrams, find_own_trigrams(script, product_facts))
+            compute_shared_ratio(trigrams, find_generated_trigrams(script, product_facts))
             for script in scripts
         ),
         default=0,
@@ -143,14 +141,15 @@ def _rate_candidate(
         candidate.hook.specificity
         + min(len(candidate.body_facts), 3) * 0.5
         + any(fact.is_summary for fact in candidate.body_facts) * 1.5
-        + _says_price(candidate.script) * 1.0
+        + _contains_price(candidate.script) * 1.0
         - shared_ratio * 4
         + candidate.picker.random.random() * 1.5
     )
     return Rating(
-        delivers_on_hook=_delivers_on_hook(candidate, product_facts),
+        satisfies_angle=_satisfies_angle(candidate, product_facts),
         is_distinct=shared_ratio <= MAX_SHARED_TRIGRAM_RATIO - TRIGRAM_RATIO_MARGIN,
-        suits_category=candidate.script.angle not in product_facts.subject.category.fallback_angles,
+        matches_category=candidate.script.angle
+        not in product_facts.subject.category.fallback_angles,
         has_new_hook=not candidate.hook.is_reused,
         score=score,
     )

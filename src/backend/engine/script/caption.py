@@ -33,7 +33,7 @@ def write_caption(
         return random.choice(new_sentences or sentences)
 
     price_line = write_price_line(product_facts, PhrasePicker(random))
-    call_to_action = pick_new_sentence("service" if subject.category.is_service else "goods")
+    call_to_action = pick_new_sentence(subject.category.kind)
     paragraphs = [
         f"{hook}\n{pick_new_sentence('intros')}".strip(),
         _list_facts(product_facts, hook, random),

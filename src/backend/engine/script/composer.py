@@ -12,7 +12,7 @@ from engine.script.prices import write_price_line
 from engine.script.timing import MAX_NAME_END_MS, estimate_lines_duration_ms
 from engine.script.types import Angle, Script, ScriptLine, ShotIntent
 from engine.script.wording import FactWriter
-from engine.script.words import capitalise_sentences
+from engine.script.words import capitalize_sentences
 
 MAX_APPOSITION_WORD_COUNT = 7
 # Up to this budget, a script has time for little besides its facts and its price.
@@ -34,7 +34,7 @@ def build_end_card_text(product_facts: ProductFacts, angle: Angle) -> str:
     subject = product_facts.subject
     phrases = subject.angles.get(angle, subject.angles["first_look"])
     lines = (
-        capitalise_sentences(subject.short_name),
+        capitalize_sentences(subject.short_name),
         product_facts.price_text,
         subject.fill_sentence(phrases.end_card),
     )
@@ -109,8 +109,8 @@ class ScriptComposer:
     def _write_intro(self, hook: Hook, facts: Sequence[Fact]) -> tuple[ScriptLine, Fact | None]:
         """Return the line that names the product, and the fact that it adds in apposition."""
         template = self.picker.pick_phrase(
-            self._filter_timely_intros(self.phrases.intros, hook)
-            or self._filter_timely_intros(FRAMES.short_intros, hook)
+            self._filter_intros_by_duration(self.phrases.intros, hook)
+            or self._filter_intros_by_duration(FRAMES.short_intros, hook)
             or ["$name."]
         )
         text = self.subject.fill_sentence(template)
@@ -121,7 +121,7 @@ class ScriptComposer:
                 return ScriptLine(text, "body", "product", fact.source_field), fact
         return ScriptLine(text, "body", "product", "name"), None
 
-    def _filter_timely_intros(self, templates: Sequence[str], hook: Hook) -> list[str]:
+    def _filter_intros_by_duration(self, templates: Sequence[str], hook: Hook) -> list[str]:
         lines = {
             template: ScriptLine(self.subject.fill_sentence(template), "body", "product")
             for template in templates

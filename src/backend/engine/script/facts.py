@@ -2,26 +2,22 @@
 
 import re
 from collections.abc import Iterator, Sequence
-from dataclasses import dataclass, replace
-from functools import cached_property
+from dataclasses import dataclass, field, replace
 
 from engine.script import grammar
-from engine.script.casing import normalise_case
+from engine.script.casing import normalize_case
 from engine.script.clauses import extract_clauses
 from engine.script.cleaning import clean_lines
-from engine.script.forms import (
-    Form,
-    classify_form,
-    find_head_words,
-    lacks_subject_article,
-    needs_article,
-)
+from engine.script.forms import Form, classify_form, find_head_words
 from engine.script.language import detect_product_language
 from engine.script.lexicon import LEXICON, PATTERNS, apply_rewrites
-from engine.script.phrases import TOPICS, Topic
+from engine.script.phrases import CATEGORIES, TOPICS, Topic
 from engine.script.subject import Subject, build_subject
 from engine.script.types import ProductDetails, ShotIntent, SourceField
 from engine.script.words import find_content_words, find_numbers, has_negation, split_words
+
+# A longer fact may mention a topic's keyword without being about it.
+MAX_TOPIC_WORD_COUNT = 10
 
 
 @dataclass(frozen=True)
@@ -31,6 +27,7 @@ class Fact:
     text: str
     form: Form
     source_field: SourceField
+    topic: Topic | None = field(default=None, compare=False)
     # True for an opening statement of the description that says what the product is or does.
     is_summary: bool = False
 
@@ -46,15 +43,6 @@ class Fact:
     def is_offer(self) -> bool:
         return self.topic is TOPICS["offer"] and not self.is_caveat
 
-    @cached_property
-    def topic(self) -> Topic | None:
-        """The first topic that matches without a negation before it."""
-        for topic in TOPICS.values():
-            match = re.search(topic.pattern, self.text.lower())
-            if match and not has_negation(self.text[: match.start()].rpartition(": ")[2]):
-                return topic
-        return None
-
     @property
     def shot_intent(self) -> ShotIntent:
         if self.topic:
@@ -63,8 +51,8 @@ class Fact:
 
     def get_agreeing_text(self, subject: Subject) -> str:
         """Return the text with its verbs in the grammatical number of `subject`."""
-        is_plural_verb = self.form == "verb" and subject.is_plural
-        return grammar.pluralise_verbs(self.text) if is_plural_verb else self.text
+        is_plural_verb = self.form == "verb" and subject.is_plural and subject.is_goods
+        return grammar.pluralize_verb(self.text) if is_plural_verb else self.text
 
 
 @dataclass(frozen=True)
@@ -103,23 +91,49 @@ def extract_product_facts(product: ProductDetails) -> ProductFacts:
 
 
 def _build_fact(clause: str, source_field: SourceField, subject: Subject) -> Fact:
-    text = apply_rewrites(normalise_case(clause, subject.short_name), LEXICON.clause_rewrites)
-    text = _strip_product_subject(text, subject)
-    form = "adjective" if text.lower() in LEXICON.adjectives else classify_form(text)
-    if subject.category.is_service and PATTERNS.provider_attribute.search(text):
-        opening = "we've been" if " since " in text else "we're"
-        return Fact(f"{opening} {text}", "sentence", source_field)
-    if subject.category.is_service and PATTERNS.accepted_group.search(text):
-        return Fact(f"{text} are welcome", "sentence", source_field)
-    if form == "sentence" and lacks_subject_article(text):
-        text = f"the {text}"
+    text = apply_rewrites(normalize_case(clause, subject.short_name), LEXICON.clause_rewrites)
     if PATTERNS.volume.search(text):
-        return Fact(f"comes in {grammar.add_indefinite_article(text)} size", "verb", source_field)
-    if form == "noun" and needs_article(text):
+        text = f"comes in {grammar.add_indefinite_article(text)} size"
+    elif subject.is_goods:
+        text = _strip_product_subject(text, subject)
+    elif PATTERNS.provider_attribute.search(text):
+        text = f"we've been {text}" if " since " in text else f"we're {text}"
+    elif subject.category.kind == "service" and PATTERNS.accepted_group.search(text):
+        return Fact(f"{text} are welcome", "sentence", source_field)
+    form = _classify_fact(text, subject)
+    is_singular_noun = form == "noun" and split_words(text)[-1] in LEXICON.count_nouns
+    if is_singular_noun and not grammar.has_article(text):
         text = grammar.add_indefinite_article(text)
-    if form == "noun" and PATTERNS.identity.search(" ".join(find_head_words(text))):
-        form = "identity"
-    return Fact(text, form, source_field)
+    return Fact(text, form, source_field, _find_topic(text, subject))
+
+
+def _classify_fact(text: str, subject: Subject) -> Form:
+    """Return the form of `text`, or "fragment" where that would disagree with a plural product."""
+    form = classify_form(text)
+    if not (subject.is_plural and subject.is_goods):
+        return form
+    if form == "fragment" and re.match(rf"\d+ (\w+ )?{subject.noun}( for |$)", text):
+        return "noun"
+    later_words = re.findall(r"(?:,| and| or| but| yet| then) (?:\w+ly )?(\w+)", text)
+    has_singular_word = re.search(r"\bit(s|self)?\b", text) or (
+        form == "verb" and any(map(grammar.is_third_person_verb, later_words))
+    )
+    return "fragment" if has_singular_word and form in ("adjective", "verb") else form
+
+
+def _find_topic(text: str, subject: Subject) -> Topic | None:
+    """Return the first topic that suits the product and matches without a negation before it."""
+    if len(text.split()) > MAX_TOPIC_WORD_COUNT:
+        return None
+    for topic in TOPICS.values():
+        categories = [CATEGORIES[name] for name in topic.categories] or [subject.category]
+        is_suitable = subject.category in categories and (
+            subject.is_goods or not topic.is_goods_only
+        )
+        match = re.search(topic.pattern, text.lower())
+        if is_suitable and match and not has_negation(text[: match.start()].rpartition(": ")[2]):
+            return topic
+    return None
 
 
 def _strip_product_subject(text: str, subject: Subject) -> str:
@@ -134,35 +148,40 @@ def _strip_product_subject(text: str, subject: Subject) -> str:
     copula, predicate = match[2], match[3]
     # The verb of "soft, and can be folded" would be left without its subject.
     has_second_verb = copula and LEXICON.auxiliaries & set(split_words(predicate))
-    is_predicate = classify_form(predicate) == ("adjective" if copula else "verb")
+    is_predicate = _classify_fact(predicate, subject) == ("adjective" if copula else "verb")
     return predicate if is_predicate and not has_second_verb else text
 
 
 def _build_description_facts(clauses: Sequence[str], subject: Subject) -> Iterator[Fact]:
     for index, clause in enumerate(clauses):
         fact = _build_fact(clause, "description", subject)
-        names_product = subject.noun is not None and subject.noun in fact.text
-        if index == 0 and (subject.category.is_service or names_product):
-            fact = replace(fact, is_summary=True)
-        has_article = split_words(clause)[0] in ("a", "an", "the")
-        has_product_head = find_head_words(fact.text)[-1] in split_words(subject.noun or "")[-1:]
-        is_identity = has_product_head or (has_article and index == 0)
-        is_heading = fact.text.startswith("the ") or " " not in fact.text
-        if fact.form == "noun" and is_identity and not fact.text[0].isdigit():
-            yield from _split_identity(fact.text, is_summary=index == 0)
-        elif not (is_heading and fact.form in ("noun", "fragment")):
+        is_verbless = fact.form in ("noun", "fragment")
+        # A lone word or "The details" is a heading.
+        if is_verbless and re.fullmatch(r"(the (\S+ )?)?\S+", fact.text):
+            continue
+        if index > 0:
             yield fact
+        elif is_verbless and grammar.has_article(clause) and _defines_product(fact.text, subject):
+            yield from _split_definition(fact.text, subject)
+        else:
+            names_product = subject.noun is not None and subject.noun in fact.text
+            yield replace(fact, is_summary=names_product or not subject.is_goods)
 
 
-def _split_identity(text: str, is_summary: bool) -> list[Fact]:
+def _defines_product(noun_phrase: str, subject: Subject) -> bool:
+    """Return True for "a reading lamp", and False for the motif "a little fox" of a lamp."""
+    return find_head_words(noun_phrase)[-1] in split_words(subject.noun or subject.short_name)[-1:]
+
+
+def _split_definition(text: str, subject: Subject) -> list[Fact]:
     """Split "a lamp with a brass base" into "a lamp" and "has a brass base"."""
     identity, _, feature = text.partition(" with ")
     is_simple = split_words(identity) == find_head_words(text) and " that " not in feature
-    if not feature or not is_simple:
-        return [Fact(text, "identity", "description", is_summary)]
+    if not (feature and is_simple and subject.is_goods):
+        return [Fact(text, "identity", "description", is_summary=True)]
     return [
-        Fact(identity.rstrip(","), "identity", "description", is_summary),
-        Fact(f"has {feature}", "verb", "description"),
+        Fact(identity.rstrip(","), "identity", "description", is_summary=True),
+        _build_fact(f"has {feature}", "description", subject),
     ]
 
 
@@ -179,7 +198,7 @@ def _find_title_attributes(name: str) -> Iterator[str]:
 
 def _drop_duplicates(facts: Sequence[Fact], subject: Subject) -> tuple[Fact, ...]:
     """Drop facts that repeat the name or most of an earlier fact."""
-    name_words = find_content_words(f"{subject.short_name} {subject.noun or ''}")
+    name_words = find_content_words(subject.short_name)
     words_by_fact: dict[Fact, set[str]] = {}
     for fact in facts:
         words = find_content_words(fact.text) - name_words

@@ -5,14 +5,11 @@ from functools import lru_cache
 
 from lemminflect import getAllInflections, getAllLemmas
 
-from engine.script.language import get_word_frequency
-from engine.script.lexicon import FUNCTION_WORDS, LEXICON
-from engine.speech.text.normaliser import spell_out
+from engine.script.lexicon import FUNCTION_WORDS, LEXICON, PATTERNS
+from engine.script.words import split_words
+from engine.speech.text.normalizer import spell_out
 
 IRREGULAR_PLURAL_VERBS = {"is": "are", "isn't": "aren't", "doesn't": "don't", "was": "were"}
-ADJECTIVE_SUFFIX_PATTERN = re.compile(
-    r"\w{3}(able|ible|less|proof|ful|ous)$|^(non|anti|easy-to|ready-to)-"
-)
 VOWEL_SOUND_PATTERN = re.compile(
     r"(?i:(?!one\b|eu|uni|us([eub]|\b)|uv|uk|upf|util|u\b)[aeiou]|hour|honest|heir)|[FHLMNRSX][A-Z]*\b"
 )
@@ -38,7 +35,7 @@ def is_common_word(word: str) -> bool:
     """Return True for a word that is written in lower case inside a sentence."""
     return word not in LEXICON.proper_nouns and (
         word.split("'", maxsplit=1)[0] in FUNCTION_WORDS
-        or word in FUNCTION_WORDS | LEXICON.materials | LEXICON.mass_nouns | LEXICON.count_nouns
+        or word in FUNCTION_WORDS | LEXICON.materials | LEXICON.count_nouns | LEXICON.number_words
         or word in ("pre", "anti", "multi", "eco", "mid")
         or bool(get_lemmas(word) or get_verb_lemma(word))
         or is_adjective(word)
@@ -62,7 +59,7 @@ def is_adjective(word: str) -> bool:
     if word in LEXICON.adjectives or word.rsplit("-", maxsplit=1)[-1] in LEXICON.adjective_endings:
         return True
     lemmas = get_lemmas(word)
-    if ADJECTIVE_SUFFIX_PATTERN.search(word):
+    if PATTERNS.adjective_affix.search(word):
         return "ADJ" in lemmas or "NOUN" not in lemmas or "-" in word
     return "NOUN" not in lemmas and ("ADJ" in lemmas or is_participle(word))
 
@@ -83,34 +80,28 @@ def is_participle(word: str) -> bool:
 
 
 def is_plural_noun(word: str) -> bool:
-    if not can_be_noun(word) or not re.search(r"[a-z][^\Wsiu\d]s$", word):
+    if word in FUNCTION_WORDS or not re.search(r"[a-z][^\Wsiu\d]s$", word):
         return False
     # The dictionary gives "lens" the plural "lenses", but "jeans" no other form than itself.
     return getAllInflections(word, "NOUN").get("NNS", (word,))[0] == word
 
 
-def is_count_noun(word: str) -> bool:
-    """Return True for a singular noun that needs an article."""
-    if word in LEXICON.count_nouns:
-        return True
-    # The dictionary lists a noun that can be uncountable as one of its own plurals.
-    plurals = getAllInflections(word, "NOUN").get("NNS", (word,))
-    return word not in plurals and word not in LEXICON.mass_nouns
+def is_base_verb(word: str) -> bool:
+    return word not in FUNCTION_WORDS and "-" not in word and get_verb_lemma(word) == word
 
 
 def is_third_person_verb(word: str) -> bool:
     return word.endswith("s") and "-" not in word and get_verb_lemma(word) not in (None, word)
 
 
-def is_mostly_verb(word: str) -> bool:
-    """Return True when `word` is more often a verb than a noun: "softens", but not "notes"."""
+def is_evident_verb(word: str) -> bool:
+    """Return True for a verb that is no noun, or that product text mostly uses as a verb."""
     lemma = get_verb_lemma(word)
-    if lemma is None:
-        return False
-    if "NOUN" not in get_lemmas(word) or lemma in LEXICON.product_verbs:
-        return True
-    past_forms = getAllInflections(lemma, "VERB").get("VBD", ())
-    return any(get_word_frequency(form) > get_word_frequency(word) + 0.3 for form in past_forms)
+    return lemma in LEXICON.product_verbs or set(get_lemmas(word)) == {"VERB"}
+
+
+def has_article(phrase: str) -> bool:
+    return phrase.lower().startswith(("a ", "an "))
 
 
 def add_indefinite_article(phrase: str) -> str:
@@ -120,18 +111,9 @@ def add_indefinite_article(phrase: str) -> str:
     return f"{'an' if VOWEL_SOUND_PATTERN.match(spoken_word) else 'a'} {phrase}"
 
 
-def pluralise_verbs(verb_phrase: str) -> str:
-    """Turn "bends but keeps its shape" into "bend but keep their shape"."""
-    words = []
-    expects_verb = True
-    for word in verb_phrase.split():
-        verb = word.rstrip(",")
-        if expects_verb and (verb in IRREGULAR_PLURAL_VERBS or is_third_person_verb(verb)):
-            plural_verb = IRREGULAR_PLURAL_VERBS.get(verb) or get_verb_lemma(verb) or verb
-            words.append(word.replace(verb, plural_verb))
-            expects_verb = bool(re.search(rf"\b{re.escape(verb)}(,| and | or )", verb_phrase))
-        else:
-            words.append("their" if word == "its" else word)
-            is_link = is_adverb(word) or word in ("and", "or")
-            expects_verb = (expects_verb and is_link) or word in ("but", "yet")
-    return " ".join(words)
+def pluralize_verb(verb_phrase: str) -> str:
+    """Turn "never holds keys" into "never hold keys"."""
+    verb = next(word for word in split_words(verb_phrase) if not is_adverb(word))
+    lemma = get_verb_lemma(verb) if is_third_person_verb(verb) else None
+    plural_verb = IRREGULAR_PLURAL_VERBS.get(verb) or lemma or verb
+    return re.sub(rf"(?i)\b{re.escape(verb)}\b", plural_verb, verb_phrase, count=1)

@@ -33,7 +33,7 @@ class Hook:
         return ScriptLine(self.text, "hook", "hook", source_field, self.text.removesuffix("."))
 
 
-def normalise_hook(text: str) -> str:
+def normalize_hook(text: str) -> str:
     """Return the form in which hooks are compared: lower case, without punctuation."""
     return " ".join(split_words(text))
 
@@ -54,7 +54,7 @@ def choose_hook(
         return excess_ms, hook.is_reused, -hook.specificity, picker.random.random()
 
     hooks = (
-        replace(hook, is_reused=normalise_hook(hook.text) in used_hooks)
+        replace(hook, is_reused=normalize_hook(hook.text) in used_hooks)
         for hook in _list_hooks(angle, subject, facts)
     )
     return min(hooks, key=get_sort_key)
@@ -62,7 +62,7 @@ def choose_hook(
 
 def _list_hooks(angle: Angle, subject: Subject, facts: Sequence[Fact]) -> Iterator[Hook]:
     # "Look at this mug" would make a following "Meet our mug" redundant.
-    if subject.spoken_name.startswith("our ") or subject.category.is_service:
+    if subject.spoken_name.islower():
         subject = replace(subject, noun=None)
     for template in subject.angles[angle].hooks:
         names_noun = "$this_product" in template and subject.noun is not None
@@ -73,13 +73,13 @@ def _list_hooks(angle: Angle, subject: Subject, facts: Sequence[Fact]) -> Iterat
         if angle == "problem_and_fix" and fact.topic:
             for template in fact.topic.hooks:
                 yield Hook(subject.fill_sentence(template), specificity=2, answering_fact=fact)
-        is_notable = fact.topic is not None or fact.form != "noun"
+        is_notable = fact.topic is not None or fact.form in ("adjective", "verb")
         if (
             angle == "first_look"
             and is_notable
             and is_short_phrase(fact)
             and not find_numbers(fact.text)
         ):
-            for template in FRAMES.hooks.get(fact.form, ()):
+            for template in subject.filter_templates(FRAMES.hooks[fact.form]):
                 text = subject.fill_sentence(template, fact=fact.get_agreeing_text(subject))
                 yield Hook(text, specificity=2, stated_fact=fact)

@@ -53,8 +53,10 @@ def is_english(text: str, context_language: str = "en") -> bool:
         return True
     frequency = fmean(map(get_word_frequency, words))
     detected_language = detect_language(text)
-    looks_foreign = detected_language != "en" and (len(words) > 3 or not "".join(words).isascii())
-    if looks_foreign and frequency < RARE_WORD_FREQUENCY + DETECTED_LANGUAGE_MARGIN:
+    is_detected_as_foreign = detected_language != "en" and (
+        len(words) > 3 or not "".join(words).isascii()
+    )
+    if is_detected_as_foreign and frequency < RARE_WORD_FREQUENCY + DETECTED_LANGUAGE_MARGIN:
         return False
     margin_by_language = dict.fromkeys(COMMON_LANGUAGES, UNDETECTED_LANGUAGE_MARGIN)
     margin_by_language |= {detected_language: DETECTED_LANGUAGE_MARGIN, context_language: 0}
@@ -80,7 +82,7 @@ def _get_foreign_word_frequency(word: str, language: str) -> float:
 def _read_word_list(language: str) -> list[tuple[float, bytes]]:
     """Return the space-separated words of each Zipf frequency.
 
-    This takes under 1 MB, whereas `zipf_frequency` keeps up to 8 MB per language for good.
+    This takes under 1 MB, whereas `zipf_frequency` keeps up to 8 MB per language permanently.
     """
     word_groups = read_cBpack(available_languages(WORD_LIST)[language])
     return [

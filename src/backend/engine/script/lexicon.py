@@ -29,7 +29,9 @@ class Patterns(DataModel):
     volume: Pattern
     minor_detail: Pattern
     elliptical: Pattern
-    identity: Pattern
+    adjective_affix: Pattern
+    goods_evidence: Pattern
+    service_evidence: Pattern
     chat: Pattern
     garbled: Pattern
 
@@ -46,17 +48,16 @@ class Lexicon(DataModel):
     adverbs: WordSet
     number_words: WordSet
     product_verbs: WordSet
-    imperative_verbs: WordSet
     maker_verbs: WordSet
     adjectives: WordSet
     adjective_endings: WordSet
-    modifier_endings: WordSet
+    title_modifiers: WordSet
+    compound_starts: WordSet
     materials: WordSet
-    generic_nouns: WordSet
+    ambiguous_nouns: WordSet
     activity_nouns: WordSet
     part_nouns: WordSet
-    count_nouns: WordSet
-    mass_nouns: WordSet
+    accessory_nouns: WordSet
     unit_words: WordSet
     acronyms: WordSet
     proper_nouns: WordSet
@@ -64,6 +65,10 @@ class Lexicon(DataModel):
     patterns: Patterns
     spelling_rewrites: dict[str, str]
     clause_rewrites: dict[str, str]
+
+    @property
+    def count_nouns(self) -> frozenset[str]:
+        return self.part_nouns | self.accessory_nouns
 
 
 LEXICON = Lexicon.model_validate(read_data_file("lexicon.yaml"))

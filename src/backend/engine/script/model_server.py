@@ -68,7 +68,9 @@ def request_model_scripts(
             {"role": "system", "content": SYSTEM_PROMPT},
             {
                 "role": "user",
-                "content": json.dumps(_build_brief(request, product_facts), ensure_ascii=False),
+                "content": json.dumps(
+                    _build_prompt_data(request, product_facts), ensure_ascii=False
+                ),
             },
         ],
     }
@@ -87,7 +89,7 @@ def request_model_scripts(
     return [_build_script(script, product_facts) for script in answer.scripts]
 
 
-def _build_brief(request: ScriptRequest, product_facts: ProductFacts) -> dict[str, Any]:
+def _build_prompt_data(request: ScriptRequest, product_facts: ProductFacts) -> dict[str, Any]:
     facts = [{"text": fact.text, "source_field": fact.source_field} for fact in product_facts.facts]
     if product_facts.price_text:
         facts.append({"text": product_facts.price_text, "source_field": "price_text"})

@@ -7,19 +7,27 @@ import regex
 from engine.script.categories import find_final_noun
 from engine.script.cleaning import clean_lines
 from engine.script.language import NON_LATIN_LETTER_PATTERN, RARE_WORD_FREQUENCY, get_word_frequency
-from engine.script.lexicon import FUNCTION_WORDS, LEXICON, PATTERNS
+from engine.script.lexicon import LEXICON, PATTERNS
 
 MAX_SHORT_NAME_LENGTH = 40
 MAX_WORD_COUNT = 4
+MAX_LONG_WORD_COUNT = 6
+LINKING_WORDS = frozenset({"&", "+", "and", "of"})
+PARTICLES = (LEXICON.prepositions | LEXICON.determiners) - LINKING_WORDS
 
 BRACKETS_PATTERN = regex.compile(r"\([^)]*\)|\[[^\]]*\]|\{[^}]*\}")
 # The design's name in: Oversized Hoodie "Sunday Club".
 DESIGN_NAME_PATTERN = regex.compile(r'(?<=\w \w+) "[^"]+"$')
 SEGMENT_END_PATTERN = regex.compile(r"\s[-–—/\\~]+\s|[,:;!?](?!\d)|[–—\\(){}\[\]]")
-QUALIFIER_PATTERN = regex.compile(r"\s(?:with|w/|for|by|in|from|compatible)\s.*", regex.IGNORECASE)
+# After a single word, "by" is part of the name, as in "Paint by Numbers".
+QUALIFIER_PATTERN = regex.compile(
+    r"\s(?:with|w/|for|(?<!^\p{L}+ )by|fits|holds|works|compatible)\s.*", regex.IGNORECASE
+)
 # After a digit, a double quote means inches.
 QUOTES_PATTERN = regex.compile(r'(?<!\d)"')
-MODEL_NUMBER_PATTERN = regex.compile(r"(?=\S*\d)[\p{Lu}\d/-]{6,}|\d+[WV]")
+MODEL_NUMBER_PATTERN = regex.compile(r"(?=\S*\d)[\p{Lu}\d/-]{6,}|\d+[WV]|/")
+MODIFIER_PATTERN = regex.compile(r"\d|(?:\w\w[^e]ed|\w{5}ive|\w{6}ic|\w{7}al|\w{5}[^m]ent|men's)$")
+PLURAL_PATTERN = regex.compile(r"\p{L}{2,}[^\Wsiu\d]s")
 
 
 def split_title(name: str) -> list[str]:
@@ -37,25 +45,17 @@ def derive_short_name(name: str) -> str:
     """Return the few words of `name` that a person would call the product."""
     candidates = (" ".join(_shorten_segment(segment)) for segment in split_title(name))
     text = next((text for text in candidates if regex.search(r"\p{L}", text)), name)
-    short_name = " ".join(_repair_shouting(word) for word in text.split())
+    short_name = " ".join(_normalize_upper_case(word, text) for word in text.split())
     return next(iter(textwrap.wrap(short_name, MAX_SHORT_NAME_LENGTH)), "")
 
 
 def _shorten_segment(segment: str) -> list[str]:
-    segment = PATTERNS.title_noise.sub("", segment).strip()
-    if len(segment.split()) > MAX_WORD_COUNT:
-        segment = QUALIFIER_PATTERN.sub("", segment)
-    words = _drop_specifications(segment)
-    if _is_short(words):
-        return words
-    noun_end_index = _find_noun_end_index(words)
-    if noun_end_index:
-        return _keep_brand_and_noun(words[:noun_end_index])
-    if any(word.lower() in FUNCTION_WORDS for word in words):
-        # A title such as "The Art of Slow Living" has no part that can stand for the whole.
-        return _strip_final_function_words(words[: MAX_WORD_COUNT + 2])
-    ends_in_code = not words[-1].isalpha() or (words[-1].isupper() and not segment.isupper())
-    return words[:3] if ends_in_code else _keep_brand_and_noun(words)
+    words = segment.lower().split()
+    # A title such as "The Art of Slow Living" has no part that can stand for the whole.
+    is_phrase = {"the", "your", "my", "a"} & set(words) and len(segment) <= MAX_SHORT_NAME_LENGTH
+    if _is_short(words) or is_phrase:
+        return _drop_specifications(segment)
+    return _cut_after_head_noun(QUALIFIER_PATTERN.sub("", segment).split())
 
 
 def _is_short(words: list[str]) -> bool:
@@ -64,6 +64,7 @@ def _is_short(words: list[str]) -> bool:
 
 def _drop_specifications(segment: str) -> list[str]:
     """Drop sizes, model numbers and non-Latin words, unless no name would be left."""
+    segment = PATTERNS.title_noise.sub("", segment)
     words = [
         word
         for word in PATTERNS.title_attribute.sub("", segment).split()
@@ -73,41 +74,86 @@ def _drop_specifications(segment: str) -> list[str]:
     return words if is_name else segment.split()
 
 
-def _find_noun_end_index(words: list[str]) -> int | None:
-    """Return the end of the first run of product nouns. Search keywords follow it."""
-    end_indexes = [
-        index
-        for index in range(2, len(words) + 1)
-        if (find_final_noun(words[:index]) or words[index - 1].lower() in LEXICON.generic_nouns)
-        # In "Vacuum Insulated Bottle" the first noun only modifies the participle.
-        and not "".join(words[index : index + 1]).lower().endswith(("insulated", "sealed"))
-    ]
-    return next((index for index in end_indexes if index + 1 not in end_indexes), None)
+def _cut_after_head_noun(words: list[str]) -> list[str]:
+    """Drop the keywords that follow the head noun of a search title.
+
+    A late cut is only clumsy, whereas an early one names another product, so weak evidence
+    selects the later cut.
+    """
+    lower_words = [word.lower() for word in words]
+    head_names: list[tuple[int, list[str]]] = []
+    boundary_names: list[tuple[int, list[str]]] = []
+    for end_index, word in enumerate(lower_words[1:], start=2):
+        name = _drop_modifiers(_drop_specifications(" ".join(words[:end_index])))
+        next_word = "".join(lower_words[end_index:][:1])
+        is_too_long = name[MAX_LONG_WORD_COUNT:] or len(" ".join(name)) > MAX_SHORT_NAME_LENGTH
+        if is_too_long or _is_modifier(word) or next_word in LEXICON.adjective_endings:
+            continue
+        # A participle may belong to the word before it, as in "Vacuum Insulated".
+        is_boundary = all(map(_is_modifier, lower_words[end_index:])) or (
+            _is_modifier(next_word) and not next_word.endswith("ed")
+        )
+        # Past a boundary, an unlisted plural is a feature, as in "Stunt Kite 2 Lines".
+        is_feature = boundary_names and word.endswith("s") and not find_final_noun([word])
+        if _ends_in_head_noun(lower_words[:end_index]) and not is_feature:
+            is_last_noun = not _ends_in_head_noun(lower_words[: end_index + 1])
+            if is_boundary or (PLURAL_PATTERN.fullmatch(word) and is_last_noun):
+                return name
+            head_names.append((end_index, name))
+        elif is_boundary and word not in LEXICON.materials | LINKING_WORDS:
+            boundary_names.append((end_index, name))
+        if len(boundary_names) > 1:
+            break
+    first_words = _drop_specifications(" ".join(words))[: MAX_WORD_COUNT - 1]
+    return max(head_names[-1:] + boundary_names[:1], default=(0, first_words))[1]
 
 
-def _keep_brand_and_noun(words: list[str]) -> list[str]:
-    if _is_short(words):
-        return words
-    is_brand = words[0].isalpha() and get_word_frequency(words[0]) == RARE_WORD_FREQUENCY
-    tail = words[-2:] if is_brand else words[-3:]
-    while len(tail) > 1 and _is_word_fragment(tail[0].lower()):
-        tail = tail[1:]
-    return [words[0], *tail] if is_brand else tail
+def _ends_in_head_noun(words: list[str]) -> bool:
+    """Return True for a listed noun, a plural, or a tool named after its verb, like "opener"."""
+    word = words[-1]
+    gerund_frequency = get_word_frequency(f"{word[:-2]}ing")
+    is_derived = gerund_frequency > RARE_WORD_FREQUENCY or len(word) > 9
+    is_tool = word.endswith(("er", "or")) and is_derived
+    return bool(find_final_noun(words) or PLURAL_PATTERN.fullmatch(word) or is_tool)
 
 
-def _is_word_fragment(word: str) -> bool:
-    """Return True for a word that needs the one before it, such as "Free" of "Sugar Free"."""
-    endings = LEXICON.adjective_endings | LEXICON.modifier_endings
-    return word in FUNCTION_WORDS | endings | LEXICON.unit_words | {"&", "+"}
+def _is_modifier(word: str) -> bool:
+    return not find_final_noun([word]) and bool(
+        word in LEXICON.title_modifiers | LEXICON.adjectives | LEXICON.adjective_endings
+        or word in PARTICLES | LEXICON.adverbs | LEXICON.unit_words | LEXICON.compound_starts
+        or word.upper() in LEXICON.acronyms
+        or PATTERNS.adjective_affix.search(word)
+        or MODIFIER_PATTERN.search(word)
+    )
 
 
-def _strip_final_function_words(words: list[str]) -> list[str]:
-    while len(words) > 1 and words[-1].lower() in FUNCTION_WORDS:
-        words = words[:-1]
-    return words
+def _drop_modifiers(words: list[str]) -> list[str]:
+    """Drop whole modifiers from the left until the name is short. Any noun may be essential."""
+    kept_words: list[str] = []
+    while words[2:] and not _is_short(kept_words + words):
+        word_count = _count_modifier_words(words[0].lower(), words[1].lower(), not kept_words)
+        kept_words += [] if word_count else words[:1]
+        words = words[word_count or 1 :]
+    return kept_words + words
 
 
-def _repair_shouting(word: str) -> str:
-    if not word.isupper() or word in LEXICON.acronyms or regex.search(r"\d", word):
+def _count_modifier_words(word: str, next_word: str, is_first: bool) -> int:
+    """Return the length of the modifier that starts at `word`: 2 for "Non Slip", 0 for a noun."""
+    starts_compound = word in LEXICON.compound_starts and not _ends_in_head_noun([next_word])
+    if starts_compound or next_word in LEXICON.adjective_endings:
+        return 2
+    if is_first and next_word.endswith("ed") and _is_modifier(next_word):
+        return 2
+    # After a noun, a material or a participle completes it: "Cast Iron", "Fleece Lined".
+    if is_first and word in LEXICON.materials | LINKING_WORDS:
+        return 1
+    return int(_is_modifier(word) and (is_first or not (word.endswith("ed") or word in PARTICLES)))
+
+
+def _normalize_upper_case(word: str, name: str) -> str:
+    if not word.isupper() or word in LEXICON.acronyms or regex.search(r"[\d.]", word):
         return word
-    return word.capitalize() if len(word) > 3 or get_word_frequency(word) > 3.5 else word
+    max_initialism_length = 3 if name.isupper() else 4
+    min_word_frequency = 3.5 if len(word) > 2 else 5
+    is_word = len(word) > max_initialism_length or get_word_frequency(word) > min_word_frequency
+    return word.capitalize() if is_word else word

@@ -1,4 +1,4 @@
-"""Decides which facts a script says first, and which it says in one breath."""
+"""Decides which facts a script says first, and which it joins into one line."""
 
 from collections.abc import Sequence
 from dataclasses import replace
@@ -29,7 +29,7 @@ def rank_facts(
             facts.index(fact) * 0.2
             + picker.batch_counts[fact.text] * 0.7
             + max(0, word_count - 11) * 0.2
-            + (fact.form in ("fragment", "standalone") and word_count < 5) * 2
+            + (fact.form in ("fragment", "standalone") and word_count < 5 and not fact.topic)
             + (fact.shot_intent != shot_intent) * 0.8
             + (angle == "checklist" and not is_short_phrase(fact)) * 10
             + _is_minor_detail(fact) * 3

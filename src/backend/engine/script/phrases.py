@@ -5,12 +5,15 @@ A phrase is a template. `(it|they)` picks the singular or the plural by the prod
 one". No phrase may claim anything about a product or describe a shot: claims come from facts only.
 """
 
+from typing import Literal
+
 from pydantic import TypeAdapter
 
 from engine.script.data_files import DATA_DIRECTORY, DataModel, WordSet, read_data_file
 from engine.script.types import Angle, ShotIntent
 
 Phrases = tuple[str, ...]
+ProductKind = Literal["goods", "service", "unknown"]
 
 
 class AnglePhrases(DataModel):
@@ -32,9 +35,8 @@ class AnglePhrases(DataModel):
 class Category(DataModel):
     """A kind of product, with its own hooks and claim-free `scenes` in chronological order."""
 
+    kind: ProductKind = "goods"
     nouns: WordSet = frozenset()
-    # Nouns that suggest the category in a description, but not in a name ("a medium roast").
-    related_nouns: WordSet = frozenset()
     # Modifiers that outrank the noun: a dog sweater is a pet product.
     audiences: WordSet = frozenset()
     # True where such a modifier names a motif instead: a cat mug is no pet product.
@@ -43,7 +45,6 @@ class Category(DataModel):
     title_keywords: WordSet = frozenset()
     # True for products that do something that an ad can demonstrate.
     has_mechanism: bool = False
-    is_service: bool = False
     # Angles that suit the category badly, and are used only when the others have run out.
     fallback_angles: WordSet = frozenset()
     hashtags: WordSet = frozenset()
@@ -55,6 +56,10 @@ class Topic(DataModel):
     """What a fact is about. The fact answers `questions` and `hooks`; `reactions` follow it."""
 
     pattern: str
+    # False for a topic that services have too.
+    is_goods_only: bool = True
+    # The categories in which the pattern has this meaning, if not all: sheets have "pockets" too.
+    categories: WordSet = frozenset()
     shot_intent: ShotIntent
     questions: Phrases
     hooks: Phrases = ()
@@ -77,10 +82,21 @@ class Frames(DataModel):
     caption: dict[str, Phrases]
 
 
-_ANGLES_ADAPTER = TypeAdapter(dict[Angle, AnglePhrases])
+def _read_angles(file_name: str) -> dict[Angle, AnglePhrases]:
+    """Read a file of `data/angles`. A field that it leaves out comes from `general.yaml`."""
+    general_angles = read_data_file("angles/general.yaml")
+    angles = {
+        angle: general_angles.get(angle, {}) | fields
+        for angle, fields in read_data_file(f"angles/{file_name}").items()
+    }
+    return TypeAdapter(dict[Angle, AnglePhrases]).validate_python(angles)
 
-GOODS_ANGLES = _ANGLES_ADAPTER.validate_python(read_data_file("angles.yaml"))
-SERVICE_ANGLES = _ANGLES_ADAPTER.validate_python(read_data_file("service_angles.yaml"))
+
+ANGLES_BY_KIND: dict[ProductKind, dict[Angle, AnglePhrases]] = {
+    "goods": _read_angles("goods.yaml"),
+    "service": _read_angles("services.yaml"),
+    "unknown": _read_angles("general.yaml"),
+}
 FRAMES = Frames.model_validate(read_data_file("frames.yaml"))
 TOPICS = TypeAdapter(dict[str, Topic]).validate_python(read_data_file("topics.yaml"))
 CATEGORIES = {
@@ -88,6 +104,4 @@ CATEGORIES = {
     for path in sorted(DATA_DIRECTORY.glob("categories/*.yaml"))
     for name, fields in read_data_file(path).items()
 }
-DEFAULT_CATEGORY = Category.model_validate(
-    {"has_mechanism": True, "fallback_angles": "gift, treat_yourself"}
-)
+UNKNOWN_CATEGORY = Category.model_validate({"kind": "unknown", "fallback_angles": "treat_yourself"})

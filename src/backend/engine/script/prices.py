@@ -31,7 +31,7 @@ def write_price_line(product_facts: ProductFacts, picker: PhrasePicker) -> Scrip
     elif reduced_match := REDUCED_PATTERN.fullmatch(price):
         frame_name, price, other_price = "reduced", reduced_match[1], reduced_match[2]
     elif AMOUNT_PATTERN.fullmatch(price) and regex.search(_CURRENCY, price):
-        frame_name = "service" if subject.category.is_service else "goods"
+        frame_name = "goods" if subject.is_goods else "amount"
     elif (
         regex.search(r"\d", price)
         and len(price.split()) <= MAX_PRICE_WORD_COUNT
@@ -40,6 +40,6 @@ def write_price_line(product_facts: ProductFacts, picker: PhrasePicker) -> Scrip
         frame_name = "other"
     else:
         return None
-    template = picker.pick_phrase(FRAMES.prices[frame_name])
+    template = picker.pick_phrase(subject.filter_templates(FRAMES.prices[frame_name]))
     text = subject.fill_sentence(template, price=price.strip(" ,"), other_price=other_price.strip())
     return ScriptLine(text, "body", "product", "price_text")

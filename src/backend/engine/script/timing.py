@@ -10,7 +10,7 @@ from engine.speech.text.pacing import estimate_duration_ms
 MAX_HOOK_DURATION_MS = 2700
 MAX_NAME_END_MS = 5600
 LINE_GAP_MS = 100
-MAX_SPEECH_SHARE = 0.92
+MAX_SPEECH_FRACTION = 0.92
 
 
 @lru_cache(maxsize=4096)
@@ -26,4 +26,4 @@ def estimate_lines_duration_ms(lines: Iterable[ScriptLine]) -> int:
 def compute_speech_budget_ms(request: ScriptRequest) -> int:
     """Return the time that the voiceover may take."""
     available_ms = request.target_length_sec * 1000 - request.talking_duration_ms
-    return max(0, round(available_ms * MAX_SPEECH_SHARE))
+    return max(0, round(available_ms * MAX_SPEECH_FRACTION))

@@ -10,7 +10,7 @@ from engine.script.language import is_english
 from engine.script.similarity import (
     MAX_SHARED_TRIGRAM_RATIO,
     compute_shared_ratio,
-    find_own_trigrams,
+    find_generated_trigrams,
 )
 from engine.script.timing import (
     MAX_HOOK_DURATION_MS,
@@ -50,7 +50,7 @@ def _find_batch_violations(
         _has_duplicates([*hooks, hook]) for hook in request.used_hooks
     ):
         yield "a hook is repeated"
-    trigram_sets = [find_own_trigrams(script, product_facts) for script in scripts]
+    trigram_sets = [find_generated_trigrams(script, product_facts) for script in scripts]
     shared_ratios = (compute_shared_ratio(*pair) for pair in combinations(trigram_sets, 2))
     if max(shared_ratios, default=0) > MAX_SHARED_TRIGRAM_RATIO:
         yield f"two scripts share over {MAX_SHARED_TRIGRAM_RATIO:.0%} of their trigrams"
@@ -70,7 +70,7 @@ def _find_script_violations(
         yield "the text is not English"
     if estimate_text_duration_ms(script.hook) > MAX_HOOK_DURATION_MS:
         yield f"the hook lasts over {MAX_HOOK_DURATION_MS} ms"
-    if not _says_name_in_time(script, name):
+    if not _is_name_within_time_limit(script, name):
         yield f"the product is not named by {MAX_NAME_END_MS} ms"
     if estimate_lines_duration_ms(script.lines) > compute_speech_budget_ms(request):
         yield "the speech does not fit target_length_sec"
@@ -79,7 +79,7 @@ def _find_script_violations(
             yield f"lines[{index}] {violation}"
 
 
-def _says_name_in_time(script: Script, name: str) -> bool:
+def _is_name_within_time_limit(script: Script, name: str) -> bool:
     for index, line in enumerate(script.lines):
         text_before, found_name, _ = line.text.lower().partition(name)
         if found_name:

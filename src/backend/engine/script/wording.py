@@ -6,13 +6,12 @@ from dataclasses import dataclass
 
 from engine.script import grammar
 from engine.script.facts import Fact
-from engine.script.forms import find_head_words
 from engine.script.lexicon import LEXICON
 from engine.script.phrases import FRAMES, TOPICS
 from engine.script.picker import PhrasePicker
 from engine.script.subject import Subject
 from engine.script.types import Angle, ScriptLine
-from engine.script.words import capitalise_sentences, find_numbers, has_negation, split_words
+from engine.script.words import capitalize_sentences, find_numbers, has_negation, split_words
 
 MAX_OVERLAY_LENGTH = 28
 MAX_SHORT_FACT_WORD_COUNT = 6
@@ -35,7 +34,7 @@ def is_short_phrase(fact: Fact) -> bool:
 
 def format_label(fact: Fact) -> str:
     """Return the fact as a list item or an overlay shows it."""
-    return capitalise_sentences(re.sub(r"^(we're |has |have )?(an? )?", "", fact.text))
+    return capitalize_sentences(re.sub(r"^(we're |has |have )?(an? )?", "", fact.text))
 
 
 def build_overlay_text(fact: Fact) -> str | None:
@@ -71,12 +70,14 @@ class FactWriter:
 
     def _write_clause(self, fact: Fact, previous_lines: Sequence[ScriptLine]) -> str:
         """Return the fact with a subject, worded unlike the last lines and the other scripts."""
-        is_negative_noun = fact.form == "noun" and (fact.is_caveat or fact.text.startswith("no "))
-        if fact.form not in FRAMES.clauses or is_negative_noun:
+        templates = self.subject.filter_templates(
+            FRAMES.clauses.get(self._get_clause_kind(fact), ())
+        )
+        if not templates or (fact.form == "noun" and fact.is_caveat):
             return fact.text
         clauses = {
             template: self.subject.fill_clause(template, fact=fact.get_agreeing_text(self.subject))
-            for template in self._list_clause_templates(fact, previous_lines)
+            for template in self._filter_clause_templates(templates, fact, previous_lines)
         }
 
         def get_sort_key(template: str) -> tuple[bool, int]:
@@ -89,9 +90,11 @@ class FactWriter:
         self.picker.record_use(f"{template}:{fact.text}")
         return clauses[template]
 
-    def _list_clause_templates(self, fact: Fact, previous_lines: Sequence[ScriptLine]) -> list[str]:
+    def _filter_clause_templates(
+        self, templates: Sequence[str], fact: Fact, previous_lines: Sequence[ScriptLine]
+    ) -> list[str]:
         """Return the usual template, and the suitable alternatives that the script has not used."""
-        usual_template, *alternatives = FRAMES.clauses[self._get_clause_kind(fact)]
+        usual_template, *alternatives = templates
         if not previous_lines or fact.is_caveat:
             return [usual_template]
         # The noun stands in for the pronoun once, and never as in "this roast is roasted daily".
@@ -109,9 +112,8 @@ class FactWriter:
     def _get_clause_kind(self, fact: Fact) -> str:
         if fact.form != "noun" or " and " in fact.text:
             return fact.form
-        head = find_head_words(fact.text)[-1]
-        is_container = fact.topic is TOPICS["packaging"] and fact.text.endswith(head)
-        if is_container and head not in self.subject.short_name.lower():
+        head = split_words(fact.text)[-1]
+        if fact.topic is TOPICS["packaging"] and head not in self.subject.short_name.lower():
             return "packaging"
         return "part" if head.removesuffix("s") in LEXICON.part_nouns else "noun"
 
@@ -128,30 +130,32 @@ class FactWriter:
             return FRAMES.checks[len(previous_lines) % len(FRAMES.checks)]
         if self.angle == "questions":
             open_questions = FRAMES.next_questions if previous_lines else FRAMES.first_questions
-            return self.picker.pick_phrase(list_specific_questions(fact) or open_questions)
+            questions = list_specific_questions(fact, self.subject)
+            return self.picker.pick_phrase(questions or open_questions)
         return self._choose_narrative_template(fact, clause, previous_lines)
 
     def _choose_narrative_template(
         self, fact: Fact, clause: str, previous_lines: Sequence[ScriptLine]
     ) -> str:
         """Alternate plain statements with questions and links such as "Plus, …"."""
-        # A bare phrase is neither an answer nor a clause to link to.
-        is_bare = clause == fact.text and fact.form in FRAMES.clauses
+        is_simple = is_short_phrase(fact) and not (
+            has_negation(clause) or re.search(",| and ", clause)
+        )
+        # A phrase without a subject is no answer, and "Plus, …" does not suit every form.
+        is_bare = clause == fact.text and fact.form != "sentence"
         if is_bare or not previous_lines:
-            return PLAIN_TEMPLATE
+            takes_link = is_simple and fact.form != "fragment" and len(previous_lines) == 2
+            return self.picker.pick_phrase(FRAMES.links) if takes_link else PLAIN_TEMPLATE
         previous_text = previous_lines[-1].text
         questions = [] if self.is_terse else self.picker.filter_unused(_list_topic_questions(fact))
         if questions and "?" not in previous_text and " and " not in fact.text:
             return self.picker.pick_phrase(questions)
-        # "Plus, you get 4 cm cubes" would offer the product itself as an extra.
-        if fact.form == "fragment" or (fact.form == "noun" and fact.text[0].isdigit()):
+        # "Plus, you get 12 blocks" would offer the product itself as an extra.
+        if fact.form == "noun" and fact.text[0].isdigit():
             return PLAIN_TEMPLATE
         if len(previous_lines) % 3 == 2:
             return self.picker.pick_phrase(FRAMES.additions)
         repeats_opening = previous_text[:2].lower() == clause[:2]
-        is_simple = is_short_phrase(fact) and not (
-            has_negation(clause) or re.search(",| and ", clause)
-        )
         if repeats_opening and is_simple and len(previous_lines) == 1 and not self.is_terse:
             return self.picker.pick_phrase(FRAMES.links)
         return PLAIN_TEMPLATE
@@ -161,18 +165,15 @@ def _list_topic_questions(fact: Fact) -> list[str]:
     return [f"{question} $clause." for question in fact.topic.questions] if fact.topic else []
 
 
-def list_specific_questions(fact: Fact) -> Sequence[str]:
+def list_specific_questions(fact: Fact, subject: Subject) -> Sequence[str]:
     """Return the templates that ask about this fact in particular, unlike "What else?"."""
     if fact.topic and fact.form != "standalone":
         return _list_topic_questions(fact)
-    can_be_asked = fact.form != "verb" or _get_base_form(fact)
+    can_be_asked = is_short_phrase(fact) and (fact.form != "verb" or _get_base_form(fact))
     # Nobody asks "Is it 5 kg?" or "Is it not heavy?".
-    is_plausible = not find_numbers(fact.text) and not has_negation(fact.text)
-    return (
-        FRAMES.questions[fact.form]
-        if is_short_phrase(fact) and can_be_asked and is_plausible
-        else ()
-    )
+    if not can_be_asked or find_numbers(fact.text) or has_negation(fact.text):
+        return ()
+    return subject.filter_templates(FRAMES.questions[fact.form]) or FRAMES.questions["fragment"]
 
 
 def _get_base_form(fact: Fact) -> str | None:

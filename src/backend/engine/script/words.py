@@ -41,6 +41,6 @@ def has_negation(text: str) -> bool:
     return any(word in LEXICON.negations or word.endswith("n't") for word in words)
 
 
-def capitalise_sentences(text: str) -> str:
+def capitalize_sentences(text: str) -> str:
     """Capitalise the first word and any word after `?` or `!`, except ones such as `iPhone`."""
     return re.sub(r"(^|[?!] )(\w)(?!\w*[A-Z])", lambda match: match[1] + match[2].upper(), text)

@@ -45,6 +45,8 @@ hooks:
   noun:
     - $fact? Yes, please.
     - $fact? You heard right.
+  fragment:
+    - $fact? You heard right.
 
 # For a name so long that its angle's introductions would end too late.
 short_intros:
@@ -84,12 +86,15 @@ prices:
     - The price? $price.
     - Get (it|them) for $price.
     - (It costs|They cost) $price.
-  service:
+  amount:
     - The price? $price.
-    - Book for $price.
-    - (It costs|They cost) $price.
+    - The cost? $price.
+    - The price is $price.
+    - How much? $price.
+    - You pay $price.
   minimum:
     - Prices start at $price.
+    - Pricing starts from $price.
     - (It starts|They start) at $price.
   range:
     - Prices run from $price to $other_price.
@@ -118,3 +123,7 @@ caption:
     - Tap the link to book.
     - Book through the link in our bio.
     - Send us a message to get started.
+  unknown:
+    - Tap the link to find out more.
+    - The details are at the link in our bio.
+    - Save this for later, or follow the link.

@@ -23,47 +23,45 @@ product_verbs: fit, hold, fold, keep, work, last, come, ship, charge, feature, m
   weigh, measure, block, lock, seal, clip, roll, pack, burn, smell, taste, feel, look, pair, run,
   support, use, help, cut, clean, dry, stack, mount, play, double, turn, serve, take, offer, boost,
   save, stand, stick, slide, glow, heat, store, carry, need, leave, wipe, stop, fight, light, track,
-  sleep, seat, set, snap, lift, brew, boil, blend, open, reach, filter, give, go, let, get, sit, sync
-imperative_verbs: be, add, enjoy, get, keep, make, take, bring, choose, pick, use, wear, try, meet,
-  discover, experience, stay, feel, say, give, pop, toss, apply, wipe, wash, pour, grab, slip, treat,
-  upgrade, elevate, transform, let, go, put, tell, plug, store, rinse, pair, serve, spray, mix, send,
-  sprinkle, drizzle, spread, stir, massage, rub, dab, dip, steep, hide, drag, hang, attach, press
+  sleep, seat, set, snap, lift, brew, boil, blend, open, reach, filter, give, go, let, get, sit, sync,
+  say, pull, move
 # "I pour each candle" describes the product. "I wear mine daily" is personal experience.
 maker_verbs: make, sew, pour, bake, roast, knit, carve, paint, print, cut, throw, design, craft, weave,
   stitch, dye, grow, source, build, fix, come, teach, offer, ship, deliver, bring, draw, blend, shoot
 
-adjectives: vegan, vegetarian, organic, unisex, halal, kosher, keto, single origin, single-origin,
-  small batch, small-batch, fair trade, fairtrade, one of a kind, one-of-a-kind, one size, true to size,
-  heavy duty, heavy-duty, limited edition, hypoallergenic, nonstick, low maintenance, cordless,
-  plug and play, high protein, low carb, low sugar, top rack, food grade, food-grade, decaf,
-  premium, high quality, light weight
-adjective_endings: free, safe, proof, resistant, friendly, ready, compatible, repellent, based, made,
-  cancelling, canceling, wicking, lasting, drying, absorbing, saving, dry, tight, grade
-# Second words of modifiers such as "high waisted", which cannot start a name.
-modifier_endings: waisted, waist, sleeve, sleeved, duty, sided, rise, leg, toe, mouth, speed, density
+adjectives: vegan, vegetarian, organic, unisex, halal, kosher, single origin, single-origin,
+  one of a kind, one-of-a-kind, true to size, heavy duty, heavy-duty, hypoallergenic, nonstick,
+  cordless, compact, quiet, ideal, solid, lightweight, natural, great, perfect, cozy, warm
+adjective_endings: free, safe, proof, resistant, friendly, ready, compatible, based, made, grade,
+  cancelling, canceling, wicking, lasting, absorbing, washable, powered, sweetened, tested
+# Words of a search title that cannot be its head noun.
+title_modifiers: mini, small, medium, large, big, thin, thick, soft, strong, front, rear, indoor,
+  outdoor, handheld, digital, smart, bluetooth, wifi, pro, premium, modern, retro, vintage, cute,
+  funny, custom, black, white, grey, gray, red, blue, green, pink, brown, clear, men, mens, women,
+  womens, ladies, kids, boys, girls, adults, sports, pcs
+# First words of compounds such as "high waisted", which a short name never splits.
+compound_starts: long, short, wide, slim, heavy, high, low, double, dual, fast, quick, full, anti,
+  multi, self, non, no, stainless
 materials: cotton, linen, wool, silk, leather, suede, cashmere, denim, canvas, steel, silver, gold,
-  brass, copper, titanium, aluminum, aluminium, iron, wood, oak, walnut, beech, maple, bamboo, pine,
-  ceramic, stoneware, porcelain, glass, silicone, rubber, cork, wax, beeswax, polyester, nylon,
+  brass, copper, titanium, aluminum, aluminium, iron, wood, wooden, satin, oak, walnut, beech, maple, bamboo, pine,
+  ceramic, stoneware, porcelain, glass, silicone, rubber, cork, wax, beeswax, polyester, nylon, microfiber,
   acetate, resin, clay, marble, concrete, merino, hemp, velvet, acrylic, latex
-# Nouns that end a product name without telling its category.
-generic_nouns: set, kit, bundle, holder, stand, rack, case, cover, mat, dispenser, machine, maker, brush,
-  fountain, fan, firewood, compost, oil, concentrate, harness, collar, cream, gel, powder, spray
+# Product nouns whose sense depends on their modifier: a silver ring is jewelry, a napkin ring is not.
+ambiguous_nouns: bag, balm, belt, bench, bike, blender, blocks, blush, book, bottle, bowl, butter,
+  cable, calendar, cap, capsules, chair, chips, clutch, coat, conditioner, controller, cooler, cup,
+  cushion, diffuser, dressing, drill, flask, gloves, hammock, hoops, hub, ladder, lantern, mirror,
+  monitor, mouse, paddle, pen, pencil, pendant, pillow, plate, pouch, readers, ring, rub, salt,
+  scissors, scrub, shampoo, sheets, slides, soda, sponge, spoon, sticker, stool, studs, syrup, table,
+  tablet, tent, toner, tracker, trainers, tray, umbrella, vest
 # Nouns that need "service" after them, like those that end in "ing".
 activity_nouns: repair, restoration, installation, rental, lawn care, translation, web design, logo design
-# A product "has" these. Other nouns are things that "you get".
-part_nouns: pocket, paint, finish, glaze, coating, grip, heel, battery, seam, door, buckle, lid, strap,
-  handle, sole, hood, lining, display, design, zip, zipper, clasp, wick, frame, blade, motor, base,
-  waistband, edge, drawer, leg, wheel, compartment, construction, interior, texture, scent, spout,
-  review, detail, capacity, fit, bristle, bead, shoulder, tyre, tire, logo
-count_nouns: battery, design, finish, sole, warranty, guarantee, fit, mic, microphone, closure, lining,
-  wick, cover, case, base, blade, chain, motor, screen, display, camera, formula, scent, texture,
-  waistband, waist, cable, charger, interior, box, jar, tin, pouch, edge, surface, grip, glaze, light,
-  filter, timer, hood, collar, clasp, insole, outsole, body, top, cap, straw, time, range,
-  capacity, remote, quote, consultation, trial, lesson, gallery, app, sleeve, pocket, head, zip
-mass_nouns: shipping, delivery, playtime, playback, paint, life, storage, support, protection, sound,
-  bass, packaging, charging, cancellation, insulation, stitching, padding, paper, fabric, foam, oil,
-  butter, protein, access, coverage, hardware, ink, engraving, cushioning, audio, equipment,
-  construction, control, performance, compatibility
+# Count nouns, and the only ones that get an article. A product "has" parts; "you get" accessories.
+part_nouns: pocket, finish, glaze, coating, grip, heel, battery, seam, buckle, lid, strap, handle,
+  sole, insole, hood, lining, display, screen, design, zip, zipper, clasp, closure, wick, frame,
+  blade, motor, base, body, core, waistband, edge, drawer, wheel, compartment, interior, texture,
+  scent, formula, spout, capacity, fit, bristle, timer, sensor, mic, microphone, mode, slot
+accessory_nouns: warranty, guarantee, trial, quote, consultation, guide, cable, charger, case, cover,
+  attachment, straw, tray, bag, box, jar, tin, pouch, tube, bottle
 unit_words: g, kg, mg, ml, l, oz, fl, lb, lbs, cm, mm, m, in, inch, inches, ft, grams, liters, litres,
   liter, litre, ounces, pounds, x, qt, quart
 acronyms: USB, LED, LCD, OLED, SPF, UPF, UV, UVA, UVB, BPA, HD, UHD, HDMI, GPS, NFC, RGB, ANC, ENC,
@@ -79,7 +77,7 @@ patterns:
   boilerplate:
     - add to (cart|bag|basket|wishlist)|(buy|shop|order|book) (it |yours )?(now|today|online)|check ?out\b
     - newsletter|subscribe|sign (up|in)|log ?in\b|follow us|contact us|(message|dm|email|call) (us|me)\b|\bdm\b
-    - ^click|click (here|on|the|below|add)\b|link in bio|learn more|read more|see (more|below|above|photos|pictures|details|our)|visit (our|us)
+    - ^click|click (here|on|the|below|add)\b|link in bio|learn more|read more|see (more|below|above|photos|pictures|pics|details|our)|visit (our|us)
     - privacy|cookie (policy|settings)|uses? cookies|all rights|copyright|terms (and|of|apply)|javascript
     - (in|out of) stock|sold out|\bsku\b|\basin\b|\bupc\b|(item|model|part) (no|number)|size (chart|guide)
     - customer (service|support)|thanks? (you|for)|welcome to|please\b|feel free|listing|feedback
@@ -104,24 +102,26 @@ patterns:
     - ^(patch test|discontinue|consult (a|your)|take \w+ (\w+ )?(daily|a day|per day))\b
   # Sentences that lean on the one before, and so cannot be reordered.
   dependent:
-    - ^(that|which|but|because|then|however|otherwise|instead|or|this (means|makes|way|is why|allows|ensures|helps))\b
+    - ^(he|she|that|which|but|because|then|however|otherwise|instead|or|this (means|makes|way|is why|allows|ensures|helps))\b
+    - ('s|'re| is| are) that \w+$|^\w+ of (them|those)\b
   # True statements that are no selling point.
   caveat:
     - ^(not|contains ((pea|tree )?nuts|soy|milk|dairy|eggs?|gluten|wheat|sesame|(shell)?fish|alcohol)|may|requires?|avoid|do not|keep (away|out))\b(?! (tested on|only|just|too|contain\b))
     - \b(not (included|suitable|for|intended|recommended)|sold separately|(wash|clean|use) only|(is|are) not|isn't|aren't|does not (include|come))\b|^hand[- ]wash
-    - (?<!non-)(?<!non )(?<!no )\btoxic\b|^(?!no ).*\brequired$|choking|^(warning|caution|be aware|unless)\b|\b(small|minor|slight|some) (marks?|stains?|flaws?|scratch\w*|wear|hole|chip|dent|fading|pilling)\b
-    - ^(no (returns|refunds|exchanges|physical)|final sale|runs (small|large|big))\b|\bnot been evaluated\b
+    - (?<!non-)(?<!non )(?<!no )\btoxic\b|^(?!no ).*\brequired$|choking|^(warning|caution|be aware|unless)\b|\b(small|minor|slight|some|^light|faint) (marks?|stains?|flaws?|scratch\w*|wear|hole|chip|dent|fading|pilling)\b
+    - ^(no (returns|refunds|exchanges|physical)|final sale|.+ minimum$|runs (small|large|big))\b|\bnot been evaluated\b
     - ^(assembly takes|(takes|allow) (about |up to )?[\d -]+(days|weeks))\b
   # Words of a search title that are no part of the name.
   title_noise:
     - ^((brand[- ]new|new(?= \d|$)|hot$|new arrival|hot sale|hot selling|best ?seller|sale|upgraded|20[2-3]\d( new(est)?)?)\b[\s!:-]*)+
-    - \b(bluetooth )?20[2-3]\d$|\b\d+ ?(ft|inch|cm|mm|")$|\b\d+-(in-1|\d+[my])$
-    - \b\d+ ?(mg|mcg|iu|mah|ct|count|gsm|momme|lumens?|thread count|lbs?)\b|\b\d+ (?=capsules|tablets|gummies|softgels)
-    - \b(free shipping|on sale)\b|^\d+ ?(pcs?|pack|x)\b|\b(set|pack|box|pair) of \d*
+    - \b(bluetooth )?20[2-3]\d$|\b\d[\d.x/-]* ?((ft|inch|cm|mm)\b|")|\b\d+x\d+$|\b\d+-\d+[my]$|\b\d+[- ]in[- ]1\b
+    - \b\d[\d.,/-]* ?(mg|mcg|iu|mah|ct|count|gsm|momme|lumens?|thread count|lbs?)\b|\b\d+ (?=capsules|tablets|gummies|softgels)
+    - \b(free shipping|on sale)\b|^\d+ ?(pcs?|pack|x)\b|\b(set|pack|box|pair|lot) of \d*
+    - ^(pre-?order|handmade|gifts? for \w+)$
   # Specifications that are left out of a short name, and state a fact by themselves.
   title_attribute:
     - \b\d+ ?(h|hrs?|hours?) (playtime|playback|battery( life)?|burn time)\b
-    - \bspf ?\d+\+?|\bbluetooth \d\.\d|\b\d+[- ]pack\b|\b\d+(\.\d+)? ?(ml|fl oz|oz|l|kg|g)\b
+    - \bspf ?\d+\+?|\bbluetooth \d\.\d|\b\d+[- ]pack\b|\b\d[\d./-]* ?(ml|fl oz|oz|l|kg|g)\b
     - \b(ipx?\d+ )?(water|leak|shock|wind)[- ]?proof\b|\b(sugar|gluten|bpa|dairy|cruelty|fragrance)[- ]free\b
   # Descriptive words of a title that state a fact when the short name leaves them out.
   title_feature:
@@ -135,7 +135,8 @@ patterns:
     - \b(guarantee\w*|warranty|proven|clinical\w*|doctors?|dermatologists?|cures?|heals?|prevents?|results?|lasts|free(?! up)|sale|discount|limited|stock|shipping|refund)\b
   # Adjectives that describe who provides a service.
   provider_attribute:
-    - ^(fully )?(open|insured|licen[cs]ed|based|certified|qualified|experienced|family[- ](run|owned)|local|available)\b|\bchecked$
+    - ^(fully )?(insured|licen[cs]ed|qualified|family[- ](run|owned))( and \w+ed)?( since \d+)?$
+    - ^open (\d|mon|tue|daily|every|late|until)|^based in\b
   # What a service accepts.
   accepted_group:
     - ^all (brands|makes|models|makes and models|levels|ages|abilities|breeds|sizes)$
@@ -144,13 +145,22 @@ patterns:
     - ^comes in an? \d.* size$|^an? [\d.]+ ?(g|ml|oz)\b|^(sold as|measures)\b|^instructions
   volume:
     - ^\d+(\.\d+)? ?(ml|l|(fl\.? )?oz|lit(er|re)s?)$
-  # Phrases such as "batteries included", which fit no carrier sentence.
+  # Phrases such as "batteries included" or "founded in 1990", which fit no carrier sentence.
   elliptical:
-    - .\b(included|available|required|needed|provided|guaranteed|welcome|accepted|optional|added)\b|^(all|any|every|most|first) (?!day|natural)
-    - ^\d+ (min\w*|hours?|days?|weeks?)$|^self-\w+s$|\ba[0-6]$
-  # Noun phrases that say what the product is, not what it has.
-  identity:
-    - (?<!free )\b(gift|present|addition|way|choice|must-have|best ?seller|favou?rite|staple|product)$
+    - (?<!^not)\s(included|available|required|needed|provided|guaranteed|welcome|accepted|optional)\b
+    - ^(first|built in|(delivery|shipping|parking) free)\b|\bin (19|20)\d\d
+  adjective_affix:
+    - \w{3}(able|ible|less|proof|ful|ous)$|^(non|anti|easy-to|ready-to)-
+  # Signs of a physical product, besides a material.
+  goods_evidence:
+    - \d ?-?(ml|oz|g|mg|kg|lbs?|cm|mm|inch(es)?|mah|gb|w|v|pcs|ct|pack)\b|\b(set|pack|box) of \d
+    - \b(usb|bluetooth|bpa|dishwasher|washable|rechargeable|reusable|adjustable|foldable|lightweight)\b
+    - \b((water|leak)[- ]?proof|non[- ]?(slip|stick)|hand[- ]?made|made (in|of|from))\b
+  # Signs of a service, a rental or a subscription.
+  service_evidence:
+    - (\d ?/ ?|\d\S* per )(hour|hr|day|night|week|month|mo|session|person|head|visit|class)$
+    - \b(appointments?|bookings?|book (now|online|your|a)|free (quote|estimate)s?|insured|call[- ]?outs?)\b
+    - \b(we (come|install|travel|fix|repair|clean|collect)|hire|years'? (of )?experience|walk-ins)\b
   # The seller talking about themselves.
   chat:
     - \b(i|i'm|i've|i'll|i'd|my|mine|me|myself|lol|lmao|omg|tbh|ngl|btw|imo|haha\w*|guys|y'all)\b|^(hi|hello|hey)\b
@@ -165,7 +175,7 @@ spelling_rewrites:
   '\b(\d) ?x (?=[a-z]{3})': '\1 '
   '\bur\b': your
   '\bw/o\b': without
-  '\bw/ ?': 'with '
+  '\bw/ ?|(?<=[a-z] )(?-i:w) (?!x )': 'with '
   '\b(do|does|is|are|wo|ca)nt\b': \1n't
   '\bim\b': I'm
   '\b(they|you)re\b': \1're
@@ -182,26 +192,15 @@ clause_rewrites:
   '^(and|also|plus|additionally|moreover|furthermore|besides|in addition)\b(?! siz),? ': ''
   '^(sizes (?!are|run|vary).+|(\d+|two|three|four|five|six|ten) (different )?(colou?rs|sizes|scents|flavou?rs|shades))( available)?$': comes in \1
   '^ages?:? (\d.*)': for ages \1
-  '^(materials?|fabric): (.+)': made of \2
-  '^(capacity|volume): (.+)': holds \2
-  '^(item |net )?weight: (.+)': weighs \2
+  '^(materials?|fabric): (?!made)(.+)': made of \2
+  '^(capacity|volume): (\d.+)': holds \2
+  '^(item |net )?weight: (\d.* ?(k?g|lbs?|oz))$': weighs \2
   '^(size|dimensions|measurements): (\d.* ?[x×] ?\d.*)': measures \2
   '^(care|features?|benefits?|special features?): (.+)': \2
   '^(package |set )?includes: (.+)': includes \2
-  '^colou?rs?: (.+)': comes in \1
-  '^(skin|hair) types?: all$': for all \1 types
-  '^ingredients: (.+)': made with \1
-  '^(country of )?origin: (.+)': from \2
-  '^(finish|scent|flavou?r|fit|(?:\w+ )?(?:length|width|height|diameter)|(heat|spice|roast) level|battery life|(burn|charging|prep) time): ([^:]+)$': the \1 is \4
-  '^(last|hold|fit) (?=up to|all |most )': '\1s '
-  '^[\d.]+ ?(g|kg|lbs?)$': weighs \g<0>
-  '^auto-(\w+[^su]s) ': 'automatically \1 '
-  '^(aged|cured|matured|fermented) (?=\d+ ?(y|month|week|day))': '\1 for '
-  '^(with|featuring) ([^,]+)$': has \2
-  '^(\d+ ?- ?\d+ (players|months|years|people))$': for \1
+  '^colou?rs?: ([a-z ,]+)$': comes in \1
+  '^[\d.]+ ?(kg|lbs?|(?-i:g))$': weighs \g<0>
   '^(bluetooth [\d.]+|spf ?\d+\+?)$': has \1
   '^((?!8|11|18)\d+[- ]pack)$': comes in a \1
-  '^((?:includes|free from|made with) (?:(?! and | or ).)+), (?!and |or )((?:(?! and | or )[^,])+)$': \1 and \2
-  '^(for (\w+, )*\w+), (\w+s)$': \1 and \3
   '^((set|pack|box) of \d+)$': comes as a \1
   '^made in (USA|UK|EU)$': made in the \1

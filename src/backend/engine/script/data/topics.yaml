@@ -2,12 +2,13 @@
 
 offer:
   pattern: '\d ?% off|on sale|discount|buy \w+,? get'
+  is_goods_only: false
   shot_intent: product
   questions:
     - Any deals?
 
 dishwasher:
-  pattern: 'dishwasher'
+  pattern: 'dishwasher[- ](and \w+ )?(safe|friendly)|in the dishwasher'
   shot_intent: detail
   questions:
     - And the cleanup?
@@ -49,6 +50,7 @@ battery:
 
 noise:
   pattern: 'noise[- ]cancel'
+  categories: audio
   shot_intent: use
   questions:
     - Noisy commute?
@@ -57,7 +59,8 @@ noise:
     - World a little too loud?
 
 pockets:
-  pattern: '\bpockets\b'
+  pattern: '\bpockets$'
+  categories: clothing, outerwear, bags, fitness, kitchen
   shot_intent: detail
   questions:
     - Got things to carry?
@@ -85,6 +88,7 @@ water:
 
 cold:
   pattern: '(keeps?|stays?) .*\bcold'
+  categories: bottles, drinkware
   shot_intent: use
   questions:
     - Long day ahead?
@@ -93,6 +97,7 @@ cold:
 
 freshness:
   pattern: 'roasted (the day|to order|daily|fresh)|fresh(ly)?[- ]roasted'
+  categories: coffee
   shot_intent: use
   questions:
     - How fresh?
@@ -102,6 +107,7 @@ freshness:
 
 laces:
   pattern: 'no laces|slip[- ]on'
+  categories: footwear
   shot_intent: use
   questions:
     - In a rush?
@@ -154,7 +160,7 @@ handmade:
     - Tired of mass-produced everything?
 
 comfort:
-  pattern: '\bcomf(y|ort)'
+  pattern: '\bcomf(y|ortable)\b'
   shot_intent: use
   questions:
     - How (does it|do they) feel?
@@ -197,7 +203,7 @@ packaging:
     - What about packaging?
 
 sizes:
-  pattern: '\bsizes\b'
+  pattern: '^(comes|available) in .*\bsizes\b'
   shot_intent: product
   questions:
     - What about sizing?
@@ -205,19 +211,19 @@ sizes:
     - Can't find the right size?
 
 colors:
-  pattern: '\bcolou?rs\b'
+  pattern: '^(comes|available) in .*\bcolou?rs\b'
   shot_intent: product
   questions:
     - What about color?
 
 weight:
-  pattern: '^(weighs? )?(only|just|under) .*\d ?(g|grams|kg|lbs?)\b|lightweight'
+  pattern: '^(weighs? )?(only|just|under) .*\d ?(g|grams|kg|lbs?)\b'
   shot_intent: detail
   questions:
     - And the weight?
     - Traveling light?
   hooks:
-    - Tired of the extra weight?
+    - Want something lighter to carry?
 
 capacity:
   pattern: '^holds? (up to )?[\d.]+ ?(ml|l|oz|fl oz|liters?|litres?)\b'
@@ -244,13 +250,15 @@ origin:
     - Where (is it|are they) from?
 
 warranty:
-  pattern: 'warranty|guarantee'
+  pattern: 'warranty|guarantee\b'
+  is_goods_only: false
   shot_intent: product
   questions:
     - What if something goes wrong?
 
 hours:
-  pattern: '^open\b'
+  pattern: '^we.re open\b'
+  is_goods_only: false
   shot_intent: product
   questions:
     - When can you book?

@@ -56,13 +56,13 @@ def test_model_receives_cleaned_facts_and_shots(server):
     write_with_response(server, build_completion(VALID_LINES))
 
     [(_, _, body)] = server.requests
-    brief = json.loads(json.loads(body)["messages"][1]["content"])
-    assert [fact["text"] for fact in brief["facts"]] == [
+    prompt_data = json.loads(json.loads(body)["messages"][1]["content"])
+    assert [fact["text"] for fact in prompt_data["facts"]] == [
         "clips to any shelf",
         "not waterproof",
         "$48",
     ]
-    assert brief["shots"] == ["A desk"]
+    assert prompt_data["shots"] == ["A desk"]
 
 
 def test_api_key_is_sent_as_a_bearer_token(server):

@@ -1,3 +1,4 @@
+import re
 from dataclasses import replace
 
 import pytest
@@ -87,6 +88,55 @@ def test_verb_agrees_with_a_plural_product():
     assert set(write_texts_containing(product, "hiking")) == {
         "They fit inside most hiking and ski boots."
     }
+
+
+@pytest.mark.parametrize(
+    "key_point",
+    [
+        "stepless dimming",
+        "step by step instructions",
+        "night readers",
+        "wide jars",
+        "easy to clean shade",
+        "built in speaker",
+        "lights and stand included",
+        "handles on both sides",
+        "receipt sent after",
+        "founded in 1990",
+        "shade screws on",
+        "real essential oils",
+    ],
+)
+def test_phrase_of_uncertain_form_gets_no_subject_or_article(key_point):
+    texts = write_texts_containing(ProductDetails("Nova Lamp", key_points=(key_point,)), key_point)
+
+    assert set(texts) == {f"{key_point.capitalize()}."}
+
+
+@pytest.mark.parametrize("key_point", ["keeps its shape", "never shrinks or fades"])
+def test_phrase_that_would_disagree_with_a_plural_product_gets_no_subject(key_point):
+    texts = write_texts_containing(ProductDetails("Wool socks", key_points=(key_point,)), key_point)
+
+    assert set(texts) == {f"{key_point.capitalize()}."}
+
+
+@pytest.mark.parametrize("name", ["Drain Doctors", "Wax Melts Lavender"])
+def test_product_of_unknown_kind_or_number_gets_neutral_wording(name):
+    product = ProductDetails(name, key_points=("Pet safe", "Removes odors"), price_text="$20")
+
+    text = " ".join(line.text for line in write_lines(product))
+
+    assert re.findall(r"(?i)\b(?:they|these|it's pet|it removes|order|book|yours)\b", text) == []
+
+
+@pytest.mark.parametrize("target_length_sec", [15, 60])
+def test_product_of_unknown_kind_meets_every_rule(target_length_sec):
+    product = ProductDetails("Zorvik", key_points=("Pet safe", "No mess"), price_text="From $20")
+    request = ScriptRequest(product, 5, target_length_sec)
+
+    scripts = write_scripts(request)
+
+    assert find_violations(scripts, request, extract_product_facts(product)) == []
 
 
 def test_minimum_price_is_spoken_as_a_minimum():
@@ -191,7 +241,7 @@ TOKENS = [
 TEXTS = strategies.lists(strategies.sampled_from(TOKENS), max_size=12).map(" ".join)
 
 
-@settings(max_examples=60, derandomize=True, deadline=None)
+@settings(max_examples=60, derandomize=True, deadline=None, database=None)
 @given(name=TEXTS.filter(str.strip), description=TEXTS, key_point=TEXTS, price_text=TEXTS)
 def test_any_text_gives_a_complete_script(name, description, key_point, price_text):
     product = ProductDetails(name, "", description, (key_point,), price_text)

@@ -91,7 +91,7 @@ jewelry:
 bags:
   has_motifs: true
   nouns: bag, tote, tote bag, backpack, handbag, purse, wallet, clutch, pouch, satchel, duffel,
-    suitcase, card holder, crossbody
+    suitcase, card holder, crossbody, crossbody bag, shoulder bag, sling bag
   hashtags: everydaycarry, whatsinmybag, accessories
   hooks:
     problem_and_fix:

@@ -1,8 +1,8 @@
 # Product categories. engine/script/phrases.py describes the fields.
 
 coffee:
-  nouns: coffee, espresso, cold brew, coffee beans, decaf
-  related_nouns: roast, arabica
+  nouns: coffee, espresso, cold brew, coffee beans, decaf, arabica, light roast, medium roast,
+    dark roast
   hashtags: coffee, coffeetime, coffeelover, homebarista
   hooks:
     problem_and_fix:

@@ -91,6 +91,7 @@ kitchen:
 decor:
   has_motifs: true
   nouns: vase, lamp, rug, mirror, cushion, clock, planter, plant pot, coaster, shelf, table,
+    coffee table, side table, wall mirror, throw pillow,
     chair, stool, sofa, desk, bench, candle holder, wall hanging, wreath, tray, ornament, neon
     sign, string lights, strip lights, pendant light, lampshade, pillow cover, plant hanger
   hashtags: homedecor, interiorinspo, homefinds
@@ -133,7 +134,7 @@ bedding:
 
 art:
   has_motifs: true
-  nouns: print, art print, poster, painting, wall art, portrait, illustration
+  nouns: print, art print, poster, oil painting, wall art, portrait, illustration
   hashtags: wallart, homedecor, artlover
   hooks:
     problem_and_fix:
@@ -169,7 +170,7 @@ garden:
 
 household:
   has_mechanism: true
-  nouns: cleaner, detergent, vacuum, mop, sponge, organizer, organiser, storage box, drill,
+  nouns: cleaner, detergent, vacuum, mop, sponge, dish soap, storage box, drill,
     screwdriver, wrench, flashlight, multitool, stain remover, saw, hammer, pliers, scissors,
     shears, sander, ladder, hose, shovel
   fallback_angles: gift, treat_yourself
@@ -186,3 +187,11 @@ household:
     - One thing at a time.
     - Then cross it off the list.
     - After that, put your feet up.
+
+# Also the category of a physical product whose noun is unlisted or ambiguous.
+other_goods:
+  has_mechanism: true
+  nouns: set, kit, holder, stand, rack, case, cover, mat, dispenser, machine, brush, fountain, fan,
+    oil, harness, collar, cream, gel, powder, spray, bed, treats, pad, light, pump, mount, tool,
+    organizer, organiser, hot water bottle
+  fallback_angles: gift, treat_yourself

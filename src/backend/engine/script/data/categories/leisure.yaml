@@ -91,7 +91,7 @@ outdoors:
 toys:
   has_mechanism: true
   nouns: toy, blocks, doll, plush, plushie, teddy bear, stuffed animal, play kitchen, rattle,
-    stacker, train set
+    stacker, train set, building blocks, stacking blocks, alphabet blocks
   fallback_angles: treat_yourself
   hashtags: playtime, kidstoys, parenting
   hooks:
@@ -114,7 +114,7 @@ toys:
 
 baby:
   nouns: onesie, swaddle, bib, stroller, romper, teether, crib, diaper bag, sleep sack
-  audiences: baby, newborn, toddler, kids
+  audiences: baby, newborn, toddler, kids, girls, boys
   fallback_angles: treat_yourself
   hashtags: parenting, littleones, familylife
   hooks:

@@ -1,7 +1,7 @@
 # Product categories. engine/script/phrases.py describes the fields.
 
 repairs:
-  is_service: true
+  kind: service
   nouns: repair, repairs, servicing, tune-up, plumbing, plumber, electrician, handyman,
     alterations, restoration, mechanic
   hashtags: repair, fixit, localbusiness
@@ -9,6 +9,7 @@ repairs:
     problem_and_fix:
       - Still putting off that repair?
       - Been meaning to get that fixed?
+      - Not sure who to call?
     daily_routine:
       - Things never break at a good time.
   scenes:
@@ -19,13 +20,14 @@ repairs:
     - Leave the toolbox where it is.
 
 chores:
-  is_service: true
+  kind: service
   nouns: cleaning, detailing, car wash, valeting, lawn care, mowing, landscaping, gardening,
     pressure washing, removals, laundry service
   hashtags: homeservices, localbusiness
   hooks:
     problem_and_fix:
       - Chores eating your whole weekend?
+      - Trying to do it all yourself?
     daily_routine:
       - You've got better plans for Saturday.
   scenes:
@@ -36,7 +38,7 @@ chores:
     - Put your feet up for once.
 
 appointments:
-  is_service: true
+  kind: service
   nouns: haircut, massage, facial, manicure, salon, barber, lash extensions, lash lift, tattoo,
     spa
   hashtags: selfcare, booknow, localbusiness
@@ -53,7 +55,7 @@ appointments:
     - Everyone else can wait.
 
 lessons:
-  is_service: true
+  kind: service
   nouns: lesson, class, classes, tutoring, coaching, workshop, training
   hashtags: learnsomethingnew, localbusiness
   hooks:
@@ -69,7 +71,7 @@ lessons:
     - It's never too late to begin.
 
 services:
-  is_service: true
+  kind: service
   nouns: service, services, photography, photo session, photoshoot, catering, consulting,
     consultation, bookkeeping, dog walking, pet sitting, grooming, rental, installation, tour,
     web design, logo design, session, tax return, accounting, translation,
@@ -78,7 +80,7 @@ services:
   hashtags: localbusiness, booknow
   scenes:
     - Tell us what you have in mind.
-    - You don't have to do it all yourself.
+    - There's no time like the present.
     - Bring your questions.
     - Have a look at your calendar.
     - It all starts with a hello.

@@ -1,31 +1,17 @@
-# Angles for goods. engine/script/phrases.py describes the fields and placeholders.
+# Angles for goods. A field that is left out comes from general.yaml.
 
 problem_and_fix:
-  shot_intent: use
-  hooks:
-    - Still shopping around?
-    - Tired of settling?
-    - Been searching for ages?
-    - Ready for something different?
-    - Can't make up your mind?
-    - Bored of the usual options?
   intros:
     - Meet $name.
     - Time to try $name.
   openers:
     - Here's why (it's|they're) worth a look.
-  closers:
-    - You could stick with what you know, or you could try something new.
-    - So why not start here?
   calls_to_action:
     - Give (it|them) a try. Shop the link.
     - Tap the link to try (it|them).
   end_card: Try (it|them) today
 
 three_reasons:
-  min_fact_count: 3
-  max_fact_count: 4
-  shot_intent: detail
   hooks:
     - Three reasons to try $this_product.
     - Need a reason? Here are three.
@@ -34,15 +20,12 @@ three_reasons:
     - Why $this_product? Three reasons.
   intros:
     - Say hi to $name.
-  closers:
-    - So, which reason matters most to you?
   calls_to_action:
     - Convinced? Tap the link.
     - Sold? Grab yours today.
   end_card: Get yours
 
 close_up:
-  shot_intent: detail
   hooks:
     - Take a closer look at $this_product.
     - Let's get a closer look.
@@ -52,15 +35,9 @@ close_up:
   intros:
     - You're looking at $name.
     - (Here's|Here are) $name.
-  openers:
-    - Let's go through the details.
-  closers:
-    - Take your time, and have a good look.
-    - Like what you see so far?
   calls_to_action:
     - Tap the link to see more.
     - See for yourself. Order now.
-  end_card: See the details
 
 how_it_works:
   shot_intent: use
@@ -82,7 +59,6 @@ how_it_works:
   end_card: Try (it|them) yourself
 
 daily_routine:
-  shot_intent: use
   hooks:
     - Could your day use something new?
     - Your routine has room for this.
@@ -124,18 +100,12 @@ gift:
   end_card: Give (it|them) as a gift
 
 value:
-  shot_intent: detail
   hooks:
     - What do you get for your money?
     - Guess the price of $this_product.
     - Wondering what (this costs|these cost)?
     - How much would you pay for (this|these)?
     - Stick around for the price.
-  intros:
-    - We're talking about $name.
-    - Have a look at $name.
-  openers:
-    - Let's add it all up.
   closers:
     - Think about what (it's|they're) worth to you.
     - Got a figure in mind?
@@ -145,59 +115,36 @@ value:
   end_card: Order now
 
 first_look:
-  shot_intent: detail
   hooks:
     - Stop scrolling. You'll want to see this.
     - Have you seen $this_product yet?
     - Here's your find of the day.
     - Wait, what's this?
     - Okay, we have to show you this.
-  intros:
-    - Introducing $name.
-    - Get to know $name.
-  openers:
-    - Here's the quick rundown.
-  closers:
-    - If a friend just came to mind, send them this.
-    - And save it, so you can find us again.
   calls_to_action:
     - Curious? Visit our shop.
     - Find (it|them) in our shop.
   end_card: Visit the shop
 
 checklist:
-  min_fact_count: 3
-  max_fact_count: 6
-  shot_intent: detail
   hooks:
     - Picky? Good. Get your list out.
     - Let's run through the checklist.
     - What's on your must-have list?
     - (Does|Do) $this_product make the cut?
     - Got high standards? Keep watching.
-  intros:
-    - Time to size up $name.
-    - Consider $name.
-  openers:
-    - Ready? Here goes.
-  closers:
-    - So, how does that compare with your list?
   calls_to_action:
     - "Last step: add to cart."
     - Next on the list? Get yours.
   end_card: Add to cart
 
 treat_yourself:
-  shot_intent: detail
   hooks:
     - This is your sign to treat yourself.
     - When did you last treat yourself?
     - Long week? This one's for you.
     - You deserve something nice today.
     - Go on. You've earned $this_product.
-  intros:
-    - How about $name?
-    - Say yes to $name.
   closers:
     - You don't need a special occasion.
     - Liking (it|them) is reason enough.
@@ -208,19 +155,12 @@ treat_yourself:
   end_card: Treat yourself
 
 questions:
-  max_fact_count: 6
-  shot_intent: use
   hooks:
     - Got questions about $this_product?
     - Before you buy, watch this.
     - Quick questions, straight answers.
     - Wondering about $this_product?
     - Still on the fence?
-  intros:
-    - Let's talk about $name.
-  closers:
-    - Anything else? Ask in the comments.
   calls_to_action:
     - Ready to order? Tap the link.
     - Where to buy? Follow the link.
-  end_card: Learn more

@@ -6,8 +6,13 @@ import { resolve } from 'node:path'
 import type { Page } from '@playwright/test'
 import { SAMPLE_DIRECTORY } from './support/environment'
 import { test as baseTest, expect } from './support/fixtures'
-import { getButton, signIn } from './support/navigation'
-import { SAMPLE_PRODUCT, type Seller } from './support/seller'
+import {
+  getButton,
+  getTextbox,
+  openFootageStep,
+  openOptionsStep,
+  signIn,
+} from './support/navigation'
 
 // The one private address that the development server's link lookup may read.
 const SHOP_URL = new URL('http://127.0.0.1:8099')
@@ -34,34 +39,11 @@ const test = baseTest.extend<{ productLink: string }>({
   },
 })
 
-function getTextbox(page: Page, name: string) {
-  return page.getByRole('textbox', { name, exact: true })
-}
-
-async function openFootageStep(page: Page, seller: Seller) {
-  await signIn(page, seller)
-  await getButton(page, 'Create an ad').click()
-  await getTextbox(page, 'Name').fill('Linen Apron')
-  await getButton(page, 'Next').click()
-}
-
 async function importVideo(page: Page, fileName: string) {
   await getButton(page, 'Import').click()
   await getButton(page, 'I understand').click()
   await page.getByRole('checkbox', { name: fileName }).click()
   await getButton(page, 'Add 1 clip').click()
-}
-
-/** Opens step 3 with the seller's saved sample product and its clips. */
-async function openOptionsStep(page: Page, seller: Seller) {
-  await signIn(page, seller)
-  await getButton(page, 'Create an ad').click()
-  await getButton(page, new RegExp(`^${SAMPLE_PRODUCT.name}`))
-    .first()
-    .click()
-  await getButton(page, 'Next').click()
-  await getButton(page, /^Use th/).click()
-  await getButton(page, 'Next').click()
 }
 
 /** Writes a 2 s video of noise, which takes about 7 MB. */

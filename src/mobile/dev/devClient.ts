@@ -1,5 +1,4 @@
 import axios, { type AxiosAdapter } from 'axios'
-
 import type { AppleSignInRequest } from '@/api/generated/model'
 import type { AppleCredential, NotificationTarget } from '@/services/types'
 

@@ -1,9 +1,7 @@
 import { DevSettings } from 'react-native'
 import { createStore } from 'zustand'
 import { createJSONStorage, persist } from 'zustand/middleware'
-
 import type { BillingService, KeyValueStorage } from '@/services/types'
-
 import { createFakeBilling } from '../services/fakeBilling'
 import {
   createFakeBillingState,

@@ -3,9 +3,7 @@ import 'react-native-get-random-values'
 
 import axios from 'axios'
 import { Alert, AppRegistry } from 'react-native'
-
 import { createNativeServices } from '@/services/native/createNativeServices'
-
 import { App } from '../../App'
 import { name } from '../../app.json'
 import { createDevClient, observeSignInCodes } from '../devClient'

@@ -1,12 +1,10 @@
 import { create } from 'zustand'
 import { persist } from 'zustand/middleware'
-
 import type {
   LocalNotification,
   PermissionName,
   PermissionStatus,
 } from '@/services/types'
-
 import type { PushMessage } from '../devClient'
 import { createDeviceState, type DeviceState } from '../services/deviceState'
 

@@ -1,11 +1,9 @@
 import { createStore } from 'zustand'
-
 import type {
   PermissionName,
   PermissionStatus,
   Services,
 } from '@/services/types'
-
 import {
   createDeviceState,
   createFakeAppState,

@@ -1,5 +1,4 @@
 import type { StoreApi } from 'zustand'
-
 import type {
   AppStateService,
   NetworkService,

@@ -2,7 +2,6 @@ import type {
   AudioRecorderProgress,
   AudioRecorderService,
 } from '@/services/types'
-
 import type { FakeFileService } from './fakeFiles'
 
 export interface FakeAudioRecorder extends AudioRecorderService {

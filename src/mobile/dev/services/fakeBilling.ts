@@ -1,14 +1,12 @@
 import { addMonths } from 'date-fns/addMonths'
 import { delay, differenceBy } from 'es-toolkit'
 import { v4 as createUuid } from 'uuid'
-
 import { StoreUnavailableError } from '@/services/errors'
 import type {
   BillingProduct,
   BillingService,
   BillingTransaction,
 } from '@/services/types'
-
 import {
   addTransaction,
   type FakeBillingStore,

@@ -5,14 +5,12 @@ import {
   useImperativeHandle,
 } from 'react'
 import { Pressable, Text, View } from 'react-native'
-
 import type {
   AppleButtonProps,
   CameraHandle,
   CameraProps,
   VideoPlayerProps,
 } from '@/services/types'
-
 import type { FakeFileService } from './fakeFiles'
 
 /**

@@ -1,6 +1,5 @@
 import { TransferCancelledError } from '@/services/errors'
 import type { FileService, LocalFile } from '@/services/types'
-
 import { isWithinPath } from './filePaths'
 
 const DEFAULT_SIZE_BYTES = 1000

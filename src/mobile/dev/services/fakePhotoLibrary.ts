@@ -6,7 +6,6 @@ import type {
   LibraryVideo,
   PhotoLibraryService,
 } from '@/services/types'
-
 import type { FakeFileService } from './fakeFiles'
 
 export interface FakePhotoLibrary extends PhotoLibraryService {

@@ -1,5 +1,4 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
-
 import { openFootageStep } from '../../dev/testing/createFlow'
 import { pressControl } from '../../dev/testing/interactions'
 import {

@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native'
+import { ApiError } from '@/api/ApiError'
 import type { Ad } from '@/api/generated/model'
 import { addReadyAd } from '../../dev/testing/factories'
 import { enterText, pressControl } from '../../dev/testing/interactions'
@@ -125,6 +126,23 @@ test('of two quick edits the later wins, although its take arrives first', async
 
   expect(screen.getByText('Easy to love.')).toBeOnTheScreen()
   expect(ad.voice_lines[2].take?.text).toBe('Easy to love.')
+})
+
+test('a rate limit on a poll does not revert the re-voice', async () => {
+  const context = createTestContext()
+  const handlePoll = jest
+    .fn((config, send) => send(config))
+    .mockRejectedValueOnce(
+      new ApiError(429, { code: 'rate_limited', message: '' })
+    )
+  interceptRequests(context, 'GET /jobs', handlePoll)
+  await openReview(context)
+
+  await revoiceLine(ORIGINAL_TEXT, 'Easy to wash.')
+
+  expect(
+    await screen.findByRole('button', { name: 'Pause: Easy to wash.' })
+  ).toBeOnTheScreen()
 })
 
 test('a failed re-voice restores the earlier take', async () => {

@@ -1,5 +1,4 @@
 import { createContext, type PropsWithChildren, useContext } from 'react'
-
 import type { Services } from './types'
 
 const ServicesContext = createContext<Services | null>(null)

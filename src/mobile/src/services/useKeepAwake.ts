@@ -1,5 +1,4 @@
 import { useEffect } from 'react'
-
 import { useServices } from './ServicesContext'
 
 /** While `isEnabled`, the screen does not lock, which would suspend the app. */

@@ -1,5 +1,4 @@
 import axios from 'axios'
-
 import { createDevClient, observeSignInCodes } from '../../devClient'
 import { showSignInCode } from '../previewStore'
 import { pollPushMessages } from '../services/browserPush'

@@ -1,5 +1,4 @@
 import type { ChangeEvent } from 'react'
-
 import {
   addMediaFiles,
   clearMediaItems,

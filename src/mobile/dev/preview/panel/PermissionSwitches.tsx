@@ -1,5 +1,4 @@
 import type { PermissionName } from '@/services/types'
-
 import { editPermission, usePhoneSettings } from '../previewStore'
 import { Switch } from './Switch'
 

@@ -1,7 +1,6 @@
 import './phone.css'
 
 import type { PropsWithChildren } from 'react'
-
 import { usePhoneSettings } from '../previewStore'
 import { SystemBars } from './SystemBars'
 import { SystemScreen } from './SystemScreen'

@@ -1,8 +1,6 @@
 import axios from 'axios'
-
 import type { ApiSettings } from '@/api/httpClient'
 import type { AppleCredential } from '@/services/types'
-
 import { App } from '../../../App'
 import { moveAppToBackground, openApp, usePhoneSettings } from '../previewStore'
 import { renderPage } from '../renderPage'

@@ -1,5 +1,4 @@
 import { StyleSheet } from 'react-native'
-
 import { Button } from '@/components/Button'
 import type { AppleButtonProps } from '@/services/types'
 

@@ -6,7 +6,6 @@ import {
   useRef,
 } from 'react'
 import { StyleSheet, View } from 'react-native'
-
 import type { VideoPlayerProps } from '@/services/types'
 
 export const FILL_STYLE: CSSProperties = {

@@ -3,7 +3,6 @@ import type {
   AudioRecorderProgress,
   AudioRecorderService,
 } from '@/services/types'
-
 import type { BrowserFileService } from './browserFiles'
 import {
   captureStream,

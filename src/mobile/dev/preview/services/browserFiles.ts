@@ -1,13 +1,11 @@
 import axios, { isAxiosError, isCancel } from 'axios'
 import { createStore, del, entries, set } from 'idb-keyval'
-
 import {
   DiskFullError,
   DownloadStatusError,
   TransferCancelledError,
 } from '@/services/errors'
 import type { FileService, LocalFile, TransferOptions } from '@/services/types'
-
 import { isWithinPath } from '../../services/filePaths'
 import { usePhoneSettings } from '../previewStore'
 import { simulateNetwork } from './browserNetwork'

@@ -1,5 +1,4 @@
 import { type AxiosAdapter, AxiosError } from 'axios'
-
 import { delay } from 'es-toolkit'
 import { usePhoneSettings } from '../previewStore'
 

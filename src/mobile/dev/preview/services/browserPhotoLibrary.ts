@@ -4,7 +4,6 @@ import type {
   LibraryVideo,
   PhotoLibraryService,
 } from '@/services/types'
-
 import { getLibraryPage } from '../../services/fakePhotoLibrary'
 import type { BrowserFileService } from './browserFiles'
 import {

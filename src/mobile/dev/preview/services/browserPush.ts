@@ -1,6 +1,5 @@
 import { createTapQueue } from '@/services/createTapQueue'
 import type { PushService } from '@/services/types'
-
 import type { DevClient, PushMessage } from '../../devClient'
 import { openApp, usePhoneActivity, usePhoneSettings } from '../previewStore'
 

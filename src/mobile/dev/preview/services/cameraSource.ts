@@ -1,5 +1,4 @@
 import type { CameraPosition } from '@/services/types'
-
 import { captureStream, closeStream, type StopCapture } from './captureSource'
 import { listMediaItems } from './mediaCollections'
 import { loadSampleClips } from './sampleClips'

@@ -5,9 +5,7 @@ import {
   useRef,
 } from 'react'
 import { View } from 'react-native'
-
 import type { CameraProps } from '@/services/types'
-
 import type { BrowserFileService } from './browserFiles'
 import { FILL_STYLE } from './BrowserVideoPlayer'
 import { type CameraSource, openCameraSource } from './cameraSource'

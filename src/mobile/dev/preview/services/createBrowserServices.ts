@@ -1,5 +1,4 @@
 import type { AppleCredential, Services } from '@/services/types'
-
 import { version } from '../../../app.json'
 import {
   createFakeAppState,

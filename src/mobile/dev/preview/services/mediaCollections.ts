@@ -1,7 +1,5 @@
 import { createStore, get, set, update } from 'idb-keyval'
-
 import type { Unsubscribe } from '@/services/types'
-
 import { type MediaProbe, probeMedia } from './probeMedia'
 
 /** The phone's media outside app storage, shared with the panel. */

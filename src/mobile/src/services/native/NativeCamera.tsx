@@ -16,7 +16,6 @@ import {
   useVideoOutput,
   VisionCamera,
 } from 'react-native-vision-camera'
-
 import type { CameraProps } from '../types'
 import { chooseResolution, describeResolution } from './cameraResolution'
 import { recordVideo } from './recordVideo'

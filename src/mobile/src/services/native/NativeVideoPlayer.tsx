@@ -1,7 +1,6 @@
 import { useImperativeHandle, useMemo, useRef } from 'react'
 import { StyleSheet } from 'react-native'
 import Video, { type VideoRef } from 'react-native-video'
-
 import type { VideoPlayerProps } from '../types'
 
 const SEEK_TOLERANCE_MS = 0

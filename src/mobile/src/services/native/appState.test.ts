@@ -1,5 +1,4 @@
 import { AppState } from 'react-native'
-
 import { appState } from './appState'
 
 test('reports backgrounding and the return, but no inactive state', () => {

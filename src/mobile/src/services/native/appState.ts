@@ -1,5 +1,4 @@
 import { AppState } from 'react-native'
-
 import type { AppStateService } from '../types'
 
 // iOS reports `inactive` under a system dialog, while the app is still visible.

@@ -3,9 +3,7 @@ import {
   appleAuth as nativeAppleAuth,
 } from '@invertase/react-native-apple-authentication'
 import { StyleSheet } from 'react-native'
-
 import { radius } from '@/components/theme'
-
 import type {
   AppleAuthService,
   AppleButtonProps,

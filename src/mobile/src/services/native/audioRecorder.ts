@@ -4,7 +4,6 @@ import {
   OutputFormatAndroidType,
   Sound,
 } from 'react-native-nitro-sound'
-
 import { normalizeAudioLevel } from '../audioLevel'
 import type { AudioRecorderService } from '../types'
 import { createParentDirectory, describeFile, removePath } from './fileWriting'

@@ -1,5 +1,4 @@
 import type { Size } from 'react-native-vision-camera'
-
 import type { CameraCapabilities } from '../types'
 
 type Resolution = CameraCapabilities['resolution']

@@ -1,6 +1,5 @@
 import Clipboard from '@react-native-clipboard/clipboard'
 import BootSplash from 'react-native-bootsplash'
-
 import { version } from '../../../app.json'
 import type { Services } from '../types'
 import { unavailableBilling } from '../unavailableBilling'

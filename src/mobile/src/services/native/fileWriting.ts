@@ -1,5 +1,4 @@
 import { exists, mkdir, stat, unlink } from '@dr.pogodin/react-native-fs'
-
 import { DiskFullError } from '../errors'
 import type { LocalFile } from '../types'
 import { resolvePath } from './paths'

@@ -1,5 +1,4 @@
 import type { DownloadFileOptionsT } from '@dr.pogodin/react-native-fs'
-
 import type { FakeFileSystemModule } from '../../../dev/services/fakeFileSystemModule'
 import { DiskFullError, TransferCancelledError } from '../errors'
 import { files } from './files'

@@ -6,7 +6,6 @@ import {
   read,
   stopDownload,
 } from '@dr.pogodin/react-native-fs'
-
 import { DownloadStatusError } from '../errors'
 import type { FileService, TransferOptions } from '../types'
 import {

@@ -1,5 +1,4 @@
 import { trigger } from 'react-native-haptic-feedback'
-
 import type { HapticsService } from '../types'
 
 const FEEDBACK_TYPES = {

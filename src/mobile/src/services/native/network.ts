@@ -1,5 +1,4 @@
 import NetInfo from '@react-native-community/netinfo'
-
 import type { NetworkService } from '../types'
 
 export function createNetwork(): NetworkService {

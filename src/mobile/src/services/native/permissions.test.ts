@@ -1,5 +1,4 @@
 import { Platform } from 'react-native'
-
 import { createFakeStorage } from '../../../dev/services/fakeStorage'
 import { createPermissions } from './permissions'
 

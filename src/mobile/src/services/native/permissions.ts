@@ -9,7 +9,6 @@ import {
   requestMultiple,
   requestNotifications,
 } from 'react-native-permissions'
-
 import type {
   KeyValueStorage,
   PermissionName,

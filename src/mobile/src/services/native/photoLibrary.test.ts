@@ -1,5 +1,4 @@
 import { Image, Platform } from 'react-native'
-
 import { createFakeServices } from '../../../dev/services/createFakeServices'
 import type { FakeFileSystemModule } from '../../../dev/services/fakeFileSystemModule'
 import { TransferCancelledError } from '../errors'

@@ -6,7 +6,6 @@ import {
 } from '@react-native-camera-roll/camera-roll'
 import { Image, Platform } from 'react-native'
 import { openPhotoPicker } from 'react-native-permissions'
-
 import { createEmitter } from '../createEmitter'
 import type {
   AppStateService,

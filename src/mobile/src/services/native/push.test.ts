@@ -1,5 +1,4 @@
 import { Platform } from 'react-native'
-
 import { createPush } from './push'
 
 jest.mock('@notifee/react-native', () => ({

@@ -8,9 +8,7 @@ import notifee, {
 import { Platform } from 'react-native'
 import { v4 as createUuid } from 'uuid'
 import { z } from 'zod'
-
 import { i18n } from '@/i18n'
-
 import { createTapQueue } from '../createTapQueue'
 import type { LocalNotification, PushService } from '../types'
 

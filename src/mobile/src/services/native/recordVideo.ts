@@ -1,5 +1,4 @@
 import type { CameraVideoOutput, Recorder } from 'react-native-vision-camera'
-
 import type { LocalFile } from '../types'
 import { createFile, describeFile } from './fileWriting'
 import { createUniquePath, RECORDINGS_DIRECTORY } from './paths'

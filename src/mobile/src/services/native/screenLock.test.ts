@@ -1,5 +1,4 @@
 import { deactivateKeepAwake } from '@sayem314/react-native-keep-awake'
-
 import { createScreenLock } from './screenLock'
 
 jest.mock('@sayem314/react-native-keep-awake', () => ({

@@ -2,7 +2,6 @@ import {
   activateKeepAwake,
   deactivateKeepAwake,
 } from '@sayem314/react-native-keep-awake'
-
 import type { ScreenLockService } from '../types'
 
 export function createScreenLock(): ScreenLockService {

@@ -1,5 +1,4 @@
 import Share from 'react-native-share'
-
 import type { ShareService } from '../types'
 import { getFileUri } from './paths'
 

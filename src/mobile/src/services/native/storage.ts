@@ -1,5 +1,4 @@
 import { createMMKV } from 'react-native-mmkv'
-
 import type { KeyValueStorage } from '../types'
 
 export function createStorage(id: string): KeyValueStorage {

@@ -4,7 +4,6 @@ import {
   resetGenericPassword,
   setGenericPassword,
 } from 'react-native-keychain'
-
 import type { TokenStorage } from '../types'
 
 const KEYCHAIN_ITEM = { service: 'com.hookline.app.session' }

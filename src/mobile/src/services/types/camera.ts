@@ -1,6 +1,5 @@
 import type { Ref } from 'react'
 import type { StyleProp, ViewStyle } from 'react-native'
-
 import type { LocalFile } from './files'
 
 export type CameraPosition = 'back' | 'front'

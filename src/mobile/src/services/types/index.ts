@@ -1,5 +1,4 @@
 import type { ComponentType } from 'react'
-
 import type { AppleAuthService } from './appleAuth'
 import type { AppStateService } from './appState'
 import type { AudioRecorderService } from './audioRecorder'

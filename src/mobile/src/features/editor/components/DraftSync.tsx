@@ -3,7 +3,7 @@ import { useEffect } from 'react'
 import { NETWORK_ERROR_CODE } from '@/api/ApiError'
 import { useIsOnline } from '@/api/connectivity'
 import { advanceSpeechRequest } from '../drafts/advanceSpeechRequest'
-import { listAdIds, useDraftStore } from '../drafts/draftStore'
+import { listAdIds, useTimelineDraftStore } from '../drafts/draftStore'
 import { saveDraft } from '../drafts/saveDraft'
 import { useSpeechRequestStore } from '../drafts/speechRequestStore'
 
@@ -14,7 +14,7 @@ const JOB_POLL_INTERVAL_MS = 500
 /** Sends unsent edits and completes re-voices, whichever screen is open. */
 export function DraftSync() {
   const isOnline = useIsOnline()
-  const drafts = useDraftStore((state) => state.drafts)
+  const drafts = useTimelineDraftStore((state) => state.drafts)
   const requests = useSpeechRequestStore((state) => state.requests)
 
   useEffect(() => {

@@ -5,7 +5,7 @@ import { Screen } from '@/components/Screen'
 import { ScreenHeader } from '@/components/ScreenHeader'
 import { spacing } from '@/components/theme'
 import { useIsShortWindow } from '@/components/useIsShortWindow'
-import { getDraft } from '../drafts/draftStore'
+import { getTimelineDraft } from '../drafts/draftStore'
 import type { LineInput } from '../edits/lineEdits'
 import { useAdDraft } from '../hooks/useAdDraft'
 import { useAdRender } from '../hooks/useAdRender'
@@ -59,7 +59,7 @@ export function Editor({ ad }: { ad: Ad }) {
   }
 
   const selectPickedSegment = (segmentId: string) => {
-    const segments = scheduleSegments(getDraft(ad).timeline.segments)
+    const segments = scheduleSegments(getTimelineDraft(ad).timeline.segments)
     const pickedSegment = segments.find(
       ({ segment }) => segment.id === segmentId
     )

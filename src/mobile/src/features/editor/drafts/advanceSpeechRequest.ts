@@ -1,4 +1,4 @@
-import { ApiError, isTransientError } from '@/api/ApiError'
+import { ApiError, isRetryableError } from '@/api/ApiError'
 import {
   changeAdVoice,
   getAd,
@@ -13,7 +13,11 @@ import { fitSegmentsToLine } from '../edits/fitEdits'
 import { removeLine, setLineContent } from '../edits/lineEdits'
 import { updateLineOverlays } from '../edits/overlayEdits'
 import type { Timeline, TimelineContext } from '../timeline/types'
-import { buildTimelineContext, getDraft, getStoredDraft } from './draftStore'
+import {
+  buildTimelineContext,
+  getTimelineDraft,
+  getStoredDraft,
+} from './draftStore'
 import { addDraftMedia, amendDraft } from './editDraft'
 import { CONFLICT_ERROR_CODE, runAfterSave } from './saveDraft'
 import {
@@ -82,7 +86,7 @@ async function finishRequest(
   const config = await queryClient.ensureQueryData(configQueryOptions)
   const ad = await getAd(adId)
   addDraftMedia(ad, { takes: result.takes })
-  const draft = getDraft(ad)
+  const draft = getTimelineDraft(ad)
 
   if (!isChangeCurrent(draft.timeline, change)) {
     removeSpeechRequest(id)
@@ -116,7 +120,7 @@ export async function advanceSpeechRequest(
   } catch (error) {
     const isRefusal =
       error instanceof ApiError &&
-      !isTransientError(error) &&
+      !isRetryableError(error) &&
       error.code !== CONFLICT_ERROR_CODE
     if (!isRefusal) {
       throw error

@@ -26,10 +26,10 @@ const draftSchema = z.object({
   clips: z.array(z.custom<Clip>(isPlainObject)),
 })
 
-export type Draft = z.infer<typeof draftSchema>
+export type TimelineDraft = z.infer<typeof draftSchema>
 
-export const useDraftStore = defineAccountStore<{
-  drafts: Partial<Record<string, Draft>>
+export const useTimelineDraftStore = defineAccountStore<{
+  drafts: Partial<Record<string, TimelineDraft>>
 }>({
   name: 'timelineDrafts',
   schema: z.object({ drafts: z.record(z.string(), draftSchema) }),
@@ -47,7 +47,10 @@ export function extractTimeline(ad: Ad): Timeline {
 }
 
 /** Combines the server's `ad` with the device's edits, which win until they are saved. */
-export function resolveDraft(ad: Ad, storedDraft: Draft | undefined): Draft {
+export function resolveDraft(
+  ad: Ad,
+  storedDraft: TimelineDraft | undefined
+): TimelineDraft {
   const adTakes = ad.voice_lines.flatMap((line) => line.take ?? [])
   // The ad lists every live clip of its own segments, so any other is deleted.
   const storedClips = (storedDraft?.clips ?? []).filter(
@@ -76,7 +79,7 @@ export function resolveDraft(ad: Ad, storedDraft: Draft | undefined): Draft {
 
 export function buildTimelineContext(
   ad: Ad,
-  draft: Draft,
+  draft: TimelineDraft,
   config: Config
 ): TimelineContext {
   return {
@@ -87,21 +90,24 @@ export function buildTimelineContext(
   }
 }
 
-export function getStoredDraft(adId: string): Draft | undefined {
-  return useDraftStore.getState().drafts[adId]
+export function getStoredDraft(adId: string): TimelineDraft | undefined {
+  return useTimelineDraftStore.getState().drafts[adId]
 }
 
-export function getDraft(ad: Ad): Draft {
+export function getTimelineDraft(ad: Ad): TimelineDraft {
   return resolveDraft(ad, getStoredDraft(ad.id))
 }
 
-export function storeDraft(adId: string, draft: Draft): void {
-  useDraftStore.setState(({ drafts }) => ({
+export function storeDraft(adId: string, draft: TimelineDraft): void {
+  useTimelineDraftStore.setState(({ drafts }) => ({
     drafts: { ...drafts, [adId]: draft },
   }))
 }
 
-export function updateStoredDraft(adId: string, changes: Partial<Draft>): void {
+export function updateStoredDraft(
+  adId: string,
+  changes: Partial<TimelineDraft>
+): void {
   const draft = getStoredDraft(adId)
   if (draft) {
     storeDraft(adId, { ...draft, ...changes })
@@ -109,10 +115,12 @@ export function updateStoredDraft(adId: string, changes: Partial<Draft>): void {
 }
 
 export function removeDrafts(adIds: string[]): void {
-  useDraftStore.setState(({ drafts }) => ({ drafts: omit(drafts, adIds) }))
+  useTimelineDraftStore.setState(({ drafts }) => ({
+    drafts: omit(drafts, adIds),
+  }))
 }
 
-export function listAdIds(status: Draft['status']): string[] {
-  const { drafts } = useDraftStore.getState()
+export function listAdIds(status: TimelineDraft['status']): string[] {
+  const { drafts } = useTimelineDraftStore.getState()
   return Object.keys(drafts).filter((adId) => drafts[adId]?.status === status)
 }

@@ -8,7 +8,12 @@ import {
   recordEdit,
 } from '../edits/history'
 import type { Timeline } from '../timeline/types'
-import { getDraft, listAdIds, removeDrafts, storeDraft } from './draftStore'
+import {
+  getTimelineDraft,
+  listAdIds,
+  removeDrafts,
+  storeDraft,
+} from './draftStore'
 
 export type TimelineEdit = (timeline: Timeline) => Timeline
 
@@ -26,7 +31,7 @@ export function selectHistory(state: HistoryState, adId: string): History {
 
 /** Changes the timeline without an undo step, and returns whether it changed. */
 export function amendDraft(ad: Ad, edit: TimelineEdit): boolean {
-  const draft = getDraft(ad)
+  const draft = getTimelineDraft(ad)
   const timeline = edit(draft.timeline)
   if (isEqual(timeline, draft.timeline)) {
     return false
@@ -37,7 +42,7 @@ export function amendDraft(ad: Ad, edit: TimelineEdit): boolean {
 }
 
 export function editDraft(ad: Ad, edit: TimelineEdit, mergeKey?: string): void {
-  const previousTimeline = getDraft(ad).timeline
+  const previousTimeline = getTimelineDraft(ad).timeline
   if (!amendDraft(ad, edit)) {
     return
   }
@@ -60,7 +65,7 @@ export function applyHistoryStep(
 ): void {
   const { history, timeline } = takeStep({
     history: selectHistory(useHistoryStore.getState(), ad.id),
-    timeline: getDraft(ad).timeline,
+    timeline: getTimelineDraft(ad).timeline,
   })
   amendDraft(ad, () => timeline)
   useHistoryStore.setState({ adId: ad.id, history })
@@ -70,7 +75,7 @@ export function addDraftMedia(
   ad: Ad,
   { takes = [], clips = [] }: { takes?: Take[]; clips?: Clip[] }
 ): void {
-  const draft = getDraft(ad)
+  const draft = getTimelineDraft(ad)
   storeDraft(ad.id, {
     ...draft,
     takes: [...takes, ...draft.takes],

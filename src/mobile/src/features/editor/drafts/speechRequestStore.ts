@@ -3,7 +3,7 @@ import { z } from 'zod'
 import { type Ad, ProductField } from '@/api/generated/model'
 import { defineAccountStore } from '@/features/auth/accountStore'
 import { writeLine } from '../edits/lineEdits'
-import { getDraft } from './draftStore'
+import { getTimelineDraft } from './draftStore'
 import { editDraft } from './editDraft'
 
 const lineChangeSchema = z.object({
@@ -84,7 +84,9 @@ function findPreviousContent(
       return change.previousContent
     }
   }
-  const line = getDraft(ad).timeline.voice_lines.find(({ id }) => id === lineId)
+  const line = getTimelineDraft(ad).timeline.voice_lines.find(
+    ({ id }) => id === lineId
+  )
   return line ? { text: line.text, source_field: line.source_field } : null
 }
 
@@ -96,7 +98,7 @@ export function requestRevoice(ad: Ad, line: LineChange['line']): void {
 }
 
 export function requestVoiceChange(ad: Ad, voiceId: string): void {
-  const previousVoiceId = getDraft(ad).timeline.voice_id
+  const previousVoiceId = getTimelineDraft(ad).timeline.voice_id
   editDraft(ad, (timeline) => ({ ...timeline, voice_id: voiceId }))
   addSpeechRequest(ad.id, { kind: 'voice', voiceId, previousVoiceId })
 }

@@ -3,9 +3,9 @@ import type { Ad } from '@/api/generated/model'
 import { useConfig } from '@/api/useConfig'
 import {
   buildTimelineContext,
-  type Draft,
+  type TimelineDraft,
   resolveDraft,
-  useDraftStore,
+  useTimelineDraftStore,
 } from '../drafts/draftStore'
 import { editDraft, type TimelineEdit } from '../drafts/editDraft'
 import {
@@ -17,7 +17,7 @@ import { buildSchedule, type Schedule } from '../timeline/schedule'
 import type { TimelineContext } from '../timeline/types'
 
 /** An ad with the device's edits applied, and everything derived from them. */
-export type AdDraft = Draft & {
+export type AdDraft = TimelineDraft & {
   ad: Ad
   context: TimelineContext
   schedule: Schedule
@@ -38,7 +38,7 @@ function isPendingForLine(
 
 export function useAdDraft(ad: Ad): AdDraft {
   const config = useConfig()
-  const storedDraft = useDraftStore((state) => state.drafts[ad.id])
+  const storedDraft = useTimelineDraftStore((state) => state.drafts[ad.id])
   const allRequests = useSpeechRequestStore((state) => state.requests)
 
   return useMemo(() => {

@@ -5,7 +5,7 @@ import { invalidateUrls } from '@/api/queryClient'
 import { useChargingMutation } from '@/api/useChargingMutation'
 import { useConfig } from '@/api/useConfig'
 import { isAdRunning } from '@/features/projects/utils/adStatus'
-import { getDraft, updateStoredDraft } from '../drafts/draftStore'
+import { getTimelineDraft, updateStoredDraft } from '../drafts/draftStore'
 import { cacheAd, runAfterSave } from '../drafts/saveDraft'
 import { countMissingTakes } from '../timeline/takes'
 import type { AdDraft } from './useAdDraft'
@@ -27,7 +27,7 @@ export function saveAndRender(
   options?: AxiosRequestConfig
 ): Promise<void> {
   return runAfterSave(ad.id, async () => {
-    const version = getDraft(ad).baseVersion
+    const version = getTimelineDraft(ad).baseVersion
     await cacheAd(await renderAd(ad.id, { timeline_version: version }, options))
     updateStoredDraft(ad.id, { renderRequestVersion: version })
   })

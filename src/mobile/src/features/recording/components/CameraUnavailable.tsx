@@ -1,7 +1,6 @@
 import VideoOff from 'lucide-react-native/icons/video-off'
 import type { PropsWithChildren } from 'react'
 import { useTranslation } from 'react-i18next'
-
 import { EmptyState } from '@/components/EmptyState'
 import { Screen } from '@/components/Screen'
 import { ScreenHeader } from '@/components/ScreenHeader'

@@ -1,13 +1,11 @@
 import { useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-
 import { showToast } from '@/components/toast'
 import { useHardwareBack } from '@/components/useHardwareBack'
 import { useAddRecordedClip } from '@/features/create/hooks/useAddRecordedClip'
 import { useFootage } from '@/features/create/hooks/useFootage'
 import type { Recording } from '@/features/uploads/clipUploads'
 import type { CameraHandle } from '@/services/types'
-
 import { useRecordingSession } from '../hooks/useRecordingSession'
 import { useShotList } from '../hooks/useShotList'
 import { KeptClipsButton } from './KeptClipsButton'

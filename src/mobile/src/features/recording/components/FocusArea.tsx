@@ -9,7 +9,6 @@ import Animated, {
   withSequence,
   withTiming,
 } from 'react-native-reanimated'
-
 import { buildAccessibilityActions } from '@/components/accessibilityActions'
 import { darkColors, MOTION_DURATION_MS, radius } from '@/components/theme'
 

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
-
 import { Badge } from '@/components/Badge'
 import { RemoteImage } from '@/components/RemoteImage'
 import { darkColors, MIN_TOUCH_SIZE, radius, spacing } from '@/components/theme'

@@ -1,7 +1,6 @@
 import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-
 import { useConfig } from '@/api/useConfig'
 import { AppText } from '@/components/AppText'
 import { radius, spacing } from '@/components/theme'

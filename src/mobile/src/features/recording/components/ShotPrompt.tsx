@@ -1,11 +1,9 @@
 import SkipForward from 'lucide-react-native/icons/skip-forward'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-
 import { AppText } from '@/components/AppText'
 import { IconButton } from '@/components/IconButton'
 import { darkColors, radius, spacing } from '@/components/theme'
-
 import { type ShotList, SHOTS } from '../hooks/useShotList'
 
 type ShotPromptProps = {

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
-
 import { darkColors, MOTION_DURATION_MS, radius } from '@/components/theme'
 import { Touchable } from '@/components/Touchable'
 

@@ -4,12 +4,10 @@ import Flashlight from 'lucide-react-native/icons/flashlight'
 import FlashlightOff from 'lucide-react-native/icons/flashlight-off'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-
 import { Badge } from '@/components/Badge'
 import { IconButton } from '@/components/IconButton'
 import { spacing } from '@/components/theme'
 import type { CameraCapabilities } from '@/services/types'
-
 import type { ShotList } from '../hooks/useShotList'
 import type { RecorderState } from '../hooks/useVideoRecorder'
 import { RecordingTimer } from './RecordingTimer'

@@ -6,7 +6,6 @@ import {
   useState,
 } from 'react'
 import { useTranslation } from 'react-i18next'
-
 import { useConfig } from '@/api/useConfig'
 import { showToast } from '@/components/toast'
 import type { Recording } from '@/features/uploads/clipUploads'
@@ -15,7 +14,6 @@ import { useServices } from '@/services/ServicesContext'
 import type { CameraHandle } from '@/services/types'
 import { useOnAppState } from '@/services/useOnAppState'
 import { formatSeconds } from '@/utils/formatTime'
-
 import { useVideoRecorder } from './useVideoRecorder'
 
 /** The file's length differs from the timer's by a few frames, and the server measures the file. */

@@ -1,7 +1,6 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { z } from 'zod'
-
 import { defineAccountStore } from '@/features/auth/accountStore'
 
 export const SHOTS = ['product', 'use', 'detail', 'packaging'] as const

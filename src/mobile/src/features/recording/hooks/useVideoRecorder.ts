@@ -1,5 +1,4 @@
 import { type RefObject, useRef, useState } from 'react'
-
 import type { Recording } from '@/features/uploads/clipUploads'
 import type { CameraHandle } from '@/services/types'
 

@@ -14,7 +14,7 @@ export function shouldRetryRequest(
 
 // The default scheduler is a timer, which the second tap of a double tap can
 // precede. A microtask disables a mutation's button before that tap arrives.
-notifyManager.setScheduler(queueMicrotask)
+notifyManager.setScheduler((callback) => void Promise.resolve().then(callback))
 
 export const queryClient = new QueryClient({
   defaultOptions: {

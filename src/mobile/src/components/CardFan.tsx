@@ -13,7 +13,12 @@ type CardFanProps = {
 export function CardFan({ height, left, center, right }: CardFanProps) {
   const colors = useColors()
   const width = (height * 9) / 16
-  const cardSize = { width, height, borderRadius: height / 12 }
+  const cardStyle = {
+    width,
+    height,
+    borderRadius: height / 12,
+    backgroundColor: colors.surfaceVariant,
+  }
 
   function getSideStyle(direction: -1 | 1): ViewStyle {
     return {
@@ -31,12 +36,12 @@ export function CardFan({ height, left, center, right }: CardFanProps) {
       aria-hidden
       style={[styles.fan, { height: height * 1.04, width: width * 2.4 }]}
     >
-      <View style={[styles.card, cardSize, getSideStyle(-1)]}>{left}</View>
-      <View style={[styles.card, cardSize, getSideStyle(1)]}>{right}</View>
+      <View style={[styles.card, cardStyle, getSideStyle(-1)]}>{left}</View>
+      <View style={[styles.card, cardStyle, getSideStyle(1)]}>{right}</View>
       <View
         style={[
           styles.card,
-          cardSize,
+          cardStyle,
           { boxShadow: `0 0 0 3px ${colors.background}` },
         ]}
       >

@@ -16,14 +16,13 @@ import {
 import { Touchable } from './Touchable'
 import { useColors } from './useColors'
 
-type ButtonVariant = 'primary' | 'accent' | 'secondary' | 'danger' | 'text'
+type ButtonVariant = 'primary' | 'secondary' | 'danger' | 'text'
 
 const VARIANT_COLORS: Record<
   ButtonVariant,
   { fill?: ColorName; foreground: ColorName }
 > = {
   primary: { fill: 'primary', foreground: 'onPrimary' },
-  accent: { fill: 'accent', foreground: 'onAccent' },
   secondary: { fill: 'surfaceVariant', foreground: 'text' },
   danger: { fill: 'errorSurface', foreground: 'error' },
   text: { foreground: 'text' },

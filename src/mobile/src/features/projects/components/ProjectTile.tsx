@@ -59,7 +59,8 @@ const styles = StyleSheet.create({
     marginBottom: spacing.sm,
     borderRadius: radius.card,
   },
-  badge: { flexDirection: 'row', padding: spacing.sm },
+  // The top of the thumbnail shows the ad's hook.
+  badge: { flexDirection: 'row', marginTop: 'auto', padding: spacing.sm },
   skeletonGrid: { flexDirection: 'row', flexWrap: 'wrap' },
   skeletonTile: { width: '50%' },
   skeletonText: { width: '70%', height: 16, marginBottom: 22 },

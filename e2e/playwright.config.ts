@@ -1,49 +1,27 @@
 import { defineConfig } from '@playwright/test'
-import which from 'which'
+import { accessibilityInspector } from './screenshots/support/accessibilityInspector'
+import type { SceneOptions } from './screenshots/support/scene'
 import {
-  PREVIEW_URL,
-  ROOT_DIRECTORY,
-  SERVER_ENVIRONMENT,
-  SERVER_URL,
-} from './support/environment'
+  apiServer,
+  browserOptions,
+  previewServer,
+} from './support/playwrightOptions'
 
-const serverOptions = {
-  cwd: ROOT_DIRECTORY,
-  timeout: 300_000,
-  reuseExistingServer: !process.env.CI,
-  gracefulShutdown: { signal: 'SIGINT', timeout: 10_000 },
-} as const
-
-export default defineConfig({
-  testMatch: '*.spec.ts',
+export default defineConfig<SceneOptions>({
   outputDir: '../test-results',
   reporter: 'list',
-  workers: 1,
+  workers: 2,
   // A step may wait for a real ingest or render.
   timeout: 300_000,
   expect: { timeout: 30_000 },
-  use: {
-    baseURL: PREVIEW_URL,
-    viewport: { width: 390, height: 844 },
-    actionTimeout: 30_000,
-    screenshot: 'only-on-failure',
-    launchOptions: {
-      executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium'),
-      args: ['--autoplay-policy=no-user-gesture-required'],
-    },
-  },
-  webServer: [
+  use: browserOptions,
+  projects: [
+    { name: 'flows', testMatch: '*.spec.ts', workers: 1 },
     {
-      ...serverOptions,
-      command: 'npm run dev:server',
-      env: SERVER_ENVIRONMENT,
-      url: `${SERVER_URL}/health/ready`,
-    },
-    {
-      ...serverOptions,
-      command: `cd src/mobile && npm run preview:build && npm run preview:serve -- --port ${new URL(PREVIEW_URL).port}`,
-      env: { HOOKLINE_SERVER_URL: SERVER_URL },
-      url: PREVIEW_URL,
+      name: 'accessibility',
+      testMatch: '*.scenes.ts',
+      use: { inspector: accessibilityInspector },
     },
   ],
+  webServer: [apiServer, previewServer],
 })

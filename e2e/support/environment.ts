@@ -5,7 +5,7 @@ export const SERVER_URL = process.env.E2E_SERVER_URL ?? 'http://127.0.0.1:8100'
 export const PREVIEW_URL =
   process.env.E2E_PREVIEW_URL ?? 'http://127.0.0.1:5273'
 
-export const ROOT_DIRECTORY = resolve(import.meta.dirname, '../..')
+export const ROOT_DIRECTORY = resolve(__dirname, '../..')
 export const SAMPLE_DIRECTORY = resolve(
   ROOT_DIRECTORY,
   'src/mobile/dev/samples'

@@ -1,0 +1,44 @@
+import { AxeBuilder } from '@axe-core/playwright'
+import { expect } from '@playwright/test'
+import type { Inspector } from './SceneApp'
+
+// In a browser, expo-checkbox adds a focusable <input> that no prop can label
+// or skip. On a phone, the consent row is a single control.
+const CONSENT_ROW_SELECTOR = '[role="checkbox"]:has(input)'
+
+// A toast fades on a timer, so its measured contrast would depend on timing.
+const TOAST_SELECTOR = '[aria-live]:has([role="alert"])'
+
+async function listSeriousViolations(builder: AxeBuilder): Promise<string[]> {
+  // The app has no frames, and this mode opens no second page for each analysis.
+  const { violations } = await builder
+    .setLegacyMode()
+    .exclude(CONSENT_ROW_SELECTOR)
+    .exclude(TOAST_SELECTOR)
+    .analyze()
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) =>
+      nodes.map((node) => `${id}: ${node.html}\n${node.failureSummary}`)
+    )
+}
+
+/** Fails the scene on a serious or critical axe violation in either theme. */
+export const accessibilityInspector: Inspector = {
+  async inspectState(page, stateName) {
+    for (const colorScheme of ['dark', 'light'] as const) {
+      await page.emulateMedia({ colorScheme })
+      const builder = new AxeBuilder({ page }).options({
+        resultTypes: ['violations'],
+        // The themes differ only in colour.
+        runOnly: colorScheme === 'dark' ? ['color-contrast'] : undefined,
+      })
+      expect
+        .soft(
+          await listSeriousViolations(builder),
+          `${stateName}, ${colorScheme}`
+        )
+        .toEqual([])
+    }
+  },
+}

@@ -1,0 +1,28 @@
+import { expect, test } from '@playwright/test'
+import { SceneApi } from './SceneApi'
+import { type Inspector, SceneApp } from './SceneApp'
+import { screenshotInspector } from './screenshotInspector'
+
+export type SceneOptions = { inspector: Inspector }
+
+export const scene = test.extend<
+  SceneOptions & { api: SceneApi; app: SceneApp }
+>({
+  inspector: [screenshotInspector, { option: true }],
+
+  // No state is captured in the middle of an animation.
+  contextOptions: { reducedMotion: 'reduce' },
+
+  permissions: ['microphone'],
+
+  api: async ({ page }, use) => {
+    const api = new SceneApi(page)
+    await api.installRoutes()
+    await use(api)
+  },
+
+  app: async ({ page, api, inspector }, use) => {
+    await use(new SceneApp(page, api.session, inspector))
+    expect(await page.pageErrors()).toEqual([])
+  },
+})

@@ -1,4 +1,4 @@
-"""Keeps memory-hungry calls out of the API process, which would never release that memory."""
+"""Keeps memory-intensive calls out of the API process, which would not release that memory."""
 
 import pkgutil
 from concurrent.futures import ProcessPoolExecutor

@@ -82,7 +82,7 @@ def _store_sample(user: User, sample: Sample) -> dict[str, Any]:
 
 def _store_file(user: User, path: Path) -> str:
     key = f"{get_user_prefix(user.id)}/samples/{uuid4()}/{path.name}"
-    get_storage().upload(path, key)
+    get_storage().upload_file(path, key)
     return key
 
 

@@ -24,9 +24,11 @@ def convert_image(path: Path, output_path: Path) -> None:
 
 
 def _check_header(header: pyvips.Image) -> None:
-    if header.get("vips-loader") not in ACCEPTED_LOADERS:
-        raise EngineError("not_image", "The image must be a JPEG, PNG or WebP file.")
+    loader = header.get("vips-loader")
+    if loader not in ACCEPTED_LOADERS:
+        raise EngineError("not_image", f"The image must be JPEG, PNG or WebP, got loader {loader}.")
     is_interlaced = "interlaced" in header.get_fields()
     max_pixel_count = MAX_INTERLACED_PIXEL_COUNT if is_interlaced else MAX_PIXEL_COUNT
     if header.width * header.height > max_pixel_count:
-        raise EngineError("too_large", f"The image has more than {max_pixel_count} pixels.")
+        message = f"The image size {header.width}x{header.height} exceeds {max_pixel_count} pixels."
+        raise EngineError("too_large", message)

@@ -59,7 +59,7 @@ class SignOutView(ApiView):
     @extend_schema(operation_id="signOut", request=None, responses={204: None})
     def post(self, request: Request) -> Response:
         """Revoke this device's bearer token and push token."""
-        cast(DeviceSession, request.auth).delete()
+        sessions.revoke_session(cast(DeviceSession, request.auth))
         return Response(status=204)
 
 

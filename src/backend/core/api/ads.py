@@ -33,7 +33,7 @@ class AdView(BaseAdView):
 
     @extend_schema(operation_id="updateAd", request=AdUpdateSerializer, responses=AdSerializer)
     def patch(self, request: Request, ad_id: UUID) -> Response:
-        ads.get_ad(self.user, ad_id).save_fields(**self.validate_body(AdUpdateSerializer))
+        ads.update_ad(self.user, ad_id, self.validate_body(AdUpdateSerializer))
         return self.build_ad_response(ad_id)
 
 

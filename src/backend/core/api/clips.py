@@ -51,8 +51,7 @@ class ClipView(ApiView):
         operation_id="updateClip", request=ClipUpdateSerializer, responses=ClipSerializer
     )
     def patch(self, request: Request, clip_id: UUID) -> Response:
-        clip = clips.get_clip(self.user, clip_id)
-        clip.save_fields(**self.validate_body(ClipUpdateSerializer))
+        clip = clips.update_clip(self.user, clip_id, self.validate_body(ClipUpdateSerializer))
         return self.build_response(ClipSerializer, clip)
 
     @extend_schema(operation_id="deleteClip", responses={204: None})

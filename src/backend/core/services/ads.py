@@ -1,5 +1,6 @@
 """Reading, approving, exporting, retrying and captioning an ad."""
 
+from typing import Any
 from uuid import UUID
 
 from django.db.models import QuerySet
@@ -26,6 +27,10 @@ def get_editable_ad(user: User, ad_id: UUID) -> Ad:
     if not ad.has_video:
         raise ConflictError("ad_not_ready", f"Ad {ad_id} has state {ad.state} and no video.")
     return ad
+
+
+def update_ad(user: User, ad_id: UUID, values: dict[str, Any]) -> None:
+    get_ad(user, ad_id).save_fields(**values)
 
 
 def approve_script(user: User, ad_id: UUID) -> None:

@@ -62,6 +62,12 @@ def create_clip(user: User, values: dict[str, Any]) -> Clip:
         raise
 
 
+def update_clip(user: User, clip_id: UUID, values: dict[str, Any]) -> Clip:
+    clip = get_clip(user, clip_id)
+    clip.save_fields(**values)
+    return clip
+
+
 def restart_interrupted_ingest(clip: Clip) -> None:
     """Restart an ingest that failed through the server's fault, and not the file's."""
     if clip.ingest_state == IngestState.FAILED and clip.attempt_count >= MAX_ATTEMPT_COUNT:
@@ -111,7 +117,7 @@ def _store_clip(upload: Upload, values: dict[str, Any]) -> Clip:
     storage_key = f"{get_clip_prefix(upload.user_id, upload.id)}/original.mp4"
     with uploads.assemble_upload(upload) as path:
         probe = probe_clip(path)
-        get_storage().upload(path, storage_key)
+        get_storage().upload_file(path, storage_key)
     # The lock raises User.DoesNotExist if the account was deleted during the assembly.
     with lock_user(upload.user_id):
         return Clip.objects.create(

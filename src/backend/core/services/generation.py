@@ -21,13 +21,13 @@ from engine.timeline.types import TextStyleName, Timeline
 def prepare_ad(job: Job, heartbeat: Heartbeat) -> None:
     """Each ad is prepared alone, so the first renders while the others are still being voiced."""
     ad = job.ad
-    StageProgress(job, heartbeat, AdState.SCRIPTING).report(0)
+    StageProgress(job, heartbeat, AdState.SCRIPTING).report_progress(0)
     request = _build_plan_request(ad.project)
     script = get_or_write_script(job, request)
 
     texts = [line.text for line in script.lines]
     takes = speaking.get_or_create_takes(
-        job, texts, StageProgress(job, heartbeat, AdState.VOICING).report
+        job, texts, StageProgress(job, heartbeat, AdState.VOICING).report_progress
     )
     line_takes = [convert_take(takes[text]) for text in texts]
     timeline = plan_timeline(request, ad.index, script, line_takes)

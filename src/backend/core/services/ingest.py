@@ -112,7 +112,7 @@ def _handle_deletion(clip: Clip) -> Iterator[None]:
 
 def _store_file(clip: Clip, path: Path) -> str:
     key = f"{get_clip_prefix(clip.user_id, clip.upload_id)}/{path.name}"
-    get_storage().upload(path, key)
+    get_storage().upload_file(path, key)
     return key
 
 

@@ -38,13 +38,15 @@ def send_notification(ad_id: str) -> None:
         if ad is None or ad.notification_due_at is None:
             return
         if ad.state not in UNFINISHED_AD_STATES:
-            send = import_string(settings.PUSH_SENDER)
+            send_push = import_string(settings.PUSH_SENDER)
             notification_id = f"{ad.id}:{ad.notification_due_at.timestamp()}"
             data = {"project_id": str(ad.project_id), "ad_id": str(ad.id)}
             title, body = _write_text(ad)
             for session in DeviceSession.objects.filter(user_id=ad.project.user_id):
                 if session.push_token:
-                    send(PushNotification(notification_id, session.push_token, title, body, data))
+                    send_push(
+                        PushNotification(notification_id, session.push_token, title, body, data)
+                    )
         sent_ad = Ad.objects.filter(id=ad_id, notification_due_at=ad.notification_due_at)
         sent_ad.update(notification_due_at=None)
 

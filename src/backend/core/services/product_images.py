@@ -15,5 +15,5 @@ def store_product_image(upload: Upload, product_id: UUID) -> str:
     with uploads.assemble_upload(upload) as path:
         output_path = path.with_name("image.jpg")
         call_in_subprocess("engine.images:convert_image", path, output_path)
-        get_storage().upload(output_path, key)
+        get_storage().upload_file(output_path, key)
     return key

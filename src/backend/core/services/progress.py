@@ -19,7 +19,7 @@ class StageProgress:
         self._state = state
         self._percent = 0
 
-    def report(self, fraction: float) -> None:
+    def report_progress(self, fraction: float) -> None:
         """Record that `fraction` of the stage is done. A repeated attempt has to catch up first."""
         self._heartbeat.record_progress()
         start_percent, end_percent = PERCENT_RANGE_BY_STATE[self._state]

@@ -16,7 +16,7 @@ from core.services.deletions import schedule_deletion
 from core.services.locks import lock_user
 from core.storage.keys import get_ad_prefix
 from engine.timeline.limits import MIN_SEGMENT_DURATION_MS
-from engine.timeline.planning.talking import get_max_talking_duration_ms
+from engine.timeline.planning.talking import check_talking_duration
 
 # A phone reports a clip's duration up to this much longer than the server measures it.
 TRIM_TOLERANCE_MS = 1000
@@ -48,8 +48,13 @@ def create_project(
             project.target_length_sec, is_cloned_voice=voice.kind == VoiceKind.CLONE
         )
         project.save()
-        selections = [_select_clip(project, order, values) for order, values in enumerate(clips)]
-        _check_talking_duration(selections, project.target_length_sec)
+        selections = [
+            _create_selection(project, order, values) for order, values in enumerate(clips)
+        ]
+        talking_duration_ms = sum(
+            item.out_ms - item.in_ms for item in selections if item.is_talking
+        )
+        check_talking_duration(talking_duration_ms, project.target_length_sec)
 
         charge_project(project)
         for index in range(project.variant_count):
@@ -80,7 +85,7 @@ def delete_project(user: User, project_id: UUID) -> None:
         project.delete()
 
 
-def _select_clip(project: Project, order: int, values: dict[str, Any]) -> ProjectClip:
+def _create_selection(project: Project, order: int, values: dict[str, Any]) -> ProjectClip:
     clip = get_clip(project.user, values["clip_id"])
     restart_interrupted_ingest(clip)
     if clip.ingest_state == IngestState.FAILED:
@@ -96,13 +101,3 @@ def _select_clip(project: Project, order: int, values: dict[str, Any]) -> Projec
     is_talking = values.get("is_talking", False) and values.get("keep_original_sound", False)
     values = values | {"out_ms": out_ms, "is_talking": is_talking and clip.has_audio}
     return project.clips.create(order=order, **values)
-
-
-def _check_talking_duration(selections: list[ProjectClip], target_length_sec: int) -> None:
-    duration_ms = sum(item.out_ms - item.in_ms for item in selections if item.is_talking)
-    max_duration_ms = get_max_talking_duration_ms(target_length_sec)
-    if duration_ms > max_duration_ms:
-        raise ServiceError(
-            "talking_too_long",
-            f"The talking clips last {duration_ms} ms, and at most {max_duration_ms} ms fit.",
-        )

@@ -25,7 +25,8 @@ class Redemption:
 
 def redeem_receipt(user: User, store: str, receipt: str) -> Redemption:
     if store not in settings.RECEIPT_VERIFIERS:
-        raise InvalidReceiptError(f"store must be one of {', '.join(settings.RECEIPT_VERIFIERS)}.")
+        store_names = ", ".join(settings.RECEIPT_VERIFIERS)
+        raise InvalidReceiptError(f"store must be one of {store_names}, got {store!r}.")
     transaction = import_string(settings.RECEIPT_VERIFIERS[store])(receipt)
     with _lock_transaction(transaction):
         owner_id = _find_owner_id(transaction)

@@ -59,12 +59,12 @@ def render_video(job: Job, heartbeat: Heartbeat) -> None:
             {take_id: get_local_path(take.audio_key) for take_id, take in takes.items()},
             get_file_cache(job.user_id),
             directory / VIDEO_FILE_NAME,
-            on_progress=StageProgress(job, heartbeat, AdState.RENDERING).report,
+            on_progress=StageProgress(job, heartbeat, AdState.RENDERING).report_progress,
             stall_timeout_sec=settings.RENDER_STALL_TIMEOUT_SEC,
         )
         create_thumbnail(directory / VIDEO_FILE_NAME, directory / THUMBNAIL_FILE_NAME)
         for name in (VIDEO_FILE_NAME, THUMBNAIL_FILE_NAME):
-            get_storage().upload(directory / name, f"{prefix}/{name}")
+            get_storage().upload_file(directory / name, f"{prefix}/{name}")
 
     with hold_lease(job):
         _publish_video(Ad.objects.get(id=job.ad_id), snapshot, prefix)

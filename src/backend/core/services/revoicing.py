@@ -10,7 +10,7 @@ from core.errors import ServiceError
 from core.models import Ad, Job, Product, User, VoiceLine
 from core.services import ads, jobs, takes, voice_lines, voices
 from core.services.locks import lock_user
-from engine.speech.text.normaliser import is_speakable
+from engine.speech.text.normalizer import is_speakable
 
 
 def revoice_line(user: User, ad_id: UUID, voice_line_id: UUID, text: str) -> Job:

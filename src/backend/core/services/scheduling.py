@@ -1,6 +1,6 @@
 """Chooses the job or clip that a free worker takes next.
 
-Workers serve users in turn, so that one user's batches and uploads cannot starve another's.
+Workers serve users round-robin, so that one user's batches and uploads cannot starve another's.
 """
 
 from contextlib import suppress
@@ -43,7 +43,7 @@ def claim_next_job(queue: str) -> Job | None:
     """Of one user's jobs, edits go before generation."""
     jobs = select_waiting_jobs(queue).select_related("ad__project__product", "voice")
     with transaction.atomic():
-        job = acquire_lease(_order_in_turn(jobs, queue, is_urgent=~Q(kind=JobKind.GENERATE)))
+        job = acquire_lease(_order_round_robin(jobs, queue, has_priority=~Q(kind=JobKind.GENERATE)))
         if job is None:
             return None
         job.save_fields(state=JobState.RUNNING, claimed_at=timezone.now())
@@ -57,17 +57,17 @@ def claim_next_clip(queue: str) -> Clip | None:
         clip_id=OuterRef("id"), project__ads__state=AdState.QUEUED
     )
     clips = select_waiting_clips(queue).defer("analysis")
-    clip = acquire_lease(_order_in_turn(clips, queue, is_urgent=Q(Exists(selections))))
+    clip = acquire_lease(_order_round_robin(clips, queue, has_priority=Q(Exists(selections))))
     if clip is not None:
         _record_turn(clip, queue)
     return clip
 
 
-def _order_in_turn(rows: QuerySet[Row], queue: str, is_urgent: Q) -> QuerySet[Row]:
+def _order_round_robin(rows: QuerySet[Row], queue: str, has_priority: Q) -> QuerySet[Row]:
     turns = QueueTurn.objects.filter(user_id=OuterRef("user_id"), queue=queue)
-    longest_unserved_first = OrderBy(Subquery(turns.values("updated_at")), nulls_first=True)
-    urgent_first = Case(When(is_urgent, then=0), default=1)
-    return rows.order_by(longest_unserved_first, urgent_first, "created_at")
+    least_recently_served_first = OrderBy(Subquery(turns.values("updated_at")), nulls_first=True)
+    priority_first = Case(When(has_priority, then=0), default=1)
+    return rows.order_by(least_recently_served_first, priority_first, "created_at")
 
 
 def _record_turn(row: Job | Clip, queue: str) -> None:

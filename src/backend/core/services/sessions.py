@@ -20,6 +20,10 @@ def find_session(token: str) -> DeviceSession | None:
     return sessions.filter(token_hash=_hash_token(token)).first()
 
 
+def revoke_session(session: DeviceSession) -> None:
+    session.delete()
+
+
 @transaction.atomic
 def set_push_token(session: DeviceSession, push_token: str | None) -> None:
     """Move `push_token` to `session`, so that a device never gets a previous user's messages."""

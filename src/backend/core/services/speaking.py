@@ -44,15 +44,15 @@ def _synthesize_takes(
 ) -> list[Take]:
     product = job.ad.project.product
     pronunciations = [Pronunciation(*rule) for rule in product.pronunciations.items()]
-    synthesize = create_synthesizer(job.voice, pronunciations)
+    synthesize_take = create_synthesizer(job.voice, pronunciations)
     new_takes: list[Take] = []
     with create_scratch_directory() as directory:
         for text in texts:
             take_id = uuid4()
             path = directory / f"{take_id}{TAKE_FILE_SUFFIX}"
-            speech = synthesize(text, path)
+            speech = synthesize_take(text, path)
             audio_key = f"{prefix}/{path.name}"
-            get_storage().upload(path, audio_key)
+            get_storage().upload_file(path, audio_key)
             new_takes.append(
                 Take(
                     id=take_id,

@@ -40,7 +40,8 @@ MAX_SIZE_BYTES_BY_KIND: dict[str, int] = {
 def create_upload(user: User, kind: str, size_bytes: int) -> Upload:
     max_size_bytes = MAX_SIZE_BYTES_BY_KIND[kind]
     if size_bytes > max_size_bytes:
-        raise ServiceError("too_large", f"size_bytes of a {kind} is at most {max_size_bytes}.")
+        message = f"size_bytes of a {kind} must be at most {max_size_bytes}, got {size_bytes}."
+        raise ServiceError("too_large", message)
     with lock_user(user.id):
         if user.uploads.count() >= limits.OPEN_UPLOAD_MAX_COUNT:
             raise ConflictError(
@@ -64,7 +65,7 @@ def append_chunk(user: User, upload_id: UUID, offset_bytes: int, body: IO[bytes]
         upload = user.uploads.select_for_update().get(id=upload_id)
         size_bytes = path.stat().st_size
         _check_chunk(upload, offset_bytes, size_bytes)
-        get_storage().upload(path, _get_chunk_key(upload, offset_bytes))
+        get_storage().upload_file(path, _get_chunk_key(upload, offset_bytes))
         upload.save_fields(
             offset_bytes=offset_bytes + size_bytes,
             chunk_offsets=[*upload.chunk_offsets, offset_bytes],
@@ -133,7 +134,7 @@ def _receive_chunk(body: IO[bytes]) -> Iterator[Path]:
 
 def _copy_chunk(upload: Upload, output_path: Path, offset_bytes: int) -> None:
     chunk_path = output_path.with_name(str(offset_bytes))
-    get_storage().download(_get_chunk_key(upload, offset_bytes), chunk_path)
+    get_storage().download_file(_get_chunk_key(upload, offset_bytes), chunk_path)
     with chunk_path.open("rb") as chunk_file, output_path.open("r+b") as output_file:
         output_file.seek(offset_bytes)
         shutil.copyfileobj(chunk_file, output_file)

@@ -117,7 +117,7 @@ def _mark_deleted(voice: Voice) -> None:
 def _store_recording(voice: Voice, upload: Upload) -> str:
     key = _get_recording_key(voice, upload.id)
     with uploads.assemble_upload(upload) as path:
-        get_storage().upload(path, key)
+        get_storage().upload_file(path, key)
     uploads.delete_upload(upload)
     return key
 

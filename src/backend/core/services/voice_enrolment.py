@@ -83,21 +83,21 @@ def _process_recordings(voice: Voice) -> dict[str, Any]:
     storage = get_storage()
     # Temporary copies: the host's shared cache would keep recordings after their deletion.
     with create_scratch_directory() as directory:
-        storage.download(str(voice.consent_key), directory / "consent")
+        storage.download_file(str(voice.consent_key), directory / "consent")
         consent_reading = verify_consent(directory / "consent")
         if voice.sample_key is None:
             return {"status": VoiceStatus.RECORDING, "consent_at": timezone.now()}
 
         # The model and the preview lie beside the sample, so that a failure erases all three.
         prefix = get_parent_prefix(voice.sample_key)
-        storage.download(voice.sample_key, directory / "sample")
+        storage.download_file(voice.sample_key, directory / "sample")
         sample_reading = verify_sample(directory / "sample")
         verify_speaker(consent_reading, sample_reading)
         clone = get_speech_engine(voice.engine).enrol_clone(voice.engine_key, sample_reading)
         if clone.model is not None:
             voice.model_key = f"{prefix}/model.npz"
             (directory / "model").write_bytes(clone.model)
-            storage.upload(directory / "model", voice.model_key)
+            storage.upload_file(directory / "model", voice.model_key)
 
     preview_key = store_preview(voice, PREVIEW_TEXT, prefix)
     return {"status": VoiceStatus.READY, "model_key": voice.model_key, "preview_key": preview_key}

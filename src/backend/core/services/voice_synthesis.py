@@ -34,10 +34,10 @@ def create_synthesizer(voice: Voice, pronunciations: Sequence[Pronunciation]) ->
     engine = get_speech_engine(voice.engine)
     engine_voice = EngineVoice(voice.engine_key, _read_model(voice))
 
-    def synthesize(text: str, output_path: Path) -> Speech:
-        return engine.synthesize(text, engine_voice, pronunciations, output_path)
+    def synthesize_take(text: str, output_path: Path) -> Speech:
+        return engine.synthesize_take(text, engine_voice, pronunciations, output_path)
 
-    return synthesize
+    return synthesize_take
 
 
 def store_preview(
@@ -48,7 +48,7 @@ def store_preview(
         path = directory / f"preview{TAKE_FILE_SUFFIX}"
         create_synthesizer(voice, pronunciations)(text, path)
         key = f"{prefix}/{path.name}"
-        get_storage().upload(path, key)
+        get_storage().upload_file(path, key)
     return key
 
 

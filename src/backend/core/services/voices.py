@@ -12,7 +12,7 @@ from redis import RedisError
 from core.enums import Queue, VoiceEngine, VoiceKind
 from core.errors import ConflictError, ServiceError, UnavailableError
 from core.models import User, Voice
-from engine.speech.text.normaliser import is_speakable
+from engine.speech.text.normalizer import is_speakable
 from hookline.celery import app
 
 PREVIEW_TIMEOUT_SEC = 10
@@ -64,7 +64,8 @@ def request_pronunciation_preview(user: User, voice_id: UUID, text: str) -> str:
         )
         result.get(timeout=PREVIEW_TIMEOUT_SEC, propagate=False)
     except (CeleryError, OperationalError, RedisError) as error:
-        raise UnavailableError("speech_failed", "No worker answered.") from error
+        message = f"The preview task returned no result within {PREVIEW_TIMEOUT_SEC} s."
+        raise UnavailableError("speech_failed", message) from error
     if not result.successful():
         raise UnavailableError("speech_failed", "The speech engine failed.")
     return str(result.result)

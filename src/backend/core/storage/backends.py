@@ -29,10 +29,10 @@ class LocalStorage(FileSystemStorage):
     def __init__(self) -> None:
         super().__init__(allow_overwrite=True)
 
-    def download(self, key: str, destination_path: Path) -> None:
+    def download_file(self, key: str, destination_path: Path) -> None:
         shutil.copyfile(self.path(key), destination_path)
 
-    def upload(self, source_path: Path, key: str) -> None:
+    def upload_file(self, source_path: Path, key: str) -> None:
         """Write the file atomically, as a bucket does."""
         path = Path(self.path(key))
         path.parent.mkdir(parents=True, exist_ok=True)
@@ -60,7 +60,7 @@ class BucketStorage(S3Storage):
         """Shared by all threads. The inherited property spends 13 MB on each thread's own."""
         return super().connection
 
-    def download(self, key: str, destination_path: Path) -> None:
+    def download_file(self, key: str, destination_path: Path) -> None:
         try:
             self.bucket.download_file(key, str(destination_path), Config=TRANSFER_CONFIG)
         except ClientError as error:
@@ -68,7 +68,7 @@ class BucketStorage(S3Storage):
                 raise FileNotFoundError(key) from error
             raise
 
-    def upload(self, source_path: Path, key: str) -> None:
+    def upload_file(self, source_path: Path, key: str) -> None:
         content_type = mimetypes.guess_type(key)[0] or self.default_content_type
         self.bucket.upload_file(
             str(source_path), key, ExtraArgs={"ContentType": content_type}, Config=TRANSFER_CONFIG

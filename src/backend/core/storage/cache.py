@@ -23,10 +23,10 @@ class BucketCache:
 
         def download_or_create(path: Path) -> None:
             try:
-                storage.download(storage_key, path)
+                storage.download_file(storage_key, path)
             except FileNotFoundError:
                 create(path)
-                storage.upload(path, storage_key)
+                storage.upload_file(path, storage_key)
 
         path = get_local_copies().get_or_create(storage_key, download_or_create)
         os.utime(path)

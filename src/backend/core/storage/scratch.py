@@ -37,7 +37,7 @@ def get_local_path(key: str) -> Path:
     storage = get_storage()
     if isinstance(storage, LocalStorage):
         return Path(storage.path(key))
-    path = get_local_copies().get_or_create(key, lambda path: storage.download(key, path))
+    path = get_local_copies().get_or_create(key, lambda path: storage.download_file(key, path))
     os.utime(path)
     return path
 

@@ -56,7 +56,9 @@ def verify_receipt(signed_transaction: str) -> StoreTransaction:
     if payload.bundle_id != settings.APPLE_BUNDLE_ID:
         raise InvalidReceiptError(f"bundleId {payload.bundle_id} is not APPLE_BUNDLE_ID.")
     if payload.environment not in settings.APP_STORE_ENVIRONMENTS:
-        raise InvalidReceiptError(f"{payload.environment} is not in APP_STORE_ENVIRONMENTS.")
+        raise InvalidReceiptError(
+            f"environment {payload.environment} is not in APP_STORE_ENVIRONMENTS."
+        )
     return StoreTransaction(
         store=STORE_NAME,
         id=payload.transaction_id,
@@ -92,4 +94,6 @@ def _read_payload(payload_class: type[PayloadType], token: str) -> PayloadType:
     try:
         return payload_class.model_validate(verify_signed_payload(token))
     except ValidationError as error:
-        raise InvalidReceiptError(f"The signed data is no {payload_class.__name__}.") from error
+        raise InvalidReceiptError(
+            f"The signed data is not a valid {payload_class.__name__}."
+        ) from error

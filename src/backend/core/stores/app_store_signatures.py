@@ -59,6 +59,7 @@ def _verify_chain(encoded_chain: list[str], signed_at: datetime) -> x509.Certifi
         .build_client_verifier()
     )
     _leaf, issuer, _root = verifier.verify(leaf, [intermediate]).chain
+    # These raise ExtensionNotFound for a certificate that Apple issued for another purpose.
     leaf.extensions.get_extension_for_oid(LEAF_OID)
     issuer.extensions.get_extension_for_oid(INTERMEDIATE_OID)
     return leaf

@@ -43,7 +43,9 @@ class PurchaseData(BaseModel):
 def verify_receipt(receipt: str) -> StoreTransaction:
     data = _read_purchase_data(receipt)
     if data.package_name != settings.GOOGLE_PLAY_PACKAGE_NAME:
-        raise InvalidReceiptError(f"{data.package_name} is not GOOGLE_PLAY_PACKAGE_NAME.")
+        raise InvalidReceiptError(
+            f"packageName {data.package_name} is not GOOGLE_PLAY_PACKAGE_NAME."
+        )
     if data.purchase_state != PURCHASED_STATE:
         raise ConflictError("purchase_not_paid", f"purchaseState is {data.purchase_state}.")
     if not data.order_id:

@@ -37,7 +37,7 @@ def ad(user):
 def synthesizer(monkeypatch):
     """Replace speech synthesis with a mock that takes WORD_DURATION_MS per word."""
 
-    def synthesize(text, output_path):
+    def synthesize_take(text, output_path):
         output_path.write_text(text)
         words = tuple(
             WordTiming(word, index * WORD_DURATION_MS, (index + 1) * WORD_DURATION_MS)
@@ -45,7 +45,7 @@ def synthesizer(monkeypatch):
         )
         return Speech(words[-1].end_ms, words, (0.5,))
 
-    mock = Mock(side_effect=synthesize)
+    mock = Mock(side_effect=synthesize_take)
     monkeypatch.setattr(speaking, "create_synthesizer", lambda voice, pronunciations: mock)
     return mock
 

@@ -49,7 +49,7 @@ class FrameConverter:
         self._input_format: tuple[int, int, str] | None = None
         self._graph = Graph()
 
-    def convert(self, frame: VideoFrame) -> VideoFrame:
+    def convert_frame(self, frame: VideoFrame) -> VideoFrame:
         # Browser and screen recordings can change resolution in mid-stream.
         input_format = (frame.width, frame.height, frame.format.name)
         if input_format != self._input_format:

@@ -84,14 +84,15 @@ def read_frames(
     converter = FrameConverter(probe, size)
     with open_video(path, probe) as reader:
         frames = reader.decode_from(_get_sampling_time_sec(start_frame) if start_frame else 0)
-        current, following = next(frames), next(frames, None)
-        converted = None
+        current_frame, next_frame = next(frames), next(frames, None)
+        converted_frame = None
         for index in range(start_frame, end_frame):
-            while following and reader.get_time_sec(following) <= _get_sampling_time_sec(index):
-                current, following = following, next(frames, None)
-                converted = None
-            converted = converted or converter.convert(current)
-            yield converted
+            time_sec = _get_sampling_time_sec(index)
+            while next_frame and reader.get_time_sec(next_frame) <= time_sec:
+                current_frame, next_frame = next_frame, next(frames, None)
+                converted_frame = None
+            converted_frame = converted_frame or converter.convert_frame(current_frame)
+            yield converted_frame
 
 
 def _get_sampling_time_sec(frame_index: int) -> float:

@@ -9,6 +9,7 @@ from collections.abc import Callable
 from dataclasses import dataclass
 from pathlib import Path
 
+from engine.time_range import TimeRange
 from engine.timeline.limits import FRAME_RATE
 
 MIN_CLIP_DURATION_MS = 1_000
@@ -37,21 +38,6 @@ class ClipProbe:
     def frame_count(self) -> int:
         """The clip's length in frames at the output frame rate."""
         return math.ceil(self.duration_ms * FRAME_RATE / 1000)
-
-
-@dataclass(frozen=True)
-class TimeRange:
-    """The interval from `start_ms` up to, but excluding, `end_ms`."""
-
-    start_ms: int
-    end_ms: int
-
-    @property
-    def duration_ms(self) -> int:
-        return self.end_ms - self.start_ms
-
-    def get_overlap_ms(self, other: "TimeRange") -> int:
-        return max(0, min(self.end_ms, other.end_ms) - max(self.start_ms, other.start_ms))
 
 
 @dataclass(frozen=True)

@@ -77,8 +77,9 @@ def _read_page(url: str, response: requests.Response, deadline: float) -> Fetche
         raise build_lookup_error(f"The response has status {response.status_code}.")
     headers = Message()
     headers["Content-Type"] = response.headers.get("Content-Type", "text/html")
-    if headers.get_content_type() not in HTML_CONTENT_TYPES:
-        raise build_lookup_error("The response's Content-Type is not HTML.")
+    content_type = headers.get_content_type()
+    if content_type not in HTML_CONTENT_TYPES:
+        raise build_lookup_error(f"The response's Content-Type {content_type} is not HTML.")
     body = bytearray()
     for chunk in response.iter_content(CHUNK_SIZE_BYTES):
         body += chunk

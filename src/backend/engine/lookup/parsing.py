@@ -4,7 +4,7 @@ import re
 import textwrap
 from collections.abc import Sequence
 from contextlib import suppress
-from urllib.parse import urljoin
+from urllib.parse import urljoin, urlsplit, urlunsplit
 
 from bs4 import BeautifulSoup, UnicodeDammit
 from requests.utils import requote_uri
@@ -60,13 +60,21 @@ def parse_product_page(page: FetchedPage) -> ProductPage:
     if not (product_name or open_graph.name or price_text or description or image_url):
         raise build_lookup_error("The page has a title but no product data.")
     return ProductPage(
-        source_url=page.url,
+        source_url=_shorten_url(page.url),
         name=_truncate_text(title, MAX_NAME_LENGTH).rstrip(" ,;:-–|&/("),
         description=description,
         price_text=price_text,
         image_url=image_url,
         suggested_key_points=suggest_key_points(document, title, description),
     )
+
+
+def _shorten_url(url: str) -> str:
+    """Drop the query and fragment, usually tracking data, of a URL that is too long to save."""
+    if len(url) <= MAX_URL_LENGTH:
+        return url
+    parts = urlsplit(url)
+    return urlunsplit((parts.scheme, parts.netloc, parts.path, "", ""))[:MAX_URL_LENGTH]
 
 
 def _choose_description(

@@ -13,7 +13,7 @@ TAX_PERCENTS = [Decimal(step) / 2 for step in range(1, 55)]
 # An amount this close to the title is the main price even without a class that says so.
 MAX_UNMARKED_TITLE_DISTANCE = 200
 # Prices this close, in characters of visible text, are shown side by side.
-MAX_NEIGHBOUR_DISTANCE = 40
+MAX_NEIGHBOR_DISTANCE = 40
 
 
 def choose_price_text(
@@ -55,12 +55,12 @@ def _includes_tax(gross_amount: Decimal, net_amount: Decimal) -> bool:
     )
 
 
-def _list_neighbours(price: ShownPrice, prices: Sequence[ShownPrice]) -> list[ShownPrice]:
+def _list_neighbors(price: ShownPrice, prices: Sequence[ShownPrice]) -> list[ShownPrice]:
     return [
         other
         for other in prices
         if other.amount != price.amount
-        and abs(other.title_distance - price.title_distance) <= MAX_NEIGHBOUR_DISTANCE
+        and abs(other.title_distance - price.title_distance) <= MAX_NEIGHBOR_DISTANCE
     ]
 
 
@@ -70,7 +70,7 @@ def _is_superseded(price: ShownPrice, prices: Sequence[ShownPrice]) -> bool:
         return price.is_visibly_former or len(prices) > 1
     return not price.is_reduced and any(
         other.is_reduced and not other.is_former and other.amount < price.amount
-        for other in _list_neighbours(price, prices)
+        for other in _list_neighbors(price, prices)
     )
 
 
@@ -82,12 +82,12 @@ def _choose_undeclared_price(
     for price in current_prices:
         replaces_price = any(
             other.is_former and other.amount > price.amount
-            for other in _list_neighbours(price, shown_prices)
+            for other in _list_neighbors(price, shown_prices)
         )
         if replaces_price:
             return _format_shown_price(price, "")
         if price.is_marked or is_only_amount:
-            is_ambiguous = _list_neighbours(price, current_prices) and not price.is_minimum
+            is_ambiguous = _list_neighbors(price, current_prices) and not price.is_minimum
             return None if is_ambiguous else _format_shown_price(price, "")
     return None
 

@@ -91,12 +91,12 @@ def _choose_main_product(
         split_words(" ".join(tag.get_text(" ") for tag in document.find_all(["title", "h1"])))
     )
 
-    def compute_agreement(product: DeclaredProduct) -> int:
+    def compute_match_score(product: DeclaredProduct) -> int:
         words = set(split_words(product.name))
         return len(words & title_words) - len(words - title_words)
 
     named_products = [product for product in products if product.name]
-    return max(named_products or products, key=compute_agreement, default=DeclaredProduct())
+    return max(named_products or products, key=compute_match_score, default=DeclaredProduct())
 
 
 def _read_json_ld_product(node: dict[str, Any]) -> DeclaredProduct:

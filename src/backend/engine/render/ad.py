@@ -107,7 +107,7 @@ class _Render:
             self._prepare_chunks(plan, source)
             source_frames = read_mezzanine_frames(source, *plan.source_range, self.cache)
             frames = compose_frames(plan, source_frames)
-            encode_video(frames, plan.frame_count, path, on_frame=self.pool.advance)
+            encode_video(frames, plan.frame_count, path, on_frame=self.pool.record_progress)
             self.encoded_plans.add(plan)
 
         digest = _compute_digest(plan, ENCODER_OPTIONS, MEZZANINE_VERSION)
@@ -115,7 +115,7 @@ class _Render:
             f"clips/{plan.clip_id}/segments/{digest}.mp4", create_segment
         )
         if plan not in self.encoded_plans:
-            self.pool.advance(plan.frame_count)
+            self.pool.record_progress(plan.frame_count)
         return path
 
     def get_audio(self, timeline: Timeline) -> Path:
@@ -128,12 +128,12 @@ class _Render:
         clip_id = min(segment.clip_id for segment in timeline.segments)
         digest = _compute_digest(plan, AAC_OPTIONS)
         path = self.cache.get_or_create(f"clips/{clip_id}/mixes/{digest}.m4a", create_audio)
-        self.pool.advance(AUDIO_WORK)
+        self.pool.record_progress(AUDIO_WORK)
         return path
 
     def write_output(self, segment_paths: list[Path], audio_path: Path, output_path: Path) -> None:
         mux_ad(segment_paths, audio_path, output_path)
-        self.pool.advance(MUX_WORK)
+        self.pool.record_progress(MUX_WORK)
 
     def _prepare_chunks(self, plan: SegmentPlan, source: ClipSource) -> None:
         """Cache the segment's mezzanine chunks before its encoder allocates memory."""
@@ -143,7 +143,7 @@ class _Render:
         for chunk_index in sorted(indexes):
             with self.large_clip_lock if is_large else nullcontext():
                 get_mezzanine_chunk(source, chunk_index, self.cache)
-            self.pool.advance(0)
+            self.pool.record_progress(0)
 
 
 def _compute_digest(*inputs: object) -> str:

@@ -11,7 +11,7 @@ from engine.timeline.limits import FRAME_RATE, OUTPUT_HEIGHT, OUTPUT_WIDTH
 MAX_VIDEO_KBPS = 11_400
 MAX_BUFFER_KILOBITS = 4_000
 ENCODER_THREAD_COUNT = 3
-# The ultrafast preset with the High profile tools that repay their cost. `subme=1` enables the
+# The ultrafast preset with the cheapest of the High profile tools. `subme=1` enables the
 # sub-pixel motion vectors that a slow zoom needs; `stitchable=1` gives all segments equal headers.
 ENCODER_OPTIONS = {
     "preset": "ultrafast",

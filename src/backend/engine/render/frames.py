@@ -26,7 +26,7 @@ def compose_frames(
     output_frame = av.VideoFrame(OUTPUT_WIDTH, OUTPUT_HEIGHT, "yuv420p")
     output_planes = get_planes(output_frame)
     is_static = plan.crops[0] == plan.crops[-1]
-    sprites_with_end_frames: list[tuple[list[SpritePlane], int]] = []
+    sprite_by_text_index: dict[int, list[SpritePlane]] = {}
     next_source_index = plan.source_indexes[0]
 
     for index, (source_index, crop) in enumerate(zip(plan.source_indexes, plan.crops, strict=True)):
@@ -36,27 +36,23 @@ def compose_frames(
         for source_plane, output_plane in zip(source_planes, output_planes, strict=True):
             _warp_plane(source_plane, output_plane, crop, is_static)
 
-        sprites_with_end_frames = [
-            *((sprite, end) for sprite, end in sprites_with_end_frames if index < end),
-            *(
-                (build_sprite(text), text.end_frame)
-                for text in plan.texts
-                if text.start_frame == index
-            ),
-        ]
-        for sprite, _ in sprites_with_end_frames:
+        for text_index, text in enumerate(plan.texts):
+            if index == text.start_frame:
+                sprite_by_text_index[text_index] = build_sprite(text)
+            elif index == text.end_frame:
+                del sprite_by_text_index[text_index]
+        for sprite in sprite_by_text_index.values():
             blend_sprite(sprite, output_planes)
         yield output_frame
 
 
 def get_planes(frame: av.VideoFrame) -> list[MatLike]:
     """Return views of the frame's planes, without copying."""
-    return [
-        np.asarray(memoryview(plane), np.uint8).reshape(plane.height, plane.line_size)[
-            :, : plane.width
-        ]
-        for plane in frame.planes
-    ]
+    planes: list[MatLike] = []
+    for plane in frame.planes:
+        padded_rows = np.asarray(memoryview(plane), np.uint8).reshape(plane.height, plane.line_size)
+        planes.append(padded_rows[:, : plane.width])
+    return planes
 
 
 def _warp_plane(source: MatLike, output: MatLike, crop: Rectangle, is_static: bool) -> None:

@@ -69,7 +69,7 @@ def plan_segments(timeline: Timeline, sources: Mapping[str, ClipSource]) -> list
             clip_id=segment.clip_id,
             source_indexes=tuple(in_frame + math.floor(frame * segment.speed) for frame in frames),
             crops=tuple(
-                compute_crop(segment, probe.width / probe.height, frame / max(1, frames[-1]))
+                compute_crop(segment, probe.aspect_ratio, frame / max(1, frames[-1]))
                 for frame in frames
             ),
             texts=(*_plan_overlay(timeline, scheduled), *_plan_cues(timeline, scheduled, cues)),
@@ -92,7 +92,7 @@ def _plan_cues(
         return
     style = TEXT_STYLES[timeline.subtitle_style]
     box = TEXT_BOXES[get_subtitle_position(scheduled.segment)]
-    for cue in filter(scheduled.overlaps, cues):
+    for cue in filter(scheduled.overlaps_range, cues):
         # Fitting to the bottom box keeps a cue's size when an overlay displaces it.
         block = fit_text_block(" ".join(cue.words), style, TEXT_BOXES["bottom"])
         visible_frames = range(

@@ -1,4 +1,4 @@
-"""A thread pool whose caller can report progress, abort, and give up on a stalled thread."""
+"""A thread pool whose caller can report progress, abort, and time out on a stalled thread."""
 
 import threading
 import time
@@ -14,7 +14,7 @@ Result = TypeVar("Result")
 
 
 class SupervisedPool:
-    """Runs tasks that together call `advance` with `total_work` units."""
+    """Runs tasks that together call `record_progress` with `total_work` units."""
 
     def __init__(
         self, total_work: int, on_progress: Callable[[float], None], stall_timeout_sec: float
@@ -23,17 +23,17 @@ class SupervisedPool:
         self._on_progress = on_progress
         self._stall_timeout_sec = stall_timeout_sec
         self._completed_work = 0
-        self._last_advance_time = time.monotonic()
+        self._last_progress_time = time.monotonic()
         self._lock = threading.Lock()
         self._is_aborted = False
 
-    def advance(self, work: int = 1) -> None:
+    def record_progress(self, work: int = 1) -> None:
         """Record a task's progress. Raises CancelledError in the task once the run is aborted."""
         if self._is_aborted:
             raise CancelledError
         with self._lock:
             self._completed_work += work
-            self._last_advance_time = time.monotonic()
+            self._last_progress_time = time.monotonic()
 
     def run_tasks(self, tasks: Sequence[Callable[[], Result]], thread_count: int) -> list[Result]:
         """Return the results in task order, calling `on_progress` on this thread meanwhile."""
@@ -45,7 +45,7 @@ class SupervisedPool:
                 finished, pending = wait(pending, POLL_INTERVAL_SEC, FIRST_EXCEPTION)
                 for future in finished:
                     future.result()
-                if time.monotonic() - self._last_advance_time > self._stall_timeout_sec:
+                if time.monotonic() - self._last_progress_time > self._stall_timeout_sec:
                     message = f"no progress within stall_timeout_sec={self._stall_timeout_sec}"
                     raise EngineError("render_stalled", message)
                 self._on_progress(self._completed_work / self._total_work)

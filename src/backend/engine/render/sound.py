@@ -3,13 +3,12 @@
 import math
 from collections.abc import Iterator
 from fractions import Fraction
-from typing import cast
 
 import av
-import av.filter
 import numpy as np
 from numpy.typing import NDArray
 
+from engine.audio_filters import run_audio_filters
 from engine.footage.audio import SAMPLE_RATE
 
 # The absolute gate of ITU-R BS.1770, which is also the loudness reported for silence.
@@ -33,49 +32,32 @@ def build_audio_frame(samples: Samples) -> av.AudioFrame:
 def measure_loudness(samples: Samples) -> float:
     """Return the integrated loudness in LUFS."""
     loudness_lufs = SILENCE_LUFS
-    for frame in _run_filter(samples, "ebur128", "metadata=1"):
+    for frame in _run_filter(samples, "ebur128=metadata=1"):
         loudness_lufs = float(frame.metadata.get("lavfi.r128.I", loudness_lufs))
     return loudness_lufs
 
 
 def measure_true_peak(samples: Samples) -> float:
     """Return the peak level in dBTP, from the signal oversampled four times."""
-    frames = _run_filter(samples, "aresample", str(4 * SAMPLE_RATE))
+    frames = _run_filter(samples, f"aresample={4 * SAMPLE_RATE}")
     return 20 * math.log10(max(np.abs(frame.to_ndarray()).max() for frame in frames))
 
 
 def change_tempo(samples: Samples, speed: float) -> Samples:
     """Play `samples` at `speed` with the pitch unchanged."""
-    return samples if speed == 1 else _filter_samples(samples, "atempo", str(speed))
+    return samples if speed == 1 else _filter_samples(samples, f"atempo={speed}")
 
 
 def limit_peaks(samples: Samples, ceiling_db: float) -> Samples:
     options = f"limit={convert_db_to_gain(ceiling_db)}:attack=3:release=40:level=0:latency=1"
-    return _filter_samples(samples, "alimiter", options)
+    return _filter_samples(samples, f"alimiter={options}")
 
 
-def _filter_samples(samples: Samples, name: str, options: str) -> Samples:
-    blocks = [frame.to_ndarray().reshape(-1, 2) for frame in _run_filter(samples, name, options)]
+def _filter_samples(samples: Samples, description: str) -> Samples:
+    blocks = [frame.to_ndarray().reshape(-1, 2) for frame in _run_filter(samples, description)]
     return np.concatenate(blocks, dtype=np.float32)
 
 
-def _run_filter(samples: Samples, name: str, options: str) -> Iterator[av.AudioFrame]:
-    graph = av.filter.Graph()
-    graph.link_nodes(
-        graph.add_abuffer(
-            sample_rate=SAMPLE_RATE,
-            format="flt",
-            layout="stereo",
-            time_base=Fraction(1, SAMPLE_RATE),
-        ),
-        graph.add("asetnsamples", f"n={SAMPLE_RATE}:pad=0"),
-        graph.add(name, options),
-        graph.add("abuffersink"),
-    ).configure()
-    graph.push(build_audio_frame(samples))
-    graph.push(None)
-    while True:
-        try:
-            yield cast(av.AudioFrame, graph.pull())
-        except av.EOFError:
-            return
+def _run_filter(samples: Samples, description: str) -> Iterator[av.AudioFrame]:
+    split_into_seconds = f"asetnsamples=n={SAMPLE_RATE}:pad=0"
+    return run_audio_filters(build_audio_frame(samples), split_into_seconds, description)

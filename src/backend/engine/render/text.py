@@ -58,21 +58,21 @@ def _draw_block(block: TextBlock, text: PlannedText) -> MatLike:
 
     if style.outline_color:
         outline = _expand_mask(image[..., 3], style.outline_width * block.scale)
-        _paint_behind(image, outline, style.outline_color)
+        _composite_under(image, outline, style.outline_color)
     if style.highlight_background_color and text.highlighted_word_index is not None:
         word = draw_single_word(block, wrap_width, text.highlighted_word_index)
         for rectangle in _find_line_rectangles(word, block):
             mask = _draw_rounded_mask(image, rectangle, HIGHLIGHT_RADIUS_LINES * word.line_height)
-            _paint_behind(image, mask, style.highlight_background_color)
+            _composite_under(image, mask, style.highlight_background_color)
     if style.background_color:
         height, width = image.shape[:2]
         bounds = Rectangle(MARGIN, MARGIN, width - 2 * MARGIN, height - 2 * MARGIN)
         mask = _draw_rounded_mask(image, bounds, style.corner_radius * block.scale)
-        _paint_behind(image, mask, style.background_color)
+        _composite_under(image, mask, style.background_color)
 
     shadow = np.roll(image[..., 3], round(style.shadow_offset_y * block.scale), axis=0)
     sigma = style.shadow_blur * block.scale / 2
-    _paint_behind(image, cv2.GaussianBlur(shadow, (0, 0), sigma), style.shadow_color)
+    _composite_under(image, cv2.GaussianBlur(shadow, (0, 0), sigma), style.shadow_color)
     return image
 
 
@@ -133,7 +133,7 @@ def _draw_rounded_mask(image: MatLike, rectangle: Rectangle, radius: float) -> M
     return np.clip(radius + 0.5 - distance, 0, 1)
 
 
-def _paint_behind(image: MatLike, mask: MatLike, color: str) -> None:
+def _composite_under(image: MatLike, mask: MatLike, color: str) -> None:
     """Fill `mask` with `color`, underneath what `image` already holds."""
     *rgb, alpha = (channel / 255 for channel in bytes.fromhex(color[1:].ljust(8, "F")))
     coverage = mask * alpha * (1 - image[..., 3])

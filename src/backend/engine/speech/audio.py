@@ -1,17 +1,15 @@
 """Mono audio in memory, and FFmpeg filters over it."""
 
 from collections.abc import Iterator
-from contextlib import suppress
 from dataclasses import dataclass
-from fractions import Fraction
 from itertools import chain
 from typing import BinaryIO
 
 import av
-import av.filter
 import numpy as np
 from numpy.typing import NDArray
 
+from engine.audio_filters import run_audio_filters
 from engine.errors import EngineError
 
 FloatArray = NDArray[np.float64]
@@ -38,17 +36,6 @@ class Audio:
         return duration_ms * self.sample_rate // 1000
 
 
-@dataclass(frozen=True)
-class TimeRange:
-    """A range of an audio signal. `end_ms` is exclusive."""
-
-    start_ms: int
-    end_ms: int
-
-    def shift(self, offset_ms: int) -> "TimeRange":
-        return TimeRange(self.start_ms + offset_ms, self.end_ms + offset_ms)
-
-
 def decode_audio(file: BinaryIO, sample_rate: int, max_duration_ms: int) -> Audio:
     """Decode `file` to mono, or raise `not_audio`. Decoding stops just after `max_duration_ms`."""
     resampler = av.AudioResampler(format="s16", layout="mono", rate=sample_rate)
@@ -69,7 +56,7 @@ def decode_audio(file: BinaryIO, sample_rate: int, max_duration_ms: int) -> Audi
 
 def apply_filters(audio: Audio, *filters: str) -> Audio:
     """Run `audio` through FFmpeg filters, each written as "name=options"."""
-    frames = list(_run_filter_graph(audio, *filters, "aformat=sample_fmts=dbl"))
+    frames = list(_run_filters(audio, *filters, "aformat=sample_fmts=dbl"))
     samples = np.concatenate([frame.to_ndarray()[0] for frame in frames])
     return Audio(samples, frames[0].sample_rate)
 
@@ -80,7 +67,7 @@ def resample_audio(audio: Audio, sample_rate: int) -> Audio:
 
 def measure_loudness_lufs(audio: Audio) -> float:
     """Return the integrated loudness. The meter needs 400 ms, so shorter audio is padded."""
-    frames = _run_filter_graph(audio, "apad=whole_dur=0.5", "ebur128=metadata=1")
+    frames = _run_filters(audio, "apad=whole_dur=0.5", "ebur128=metadata=1")
     readings = [frame.metadata["lavfi.r128.I"] for frame in frames if frame.metadata]
     return float(readings[-1])
 
@@ -92,23 +79,8 @@ def measure_levels(audio: Audio, interval_ms: int) -> FloatArray:
     return np.sqrt(np.mean(padded_samples.reshape(-1, interval_size) ** 2, axis=1))
 
 
-def _run_filter_graph(audio: Audio, *filters: str) -> Iterator[av.AudioFrame]:
-    time_base = Fraction(1, audio.sample_rate)
-    graph = av.filter.Graph()
-    graph.threads = 1
-    graph.link_nodes(
-        graph.add_abuffer(
-            format="dbl", layout="mono", sample_rate=audio.sample_rate, time_base=time_base
-        ),
-        *(graph.add(*description.split("=", 1)) for description in filters),
-        graph.add("abuffersink"),
-    ).configure()
-
-    input_frame = av.AudioFrame.from_ndarray(audio.samples[None], format="dbl", layout="mono")
-    input_frame.sample_rate = audio.sample_rate
-    input_frame.pts = 0
-    graph.push(input_frame)
-    graph.push(None)
-    with suppress(av.EOFError):
-        while isinstance(frame := graph.pull(), av.AudioFrame):
-            yield frame
+def _run_filters(audio: Audio, *filters: str) -> Iterator[av.AudioFrame]:
+    frame = av.AudioFrame.from_ndarray(audio.samples[None], format="dbl", layout="mono")
+    frame.sample_rate = audio.sample_rate
+    frame.pts = 0
+    return run_audio_filters(frame, *filters)

@@ -14,7 +14,7 @@ from engine.speech.types import EngineVoice, Pronunciation, Speech
 class BuiltInSpeechEngine:
     """Speaks with Flite. A clone converts a Flite voice to the user's pitch and tone."""
 
-    def synthesize(
+    def synthesize_take(
         self,
         text: str,
         voice: EngineVoice,

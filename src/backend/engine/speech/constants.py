@@ -1,23 +1,4 @@
-"""The built-in studio voices, and the texts and limits of voice enrolment."""
-
-from dataclasses import dataclass
-
-
-@dataclass(frozen=True)
-class StudioVoice:
-    """A voice that every user can choose. `key` identifies it to its engine."""
-
-    key: str
-    name: str
-    description: str
-
-
-STUDIO_VOICES = (
-    StudioVoice(key="clara", name="Clara", description="Warm and clear"),
-    StudioVoice(key="rowan", name="Rowan", description="Calm and deep"),
-    StudioVoice(key="angus", name="Angus", description="Friendly, Scottish"),
-    StudioVoice(key="kit", name="Kit", description="Quick and direct"),
-)
+"""The text of voice previews, and the texts and limits of voice enrolment."""
 
 PREVIEW_TEXT = "Looking for something new? Take a closer look. This is how your ads will sound."
 

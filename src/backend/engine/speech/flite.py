@@ -10,8 +10,9 @@ from pathlib import Path
 import soundfile
 
 from engine.errors import EngineError
-from engine.speech.audio import Audio, TimeRange
-from engine.speech.text.normaliser import SpokenWord
+from engine.speech.audio import Audio
+from engine.speech.text.normalizer import SpokenWord
+from engine.time_range import TimeRange
 
 _LEXICON_PATH = Path(__file__).with_name("lexicon.txt")
 _TIMEOUT_SEC = 30

@@ -14,14 +14,9 @@ from pathlib import Path
 import numpy as np
 from pocketsphinx import Decoder, LogMath, NGramModel, get_model_path
 
-from engine.speech.audio import (
-    INT16_FULL_SCALE,
-    SPEECH_SAMPLE_RATE,
-    Audio,
-    TimeRange,
-    resample_audio,
-)
+from engine.speech.audio import INT16_FULL_SCALE, SPEECH_SAMPLE_RATE, Audio, resample_audio
 from engine.speech.flite import look_up_phones
+from engine.time_range import TimeRange
 
 _DISTRACTOR_COUNT = 1500
 # The prior probability that a word is followed by its successor in a phrase.
@@ -31,12 +26,12 @@ _VARIANT_SUFFIX = re.compile(r"\(\d+\)$")
 
 
 @dataclass(frozen=True)
-class RecognisedWord:
+class RecognizedWord:
     text: str
     time_range: TimeRange
 
 
-def recognise_words(audio: Audio, phrases: Sequence[Sequence[str]]) -> list[RecognisedWord]:
+def recognize_words(audio: Audio, phrases: Sequence[Sequence[str]]) -> list[RecognizedWord]:
     """Transcribe `audio` with a bias towards `phrases`, which are lists of lower-case words.
 
     Common words compete with the expected ones, so other speech is not mistaken for the text.
@@ -51,7 +46,7 @@ def recognise_words(audio: Audio, phrases: Sequence[Sequence[str]]) -> list[Reco
     return decode_words(decoder, audio)
 
 
-def align_words(audio: Audio, words: Sequence[str]) -> list[RecognisedWord]:
+def align_words(audio: Audio, words: Sequence[str]) -> list[RecognizedWord]:
     """Force-align lower-case `words` to `audio`. Words are missing if they do not fit."""
     decoder = _create_decoder(words, language_model_path=None)
     decoder.set_align_text(" ".join(words))
@@ -59,19 +54,19 @@ def align_words(audio: Audio, words: Sequence[str]) -> list[RecognisedWord]:
 
 
 def match_words(
-    expected_words: Sequence[str], recognised_words: Sequence[RecognisedWord]
+    expected_words: Sequence[str], recognized_words: Sequence[RecognizedWord]
 ) -> dict[int, TimeRange]:
     """Return the time range of each expected word that was recognised in order, by its index."""
-    recognised_texts = [word.text for word in recognised_words]
-    matcher = SequenceMatcher(a=expected_words, b=recognised_texts, autojunk=False)
+    recognized_texts = [word.text for word in recognized_words]
+    matcher = SequenceMatcher(a=expected_words, b=recognized_texts, autojunk=False)
     return {
-        block.a + offset: recognised_words[block.b + offset].time_range
+        block.a + offset: recognized_words[block.b + offset].time_range
         for block in matcher.get_matching_blocks()
         for offset in range(block.size)
     }
 
 
-def decode_words(decoder: Decoder, audio: Audio) -> list[RecognisedWord]:
+def decode_words(decoder: Decoder, audio: Audio) -> list[RecognizedWord]:
     samples = resample_audio(audio, SPEECH_SAMPLE_RATE).samples
     # Digital silence has no logarithm and would skew the cepstral mean, so add dither.
     dither = np.random.default_rng(0).normal(scale=2 / INT16_FULL_SCALE, size=len(samples))
@@ -82,7 +77,7 @@ def decode_words(decoder: Decoder, audio: Audio) -> list[RecognisedWord]:
 
     frame_ms = 1000 // decoder.config["frate"]
     return [
-        RecognisedWord(
+        RecognizedWord(
             _VARIANT_SUFFIX.sub("", segment.word),
             TimeRange(segment.start_frame * frame_ms, (segment.end_frame + 1) * frame_ms),
         )

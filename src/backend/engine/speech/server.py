@@ -14,12 +14,13 @@ import requests
 import soundfile
 
 from engine.errors import EngineError
-from engine.speech.audio import Audio, TimeRange, decode_audio, measure_levels
+from engine.speech.audio import Audio, decode_audio, measure_levels
 from engine.speech.enrolment.reading import Reading
 from engine.speech.recognition import align_words
 from engine.speech.takes import prepare_words, write_take
-from engine.speech.text.normaliser import SpokenWord, join_words
+from engine.speech.text.normalizer import SpokenWord, join_words
 from engine.speech.types import TAKE_SAMPLE_RATE, EngineVoice, Pronunciation, Speech
+from engine.time_range import TimeRange
 
 _MAX_LINE_DURATION_MS = 120_000
 _LEVEL_INTERVAL_MS = 10
@@ -40,7 +41,7 @@ class ServerSpeechEngine:
     api_key: str = field(default="", repr=False)
     timeout_sec: float = 60
 
-    def synthesize(
+    def synthesize_take(
         self,
         text: str,
         voice: EngineVoice,

@@ -7,14 +7,8 @@ import numpy as np
 import soundfile
 
 from engine.errors import EngineError
-from engine.speech.audio import (
-    Audio,
-    TimeRange,
-    apply_filters,
-    measure_levels,
-    measure_loudness_lufs,
-)
-from engine.speech.text.normaliser import SpokenWord, normalise_text
+from engine.speech.audio import Audio, apply_filters, measure_levels, measure_loudness_lufs
+from engine.speech.text.normalizer import SpokenWord, normalize_text
 from engine.speech.text.pacing import LEAD_IN_MS, PAUSE_MS_BY_PUNCTUATION, TAIL_MS
 from engine.speech.types import (
     TAKE_LOUDNESS_LUFS,
@@ -23,6 +17,7 @@ from engine.speech.types import (
     Pronunciation,
     Speech,
 )
+from engine.time_range import TimeRange
 from engine.timeline.types import WordTiming
 
 _FADE_MS = 15
@@ -37,7 +32,7 @@ _LIMITER_FILTER = "alimiter=limit=-1.5dB:level=false:latency=true"
 
 def prepare_words(text: str, pronunciations: Sequence[Pronunciation]) -> list[SpokenWord]:
     """Return the spoken words of `text`, or raise `nothing_to_say` if it has none."""
-    words = normalise_text(text, pronunciations)
+    words = normalize_text(text, pronunciations)
     if not words:
         raise EngineError("nothing_to_say", "text has no Latin letter or digit")
     return words
@@ -79,7 +74,7 @@ def _lengthen_pauses(
             index = audio.count_samples(word_range.end_ms + added_ms + pause_ms // 2)
             samples = np.insert(samples, index, np.zeros(audio.count_samples(missing_ms)))
             added_ms += missing_ms
-        shifted_ranges.append(next_range.shift(added_ms))
+        shifted_ranges.append(next_range.add_offset(added_ms))
     return Audio(samples, audio.sample_rate), shifted_ranges
 
 
@@ -93,7 +88,7 @@ def _trim_silence(audio: Audio, word_ranges: Sequence[TimeRange]) -> tuple[Audio
     fade = np.linspace(0, 1, audio.count_samples(_FADE_MS))
     samples[: len(fade)] *= fade
     samples[-len(fade) :] *= fade[::-1]
-    shifted_ranges = [word_range.shift(LEAD_IN_MS - start_ms) for word_range in word_ranges]
+    shifted_ranges = [word_range.add_offset(LEAD_IN_MS - start_ms) for word_range in word_ranges]
     return Audio(samples, audio.sample_rate), shifted_ranges
 
 
@@ -119,11 +114,11 @@ def _time_written_words(
     start_ms_by_index: dict[int, int] = {}
     end_ms_by_index: dict[int, int] = {}
     for word, word_range in zip(words, word_ranges, strict=True):
-        share_ms = (word_range.end_ms - word_range.start_ms) // len(word.written_indexes)
-        for share_index, written_index in enumerate(word.written_indexes):
-            start_ms = word_range.start_ms + share_index * share_ms
+        part_duration_ms = (word_range.end_ms - word_range.start_ms) // len(word.written_indexes)
+        for part_index, written_index in enumerate(word.written_indexes):
+            start_ms = word_range.start_ms + part_index * part_duration_ms
             start_ms_by_index.setdefault(written_index, start_ms)
-            end_ms_by_index[written_index] = start_ms + share_ms
+            end_ms_by_index[written_index] = start_ms + part_duration_ms
 
     timings = []
     end_ms = word_ranges[0].start_ms

@@ -49,7 +49,7 @@ class Speech:
 class SpeechEngine(Protocol):
     """Synthesizes lines and manages clones. Methods are thread-safe and raise EngineError."""
 
-    def synthesize(
+    def synthesize_take(
         self,
         text: str,
         voice: EngineVoice,

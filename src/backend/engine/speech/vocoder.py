@@ -5,7 +5,8 @@ from dataclasses import dataclass
 
 import numpy as np
 
-from engine.speech.audio import SPEECH_SAMPLE_RATE, Audio, FloatArray, TimeRange
+from engine.speech.audio import SPEECH_SAMPLE_RATE, Audio, FloatArray
+from engine.time_range import TimeRange
 
 with warnings.catch_warnings():
     warnings.filterwarnings("ignore", "pkg_resources is deprecated")
@@ -53,8 +54,8 @@ _MEL_BASIS = _build_cosine_basis(_MEL_ALPHA)
 _MEL_PROJECTION = _build_mel_projection()
 
 
-def analyse_voice(audio: Audio) -> VoiceFrames:
-    rough_pitch_hz, times_sec = pyworld.dio(
+def analyze_voice(audio: Audio) -> VoiceFrames:
+    initial_pitch_hz, times_sec = pyworld.dio(
         audio.samples,
         audio.sample_rate,
         _MIN_PITCH_HZ,
@@ -62,7 +63,7 @@ def analyse_voice(audio: Audio) -> VoiceFrames:
         frame_period=FRAME_MS,
         allowed_range=0.2,
     )
-    pitch_hz = pyworld.stonemask(audio.samples, rough_pitch_hz, times_sec, audio.sample_rate)
+    pitch_hz = pyworld.stonemask(audio.samples, initial_pitch_hz, times_sec, audio.sample_rate)
     power_envelope = pyworld.cheaptrick(audio.samples, pitch_hz, times_sec, audio.sample_rate)
     return VoiceFrames(pitch_hz, np.log(power_envelope) / 2 @ _MEL_PROJECTION)
 
@@ -72,7 +73,7 @@ def resynthesize_voice(audio: Audio, frames: VoiceFrames, new_frames: VoiceFrame
     times_sec = np.arange(len(frames.pitch_hz)) * FRAME_MS / 1000
     aperiodicity = pyworld.d4c(audio.samples, frames.pitch_hz, times_sec, audio.sample_rate)
     power_envelope = np.exp(2 * new_frames.cepstra @ _MEL_BASIS)
-    samples = pyworld.synthesize(
+    samples = pyworld.synthesize_take(
         new_frames.pitch_hz, power_envelope, aperiodicity, audio.sample_rate, FRAME_MS
     )
     return Audio(samples[: len(audio.samples)], audio.sample_rate)

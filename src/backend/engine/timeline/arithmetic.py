@@ -17,7 +17,7 @@ class FrameRange:
     start_frame: int
     end_frame: int
 
-    def overlaps(self, other: "FrameRange") -> bool:
+    def overlaps_range(self, other: "FrameRange") -> bool:
         return self.start_frame < other.end_frame and other.start_frame < self.end_frame
 
 
@@ -88,7 +88,7 @@ def schedule_lines(timeline: Timeline) -> list[ScheduledLine]:
             frame_count = count_take_frames(line.take.duration_ms)
             start_frame = max(scheduled.start_frame, end_frame)
             for talking_range in talking_ranges:
-                if talking_range.overlaps(FrameRange(start_frame, start_frame + frame_count)):
+                if talking_range.overlaps_range(FrameRange(start_frame, start_frame + frame_count)):
                     start_frame = talking_range.end_frame
             end_frame = start_frame + frame_count
             scheduled_lines.append(ScheduledLine(start_frame, end_frame, line))

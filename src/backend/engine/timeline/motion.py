@@ -46,8 +46,8 @@ def compute_crop(segment: Segment, clip_aspect_ratio: float, progress: float) ->
     eased_progress = progress * progress * (3 - 2 * progress)
     scale = keyframes.start_scale + (keyframes.end_scale - keyframes.start_scale) * eased_progress
     # The anchor is the fixed point of the zoom, so the focus keeps its position on screen.
-    anchor_x = _clamp((focus_x - x) / width, 0, 1)
-    anchor_y = _clamp((focus_y - y) / height, 0, 1)
+    anchor_x = _clamp_value((focus_x - x) / width, 0, 1)
+    anchor_y = _clamp_value((focus_y - y) / height, 0, 1)
     if keyframes.is_panning:
         # The threshold is off 0.5 so that rounding cannot reverse the pan on a centred focus.
         anchor_x = eased_progress if anchor_x > 0.499 else 1 - eased_progress
@@ -62,10 +62,10 @@ def compute_crop(segment: Segment, clip_aspect_ratio: float, progress: float) ->
 def _compute_framing(segment: Segment, window_size: float, focus: float) -> tuple[float, float]:
     """Return the start and size, on one axis, of the base framing inside the 9:16 window."""
     window_center = focus if segment.follow_product else 0.5
-    window_start = _clamp(window_center - window_size / 2, 0, 1 - window_size)
+    window_start = _clamp_value(window_center - window_size / 2, 0, 1 - window_size)
     size = window_size / segment.zoom
-    return _clamp(focus - size / 2, window_start, window_start + window_size - size), size
+    return _clamp_value(focus - size / 2, window_start, window_start + window_size - size), size
 
 
-def _clamp(value: float, minimum: float, maximum: float) -> float:
+def _clamp_value(value: float, minimum: float, maximum: float) -> float:
     return max(minimum, min(value, maximum))

@@ -47,7 +47,7 @@ def schedule_cues(timeline: Timeline) -> list[ScheduledCue]:
         if not any(
             repeats_overlay(" ".join(cue.words), scheduled.segment.overlay_text or "")
             for scheduled in scheduled_segments
-            if scheduled.overlaps(cue)
+            if scheduled.overlaps_range(cue)
         )
     ]
 

@@ -8,7 +8,7 @@ from core.tests.accounts.helpers import receive_code, request_code
 from core.tests.helpers import get_error
 
 
-def test_request_code_emails_the_normalised_address(mailoutbox):
+def test_request_code_emails_the_normalized_address(mailoutbox):
     response = request_code("  Seller@Example.com ")
 
     assert response.status_code == 204

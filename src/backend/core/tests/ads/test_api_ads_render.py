@@ -65,11 +65,19 @@ def test_render_does_not_charge_a_line_that_is_being_revoiced(user, client, ad):
     assert get_balance(user) == 99
 
 
-@pytest.mark.parametrize("finished_queue", ["ingest", "interactive"], ids=["unspoken", "spoken"])
-def test_superseding_render_charges_a_line_once(user, client, ad, worker, finished_queue):
+def test_render_superseded_before_speaking_charges_a_line_once(user, client, ad):
     edit_timeline(client, ad, line={"text": "New words."})
     request_render(client, ad)
-    worker.run_all(finished_queue)
+
+    request_render(client, ad)
+
+    assert get_balance(user) == 99
+
+
+def test_render_superseded_after_speaking_charges_a_line_once(user, client, ad, worker):
+    edit_timeline(client, ad, line={"text": "New words."})
+    request_render(client, ad)
+    worker.run_all("interactive")
 
     request_render(client, ad)
 

@@ -83,13 +83,13 @@ def test_undo_restores_the_earlier_take(client, ad, worker):
 
 
 def test_later_edit_wins_when_the_earlier_finishes_last(client, ad, worker, synthesizer):
-    synthesize = synthesizer.side_effect
+    synthesize_take = synthesizer.side_effect
 
     def synthesize_after_second_edit(text, output_path):
-        synthesizer.side_effect = synthesize
+        synthesizer.side_effect = synthesize_take
         revoice_hook(client, ad, "Second edit.")
         worker.run_all()
-        return synthesize(text, output_path)
+        return synthesize_take(text, output_path)
 
     synthesizer.side_effect = synthesize_after_second_edit
     revoice_hook(client, ad, "First edit.")

@@ -79,12 +79,12 @@ def test_file_stored_after_a_deletion_is_deleted_without_a_message(worker):
 
 
 def test_takes_of_an_interrupted_attempt_are_deleted(user, worker, synthesizer):
-    synthesize = synthesizer.side_effect
+    synthesize_take = synthesizer.side_effect
 
     def fail_on_second_call(text, output_path):
         if synthesizer.call_count == 2:
             raise OSError
-        return synthesize(text, output_path)
+        return synthesize_take(text, output_path)
 
     synthesizer.side_effect = fail_on_second_call
     ad = start_project(user).ads.get()

@@ -1,10 +1,7 @@
-import threading
-from functools import partial
-from http.server import HTTPServer, SimpleHTTPRequestHandler
-
 import pytest
 
 from core.tests.helpers import get_error
+from engine.lookup.tests.http_server import CannedResponse, run_http_server
 
 PAGE = """<html><head>
 <meta property="og:title" content="Trail Bottle">
@@ -14,26 +11,23 @@ PAGE = """<html><head>
 
 
 @pytest.fixture
-def shop_address(tmp_path):
-    (tmp_path / "bottle.html").write_text(PAGE)
-    handler = partial(SimpleHTTPRequestHandler, directory=tmp_path)
-    with HTTPServer(("127.0.0.1", 0), handler) as server:
-        threading.Thread(target=server.serve_forever, args=(0.01,)).start()
-        yield f"127.0.0.1:{server.server_port}"
-        server.shutdown()
+def shop_address():
+    with run_http_server() as server:
+        server.responses["/bottle.html"] = CannedResponse(PAGE.encode())
+        yield server.address
 
 
-def look_up(client, address):
+def request_lookup(client, address):
     return client.post("/api/v1/products/lookup", {"url": f"http://{address}/bottle.html"})
 
 
 def test_lookup_reads_open_graph_tags(client, settings, shop_address):
     settings.LOOKUP_ALLOWED_ADDRESSES = [shop_address]
 
-    page = look_up(client, shop_address).json()
+    page = request_lookup(client, shop_address).json()
 
     assert (page["name"], page["image_url"]) == ("Trail Bottle", "https://example.com/bottle.jpg")
 
 
 def test_lookup_refuses_a_loopback_address(client, shop_address):
-    assert get_error(look_up(client, shop_address)) == (422, "lookup_failed")
+    assert get_error(request_lookup(client, shop_address)) == (422, "lookup_failed")

@@ -2,8 +2,6 @@
 
 import json
 from copy import deepcopy
-from functools import reduce
-from operator import getitem
 from uuid import uuid4
 
 from django.db import transaction
@@ -19,8 +17,7 @@ from core.tests.helpers import (
     fetch_ad,
     upload_file,
 )
-from core.tests.schema.test_generated_requests import EXCLUDED_PATHS
-from core.tests.schema.test_routes import OPERATIONS, SCHEMA
+from core.tests.schema.operations import EXCLUDED_PATHS, OPERATIONS, SCHEMA
 from engine.footage.types import ClipProbe
 
 INVALID_VALUES = [None, "", "\x00", "\ud800", "NaN", -1, 2**63, [{}]]
@@ -56,6 +53,12 @@ ID_FIELDS = [
     # `segment_id` refers to a segment of the same body.
     if schema.get("format") == "uuid" and location[-1] != "segment_id"
 ]
+
+
+def set_nested_value(container, location, value):
+    for key in location[:-1]:
+        container = container[key]
+    container[location[-1]] = value
 
 
 def upload_files(user):
@@ -103,23 +106,26 @@ def valid_bodies(user, client, ad, resource_ids, monkeypatch):
 def send_body(client, resource_ids, valid_bodies, method, path):
     """Return a function that sends the route's body with one replacement, and rolls back."""
 
-    def send(location=("unused",), value=None):
+    def send_request(location=(), value=None):
         body = deepcopy(valid_bodies[path])
-        reduce(getitem, location[:-1], body)[location[-1]] = value
+        if location:
+            set_nested_value(body, location, value)
         url = f"/api/v1{path.format(**resource_ids)}"
         with transaction.atomic():
             response = client.generic(method, url, json.dumps(body), "application/json")
             transaction.set_rollback(True)
         return response.status_code
 
-    return send
+    return send_request
 
 
 def create_foreign_id(path, location):
     """Return the id of another user's resource of the kind that the field expects."""
     user = UserFactory()
     ad = create_ready_ad(user)
-    name = location[-1] if location[-1] != "id" else (location[0] if location[1:] else path)
+    name = location[-1]
+    if name == "id":
+        name = location[0] if len(location) > 1 else path
     if name.endswith("upload_id"):
         kinds = {"clips": "clip", "products": "product_image", "voices": "voice_sample"}
         return upload_files(user)[kinds[path.split("/")[1]]]

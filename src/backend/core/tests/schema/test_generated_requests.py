@@ -7,10 +7,8 @@ import pytest
 import schemathesis
 from hypothesis import HealthCheck, Phase, given, settings
 
-from core.tests.schema.test_routes import OPERATIONS, SCHEMA
+from core.tests.schema.operations import EXCLUDED_PATHS, OPERATIONS, SCHEMA
 
-# These routes wait for Apple, for a host that the request names, or for a worker.
-EXCLUDED_PATHS = {"/auth/apple", "/products/lookup", "/voices/{voice_id}/preview"}
 API = schemathesis.openapi.from_dict(SCHEMA)
 
 

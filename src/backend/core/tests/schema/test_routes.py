@@ -1,6 +1,5 @@
 import json
 import re
-from pathlib import Path
 from uuid import uuid4
 
 import pytest
@@ -11,9 +10,8 @@ from rest_framework.test import APIClient
 
 from core.factories import StudioVoiceFactory, UserFactory
 from core.tests.helpers import create_client, fetch_ad, get_error, upload_file
+from core.tests.schema.operations import OPERATIONS, SCHEMA
 
-SCHEMA = yaml.safe_load((Path(__file__).parents[3] / "openapi.yaml").read_text())
-OPERATIONS = [(method, path) for path, methods in SCHEMA["paths"].items() for method in methods]
 PRIVATE_OPERATIONS = [
     (method, path) for method, path in OPERATIONS if SCHEMA["paths"][path][method].get("security")
 ]

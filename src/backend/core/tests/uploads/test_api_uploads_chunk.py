@@ -59,7 +59,7 @@ def test_concurrent_copies_of_a_chunk_are_stored_once(client):
 
 def test_chunk_during_a_storage_outage_gets_503_and_keeps_the_offset(user, client, monkeypatch):
     upload_id = start_upload(client, 3)
-    monkeypatch.setattr(LocalStorage, "upload", Mock(side_effect=OSError))
+    monkeypatch.setattr(LocalStorage, "upload_file", Mock(side_effect=OSError))
 
     response = send_chunk(client, upload_id, 0, b"abc")
 

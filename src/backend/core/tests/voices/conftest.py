@@ -5,11 +5,11 @@ import pytest
 
 from core.services import voice_enrolment
 from core.tests.voices.helpers import send_consent, send_sample
-from engine.speech.audio import TimeRange
 from engine.speech.enrolment.reading import Reading
 from engine.speech.tests.mock_server import run_speech_server
 from engine.speech.tests.recordings import speak_text
-from engine.speech.text.normaliser import normalise_text
+from engine.speech.text.normalizer import normalize_text
+from engine.time_range import TimeRange
 
 
 @pytest.fixture
@@ -22,7 +22,7 @@ def speech_server(settings):
 @pytest.fixture
 def verifiers(monkeypatch):
     """Replace the checks of recordings with mocks that accept anything."""
-    reading = Reading(speak_text("Hello"), normalise_text("Hello"), [], {0: TimeRange(0, 500)})
+    reading = Reading(speak_text("Hello"), normalize_text("Hello"), [], {0: TimeRange(0, 500)})
     mocks = SimpleNamespace(
         verify_consent=Mock(), verify_sample=Mock(return_value=reading), verify_speaker=Mock()
     )

@@ -12,8 +12,8 @@ MIN_TRACKED_POINT_COUNT = 8
 MAX_VELOCITY_CHANGE = 0.4
 # The grey levels by which a pixel must differ to count as changed.
 PIXEL_CHANGE_THRESHOLD = 10
-# The share of changed pixels that scores a motion of 1.
-MAX_CHANGED_SHARE = 0.12
+# The fraction of changed pixels that scores a motion of 1.
+MAX_CHANGED_FRACTION = 0.12
 
 
 @dataclass(frozen=True)
@@ -25,7 +25,7 @@ class Movement:
 def measure_movement(grays: Sequence[MatLike], times_sec: Sequence[float]) -> Movement:
     if len(grays) < 2:
         return Movement()
-    # The low quality level spreads points over the background, which outvotes a moving subject.
+    # A low quality level puts most points on the background, so RANSAC rejects a moving subject.
     points = cv2.goodFeaturesToTrack(grays[0], maxCorners=120, qualityLevel=0.002, minDistance=24)
     transforms = [_estimate_camera_transform(grays[0], gray, points) for gray in grays[1:]]
     return Movement(
@@ -65,5 +65,5 @@ def _measure_motion(first: MatLike, last: MatLike, transform: MatLike) -> float:
         first, transform, first.shape[::-1], dst=last.copy(), borderMode=cv2.BORDER_TRANSPARENT
     )
     difference = cv2.absdiff(cv2.blur(aligned, (3, 3)), cv2.blur(last, (3, 3)))
-    changed_share = np.mean(difference > PIXEL_CHANGE_THRESHOLD)
-    return min(1.0, float(np.sqrt(changed_share / MAX_CHANGED_SHARE)))
+    changed_fraction = np.mean(difference > PIXEL_CHANGE_THRESHOLD)
+    return min(1.0, float(np.sqrt(changed_fraction / MAX_CHANGED_FRACTION)))

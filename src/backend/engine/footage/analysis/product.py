@@ -8,7 +8,7 @@ from cv2.typing import MatLike
 from numpy.typing import NDArray
 
 SALIENCY_MAP_LENGTH = 64
-# Cells above this share of the highest saliency can belong to the product.
+# Cells above this fraction of the highest saliency can belong to the product.
 SALIENCY_THRESHOLD = 0.25
 
 SaliencyMap = NDArray[np.float32]
@@ -32,19 +32,19 @@ def locate_product(image: MatLike) -> ProductBox:
         return ProductBox()
     mask = (saliency > SALIENCY_THRESHOLD * saliency.max()).astype(np.uint8)
     _, labels, statistics, _ = cv2.connectedComponentsWithStats(mask)
-    masses = np.bincount(labels.ravel().astype(int), weights=saliency.ravel())[1:]
-    left, top, width, height = (int(value) for value in statistics[1 + masses.argmax(), :4])
+    saliency_sums = np.bincount(labels.ravel().astype(int), weights=saliency.ravel())[1:]
+    left, top, width, height = (int(value) for value in statistics[1 + saliency_sums.argmax(), :4])
 
     # Confidence is the part of the saliency that the box holds beyond what its area explains.
-    mass_share = saliency[top : top + height, left : left + width].sum() / saliency.sum()
-    area_share = width * height / saliency.size
+    saliency_fraction = saliency[top : top + height, left : left + width].sum() / saliency.sum()
+    area_fraction = width * height / saliency.size
     row_count, column_count = saliency.shape
     return ProductBox(
         center_x=(left + width / 2) / column_count,
         center_y=(top + height / 2) / row_count,
         width=width / column_count,
         height=height / row_count,
-        confidence=max(0.0, float(mass_share - area_share) / max(1 - area_share, 0.5)),
+        confidence=max(0.0, float(saliency_fraction - area_fraction) / max(1 - area_fraction, 0.5)),
     )
 
 

@@ -45,7 +45,7 @@ def read_bursts(path: Path, probe: ClipProbe) -> Iterator[Burst]:
             if frames and 1000 * reader.get_time_sec(frames[0]) < probe.duration_ms:
                 yield Burst(
                     [reader.get_time_sec(frame) for frame in frames],
-                    [converter.convert(frame).to_ndarray(format="bgr24") for frame in frames],
+                    [converter.convert_frame(frame).to_ndarray(format="bgr24") for frame in frames],
                 )
 
 
@@ -71,8 +71,11 @@ def _select_from_all(reader: VideoReader, probe: ClipProbe) -> Iterator[list[Vid
         if is_due or (is_black and not is_burst_black):
             yield frames
             frames, is_burst_black = [frame], is_black
-        elif time_sec - reader.get_time_sec(frames[-1]) >= MIN_FRAME_INTERVAL_SEC:
-            frames = [*frames, frame][:BURST_FRAME_COUNT]
+        elif (
+            len(frames) < BURST_FRAME_COUNT
+            and time_sec - reader.get_time_sec(frames[-1]) >= MIN_FRAME_INTERVAL_SEC
+        ):
+            frames.append(frame)
     yield frames
 
 

@@ -7,7 +7,7 @@ import numpy as np
 from cv2.typing import MatLike
 from numpy.typing import NDArray
 
-from engine.footage.types import TimeRange
+from engine.time_range import TimeRange
 
 # Differences are in 8-bit levels.
 MIN_CUT_DIFFERENCE = 14

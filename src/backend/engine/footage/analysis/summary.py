@@ -9,8 +9,8 @@ from engine.timeline.limits import OUTPUT_HEIGHT, OUTPUT_WIDTH
 
 # Below this confidence, the position is not used to aim the camera or to warn about the crop.
 MIN_FOCUS_CONFIDENCE = 0.35
-# The least share of the product's width that a moved crop must gain over the centred one.
-MIN_VISIBLE_SHARE_GAIN = 0.2
+# The smallest fraction of the product's width that a moved crop must gain over the centred one.
+MIN_VISIBLE_FRACTION_GAIN = 0.2
 
 
 @dataclass(frozen=True)
@@ -44,7 +44,7 @@ def _enclose_extents(extents: Sequence[tuple[float, float]]) -> tuple[float, flo
 
 
 def get_crop_width(aspect_ratio: float) -> float:
-    """Return the share of a frame's width that the 9:16 crop keeps."""
+    """Return the fraction of a frame's width that the 9:16 crop keeps."""
     return min(1, OUTPUT_WIDTH / OUTPUT_HEIGHT / aspect_ratio)
 
 
@@ -56,4 +56,4 @@ def is_product_cropped(focus: Focus, aspect_ratio: float) -> bool:
     left = max(focus.x - focus.width / 2, 0.5 - crop_width / 2)
     right = min(focus.x + focus.width / 2, 0.5 + crop_width / 2)
     width_gain = min(focus.width, crop_width) - max(0, right - left)
-    return width_gain > MIN_VISIBLE_SHARE_GAIN * focus.width
+    return width_gain > MIN_VISIBLE_FRACTION_GAIN * focus.width

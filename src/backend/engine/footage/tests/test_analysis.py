@@ -5,7 +5,7 @@ import cv2
 import pytest
 
 from engine.footage.tests.builders import analyze_frames, draw_product, draw_texture
-from engine.footage.types import TimeRange
+from engine.time_range import TimeRange
 
 LANDSCAPE = (320, 180)
 PORTRAIT = (180, 320)

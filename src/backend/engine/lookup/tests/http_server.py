@@ -3,7 +3,8 @@
 import threading
 from contextlib import contextmanager, suppress
 from dataclasses import dataclass, field
-from http.server import BaseHTTPRequestHandler, ThreadingHTTPServer
+
+from engine.tests.loopback import SilentHandler, run_loopback_server
 
 
 @dataclass
@@ -15,7 +16,7 @@ class CannedResponse:
     is_trickled: bool = False
 
 
-class CannedHandler(BaseHTTPRequestHandler):
+class CannedHandler(SilentHandler):
     def do_GET(self):
         request_body = self.rfile.read(int(self.headers.get("Content-Length", 0)))
         self.server.requests.append((self.path, self.headers, request_body))
@@ -32,20 +33,14 @@ class CannedHandler(BaseHTTPRequestHandler):
 
     do_POST = do_GET
 
-    def log_message(self, *args):
-        pass
-
 
 @contextmanager
 def run_http_server():
-    with ThreadingHTTPServer(("127.0.0.1", 0), CannedHandler) as server:
-        server.address = f"127.0.0.1:{server.server_port}"
+    with run_loopback_server(CannedHandler) as server:
         server.responses = {}
         server.requests = []
         server.stop_event = threading.Event()
-        threading.Thread(target=server.serve_forever, kwargs={"poll_interval": 0.01}).start()
         try:
             yield server
         finally:
             server.stop_event.set()
-            server.shutdown()

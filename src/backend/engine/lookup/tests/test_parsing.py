@@ -49,6 +49,14 @@ def test_shop_slogan_is_not_the_description():
     assert parse_html(html).description == ""
 
 
+def test_source_url_that_is_too_long_to_save_loses_its_query():
+    url = f"{PAGE_URL}?tracking={'x' * 2048}"
+
+    page = parse_product_page(FetchedPage(url, build_json_ld().encode()))
+
+    assert page.source_url == "https://www.example.com/products/lamp"
+
+
 def test_long_title_is_cut_at_a_word():
     page = parse_html(build_meta_tag("og:title", "Adjustable, " * 20))
 

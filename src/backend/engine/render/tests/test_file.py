@@ -10,6 +10,10 @@ from engine.timeline.tests.builders import build_segment
 BT709 = 1
 
 
+def read_header(path):
+    return path.read_bytes().partition(b"mdat")[0]
+
+
 def test_video_is_full_hd_portrait_high_profile_with_bt709_tags(render_segments, ad_path):
     render_segments(build_segment())
 
@@ -38,12 +42,16 @@ def test_frame_rate_is_constant_across_cuts(render_segments, ad_path):
     assert times == pytest.approx([index / 30 for index in range(31)])
 
 
-def test_header_comes_first_and_has_no_edit_list(render_segments, ad_path):
+def test_header_precedes_the_media_data(render_segments, ad_path):
     render_segments(build_segment())
 
-    header = ad_path.read_bytes().partition(b"mdat")[0]
-    assert b"moov" in header
-    assert b"elst" not in header
+    assert b"moov" in read_header(ad_path)
+
+
+def test_header_has_no_edit_list(render_segments, ad_path):
+    render_segments(build_segment())
+
+    assert b"elst" not in read_header(ad_path)
 
 
 def test_location_of_the_source_is_not_copied(render_segments, ad_path):

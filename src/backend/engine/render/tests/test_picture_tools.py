@@ -126,6 +126,6 @@ def test_slow_zoom_has_no_jitter(sources, cache):
 
     rows = [get_planes(frame)[0][960] * 1.0 for frame in compose_frames(plan, source_frames)]
 
-    centres = np.array([np.average(range(1080), weights=row - row[0]) for row in rows])
-    smooth_path = np.polynomial.Polynomial.fit(range(30), centres, deg=3)
-    assert np.abs(centres - smooth_path(np.arange(30))).max() < 0.1
+    centers = np.array([np.average(range(1080), weights=row - row[0]) for row in rows])
+    smooth_path = np.polynomial.Polynomial.fit(range(30), centers, deg=3)
+    assert np.abs(centers - smooth_path(np.arange(30))).max() < 0.1

@@ -44,15 +44,23 @@ def test_exception_from_on_progress_aborts_the_render(sources, cache, ad_path):
 
 
 def test_abort_stops_a_running_task_at_its_next_step(release_event):
-    pool = SupervisedPool(total_work=1, on_progress=abort_render, stall_timeout_sec=60)
+    start_event = threading.Event()
     task_error = Future()
 
     def run_task():
+        start_event.set()
         release_event.wait()
         try:
-            pool.advance()
+            pool.record_progress()
         except CancelledError as error:
             task_error.set_result(error)
+
+    def abort_started_task(_progress):
+        # A task that has not started would be cancelled without running.
+        start_event.wait()
+        raise InterruptedError
+
+    pool = SupervisedPool(total_work=1, on_progress=abort_started_task, stall_timeout_sec=60)
 
     with pytest.raises(InterruptedError):
         pool.run_tasks([run_task], thread_count=1)

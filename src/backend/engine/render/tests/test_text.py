@@ -61,18 +61,18 @@ def test_overlay_is_centred_at_its_position(render_segments, ad_path, position, 
 
 
 @pytest.mark.parametrize(
-    ("style", "expected_white_share", "expected_dark_share"),
+    ("style", "expected_white_fraction", "expected_dark_fraction"),
     [("pop", 0.25, 0.5), ("label", 0.8, 0.15), ("clean", 0.35, 0)],
 )
 def test_overlay_style_sets_fill_and_outline(
-    render_segments, ad_path, style, expected_white_share, expected_dark_share
+    render_segments, ad_path, style, expected_white_fraction, expected_dark_fraction
 ):
     render_segments(build_segment(overlay_text="Folds flat", overlay_style=style))
 
     frame = read_frame(ad_path)
     text_area = find_text_mask(frame).sum()
-    shares = [find_color_mask(frame, rgb).sum() / text_area for rgb in (WHITE_RGB, DARK_RGB)]
-    assert shares == pytest.approx([expected_white_share, expected_dark_share], abs=0.12)
+    fractions = [find_color_mask(frame, rgb).sum() / text_area for rgb in (WHITE_RGB, DARK_RGB)]
+    assert fractions == pytest.approx([expected_white_fraction, expected_dark_fraction], abs=0.12)
 
 
 def test_overlay_ends_with_its_segment(render_segments, ad_path):

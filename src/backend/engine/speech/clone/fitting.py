@@ -18,7 +18,7 @@ from engine.speech.enrolment.reading import Reading
 from engine.speech.flite import FLITE_VOICES, synthesize_words
 from engine.speech.vocoder import (
     VoiceFrames,
-    analyse_voice,
+    analyze_voice,
     build_frequency_warp,
     get_frame_indexes,
 )
@@ -29,8 +29,8 @@ _CLUSTER_COUNT = 32
 _ALIGNMENT_ROUND_COUNT = 3
 _SHAPE_PENALTY = 30
 _CLUSTER_PENALTY = 3
-# Regression averages sounds together. A larger share is more like the speaker and less clear.
-_CORRECTION_SHARE = 0.75
+# Regression averages sounds together. A larger weight is more like the speaker and less clear.
+_CORRECTION_WEIGHT = 0.75
 _PITCH_RANGE_RATIO_LIMITS = (0.8, 1.5)
 
 # The frames of one word in the base voice and in the reading.
@@ -41,7 +41,7 @@ def fit_clone(reading: Reading) -> CloneModel:
     frames = reading.frames
     base_voice_key = "clara" if frames.median_pitch_hz >= _HIGH_VOICE_MIN_PITCH_HZ else "rowan"
     base_audio, base_ranges = synthesize_words(reading.words, FLITE_VOICES[base_voice_key])
-    base_frames = analyse_voice(base_audio)
+    base_frames = analyze_voice(base_audio)
     word_frames = [
         (get_frame_indexes(base_ranges[index]), get_frame_indexes(time_range))
         for index, time_range in reading.word_ranges.items()
@@ -84,7 +84,7 @@ def _fit_envelope_mapping(
         converted = features @ (warp_weights + corrections)
         source_indexes, target_indexes = _align_frames(converted, target, word_frames)
 
-    weights = warp_weights + _CORRECTION_SHARE * corrections
+    weights = warp_weights + _CORRECTION_WEIGHT * corrections
     # The mean envelope costs no intelligibility, so the constant matches it in full.
     weights[0] += (target[target_indexes] - features[source_indexes] @ weights).mean(axis=0)
     return centroids, weights

@@ -11,7 +11,7 @@ from scipy.special import softmax
 from engine.speech.audio import Audio, FloatArray
 from engine.speech.vocoder import (
     VoiceFrames,
-    analyse_voice,
+    analyze_voice,
     compute_log_amplitudes,
     resynthesize_voice,
 )
@@ -41,10 +41,10 @@ def deserialize_model(data: bytes) -> CloneModel:
 
 
 def build_features(shapes: FloatArray, centroids: FloatArray) -> FloatArray:
-    """Return, per frame: a constant, the envelope shape, and its share in each sound cluster."""
-    shares = softmax(-cdist(shapes, centroids, "sqeuclidean"), axis=1)
-    smooth_shares = gaussian_filter1d(shares, sigma=1, axis=0)
-    return np.hstack([np.ones((len(shapes), 1)), shapes, smooth_shares])
+    """Return, per frame: a constant, the envelope shape, and its membership of each cluster."""
+    memberships = softmax(-cdist(shapes, centroids, "sqeuclidean"), axis=1)
+    smoothed_memberships = gaussian_filter1d(memberships, sigma=1, axis=0)
+    return np.hstack([np.ones((len(shapes), 1)), shapes, smoothed_memberships])
 
 
 def convert_frames(frames: VoiceFrames, model: CloneModel) -> VoiceFrames:
@@ -60,5 +60,5 @@ def convert_frames(frames: VoiceFrames, model: CloneModel) -> VoiceFrames:
 
 def convert_voice(audio: Audio, model: CloneModel) -> Audio:
     """Turn `audio` of the base voice into the speaker's voice. Timing does not change."""
-    frames = analyse_voice(audio)
+    frames = analyze_voice(audio)
     return resynthesize_voice(audio, frames, convert_frames(frames, model))

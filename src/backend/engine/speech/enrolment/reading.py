@@ -4,38 +4,40 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from functools import cached_property
 
-from engine.speech.audio import Audio, TimeRange
-from engine.speech.recognition import RecognisedWord, match_words, recognise_words
-from engine.speech.text.normaliser import SpokenWord, normalise_text
-from engine.speech.vocoder import VoiceFrames, analyse_voice
+from engine.speech.audio import Audio
+from engine.speech.recognition import RecognizedWord, match_words, recognize_words
+from engine.speech.text.normalizer import SpokenWord, normalize_text
+from engine.speech.vocoder import VoiceFrames, analyze_voice
+from engine.time_range import TimeRange
 
 
 @dataclass(frozen=True)
 class Reading:
-    """`word_ranges` has the time range of each of `words` that was heard, by its index."""
+    """`word_ranges` has the time range of each of `words` that was recognized, by its index."""
 
     audio: Audio
     words: list[SpokenWord]
-    recognised_words: list[RecognisedWord]
+    recognized_words: list[RecognizedWord]
     word_ranges: dict[int, TimeRange]
 
     @property
-    def heard_fraction(self) -> float:
+    def recognized_fraction(self) -> float:
         return len(self.word_ranges) / len(self.words)
 
     @cached_property
     def frames(self) -> VoiceFrames:
-        return analyse_voice(self.audio)
+        return analyze_voice(self.audio)
 
 
-def recognise_reading(audio: Audio, text: str, rival_texts: Sequence[str] = ()) -> Reading:
+def recognize_reading(audio: Audio, text: str, alternative_texts: Sequence[str] = ()) -> Reading:
     """Locate the words of `text` in `audio`, whose sample rate is SPEECH_SAMPLE_RATE.
 
-    `rival_texts` are expected as much as `text`, so the bias cannot hide how they differ from it.
+    `alternative_texts` get the same prior as `text`, so the bias cannot mask their differences.
     """
     phrases = [
-        [word.text.lower() for word in normalise_text(phrase)] for phrase in (text, *rival_texts)
+        [word.text.lower() for word in normalize_text(phrase)]
+        for phrase in (text, *alternative_texts)
     ]
-    recognised_words = recognise_words(audio, phrases)
-    word_ranges = match_words(phrases[0], recognised_words)
-    return Reading(audio, normalise_text(text), recognised_words, word_ranges)
+    recognized_words = recognize_words(audio, phrases)
+    word_ranges = match_words(phrases[0], recognized_words)
+    return Reading(audio, normalize_text(text), recognized_words, word_ranges)

@@ -6,7 +6,7 @@ from scipy.spatial.distance import cdist
 from engine.speech.audio import FloatArray
 from engine.speech.vocoder import FRAME_MS, VoiceFrames, compute_log_amplitudes
 
-# Above the largest same-speaker distance in benchmarks/speech, so that honest users pass.
+# Above the largest same-speaker distance in benchmarks/speech, to avoid false rejections.
 MAX_SPEAKER_DISTANCE = 1.2
 
 _DISTANCE_PER_SEMITONE = 0.02
@@ -26,12 +26,14 @@ def measure_speaker_distance(probe: VoiceFrames, reference: VoiceFrames) -> floa
     # The mean depends on the speaker, but also on how the phone is held, so it counts for half.
     probe_shapes -= (probe_shapes.mean(axis=0) - reference_shapes.mean(axis=0)) / 2
 
-    own_distances = cdist(reference_shapes, reference_shapes)
+    reference_distances = cdist(reference_shapes, reference_shapes)
     radius = _SAME_WORD_MS // FRAME_MS
-    for index, row in enumerate(own_distances):
+    for index, row in enumerate(reference_distances):
         row[max(index - radius, 0) : index + radius] = np.inf
     probe_distances = cdist(probe_shapes, reference_shapes)
-    timbre_ratio = np.median(probe_distances.min(axis=1)) / np.median(own_distances.min(axis=1))
+    timbre_ratio = np.median(probe_distances.min(axis=1)) / np.median(
+        reference_distances.min(axis=1)
+    )
 
     semitones = abs(12 * np.log2(probe.median_pitch_hz / reference.median_pitch_hz))
     return float(timbre_ratio + _DISTANCE_PER_SEMITONE * semitones)

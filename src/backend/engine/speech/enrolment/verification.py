@@ -13,9 +13,9 @@ from engine.speech.constants import (
     MIN_SAMPLE_DURATION_MS,
 )
 from engine.speech.enrolment.quality import load_recording
-from engine.speech.enrolment.reading import Reading, recognise_reading
+from engine.speech.enrolment.reading import Reading, recognize_reading
 from engine.speech.enrolment.speakers import MAX_SPEAKER_DISTANCE, measure_speaker_distance
-from engine.speech.recognition import RecognisedWord
+from engine.speech.recognition import RecognizedWord
 from engine.speech.vocoder import FRAME_MS
 
 _MIN_CONSENT_WORD_FRACTION = 0.6
@@ -40,12 +40,14 @@ _MIN_VOICED_MS_PER_WORD = 60
 def verify_consent(consent_path: Path) -> Reading:
     """Raise `consent_not_heard`, or a code of `load_recording`, unless the phrase is spoken."""
     audio = load_recording(consent_path, MIN_CONSENT_DURATION_MS, MAX_CONSENT_DURATION_MS)
-    reading = recognise_reading(audio, CONSENT_PHRASE, _NEGATED_PHRASES)
-    if reading.heard_fraction < _MIN_CONSENT_WORD_FRACTION:
-        raise EngineError("consent_not_heard", f"heard {reading.heard_fraction:.0%} of the phrase")
-    if not _contains_key_words(reading.recognised_words):
+    reading = recognize_reading(audio, CONSENT_PHRASE, _NEGATED_PHRASES)
+    if reading.recognized_fraction < _MIN_CONSENT_WORD_FRACTION:
+        raise EngineError(
+            "consent_not_heard", f"heard {reading.recognized_fraction:.0%} of the phrase"
+        )
+    if not _contains_key_words(reading.recognized_words):
         raise EngineError("consent_not_heard", f"did not hear {_CONSENT_KEY_WORDS} in a row")
-    if any(word.text in _NEGATIONS for word in reading.recognised_words):
+    if any(word.text in _NEGATIONS for word in reading.recognized_words):
         raise EngineError("consent_not_heard", "heard a negation")
     _check_is_voiced(reading)
     return reading
@@ -54,9 +56,11 @@ def verify_consent(consent_path: Path) -> Reading:
 def verify_sample(sample_path: Path, passage: str = ENROLMENT_PASSAGE) -> Reading:
     """Raise `passage_not_heard`, or a code of `load_recording`, unless `passage` is read."""
     audio = load_recording(sample_path, MIN_SAMPLE_DURATION_MS, MAX_SAMPLE_DURATION_MS)
-    reading = recognise_reading(audio, passage)
-    if reading.heard_fraction < _MIN_PASSAGE_WORD_FRACTION:
-        raise EngineError("passage_not_heard", f"heard {reading.heard_fraction:.0%} of the passage")
+    reading = recognize_reading(audio, passage)
+    if reading.recognized_fraction < _MIN_PASSAGE_WORD_FRACTION:
+        raise EngineError(
+            "passage_not_heard", f"heard {reading.recognized_fraction:.0%} of the passage"
+        )
     _check_is_voiced(reading)
     return reading
 
@@ -68,7 +72,7 @@ def verify_speaker(consent_reading: Reading, sample_reading: Reading) -> None:
         raise EngineError("speaker_mismatch", f"distance {distance:.2f} > {MAX_SPEAKER_DISTANCE}")
 
 
-def _contains_key_words(words: list[RecognisedWord]) -> bool:
+def _contains_key_words(words: list[RecognizedWord]) -> bool:
     for index in range(len(words)):
         window = words[index : index + len(_CONSENT_KEY_WORDS)]
         if [word.text for word in window] == _CONSENT_KEY_WORDS and all(

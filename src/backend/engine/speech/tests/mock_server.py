@@ -1,15 +1,14 @@
 """A loopback mock of an OpenAI-compatible speech server."""
 
 import json
-import threading
 from contextlib import contextmanager
 from email import message_from_bytes
-from http.server import BaseHTTPRequestHandler, HTTPServer
 
 from engine.speech.tests.recordings import encode_wav, speak_text
+from engine.tests.loopback import SilentHandler, run_loopback_server
 
 
-class SpeechHandler(BaseHTTPRequestHandler):
+class SpeechHandler(SilentHandler):
     def do_POST(self):
         body = self.rfile.read(int(self.headers["Content-Length"]))
         self.server.authorization = self.headers["Authorization"]
@@ -39,20 +38,13 @@ class SpeechHandler(BaseHTTPRequestHandler):
         self.end_headers()
         self.wfile.write(body)
 
-    def log_message(self, *args):
-        pass
-
 
 @contextmanager
 def run_speech_server():
-    with HTTPServer(("127.0.0.1", 0), SpeechHandler) as server:
-        server.url = f"http://127.0.0.1:{server.server_port}"
+    with run_loopback_server(SpeechHandler) as server:
+        server.url = f"http://{server.address}"
         server.speech_requests = []
         server.voices = {}
         # A (status, body) pair that replaces every response.
         server.forced_response = None
-        threading.Thread(target=server.serve_forever, args=[0.01]).start()
-        try:
-            yield server
-        finally:
-            server.shutdown()
+        yield server

@@ -6,12 +6,12 @@ from io import BytesIO
 import soundfile
 
 from engine.speech.flite import FLITE_VOICES, synthesize_words
-from engine.speech.text.normaliser import normalise_text
+from engine.speech.text.normalizer import normalize_text
 
 
 @cache
 def speak_text(text, voice_key="kit"):
-    audio, _ = synthesize_words(normalise_text(text), FLITE_VOICES[voice_key])
+    audio, _ = synthesize_words(normalize_text(text), FLITE_VOICES[voice_key])
     return audio
 
 

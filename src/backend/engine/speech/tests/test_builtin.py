@@ -5,20 +5,20 @@ import soundfile
 from engine.errors import EngineError
 from engine.speech.audio import Audio, measure_loudness_lufs
 from engine.speech.builtin import BuiltInSpeechEngine
-from engine.speech.constants import ENROLMENT_PASSAGE, STUDIO_VOICES
-from engine.speech.flite import look_up_phones
-from engine.speech.text.normaliser import normalise_text
+from engine.speech.constants import ENROLMENT_PASSAGE
+from engine.speech.flite import FLITE_VOICES, look_up_phones
+from engine.speech.text.normalizer import normalize_text
 from engine.speech.text.pacing import estimate_duration_ms
 from engine.speech.types import EngineVoice, Pronunciation
 
-VOICE_KEYS = [voice.key for voice in STUDIO_VOICES]
-
 
 def synthesize_line(text, take_path, voice_key="kit", pronunciations=()):
-    return BuiltInSpeechEngine().synthesize(text, EngineVoice(voice_key), pronunciations, take_path)
+    return BuiltInSpeechEngine().synthesize_take(
+        text, EngineVoice(voice_key), pronunciations, take_path
+    )
 
 
-@pytest.mark.parametrize("voice_key", VOICE_KEYS)
+@pytest.mark.parametrize("voice_key", FLITE_VOICES)
 def test_every_studio_voice_is_mastered_to_the_same_level(take_path, voice_key):
     synthesize_line("Meet the lamp that folds flat.", take_path, voice_key)
 
@@ -39,6 +39,11 @@ def test_waveform_has_one_level_per_50_ms(take_path):
     speech = synthesize_line("It folds flat.", take_path)
 
     assert len(speech.waveform) == pytest.approx(speech.duration_ms / 50, abs=1)
+
+
+def test_waveform_is_normalized_to_its_peak(take_path):
+    speech = synthesize_line("It folds flat.", take_path)
+
     assert max(speech.waveform) == 1
 
 
@@ -56,7 +61,7 @@ def test_emoji_is_timed_with_no_duration(take_path):
     assert emoji.start_ms == emoji.end_ms == warm.end_ms
 
 
-@pytest.mark.parametrize("voice_key", VOICE_KEYS)
+@pytest.mark.parametrize("voice_key", FLITE_VOICES)
 def test_sentence_ends_with_a_silent_pause_at_the_reported_time(take_path, voice_key):
     speech = synthesize_line("Sam's USB-C hub is $49.95. Try it.", take_path, voice_key)
 
@@ -67,7 +72,7 @@ def test_sentence_ends_with_a_silent_pause_at_the_reported_time(take_path, voice
     assert np.abs(pause_samples).max() < 0.03
 
 
-def test_pronunciation_changes_the_speech_and_not_the_words(take_path):
+def test_pronunciation_changes_the_speech(take_path):
     plain_speech = synthesize_line("Meet Qi.", take_path)
 
     speech = synthesize_line(
@@ -75,6 +80,13 @@ def test_pronunciation_changes_the_speech_and_not_the_words(take_path):
     )
 
     assert speech.duration_ms > plain_speech.duration_ms + 150
+
+
+def test_pronunciation_keeps_the_written_words(take_path):
+    speech = synthesize_line(
+        "Meet Qi.", take_path, pronunciations=[Pronunciation("qi", "kee oh la")]
+    )
+
     assert [word.text for word in speech.words] == ["Meet", "Qi."]
 
 
@@ -102,7 +114,7 @@ def test_lexicon_corrects_a_word_that_flite_mispronounces():
 
 
 def test_enrolment_passage_contains_all_39_phonemes():
-    words = [word.text for word in normalise_text(ENROLMENT_PASSAGE)]
+    words = [word.text for word in normalize_text(ENROLMENT_PASSAGE)]
 
     phones = {phone for word_phones in look_up_phones(words) for phone in word_phones}
 

@@ -10,7 +10,7 @@ from engine.speech.clone.dtw import find_warping_path
 from engine.speech.clone.model import convert_voice, deserialize_model
 from engine.speech.enrolment.speakers import measure_speaker_distance
 from engine.speech.tests.recordings import speak_text
-from engine.speech.vocoder import analyse_voice
+from engine.speech.vocoder import analyze_voice
 
 LINE = "Meet the lamp that folds flat and goes wherever you go."
 
@@ -21,11 +21,11 @@ def clone(passage_reading):
 
 
 def test_clone_speaks_within_a_semitone_of_the_reader(clone, take_path):
-    expected_pitch_hz = analyse_voice(speak_text(LINE, "angus")).median_pitch_hz
+    expected_pitch_hz = analyze_voice(speak_text(LINE, "angus")).median_pitch_hz
 
-    BuiltInSpeechEngine().synthesize(LINE, clone, (), take_path)
+    BuiltInSpeechEngine().synthesize_take(LINE, clone, (), take_path)
 
-    frames = analyse_voice(resample_audio(Audio(*soundfile.read(take_path)), 16_000))
+    frames = analyze_voice(resample_audio(Audio(*soundfile.read(take_path)), 16_000))
     assert frames.median_pitch_hz == pytest.approx(expected_pitch_hz, rel=0.059)
 
 
@@ -35,8 +35,8 @@ def test_clone_sounds_more_like_the_reader_than_its_base_voice_does(clone, passa
 
     clone_audio = convert_voice(base_audio, model)
 
-    assert measure_speaker_distance(analyse_voice(base_audio), passage_reading.frames) > 1.5
-    assert measure_speaker_distance(analyse_voice(clone_audio), passage_reading.frames) < 1.3
+    assert measure_speaker_distance(analyze_voice(base_audio), passage_reading.frames) > 1.5
+    assert measure_speaker_distance(analyze_voice(clone_audio), passage_reading.frames) < 1.3
 
 
 def test_model_with_a_pickled_object_is_not_loaded():

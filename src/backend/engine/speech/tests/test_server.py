@@ -26,7 +26,7 @@ def engine(server):
 def test_server_is_asked_for_the_spoken_form_as_wav(server, take_path, url_suffix):
     engine = ServerSpeechEngine(server.url + url_suffix, model="studio")
 
-    engine.synthesize("Only $5!", VOICE, (), take_path)
+    engine.synthesize_take("Only $5!", VOICE, (), take_path)
 
     assert server.speech_requests == [
         {
@@ -39,16 +39,18 @@ def test_server_is_asked_for_the_spoken_form_as_wav(server, take_path, url_suffi
 
 
 def test_api_key_is_sent_as_a_bearer_token(server, engine, take_path):
-    engine.synthesize("Hello there.", VOICE, (), take_path)
+    engine.synthesize_take("Hello there.", VOICE, (), take_path)
 
     assert server.authorization == "Bearer secret"
 
 
 def test_forced_alignment_times_words_that_no_dictionary_has(engine, take_path):
     text = "Meet Zorblax, the 500ml flask."
-    expected_words = BuiltInSpeechEngine().synthesize(text, EngineVoice("kit"), (), take_path).words
+    expected_words = (
+        BuiltInSpeechEngine().synthesize_take(text, EngineVoice("kit"), (), take_path).words
+    )
 
-    speech = engine.synthesize(text, VOICE, (), take_path)
+    speech = engine.synthesize_take(text, VOICE, (), take_path)
 
     assert [word.start_ms for word in speech.words] == pytest.approx(
         [word.start_ms for word in expected_words], abs=80
@@ -59,7 +61,7 @@ def test_words_that_cannot_be_aligned_share_the_audible_range(server, engine, ta
     tone = 0.3 * np.sin(np.arange(4_800) * 0.2)
     server.forced_response = (200, encode_wav(tone))
 
-    speech = engine.synthesize("bright yellow summer", VOICE, (), take_path)
+    speech = engine.synthesize_take("bright yellow summer", VOICE, (), take_path)
 
     assert [word.start_ms for word in speech.words] == [40, 140, 240]
 
@@ -75,7 +77,7 @@ def test_bad_response_fails_without_falling_back_to_another_voice(
     server.forced_response = response
 
     with pytest.raises(EngineError, match="speech_failed"):
-        engine.synthesize("Hello there.", VOICE, (), take_path)
+        engine.synthesize_take("Hello there.", VOICE, (), take_path)
 
     assert not take_path.exists()
 
@@ -85,7 +87,7 @@ def test_unreachable_server_fails(take_path):
         engine = ServerSpeechEngine(stopped_server.url, model="studio")
 
     with pytest.raises(EngineError, match="speech_failed"):
-        engine.synthesize("Hello there.", VOICE, (), take_path)
+        engine.synthesize_take("Hello there.", VOICE, (), take_path)
 
 
 def test_enrolment_uploads_the_recording_with_its_text(server, engine, passage_reading):

@@ -34,7 +34,7 @@ def test_consent_is_heard_in_the_formats_that_recorders_write(
 
     reading = verify_consent(path)
 
-    assert reading.heard_fraction > 0.9
+    assert reading.recognized_fraction > 0.9
 
 
 @pytest.mark.parametrize(
@@ -95,7 +95,7 @@ def test_sample_that_stops_after_30_seconds_is_accepted(write_recording, passage
 
     reading = verify_sample(path)
 
-    assert 0.6 < reading.heard_fraction < 0.95
+    assert 0.6 < reading.recognized_fraction < 0.95
 
 
 @pytest.mark.parametrize("content", [b"", b"plain text", b"ffconcat version 1.0\nfile recording\n"])

@@ -1,4 +1,4 @@
-"""Reduces typed text to the characters that the normaliser's rules know."""
+"""Reduces typed text to the characters that the normalizer's rules know."""
 
 import re
 import unicodedata

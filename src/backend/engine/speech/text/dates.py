@@ -27,7 +27,9 @@ _YEAR = r"(?:1[89]|20)\d\d"
 
 
 def _read_time(written: str, is_24_hour_clock: bool = False) -> str:
-    hour, minute = [*map(int, re.findall(r"\d+", written)), 0][:2]
+    numbers = [int(digits) for digits in re.findall(r"\d+", written)]
+    hour = numbers[0]
+    minute = numbers[1] if len(numbers) > 1 else 0
     meridiem = "".join(re.findall(r"[AP]", written.upper()))
     if not meridiem and (is_24_hour_clock or hour == 0 or hour > 12):
         meridiem = "P" if 12 <= hour < 24 else "A"

@@ -2,7 +2,7 @@
 
 import re
 
-from engine.speech.text.normaliser import normalise_text
+from engine.speech.text.normalizer import normalize_text
 
 LEAD_IN_MS = 40
 TAIL_MS = 200
@@ -16,7 +16,7 @@ _PHRASE_END_MS = 200
 
 def estimate_duration_ms(text: str) -> int:
     """Estimate the duration of a take of `text`, including its lead-in and tail."""
-    words = normalise_text(text)
+    words = normalize_text(text)
     pauses_ms = [
         PAUSE_MS_BY_PUNCTUATION[word.punctuation] for word in words[:-1] if word.punctuation
     ]

@@ -1,4 +1,4 @@
-"""Loads the normaliser's tables and builds regular expressions from them."""
+"""Loads the normalizer's tables and builds regular expressions from them."""
 
 import re
 from collections.abc import Callable, Iterable

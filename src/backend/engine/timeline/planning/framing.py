@@ -6,8 +6,8 @@ from dataclasses import dataclass, replace
 import numpy as np
 
 from engine.footage.analysis.summary import MIN_FOCUS_CONFIDENCE, Focus
-from engine.footage.types import TimeRange
 from engine.script.types import ShotIntent
+from engine.time_range import TimeRange
 from engine.timeline.motion import compute_crop
 from engine.timeline.types import MotionPreset, Segment
 
@@ -67,24 +67,26 @@ def _compute_content_cost(segment: Segment, content: ShotContent) -> float:
     if not is_located:
         return cost
 
-    unzoomed_share = _measure_visible_share(replace(segment, zoom=1, motion_preset="none"), content)
-    must_stay_whole = segment.follow_product and unzoomed_share > 0.99
-    cut_cost = FOLLOWED_PRODUCT_CUT_COST if must_stay_whole else PRODUCT_CUT_COST
-    return cost + cut_cost * (unzoomed_share - _measure_visible_share(segment, content))
+    unzoomed_fraction = _measure_visible_fraction(
+        replace(segment, zoom=1, motion_preset="none"), content
+    )
+    must_be_fully_visible = segment.follow_product and unzoomed_fraction > 0.99
+    cut_cost = FOLLOWED_PRODUCT_CUT_COST if must_be_fully_visible else PRODUCT_CUT_COST
+    return cost + cut_cost * (unzoomed_fraction - _measure_visible_fraction(segment, content))
 
 
-def _measure_visible_share(segment: Segment, content: ShotContent) -> float:
-    """Return the least share of the product's box that is on screen during the segment."""
+def _measure_visible_fraction(segment: Segment, content: ShotContent) -> float:
+    """Return the smallest fraction of the product's box that is on screen during the segment."""
     focus = content.focus
     crops = (compute_crop(segment, content.aspect_ratio, progress) for progress in (0, 1))
     return min(
-        _measure_covered_share(focus.x, focus.width, crop.x, crop.width)
-        * _measure_covered_share(focus.y, focus.height, crop.y, crop.height)
+        _measure_covered_fraction(focus.x, focus.width, crop.x, crop.width)
+        * _measure_covered_fraction(focus.y, focus.height, crop.y, crop.height)
         for crop in crops
     )
 
 
-def _measure_covered_share(
+def _measure_covered_fraction(
     center: float, size: float, crop_start: float, crop_size: float
 ) -> float:
     covered = min(center + size / 2, crop_start + crop_size) - max(center - size / 2, crop_start)

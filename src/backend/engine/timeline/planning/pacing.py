@@ -27,35 +27,38 @@ def plan_spans(request: PlanRequest, script: Script, takes: Sequence[Take]) -> l
         for line, take in zip(script.lines, takes, strict=True)
     ]
 
-    def count_spare_frames(excess_percent: int) -> int:
+    def count_remaining_frames(excess_percent: int) -> int:
         limit = request.target_length_sec * FRAME_RATE * (100 + excess_percent) // 100
         return limit - talking_frames - sum(span.frame_count for span in spans)
 
-    while len(spans) > 3 and count_spare_frames(ACCEPTED_EXCESS_PERCENT) < 0:
+    while len(spans) > 3 and count_remaining_frames(ACCEPTED_EXCESS_PERCENT) < 0:
         del spans[-2]
     # The first body line names the product, so it goes only when the ad would be invalid.
-    if len(spans) == 3 and count_spare_frames(LENGTH_TOLERANCE_PERCENT) < 0:
+    if len(spans) == 3 and count_remaining_frames(LENGTH_TOLERANCE_PERCENT) < 0:
         del spans[1]
-    if count_spare_frames(LENGTH_TOLERANCE_PERCENT) < 0:
+    if count_remaining_frames(LENGTH_TOLERANCE_PERCENT) < 0:
         code = "talking_too_long" if talking_frames else "script_too_long"
         raise EngineError(code, f"speech exceeds target_length_sec {request.target_length_sec}")
 
-    hold_frames = min(END_HOLD_FRAMES, count_spare_frames(ACCEPTED_EXCESS_PERCENT))
+    hold_frames = min(END_HOLD_FRAMES, count_remaining_frames(ACCEPTED_EXCESS_PERCENT))
     if spans[-1].frame_count <= MAX_SHOT_FRAMES - END_HOLD_FRAMES // 3:
         # A shorter hold keeps the end card on one shot.
         hold_frames = min(hold_frames, MAX_SHOT_FRAMES - spans[-1].frame_count)
     spans[-1] = _extend_span(spans[-1], max(0, hold_frames))
-    return _spread_pauses(spans, max(0, count_spare_frames(0)))
+    return _distribute_pauses(spans, max(0, count_remaining_frames(0)))
 
 
-def _spread_pauses(spans: list[LineSpan], pause_frames: int) -> list[LineSpan]:
-    """Share `pause_frames` evenly among the body lines. The hook leads straight into the name."""
-    indices = range(1, len(spans) - 1) or range(1)
-    share, remainder = divmod(pause_frames, len(indices))
-    return [
-        _extend_span(span, share + (index in indices[:remainder])) if index in indices else span
-        for index, span in enumerate(spans)
+def _distribute_pauses(spans: list[LineSpan], pause_frames: int) -> list[LineSpan]:
+    """Divide `pause_frames` evenly among the body lines, or add them to the hook without any."""
+    hook, *body, call_to_action = spans
+    if not body:
+        return [_extend_span(hook, pause_frames), call_to_action]
+    frames_per_line, remainder = divmod(pause_frames, len(body))
+    extended_body = [
+        _extend_span(span, frames_per_line + (1 if index < remainder else 0))
+        for index, span in enumerate(body)
     ]
+    return [hook, *extended_body, call_to_action]
 
 
 def _extend_span(span: LineSpan, frame_count: int) -> LineSpan:

@@ -6,26 +6,26 @@ from dataclasses import replace
 from engine.timeline.planning.types import SelectedClip, Shot
 
 
-def separate_shots(shots: Sequence[Shot], clip: SelectedClip, stretch: range) -> list[Shot]:
-    """Remove the overlap of the shots of `clip` that are centred in `stretch`, if they fit it.
+def separate_shots(shots: Sequence[Shot], clip: SelectedClip, free_range: range) -> list[Shot]:
+    """Remove the overlap of the shots of `clip` that are centred in `free_range`, if they fit it.
 
     The opening shot, `shots[0]`, never moves.
     """
     ranges = {
         index: shot.frames
         for index, shot in enumerate(shots[1:], start=1)
-        if shot.clip is clip and _get_middle(shot.frames) in stretch
-        if len(shot.frames) <= len(stretch)
+        if shot.clip is clip and _get_middle(shot.frames) in free_range
+        if len(shot.frames) <= len(free_range)
     }
     indices = sorted(ranges, key=lambda index: _get_middle(ranges[index]))
-    if sum(len(frames) for frames in ranges.values()) > len(stretch):
+    if sum(len(frames) for frames in ranges.values()) > len(free_range):
         return list(shots)
 
-    limit = stretch.start
+    limit = free_range.start
     for index in indices:
         ranges[index] = _shift_range(ranges[index], max(0, limit - ranges[index].start))
         limit = ranges[index].stop
-    limit = stretch.stop
+    limit = free_range.stop
     for index in reversed(indices):
         ranges[index] = _shift_range(ranges[index], min(0, limit - ranges[index].stop))
         limit = ranges[index].start

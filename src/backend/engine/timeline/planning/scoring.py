@@ -19,15 +19,15 @@ REPEAT_PENALTY = 8
 QUALITY_WEIGHT = 2
 OFF_CENTER_PENALTY = 1
 CLIP_END_PENALTY = 1
-WASTE_PENALTY = 1.5
+FRAGMENTATION_PENALTY = 1.5
 
-# A frame is bad below this quality, or below this share of the quality that its clip reaches.
+# A frame is bad below this quality, or below this fraction of the quality that its clip reaches.
 MIN_QUALITY = 0.3
 MIN_RELATIVE_QUALITY = 0.45
 MAX_BLACK_EXPOSURE = 0.02
 # The phone often moves while the seller starts and stops the recording.
 CLIP_END_MS = 700
-# An unused stretch shorter than this is unlikely to fit a later slot.
+# An unused range shorter than this is unlikely to fit a later slot.
 MIN_USEFUL_FRAMES = 60
 
 FrameValues = NDArray[np.float64]
@@ -42,15 +42,15 @@ class Candidate:
 class ClipScorer:
     """Holds one value per frame of the clip's trim for each measurement."""
 
-    def __init__(self, clip: SelectedClip, scarcity: float = 0) -> None:
-        """`scarcity` is the share of all selected footage that the ad needs, at most 1."""
+    def __init__(self, clip: SelectedClip, utilization: float = 0) -> None:
+        """`utilization` is the fraction of all selected footage that the ad needs, at most 1."""
         self.clip = clip
-        self._waste_penalty = WASTE_PENALTY * scarcity**2
+        self._fragmentation_penalty = FRAGMENTATION_PENALTY * utilization**2
         self._times_ms = np.array(clip.frames) * 1000 / FRAME_RATE
         self._use_counts = np.zeros(len(clip.frames))
         self._is_used_start = np.zeros(len(clip.frames), dtype=bool)
 
-        quality = self._interpolate_samples("quality")
+        quality = self._interpolate_field("quality")
         threshold = max(MIN_QUALITY, MIN_RELATIVE_QUALITY * float(np.percentile(quality, 90)))
         self._is_bad = self._mark_frames_below("quality", threshold)
         self._is_black = self._mark_frames_below("exposure", MAX_BLACK_EXPOSURE)
@@ -86,9 +86,10 @@ class ClipScorer:
             (SCENE_CUT_PENALTY, self._is_cut),
             (REPEAT_PENALTY, self._use_counts / (1 + self._use_counts)),
         ):
-            share = _average_windows(values, length)
-            scores -= penalty * ((share > 1e-9) + share)
-        scores -= self._waste_penalty * self._measure_waste(length)
+            fraction = _average_windows(values, length)
+            is_affected = fraction > 1e-9
+            scores -= penalty * (is_affected + fraction)
+        scores -= self._fragmentation_penalty * self._measure_fragmentation(length)
         is_used_start = self._is_used_start[: len(scores)]
         if not is_used_start.all():
             scores[is_used_start] = -np.inf
@@ -106,20 +107,20 @@ class ClipScorer:
         self._use_counts[start : start + len(shot.frames)] += 1
         self._is_used_start[start] = True
 
-    def list_free_stretches(self) -> list[range]:
+    def list_free_ranges(self) -> list[range]:
         """Return the runs of frames that are unused, good and within one scene."""
         edges = np.flatnonzero(np.diff(self._mark_free_frames(), prepend=False, append=False))
         return [self.clip.frames[start:end] for start, end in edges.reshape(-1, 2).tolist()]
 
     def _compute_intent_scores(self) -> dict[ShotIntent, FrameValues]:
-        closeness = self._interpolate_samples("closeness")
-        motion = self._interpolate_samples("motion")
-        confidence = self._interpolate_samples("focus_confidence")
+        closeness = self._interpolate_field("closeness")
+        motion = self._interpolate_field("motion")
+        confidence = self._interpolate_field("focus_confidence")
         crop_width = get_crop_width(self.clip.probe.aspect_ratio)
-        product_width = self._interpolate_samples("product_width")
-        visible_share = crop_width / np.maximum(product_width, crop_width)
+        product_width = self._interpolate_field("product_width")
+        visible_fraction = crop_width / np.maximum(product_width, crop_width)
         medium_shot = 1 - 1.5 * np.abs(closeness - 0.35)
-        full_view = visible_share * (confidence + (1 - motion) + medium_shot) / 3
+        full_view = visible_fraction * (confidence + (1 - motion) + medium_shot) / 3
         return {
             "hook": (motion + confidence) / 2,
             "product": full_view,
@@ -132,15 +133,17 @@ class ClipScorer:
     def _mark_free_frames(self) -> NDArray[np.bool_]:
         return np.asarray(self._use_counts + self._is_bad + self._is_cut == 0)
 
-    def _interpolate_samples(self, field: str) -> FrameValues:
-        return self._interpolate([getattr(sample, field) for sample in self.clip.analysis.samples])
+    def _interpolate_field(self, field: str) -> FrameValues:
+        return self._interpolate_values(
+            [getattr(sample, field) for sample in self.clip.analysis.samples]
+        )
 
     def _mark_frames_below(self, field: str, threshold: float) -> FrameValues:
         """Mark the frames on both sides of a low sample, since the change can be anywhere there."""
         is_low = [getattr(sample, field) < threshold for sample in self.clip.analysis.samples]
-        return np.ceil(self._interpolate(is_low))
+        return np.ceil(self._interpolate_values(is_low))
 
-    def _interpolate(self, sample_values: list[float]) -> FrameValues:
+    def _interpolate_values(self, sample_values: list[float]) -> FrameValues:
         times_ms = [sample.time_ms for sample in self.clip.analysis.samples]
         return np.asarray(np.interp(self._times_ms, times_ms, sample_values))
 
@@ -148,11 +151,11 @@ class ClipScorer:
         """Return how surely the product lies outside the centred crop, from 0 to 1."""
         if self.clip.follow_product:
             return np.zeros(len(self.clip.frames))
-        distance = np.abs(self._interpolate_samples("focus_x") - 0.5)
+        distance = np.abs(self._interpolate_field("focus_x") - 0.5)
         offset = np.minimum(2 * distance / get_crop_width(self.clip.probe.aspect_ratio), 1)
-        return np.asarray(offset**2 * self._interpolate_samples("focus_confidence"))
+        return np.asarray(offset**2 * self._interpolate_field("focus_confidence"))
 
-    def _measure_waste(self, length: int) -> FrameValues:
+    def _measure_fragmentation(self, length: int) -> FrameValues:
         """Return, for each range, the footage that it leaves too short to use on either side."""
         is_free = self._mark_free_frames()
         free_before = _count_preceding_run(is_free)[: len(is_free) - length + 1]

@@ -38,8 +38,8 @@ def select_shots(
         scorer = ClipScorer(clip)
         if clip is opening.clip:
             scorer.mark_used(shots[0])
-        for stretch in scorer.list_free_stretches():
-            shots = separate_shots(shots, clip, stretch)
+        for free_range in scorer.list_free_ranges():
+            shots = separate_shots(shots, clip, free_range)
     return shots
 
 
@@ -52,8 +52,8 @@ class _ShotSelector:
         self._clips = clips
         self._total_frames = sum(slot.frame_count for slot in slots)
         self._labeled_clips = [find_labeled_clips(slot.span.line.text, clips) for slot in slots]
-        scarcity = min(1, self._total_frames / sum(len(clip.frames) for clip in clips))
-        self._scorers = {clip: ClipScorer(clip, scarcity) for clip in clips}
+        utilization = min(1, self._total_frames / sum(len(clip.frames) for clip in clips))
+        self._scorers = {clip: ClipScorer(clip, utilization) for clip in clips}
         for scorer in self._scorers.values():
             scorer.add_noise(generator, VARIANT_NOISE)
 
@@ -80,16 +80,16 @@ class _ShotSelector:
         scores = np.array(
             [[self._find_candidate(index, clip).score for index in indices] for clip in self._clips]
         )
-        weights = [self._get_importance(index) for index in indices]
+        weights = [self._get_priority(index) for index in indices]
         losses = (scores.max(axis=0) - scores[unused_rows]) * weights
         for row, column in zip(*linear_sum_assignment(losses), strict=True):
             self._fill_slot(indices[column], [self._clips[unused_rows[row]]])
 
     def fill_remaining_slots(self) -> None:
-        for index in sorted(self._list_empty_indices(), key=self._get_importance, reverse=True):
+        for index in sorted(self._list_empty_indices(), key=self._get_priority, reverse=True):
             self._fill_slot(index, self._clips)
 
-    def _get_importance(self, index: int) -> int:
+    def _get_priority(self, index: int) -> int:
         """The shots under the name and the end card matter most, then each line's first shot."""
         slot = self._slots[index]
         is_name_shot = slot.span.line.shot_intent == "product" and slot.offset == 0

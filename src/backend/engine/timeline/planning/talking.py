@@ -11,15 +11,24 @@ RESERVED_VOICEOVER_MS = 7000
 
 
 def get_max_talking_duration_ms(target_length_sec: int) -> int:
-    return target_length_sec * 10 * (100 + LENGTH_TOLERANCE_PERCENT) - RESERVED_VOICEOVER_MS
+    max_ad_duration_ms = target_length_sec * 1000 * (100 + LENGTH_TOLERANCE_PERCENT) // 100
+    return max_ad_duration_ms - RESERVED_VOICEOVER_MS
+
+
+def check_talking_duration(duration_ms: int, target_length_sec: int) -> None:
+    """Raise `EngineError` with code talking_too_long if no ad of that length can hold it."""
+    max_duration_ms = get_max_talking_duration_ms(target_length_sec)
+    if duration_ms > max_duration_ms:
+        raise EngineError(
+            "talking_too_long",
+            f"The talking clips last {duration_ms} ms, and at most {max_duration_ms} ms fit.",
+        )
 
 
 def get_talking_duration_ms(clips: Sequence[SelectedClip], target_length_sec: int) -> int:
-    """Raise `EngineError` with code talking_too_long if no ad of that length can hold it."""
+    """Return the total duration of the talking clips, after `check_talking_duration`."""
     duration_ms = sum(clip.out_ms - clip.in_ms for clip in clips if clip.has_speech)
-    max_duration_ms = get_max_talking_duration_ms(target_length_sec)
-    if duration_ms > max_duration_ms:
-        raise EngineError("talking_too_long", f"duration_ms {duration_ms} > {max_duration_ms}")
+    check_talking_duration(duration_ms, target_length_sec)
     return duration_ms
 
 

@@ -2,7 +2,7 @@ import pytest
 from hypothesis import given, settings
 from hypothesis import strategies as st
 
-from engine.footage.types import TimeRange
+from engine.time_range import TimeRange
 from engine.timeline.arithmetic import count_segment_frames
 from engine.timeline.issues import find_timeline_issues
 from engine.timeline.planning.tests.builders import (
@@ -16,7 +16,7 @@ from engine.timeline.planning.tests.builders import (
 )
 
 TARGET_LENGTHS_SEC = [15, 30, 45, 60]
-seeded = settings(max_examples=12, derandomize=True, deadline=None, database=None)
+deterministic_settings = settings(max_examples=12, derandomize=True, deadline=None, database=None)
 
 
 @st.composite
@@ -49,6 +49,10 @@ def draw_project(draw, min_trim_ms=500):
     }
 
 
+def list_segments(timelines):
+    return [segment for timeline in timelines for segment in timeline.segments]
+
+
 def list_issues(timelines, clips, target_length_sec):
     durations_ms = {clip.clip_id: clip.probe.duration_ms for clip in clips}
     return [
@@ -58,7 +62,7 @@ def list_issues(timelines, clips, target_length_sec):
     ]
 
 
-@seeded
+@deterministic_settings
 @given(draw_project())
 def test_every_planned_timeline_can_be_rendered(project):
     timelines = plan_variants(**project)
@@ -66,20 +70,27 @@ def test_every_planned_timeline_can_be_rendered(project):
     assert list_issues(timelines, project["clips"], project["target_length_sec"]) == []
 
 
-@seeded
+@deterministic_settings
 @given(draw_project())
-def test_segments_stay_inside_the_trims_at_an_allowed_speed(project):
+def test_segments_stay_inside_the_trims(project):
     clips = {clip.clip_id: clip for clip in project["clips"]}
 
     timelines = plan_variants(**project)
 
-    for segment in (segment for timeline in timelines for segment in timeline.segments):
+    for segment in list_segments(timelines):
         clip = clips[segment.clip_id]
         assert clip.in_ms <= segment.in_ms < segment.out_ms <= clip.out_ms
-        assert 0.5 <= segment.speed <= 1
 
 
-@seeded
+@deterministic_settings
+@given(draw_project())
+def test_segments_play_at_half_to_full_speed(project):
+    timelines = plan_variants(**project)
+
+    assert all(0.5 <= segment.speed <= 1 for segment in list_segments(timelines))
+
+
+@deterministic_settings
 @given(draw_project(min_trim_ms=2000))
 def test_shots_last_one_to_three_seconds(project):
     timelines = plan_variants(**project)
@@ -88,7 +99,7 @@ def test_shots_last_one_to_three_seconds(project):
         assert all(30 <= count_segment_frames(segment) <= 90 for segment in timeline.segments)
 
 
-@seeded
+@deterministic_settings
 @given(draw_project())
 def test_variants_differ_in_their_sequence_of_camera_moves(project):
     timelines = plan_variants(**project)

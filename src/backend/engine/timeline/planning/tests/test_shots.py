@@ -2,7 +2,7 @@ from itertools import pairwise
 
 import pytest
 
-from engine.footage.types import TimeRange
+from engine.time_range import TimeRange
 from engine.timeline.planning.tests.builders import (
     CALL_TO_ACTION,
     DETAIL_LINE,

@@ -39,11 +39,11 @@ class SpokenWord:
     punctuation: str = ""
 
 
-def normalise_text(text: str, pronunciations: Sequence[Pronunciation] = ()) -> list[SpokenWord]:
+def normalize_text(text: str, pronunciations: Sequence[Pronunciation] = ()) -> list[SpokenWord]:
     """Return the spoken words of `text`. Their `written_indexes` refer to `text.split()`."""
     written_words = [simplify_word(word) for word in text.split()]
     simplified_text = " ".join(written_words)
-    index_by_offset = [index for index, word in enumerate(written_words) for _ in f" {word}"][1:]
+    index_by_offset = _list_word_indexes(written_words)
     rules = (*_create_pronunciation_rules(pronunciations), *_RULES)
 
     spoken_words: list[SpokenWord] = []
@@ -68,19 +68,28 @@ def join_words(words: Sequence[SpokenWord]) -> str:
 
 def spell_out(text: str, pronunciations: Sequence[Pronunciation] = ()) -> str:
     """Return `text` as it is said: "500ml." gives "five hundred milliliters."."""
-    return join_words(normalise_text(text, pronunciations))
+    return join_words(normalize_text(text, pronunciations))
 
 
 def is_speakable(text: str) -> bool:
     """Return False when `text` has only emoji, punctuation or non-Latin letters."""
-    return bool(normalise_text(text))
+    return bool(normalize_text(text))
+
+
+def _list_word_indexes(words: Sequence[str]) -> list[int]:
+    """Return the word index of each character of `" ".join(words)`. A space has the next word's."""
+    indexes: list[int] = []
+    for index, word in enumerate(words):
+        separator_length = 1 if index > 0 else 0
+        indexes += [index] * (separator_length + len(word))
+    return indexes
 
 
 def _create_pronunciation_rules(pronunciations: Sequence[Pronunciation]) -> Iterator[Rule]:
     for pronunciation in pronunciations:
         pattern = compile_phrase(pronunciation.written)
         # Lower case keeps a stress spelling such as "nor-LICHT" from being read as initials.
-        words = normalise_text(pronunciation.spoken.lower())
+        words = normalize_text(pronunciation.spoken.lower())
         if pattern and words:
             yield _create_replacement_rule(pattern, " ".join(word.text for word in words))
 

@@ -4,7 +4,7 @@ import pytest
 from hypothesis import given, settings
 from hypothesis import strategies as st
 
-from engine.speech.text.normaliser import is_speakable, normalise_text, spell_out
+from engine.speech.text.normalizer import is_speakable, normalize_text, spell_out
 from engine.speech.text.pronunciations import contains_phrase
 from engine.speech.types import Pronunciation
 
@@ -127,10 +127,10 @@ def test_text_of_only_emoji_and_non_latin_letters_is_not_speakable():
     assert not is_speakable("🔥 你好!")
 
 
-@settings(derandomize=True, deadline=None, max_examples=150)
+@settings(derandomize=True, deadline=None, database=None, max_examples=150)
 @given(st.text(max_size=40) | st.text("0123456789.,:/-$€%x kgSML'\"", max_size=40))
 def test_any_text_gives_plain_words_in_written_order(text):
-    words = normalise_text(text)
+    words = normalize_text(text)
 
     indexes = [index for word in words for index in word.written_indexes]
     assert all(re.fullmatch(r"[A-Za-z][a-z']*", word.text) for word in words)

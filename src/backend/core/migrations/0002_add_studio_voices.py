@@ -14,7 +14,12 @@ def add_studio_voices(apps, schema_editor):
         voice_model.objects.get_or_create(
             engine="built_in",
             engine_key=engine_key,
-            defaults={"kind": "studio", "status": "ready", "name": name, "description": description},
+            defaults={
+                "kind": "studio",
+                "status": "ready",
+                "name": name,
+                "description": description,
+            },
         )
 
 

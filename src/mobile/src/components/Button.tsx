@@ -135,6 +135,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     flexShrink: 1,
+    paddingVertical: spacing.xs,
   },
   large: {
     minHeight: 52,

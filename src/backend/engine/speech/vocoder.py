@@ -73,7 +73,7 @@ def resynthesize_voice(audio: Audio, frames: VoiceFrames, new_frames: VoiceFrame
     times_sec = np.arange(len(frames.pitch_hz)) * FRAME_MS / 1000
     aperiodicity = pyworld.d4c(audio.samples, frames.pitch_hz, times_sec, audio.sample_rate)
     power_envelope = np.exp(2 * new_frames.cepstra @ _MEL_BASIS)
-    samples = pyworld.synthesize_take(
+    samples = pyworld.synthesize(
         new_frames.pitch_hz, power_envelope, aperiodicity, audio.sample_rate, FRAME_MS
     )
     return Audio(samples[: len(audio.samples)], audio.sample_rate)

@@ -1,8 +1,5 @@
 import { infiniteQueryOptions } from '@tanstack/react-query'
-import {
-  getListProjectsQueryKey,
-  listProjects,
-} from '@/api/generated/endpoints'
+import { listProjects } from '@/api/generated/endpoints'
 import type { Project } from '@/api/generated/model'
 import {
   cursorPagination,

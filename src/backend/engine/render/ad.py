@@ -36,6 +36,7 @@ from engine.timeline.types import Timeline
 RENDERER_VERSION = 2
 # Bounds memory. Each encoder has threads of its own, so more cores than this are still used.
 MAX_PARALLEL_SEGMENTS = 3
+MAX_PARALLEL_SEGMENTS_WITH_LARGE_CLIP = 2
 # Converting a larger clip takes up to 500 MB, so a render converts one chunk of it at a time.
 LARGE_CLIP_PIXEL_COUNT = 1440 * 2560
 STALL_TIMEOUT_SEC = 120
@@ -78,8 +79,7 @@ def render_ad(  # noqa: PLR0913
         partial(render.get_audio, timeline),
         *(partial(render.get_segment, plan) for plan in queued_plans),
     ]
-    # OpenCV's count honours the CPU affinity and the cgroup quota.
-    thread_count = min(cv2.getNumberOfCPUs(), MAX_PARALLEL_SEGMENTS)
+    thread_count = _choose_thread_count([sources[plan.clip_id] for plan in plans])
     try:
         audio_path, *queued_paths = pool.run_tasks(tasks, thread_count)
         segment_paths = [queued_paths[queued_plans.index(plan)] for plan in plans]
@@ -137,13 +137,23 @@ class _Render:
 
     def _prepare_chunks(self, plan: SegmentPlan, source: ClipSource) -> None:
         """Cache the segment's mezzanine chunks before its encoder allocates memory."""
-        is_large = source.probe.width * source.probe.height > LARGE_CLIP_PIXEL_COUNT
         last_index = get_chunk_count(source.probe) - 1
         indexes = {min(frame // CHUNK_FRAME_COUNT, last_index) for frame in plan.source_indexes}
         for chunk_index in sorted(indexes):
-            with self.large_clip_lock if is_large else nullcontext():
+            with self.large_clip_lock if _is_large_clip(source) else nullcontext():
                 get_mezzanine_chunk(source, chunk_index, self.cache)
             self.pool.record_progress(0)
+
+
+def _is_large_clip(source: ClipSource) -> bool:
+    return source.probe.width * source.probe.height > LARGE_CLIP_PIXEL_COUNT
+
+
+def _choose_thread_count(sources: list[ClipSource]) -> int:
+    has_large_clip = any(_is_large_clip(source) for source in sources)
+    max_count = MAX_PARALLEL_SEGMENTS_WITH_LARGE_CLIP if has_large_clip else MAX_PARALLEL_SEGMENTS
+    # OpenCV's count honours the CPU affinity and the cgroup quota.
+    return min(cv2.getNumberOfCPUs(), max_count)
 
 
 def _compute_digest(*inputs: object) -> str:

@@ -37,7 +37,9 @@ def update_pronunciations(product: Product) -> None:
     for ad_id, text, pronunciations in lines:
         if pronunciations != takes.find_pronunciations(product, text):
             texts_by_ad_id[ad_id].append(text)
-    for ad in Ad.objects.filter(id__in=texts_by_ad_id).select_related("project"):
+    # An ad with a deleted clip cannot be rendered, so a new take would block its export.
+    renderable_ads = Ad.objects.exclude(segments__clip__deleted_at__isnull=False)
+    for ad in renderable_ads.filter(id__in=texts_by_ad_id).select_related("project"):
         texts = texts_by_ad_id[ad.id]
         # A job reads the spelling when it starts, so a queued one covers this change too.
         queued_jobs = ad.jobs.filter(kind=JobKind.PRONUNCIATION, state=JobState.QUEUED)

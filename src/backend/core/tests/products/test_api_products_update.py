@@ -81,6 +81,17 @@ def test_spoken_name_revoices_for_free(user, client, ad, worker, synthesizer):
     assert get_balance(user) == 100
 
 
+def test_spoken_name_keeps_the_video_of_an_ad_with_a_deleted_clip(
+    user, client, ad, worker, synthesizer
+):
+    client.delete(f"/api/v1/clips/{user.clips.get().id}")
+
+    client.patch(f"/api/v1/products/{ad.project.product_id}", {"spoken_name": "Trayl Bottle"})
+    worker.run_all()
+
+    assert fetch_ad(client, ad)["is_render_outdated"] is False
+
+
 def test_repeated_spoken_name_changes_share_one_queued_job(client, ad):
     for spoken_name in ("Tray", "Trayl", "Trayl Bottle"):
         client.patch(f"/api/v1/products/{ad.project.product_id}", {"spoken_name": spoken_name})

@@ -11,9 +11,22 @@ import { httpClient } from './httpClient'
 type Credentials = { token: string; onUnauthorized: () => void }
 
 let credentials: Credentials | null = null
+let sessionExpiryBarrier = Promise.resolve()
 
 export function setCredentials(newCredentials: Credentials | null): void {
   credentials = newCredentials
+}
+
+/**
+ * Delays every 401, and so the end of the session, until the returned function
+ * is called. It lets work that is not stored yet reach the account's storage.
+ */
+export function delaySessionExpiry(): () => void {
+  let releaseBarrier = () => {}
+  sessionExpiryBarrier = new Promise((resolve) => {
+    releaseBarrier = resolve
+  })
+  return releaseBarrier
 }
 
 /**
@@ -34,6 +47,9 @@ export async function sendRequest<Body>(
   const [result] = await Promise.allSettled([
     httpClient.request<Body>({ ...config, ...options, headers }),
   ])
+  if (result.status === 'rejected' && result.reason.response?.status === 401) {
+    await sessionExpiryBarrier
+  }
   if (requestCredentials && requestCredentials !== credentials) {
     throw new CanceledError('The session ended during the request')
   }

@@ -1,6 +1,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { getJob } from '@/api/generated/endpoints'
 import { openFootageStep } from '../../dev/testing/createFlow'
 import { pressControl } from '../../dev/testing/interactions'
+import { failRequests } from '../../dev/testing/interceptRequests'
 import {
   createTestContext,
   type TestContext,
@@ -133,4 +135,25 @@ test('a failed camera can be started again', async () => {
   await pressControl('Try again')
 
   expect(screen.getByRole('button', { name: 'Start recording' })).toBeEnabled()
+})
+
+test('a session that expires during a recording keeps it for that account', async () => {
+  const context = createTestContext()
+  failRequests(context, 'GET /jobs', {
+    status: 401,
+    code: 'authentication_failed',
+  })
+  await openRecordScreen(context)
+  await startTimedRecording(5000)
+  await act(async () => void getJob('any').catch(() => {}))
+
+  await pressControl('Stop recording')
+  await pressControl('Keep')
+
+  await screen.findByText(/You've been signed out/)
+  expect(
+    context.services.storage.getItem(
+      `accounts/${context.data.account.id}/uploads`
+    )
+  ).toContain('"durationMs":5000')
 })

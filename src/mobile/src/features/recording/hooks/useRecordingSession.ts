@@ -6,6 +6,7 @@ import {
   useState,
 } from 'react'
 import { useTranslation } from 'react-i18next'
+import { delaySessionExpiry } from '@/api/sendRequest'
 import { useConfig } from '@/api/useConfig'
 import { showToast } from '@/components/toast'
 import type { Recording } from '@/features/uploads/clipUploads'
@@ -37,6 +38,7 @@ export function useRecordingSession(
     null
   )
   const wasInterruptedRef = useRef(false)
+  const allowSessionExpiryRef = useRef(() => {})
   const maxDurationMs = limits.clip_max_duration_ms - DURATION_MARGIN_MS
 
   async function keepRecording(recording: Recording): Promise<void> {
@@ -47,6 +49,7 @@ export function useRecordingSession(
       setPendingRecording(recording)
       showToast(t('errors.keepFailed'), 'error')
     }
+    allowSessionExpiryRef.current()
   }
 
   async function keepAfterInterruption(recording: Recording): Promise<void> {
@@ -61,7 +64,7 @@ export function useRecordingSession(
     ) {
       const duration = formatSeconds(limits.clip_min_duration_ms)
       showToast(t('errors.tooShort', { duration }), 'error')
-      await files.remove(recording.file.path)
+      await discardRecording(recording)
     } else if (wasInterruptedRef.current) {
       await keepAfterInterruption(recording)
     } else {
@@ -71,10 +74,12 @@ export function useRecordingSession(
 
   async function startRecording(): Promise<void> {
     wasInterruptedRef.current = false
+    allowSessionExpiryRef.current = delaySessionExpiry()
     haptics.trigger('impact')
     try {
       await handleRecording(await recorder.recordVideo(maxDurationMs))
     } catch (error) {
+      allowSessionExpiryRef.current()
       const isDiskFull = error instanceof DiskFullError
       showToast(
         t(isDiskFull ? 'errors.diskFull' : 'errors.recordingFailed'),
@@ -85,6 +90,7 @@ export function useRecordingSession(
 
   async function discardRecording(recording: Recording): Promise<void> {
     setPendingRecording(null)
+    allowSessionExpiryRef.current()
     await files.remove(recording.file.path)
   }
 

@@ -1,4 +1,4 @@
-"""Worker side of a new clip: analysis, then the preview, then mezzanine chunks."""
+"""Worker side of a new clip: analysis, then the preview with its mezzanine chunks."""
 
 from collections.abc import Iterator
 from contextlib import contextmanager, suppress
@@ -12,7 +12,7 @@ from core.models import Clip, Job
 from core.serialization import dump_dataclass
 from core.services import clips
 from core.services.clip_sources import build_clip_source, extend_cache_lifetime
-from core.services.dispatch import enqueue_task, wake_worker
+from core.services.dispatch import wake_worker
 from core.services.leases import Heartbeat, LeaseLostError, hold_lease
 from core.services.scheduling import claim_next_clip
 from core.storage.backends import get_storage
@@ -20,10 +20,8 @@ from core.storage.cache import get_file_cache
 from core.storage.keys import get_clip_prefix
 from core.storage.scratch import create_scratch_directory
 from engine.errors import EngineError
-from engine.footage import ingest, mezzanine, preview
+from engine.footage import ingest, preview
 
-# Ads use most of a short clip, and little of a long one.
-PREFETCH_MAX_DURATION_MS = 20_000
 # A preview reports no progress, and runs at a low priority beside renders.
 PREVIEW_TIMEOUT = timedelta(minutes=20)
 
@@ -75,24 +73,11 @@ def create_next_preview() -> None:
     heartbeat = Heartbeat(clip, PREVIEW_TIMEOUT)
     with _handle_deletion(clip), heartbeat, create_scratch_directory() as directory:
         path = directory / "preview.mp4"
-        preview.create_preview(source.get_path(), source.probe, path)
+        extend_cache_lifetime(clip)
+        preview.create_preview(source, get_file_cache(clip.user_id), path)
         preview_key = _store_file(clip, path)
         with hold_lease(clip):
             clip.save_fields(preview_key=preview_key, lease_id=None)
-        if clip.duration_ms <= PREFETCH_MAX_DURATION_MS:
-            enqueue_task("core.tasks.clips.prefetch_mezzanine", Queue.BACKGROUND, clip.id)
-
-
-def prefetch_mezzanine(clip_id: str) -> None:
-    """Fill the cache ahead of the first render, which otherwise makes the chunks it needs."""
-    clip = _select_clip(clip_id).first()
-    if clip is None or clip.segments.exists():
-        return
-    source = build_clip_source(clip)
-    with _handle_deletion(clip):
-        extend_cache_lifetime(clip)
-        for chunk_index in range(mezzanine.get_chunk_count(source.probe)):
-            mezzanine.get_mezzanine_chunk(source, chunk_index, get_file_cache(clip.user_id))
 
 
 def _select_clip(clip_id: str) -> QuerySet[Clip]:

@@ -12,8 +12,3 @@ def ingest_next_clip() -> None:
 @app.task
 def create_next_preview() -> None:
     ingest.create_next_preview()
-
-
-@app.task
-def prefetch_mezzanine(clip_id: str) -> None:
-    ingest.prefetch_mezzanine(clip_id)

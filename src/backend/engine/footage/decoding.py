@@ -27,14 +27,14 @@ SEEK_MARGINS_SEC = (0, 1, 10, MAX_CLIP_DURATION_MS / 1000)
 class VideoReader:
     """The packets and frames of an original's video stream."""
 
-    def __init__(self, container: InputContainer, probe: ClipProbe) -> None:
+    def __init__(self, container: InputContainer, probe: ClipProbe, thread_count: int) -> None:
         self._container = container
         self._start_time_sec = probe.start_time_sec
         self._stream = next(
             stream for stream in container.streams.video if stream.index == probe.video_stream_index
         )
         self._stream.codec_context.thread_type = "AUTO"
-        self._stream.codec_context.thread_count = DECODER_THREAD_COUNT
+        self._stream.codec_context.thread_count = thread_count
         self._tick_sec = float(self._stream.time_base)
 
     def get_time_sec(self, item: "Packet[VideoStream] | VideoFrame") -> float:
@@ -65,10 +65,12 @@ class VideoReader:
 
 
 @contextmanager
-def open_video(path: Path, probe: ClipProbe) -> Iterator[VideoReader]:
+def open_video(
+    path: Path, probe: ClipProbe, thread_count: int = DECODER_THREAD_COUNT
+) -> Iterator[VideoReader]:
     try:
         with av.open(f"file:{path}", container_options=dict(DEMUXER_OPTIONS)) as container:
-            yield VideoReader(container, probe)
+            yield VideoReader(container, probe, thread_count)
     except (av.InvalidDataError, av.ArgumentError) as error:
         raise EngineError("not_video", f"container is unreadable: {error.strerror}") from error
 

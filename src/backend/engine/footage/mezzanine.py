@@ -2,6 +2,7 @@
 
 import math
 from collections.abc import Iterator
+from concurrent.futures import ThreadPoolExecutor
 from itertools import islice
 from pathlib import Path
 
@@ -19,6 +20,8 @@ MEZZANINE_VERSION = 1
 # The size of the 9:16 crop relative to the output, which leaves detail for zooming.
 MEZZANINE_SCALE = 1.2
 CHUNK_FRAME_COUNT = 60
+PARALLEL_CHUNK_COUNT = 3
+LARGE_CLIP_PIXEL_COUNT = 1440 * 2560
 # The ultrafast preset has no CABAC, B-frames or deblocking, which also makes decoding cheapest.
 # A constant quantiser skips the lookahead, and `zerolatency` holds the fewest frames in memory.
 X264_OPTIONS = {"preset": "ultrafast", "tune": "zerolatency", "qp": "20", "g": "15"}
@@ -33,6 +36,11 @@ def get_chunk_count(probe: ClipProbe) -> int:
     return math.ceil(probe.frame_count / CHUNK_FRAME_COUNT)
 
 
+def is_large_clip(probe: ClipProbe) -> bool:
+    """Converting a chunk of a large clip takes up to 500 MB, so callers convert one at a time."""
+    return probe.width * probe.height > LARGE_CLIP_PIXEL_COUNT
+
+
 def get_mezzanine_chunk(source: ClipSource, chunk_index: int, cache: FileCache) -> Path:
     def create_chunk(output_path: Path) -> None:
         size = get_mezzanine_size(source.probe)
@@ -43,6 +51,13 @@ def get_mezzanine_chunk(source: ClipSource, chunk_index: int, cache: FileCache) 
 
     key = f"clips/{source.clip_id}/mezzanine-v{MEZZANINE_VERSION}/{chunk_index:03}.mp4"
     return cache.get_or_create(key, create_chunk)
+
+
+def cache_all_chunks(source: ClipSource, cache: FileCache) -> None:
+    thread_count = 1 if is_large_clip(source.probe) else PARALLEL_CHUNK_COUNT
+    indexes = range(get_chunk_count(source.probe))
+    with ThreadPoolExecutor(thread_count) as executor:
+        list(executor.map(lambda index: get_mezzanine_chunk(source, index, cache), indexes))
 
 
 def read_mezzanine_frames(

@@ -1,15 +1,23 @@
 """Phone-size copies of clips, which the app plays while trimming and editing."""
 
+from collections.abc import Iterator
 from pathlib import Path
 from tempfile import TemporaryDirectory
 
+from av import VideoFrame
+from av.video.reformatter import VideoReformatter
+
+from engine.cache import FileCache
 from engine.footage.audio import get_audio_arguments
-from engine.footage.conversion import fit_size
+from engine.footage.conversion import Size, fit_size
 from engine.footage.decoding import read_frames
 from engine.footage.encoding import write_video
 from engine.footage.ffmpeg import get_input_arguments, run_ffmpeg
-from engine.footage.types import ClipProbe
+from engine.footage.mezzanine import cache_all_chunks, read_mezzanine_frames
+from engine.footage.types import ClipSource
 
+# Ads use most of a short clip, and little of a long one.
+SHORT_CLIP_MAX_DURATION_MS = 20_000
 # 540x960 for portrait clips. Landscape clips get 1280x720, since the app shows a crop of them.
 PREVIEW_MAX_SIZE = (1280, 960)
 # A seek decodes at most 10 frames.
@@ -23,10 +31,14 @@ X264_OPTIONS = {
 }
 
 
-def create_preview(path: Path, probe: ClipProbe, output_path: Path) -> None:
-    """Write an uncropped H.264 and AAC MP4 with the timing and colours of the mezzanine."""
+def create_preview(source: ClipSource, cache: FileCache, output_path: Path) -> None:
+    """Write an uncropped H.264 and AAC MP4 with the timing and colours of the mezzanine.
+
+    The whole mezzanine of a short clip is left in `cache`, ready for the first render.
+    """
+    path, probe = source.get_path(), source.probe
     size = fit_size(probe, *PREVIEW_MAX_SIZE)
-    frames = read_frames(path, probe, size, 0, probe.frame_count)
+    frames = _read_preview_frames(source, cache, size)
     audio_arguments = [*get_audio_arguments(probe), "-c:a", "aac", "-b:a", "96k"]
     with TemporaryDirectory(dir=output_path.parent) as directory:
         video_path = Path(directory) / "video.mp4"
@@ -39,3 +51,15 @@ def create_preview(path: Path, probe: ClipProbe, output_path: Path) -> None:
             *("-map_metadata", "-1", "-map_chapters", "-1", "-movflags", "+faststart"),
             *("-f", "mp4", f"file:{output_path}"),
         )
+
+
+def _read_preview_frames(source: ClipSource, cache: FileCache, size: Size) -> Iterator[VideoFrame]:
+    probe = source.probe
+    if probe.duration_ms > SHORT_CLIP_MAX_DURATION_MS:
+        return read_frames(source.get_path(), probe, size, 0, probe.frame_count)
+    cache_all_chunks(source, cache)
+    reformatter = VideoReformatter()
+    return (
+        reformatter.reformat(frame, *size, threads=1)
+        for frame in read_mezzanine_frames(source, 0, probe.frame_count, cache)
+    )

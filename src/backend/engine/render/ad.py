@@ -18,6 +18,7 @@ from engine.footage.mezzanine import (
     MEZZANINE_VERSION,
     get_chunk_count,
     get_mezzanine_chunk,
+    is_large_clip,
     read_mezzanine_frames,
 )
 from engine.footage.types import ClipSource
@@ -37,8 +38,6 @@ RENDERER_VERSION = 2
 # Bounds memory. Each encoder has threads of its own, so more cores than this are still used.
 MAX_PARALLEL_SEGMENTS = 3
 MAX_PARALLEL_SEGMENTS_WITH_LARGE_CLIP = 2
-# Converting a larger clip takes up to 500 MB, so a render converts one chunk of it at a time.
-LARGE_CLIP_PIXEL_COUNT = 1440 * 2560
 STALL_TIMEOUT_SEC = 120
 # Progress is counted in encoded frames; these are the other steps' costs in that unit.
 AUDIO_WORK = 20
@@ -140,17 +139,13 @@ class _Render:
         last_index = get_chunk_count(source.probe) - 1
         indexes = {min(frame // CHUNK_FRAME_COUNT, last_index) for frame in plan.source_indexes}
         for chunk_index in sorted(indexes):
-            with self.large_clip_lock if _is_large_clip(source) else nullcontext():
+            with self.large_clip_lock if is_large_clip(source.probe) else nullcontext():
                 get_mezzanine_chunk(source, chunk_index, self.cache)
             self.pool.record_progress(0)
 
 
-def _is_large_clip(source: ClipSource) -> bool:
-    return source.probe.width * source.probe.height > LARGE_CLIP_PIXEL_COUNT
-
-
 def _choose_thread_count(sources: list[ClipSource]) -> int:
-    has_large_clip = any(_is_large_clip(source) for source in sources)
+    has_large_clip = any(is_large_clip(source.probe) for source in sources)
     max_count = MAX_PARALLEL_SEGMENTS_WITH_LARGE_CLIP if has_large_clip else MAX_PARALLEL_SEGMENTS
     # OpenCV's count honours the CPU affinity and the cgroup quota.
     return min(cv2.getNumberOfCPUs(), max_count)

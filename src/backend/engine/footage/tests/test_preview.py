@@ -1,15 +1,16 @@
 import av
 
+from engine.cache import DirectoryCache
 from engine.footage.preview import create_preview
 from engine.footage.probe import probe_clip
 from engine.footage.tests.builders import ROTATE_90, set_display_matrix
 from engine.footage.types import ClipProbe
-from engine.tests.media import build_video
+from engine.tests.media import build_clip_source, build_video
 
 
 def build_preview(path):
     output_path = path.with_name("preview.mp4")
-    create_preview(path, probe_clip(path), output_path)
+    create_preview(build_clip_source(path), DirectoryCache(path.parent / "cache"), output_path)
     return output_path
 
 
@@ -38,3 +39,20 @@ def test_preview_drops_the_recording_location(tmp_path):
 
     with av.open(str(build_preview(path))) as container:
         assert "location" not in container.metadata
+
+
+def test_preview_of_a_short_clip_caches_its_whole_mezzanine(tmp_path):
+    path = build_video(tmp_path / "clip.mp4", duration_sec=5, size=(64, 64))
+
+    build_preview(path)
+
+    chunk_names = sorted(chunk.name for chunk in (tmp_path / "cache").rglob("*.mp4"))
+    assert chunk_names == ["000.mp4", "001.mp4", "002.mp4"]
+
+
+def test_preview_of_a_long_clip_caches_no_mezzanine(tmp_path):
+    path = build_video(tmp_path / "clip.mp4", duration_sec=21, size=(64, 64))
+
+    build_preview(path)
+
+    assert list((tmp_path / "cache").rglob("*.mp4")) == []

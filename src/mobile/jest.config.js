@@ -18,6 +18,7 @@ module.exports = {
     '@shopify/flash-list/jestSetup',
   ],
   setupFilesAfterEnv: ['<rootDir>/dev/testing/setup.js'],
+  maxWorkers: '100%',
   testTimeout: 60_000,
   transform: { '^.+\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [

@@ -107,7 +107,7 @@ class ScriptComposer:
         return [*definition_lines, *lines, *offer_lines, *price_lines], tuple(line_by_fact)
 
     def _write_intro(self, hook: Hook, facts: Sequence[Fact]) -> tuple[ScriptLine, Fact | None]:
-        """Return the line that names the product, and the fact that it adds in apposition."""
+        """Return the line that names the product, and the fact in its apposition or the hook."""
         template = self.picker.pick_phrase(
             self._filter_intros_by_duration(self.phrases.intros, hook)
             or self._filter_intros_by_duration(FRAMES.short_intros, hook)
@@ -117,6 +117,9 @@ class ScriptComposer:
         for fact in facts:
             is_free = fact != hook.answering_fact and template.endswith("$name.")
             if _can_be_apposition(fact) and is_free:
+                _, _, noun_phrase = fact.text.partition(" ")
+                if noun_phrase in hook.build_line().text:
+                    return ScriptLine(text, "body", "product", "name"), fact
                 text = f"{text.removesuffix('.')}, {fact.text}."
                 return ScriptLine(text, "body", "product", fact.source_field), fact
         return ScriptLine(text, "body", "product", "name"), None

@@ -23,6 +23,16 @@ scene('product', async ({ api, app }) => {
   await app.captureState('product-offline', "You're offline")
 })
 
+scene('product-sheets', async ({ app }) => {
+  await app.launch('Create an ad', 'Add photo')
+  await app.captureState('product-photo-picker', 'There are no photos')
+  await app.pressButtons('Dismiss')
+  await app.enterText('Name', 'Gift Set')
+  await app.enterText('Product link', 'https://example.com/mug')
+  await app.pressButtons('Look up')
+  await app.captureState('product-overwrite', 'Replace your edits?')
+})
+
 scene('product-long-name', async ({ api, app }) => {
   addFilmedProduct(api.data, 'Gift Set')
   addFilmedProduct(api.data, LONG_PRODUCT_NAME)

@@ -15,7 +15,7 @@ from engine.footage.types import ClipProbe
 
 ANALYSIS_MAX_SIZE = (480, 480)
 # Decoding is three quarters of the analysis, and the seller waits for it.
-DECODER_THREAD_COUNT = 6
+ANALYSIS_THREAD_COUNT = 6
 # Three frames give two camera velocities, whose difference is shake.
 BURST_FRAME_COUNT = 3
 MIN_FRAME_INTERVAL_SEC = 0.03
@@ -42,7 +42,7 @@ def read_bursts(path: Path, probe: ClipProbe) -> Iterator[Burst]:
     """Yield four bursts a second of a short clip, or bursts at the keyframes of a long one."""
     converter = FrameConverter(probe, fit_size(probe, *ANALYSIS_MAX_SIZE))
     select_frames = _select_at_keyframes if _can_skip_frames(path, probe) else _select_from_all
-    with open_video(path, probe, DECODER_THREAD_COUNT) as reader:
+    with open_video(path, probe, ANALYSIS_THREAD_COUNT) as reader:
         for frames in select_frames(reader, probe):
             if frames and 1000 * reader.get_time_sec(frames[0]) < probe.duration_ms:
                 yield Burst(

@@ -3,6 +3,7 @@ import { createDeviceState } from '../../../src/mobile/dev/services/deviceState'
 import type { Session } from '../../../src/mobile/src/api/generated/model'
 import type { PermissionName } from '../../../src/mobile/src/services/types'
 import { getButton } from '../../support/navigation'
+import { pauseLongTimers, resumeLongTimers } from './longTimers'
 
 type Name = string | RegExp
 
@@ -88,6 +89,8 @@ export class SceneApp {
       .filter({ visible: true })
       .first()
       .waitFor()
+    await pauseLongTimers(this.page)
     await this.inspector.inspectState(this.page, stateName)
+    await resumeLongTimers(this.page)
   }
 }

@@ -6,15 +6,11 @@ import type { Inspector } from './SceneApp'
 // or skip. On a phone, the consent row is a single control.
 const CONSENT_ROW_SELECTOR = '[role="checkbox"]:has(input)'
 
-// A toast fades on a timer, so its measured contrast would depend on timing.
-const TOAST_SELECTOR = '[aria-live]:has([role="alert"])'
-
 async function listSeriousViolations(builder: AxeBuilder): Promise<string[]> {
   // The app has no frames, and this mode opens no second page for each analysis.
   const { violations } = await builder
     .setLegacyMode()
     .exclude(CONSENT_ROW_SELECTOR)
-    .exclude(TOAST_SELECTOR)
     .analyze()
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')

@@ -1,4 +1,5 @@
 import { expect, test } from '@playwright/test'
+import { installLongTimerControl } from './longTimers'
 import { SceneApi } from './SceneApi'
 import { type Inspector, SceneApp } from './SceneApp'
 import { screenshotInspector } from './screenshotInspector'
@@ -22,6 +23,7 @@ export const scene = test.extend<
   },
 
   app: async ({ page, api, inspector }, use) => {
+    await installLongTimerControl(page)
     await use(new SceneApp(page, api.session, inspector))
     expect(await page.pageErrors()).toEqual([])
   },

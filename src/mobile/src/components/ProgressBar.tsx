@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native'
 import { ProgressBar as PaperProgressBar } from 'react-native-paper'
 import { radius } from './theme'
+import { usePaperMotionTheme } from './usePaperMotionTheme'
 
 type ProgressBarProps = {
   /** From 0 to 1. */
@@ -10,9 +11,14 @@ type ProgressBarProps = {
 }
 
 export function ProgressBar({ progress, label }: ProgressBarProps) {
+  const motionTheme = usePaperMotionTheme()
   return (
     <View style={styles.track}>
-      <PaperProgressBar progress={progress} aria-label={label} />
+      <PaperProgressBar
+        progress={progress}
+        aria-label={label}
+        theme={motionTheme}
+      />
     </View>
   )
 }

@@ -7,6 +7,7 @@ import { AppText } from './AppText'
 import { darkColors, radius, spacing } from './theme'
 import { hideToast, useToastStore } from './toast'
 import { useAnnouncement } from './useAnnouncement'
+import { usePaperMotionTheme } from './usePaperMotionTheme'
 
 const TONE_ICONS = { success: CircleCheck, error: CircleAlert, info: Info }
 const TONE_ICON_COLORS = {
@@ -19,6 +20,7 @@ const FOOTER_HEIGHT = 78
 
 export function ToastHost() {
   const { sequenceNumber, message, tone, isVisible } = useToastStore()
+  const motionTheme = usePaperMotionTheme()
   const Icon = TONE_ICONS[tone]
   useAnnouncement(isVisible ? message : null)
   return (
@@ -27,6 +29,7 @@ export function ToastHost() {
       visible={isVisible}
       onDismiss={hideToast}
       duration={TONE_DURATIONS_MS[tone]}
+      theme={motionTheme}
       wrapperStyle={styles.wrapper}
       pointerEvents="none"
       style={styles.toast}

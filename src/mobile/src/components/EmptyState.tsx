@@ -1,12 +1,22 @@
 import type { LucideIcon } from 'lucide-react-native'
-import { Illustration } from './Illustration'
+import { Illustration, type IllustrationName } from './Illustration'
 import { StateMessage, type StateMessageProps } from './StateMessage'
 
-type EmptyStateProps = Omit<StateMessageProps, 'picture'> & { icon: LucideIcon }
+type EmptyStateProps = Omit<StateMessageProps, 'picture'> & {
+  illustration: IllustrationName
+  badgeIcon?: LucideIcon
+}
 
 /** An illustration and one sentence. `children` holds the action. */
-export function EmptyState({ icon, ...messageProps }: EmptyStateProps) {
+export function EmptyState({
+  illustration,
+  badgeIcon,
+  ...messageProps
+}: EmptyStateProps) {
   return (
-    <StateMessage picture={<Illustration icon={icon} />} {...messageProps} />
+    <StateMessage
+      picture={<Illustration name={illustration} badgeIcon={badgeIcon} />}
+      {...messageProps}
+    />
   )
 }

@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { AppText } from './AppText'
 import { spacing } from './theme'
+import { useIsShortWindow } from './useIsShortWindow'
 
 export type StateMessageProps = PropsWithChildren<{
   picture: ReactNode
@@ -16,11 +17,12 @@ export function StateMessage({
   message,
   children,
 }: StateMessageProps) {
+  const titleVariant = useIsShortWindow() ? 'subtitle' : 'title'
   return (
     <View style={styles.container}>
       {picture}
       <View style={styles.text}>
-        <AppText variant="title" role="heading" align="center">
+        <AppText variant={titleVariant} role="heading" align="center">
           {title}
         </AppText>
         <AppText color="textSecondary" align="center">

@@ -1,4 +1,3 @@
-import Film from 'lucide-react-native/icons/film'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
@@ -84,7 +83,7 @@ export function ClipLibraryScreen() {
         }
         emptyState={
           <EmptyState
-            icon={Film}
+            illustration="clips"
             title={t('empty.title')}
             message={t('empty.message')}
           >

@@ -1,4 +1,4 @@
-import Clapperboard from 'lucide-react-native/icons/clapperboard'
+import CircleAlert from 'lucide-react-native/icons/circle-alert'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import type { Ad } from '@/api/generated/model'
@@ -48,7 +48,8 @@ function MissingVideo({ ad }: { ad: Ad }) {
   const status = isAdRunning(ad) ? 'running' : 'failed'
   return (
     <EmptyState
-      icon={Clapperboard}
+      illustration="timeline"
+      badgeIcon={status === 'failed' ? CircleAlert : undefined}
       title={t(`${status}Title`)}
       message={t(`${status}Message`)}
     >

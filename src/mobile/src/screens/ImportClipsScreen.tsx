@@ -1,4 +1,3 @@
-import Images from 'lucide-react-native/icons/images'
 import Lock from 'lucide-react-native/icons/lock'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
@@ -84,7 +83,8 @@ export function ImportClipsScreen({ navigation }: ScreenProps<'ImportClips'>) {
       <LimitedAccessBanner />
       {isDenied ? (
         <EmptyState
-          icon={Lock}
+          illustration="photoLibrary"
+          badgeIcon={Lock}
           title={t('import.denied.title')}
           message={t('import.denied.message')}
         />
@@ -96,7 +96,7 @@ export function ImportClipsScreen({ navigation }: ScreenProps<'ImportClips'>) {
           renderItem={renderVideo}
           emptyState={
             <EmptyState
-              icon={Images}
+              illustration="photoLibrary"
               title={t('import.empty.title')}
               message={t('import.empty.message')}
             >

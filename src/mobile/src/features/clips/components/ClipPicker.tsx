@@ -1,4 +1,3 @@
-import Film from 'lucide-react-native/icons/film'
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
@@ -31,7 +30,7 @@ export function ClipPicker({
         query={query}
         emptyState={
           <EmptyState
-            icon={Film}
+            illustration="clips"
             title={t('empty.title')}
             message={t('empty.message')}
           >

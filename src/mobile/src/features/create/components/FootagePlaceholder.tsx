@@ -1,4 +1,3 @@
-import Video from 'lucide-react-native/icons/video'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { useConfig } from '@/api/useConfig'
@@ -62,7 +61,7 @@ function FootageAdvice() {
   const { t } = useTranslation('create')
   return (
     <View style={styles.advice}>
-      <Illustration icon={Video} />
+      <Illustration name="camera" />
       <AppText color="textSecondary" align="center" style={styles.adviceText}>
         {t('footage.advice')}
       </AppText>

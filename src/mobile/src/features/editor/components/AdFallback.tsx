@@ -1,5 +1,4 @@
 import type { UseQueryResult } from '@tanstack/react-query'
-import Clapperboard from 'lucide-react-native/icons/clapperboard'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import type { Ad } from '@/api/generated/model'
@@ -20,7 +19,7 @@ export function AdFallback({ query, skeleton }: AdFallbackProps) {
   const projectId = query.data.project_id
   return (
     <EmptyState
-      icon={Clapperboard}
+      illustration="timeline"
       title={t('notReady.title')}
       message={t('notReady.message')}
     >

@@ -1,5 +1,4 @@
 import { FlashList } from '@shopify/flash-list'
-import Play from 'lucide-react-native/icons/play'
 import type { PropsWithChildren } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
@@ -54,7 +53,7 @@ export function ProjectGrid({ children }: PropsWithChildren) {
         <View style={!hasRows && !isShortWindow && styles.emptyState}>
           {query.data ? (
             <EmptyState
-              icon={Play}
+              illustration="ads"
               title={t('home.emptyTitle')}
               message={t('home.emptyMessage')}
             />

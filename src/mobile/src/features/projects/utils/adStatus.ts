@@ -4,6 +4,10 @@ export function isAdRunning({ state }: Pick<AdSummary, 'state'>): boolean {
   return state !== 'ready' && state !== 'failed'
 }
 
+export function isAwaitingReview(ad: AdSummary): boolean {
+  return ad.state === 'ready' && !ad.script_approved
+}
+
 export function isProjectRunning({ ads }: Pick<Project, 'ads'>): boolean {
   return ads.some(isAdRunning)
 }

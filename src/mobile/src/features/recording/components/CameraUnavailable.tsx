@@ -14,7 +14,8 @@ export function CameraUnavailable({
   return (
     <Screen header={<ScreenHeader leading="close" />} footer={children}>
       <EmptyState
-        icon={VideoOff}
+        illustration="camera"
+        badgeIcon={VideoOff}
         title={t(`${reason}.title`)}
         message={t(`${reason}.message`)}
       />

@@ -1,4 +1,3 @@
-import AudioLines from 'lucide-react-native/icons/audio-lines'
 import Circle from 'lucide-react-native/icons/circle'
 import CircleCheck from 'lucide-react-native/icons/circle-check'
 import ShieldCheck from 'lucide-react-native/icons/shield-check'
@@ -27,7 +26,8 @@ export function CloneProgress({
     <>
       <OfflineBanner message={t('progress.offline')} />
       <EmptyState
-        icon={step === 'building' ? AudioLines : ShieldCheck}
+        illustration="voice"
+        badgeIcon={step === 'building' ? undefined : ShieldCheck}
         title={t(`progress.${step}.title`)}
         message={t(`progress.${step}.message`)}
       >

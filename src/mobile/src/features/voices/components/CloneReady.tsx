@@ -14,7 +14,8 @@ export function CloneReady({ voice }: { voice: Voice }) {
   const { prices } = useConfig()
   return (
     <EmptyState
-      icon={Check}
+      illustration="voice"
+      badgeIcon={Check}
       title={t('ready.title')}
       message={t('ready.message')}
     >

@@ -1,3 +1,4 @@
+import { Checkbox } from 'expo-checkbox'
 import { createStore } from 'zustand'
 import type {
   PermissionName,
@@ -75,6 +76,7 @@ export function createFakeServices(overrides: Partial<Services> = {}) {
     storage: createFakeStorage(),
     tokenStorage: createFakeTokenStorage(createFakeStorage()),
     Camera: createFakeCamera(files),
+    Checkbox,
     VideoPlayer: createFakeVideoPlayer((uri, positionMs) =>
       seeks.push({ uri, positionMs })
     ),

@@ -11,6 +11,7 @@ import { useBillingStore } from '../billingStore'
 import { moveAppToBackground, usePhoneSettings } from '../previewStore'
 import { BrowserAppleButton } from './BrowserAppleButton'
 import { createBrowserAudioRecorder } from './browserAudioRecorder'
+import { BrowserCheckbox } from './BrowserCheckbox'
 import { loadBrowserFiles } from './browserFiles'
 import { createBrowserPhotoLibrary } from './browserPhotoLibrary'
 import { startBrowserPush } from './browserPush'
@@ -53,6 +54,7 @@ export async function createBrowserServices(
     storage: createBrowserStorage('app'),
     tokenStorage: createFakeTokenStorage(createBrowserStorage('keychain')),
     Camera: createBrowserCamera(files),
+    Checkbox: BrowserCheckbox,
     VideoPlayer: BrowserVideoPlayer,
   }
 }

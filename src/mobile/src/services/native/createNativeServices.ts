@@ -1,4 +1,5 @@
 import Clipboard from '@react-native-clipboard/clipboard'
+import { Checkbox } from 'expo-checkbox'
 import BootSplash from 'react-native-bootsplash'
 import { version } from '../../../app.json'
 import type { Services } from '../types'
@@ -41,6 +42,7 @@ export function createNativeServices(): Services {
     storage: createStorage('app'),
     tokenStorage,
     Camera: NativeCamera,
+    Checkbox,
     VideoPlayer: NativeVideoPlayer,
   }
 }

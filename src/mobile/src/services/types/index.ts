@@ -1,3 +1,4 @@
+import type { CheckboxProps } from 'expo-checkbox'
 import type { ComponentType } from 'react'
 import type { AppleAuthService } from './appleAuth'
 import type { AppStateService } from './appState'
@@ -58,5 +59,6 @@ export interface Services {
   storage: KeyValueStorage
   tokenStorage: TokenStorage
   Camera: ComponentType<CameraProps>
+  Checkbox: ComponentType<CheckboxProps>
   VideoPlayer: ComponentType<VideoPlayerProps>
 }

@@ -1,13 +1,11 @@
-import { Checkbox } from 'expo-checkbox'
 import type { PropsWithChildren } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, StyleSheet, View } from 'react-native'
 import { useConfig } from '@/api/useConfig'
 import { AppText } from '@/components/AppText'
-import { Card } from '@/components/Card'
-import { lightColors, spacing } from '@/components/theme'
-import { Touchable } from '@/components/Touchable'
+import { spacing } from '@/components/theme'
 import { useIsShortWindow } from '@/components/useIsShortWindow'
+import { ConsentCheckbox } from './ConsentCheckbox'
 
 type ConsentFormProps = PropsWithChildren<{
   hasConsent: boolean
@@ -37,26 +35,7 @@ export function ConsentForm({
             </AppText>
             <AppText color="textSecondary">{t('consent.message')}</AppText>
           </View>
-          <Touchable
-            role="checkbox"
-            aria-checked={hasConsent}
-            aria-label={t('consent.checkbox')}
-            onPress={() => onConsentChange(!hasConsent)}
-          >
-            <Card style={styles.checkboxRow}>
-              <View aria-hidden style={styles.checkboxSlot}>
-                <Checkbox
-                  value={hasConsent}
-                  onValueChange={onConsentChange}
-                  color={hasConsent ? lightColors.success : lightColors.outline}
-                  style={styles.checkbox}
-                />
-              </View>
-              <AppText variant="bodyMedium" style={styles.checkboxLabel}>
-                {t('consent.checkbox')}
-              </AppText>
-            </Card>
-          </Touchable>
+          <ConsentCheckbox isChecked={hasConsent} onChange={onConsentChange} />
         </>
       )}
       <View style={[styles.group, styles.phrase]}>
@@ -86,13 +65,4 @@ const styles = StyleSheet.create({
     paddingTop: spacing.xs,
   },
   group: { gap: spacing.sm },
-  checkboxRow: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    padding: spacing.lg,
-  },
-  checkboxSlot: { pointerEvents: 'none' },
-  checkbox: { width: 24, height: 24, borderRadius: 4 },
-  checkboxLabel: { flex: 1 },
 })

@@ -358,6 +358,43 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /ads/{ad_id}/revert:
+    post:
+      operationId: revertAd
+      description: |-
+        Discard the edits since the last render, free of charge.
+
+        Errors: 409 `ad_not_ready` during a render, or `render_outdated` unless `can_revert`.
+      parameters:
+      - in: path
+        name: ad_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - ads
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Ad'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Server failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /ads/{ad_id}/revoice:
     post:
       operationId: revoiceLine
@@ -1917,6 +1954,9 @@ components:
           type: integer
           maximum: 2147483647
           minimum: 0
+        can_revert:
+          type: boolean
+          description: Whether discarding the edits would make the video current.
         subtitle_style:
           allOf:
           - $ref: '#/components/schemas/TextStyleName'
@@ -1939,6 +1979,7 @@ components:
             ones.
       required:
       - angle
+      - can_revert
       - caption
       - caption_state
       - checks
@@ -2969,6 +3010,9 @@ components:
             $ref: '#/components/schemas/ProductField'
         clip_count:
           type: integer
+        finished_ad_count:
+          type: integer
+          description: Ads with a video, which a change of `spoken_name` may outdate.
         is_archived:
           type: boolean
         created_at:
@@ -2981,6 +3025,7 @@ components:
       - clip_count
       - created_at
       - description
+      - finished_ad_count
       - has_uploaded_image
       - id
       - image_url

@@ -15,7 +15,7 @@ from core.api.serializers.ads import (
     RenderSerializer,
 )
 from core.api.serializers.timelines import TimelineSerializer
-from core.services import ads, render_requests, timelines
+from core.services import ads, render_requests, reverting, timelines
 from core.services.locks import lock_user
 
 
@@ -46,6 +46,17 @@ class TimelineView(BaseAdView):
         `ad_not_ready`.
         """
         timelines.save_timeline(self.user, ad_id, self.validate_body(TimelineSerializer))
+        return self.build_ad_response(ad_id)
+
+
+class RevertView(BaseAdView):
+    @extend_schema(operation_id="revertAd", request=None, responses=AdSerializer)
+    def post(self, request: Request, ad_id: UUID) -> Response:
+        """Discard the edits since the last render, free of charge.
+
+        Errors: 409 `ad_not_ready` during a render, or `render_outdated` unless `can_revert`.
+        """
+        reverting.revert_timeline(self.user, ad_id)
         return self.build_ad_response(ad_id)
 
 

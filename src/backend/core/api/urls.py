@@ -40,6 +40,7 @@ urlpatterns = [
     path("projects/<uuid:project_id>", projects.ProjectView.as_view()),
     path("ads/<uuid:ad_id>", ads.AdView.as_view()),
     path("ads/<uuid:ad_id>/timeline", ads.TimelineView.as_view()),
+    path("ads/<uuid:ad_id>/revert", ads.RevertView.as_view()),
     path("ads/<uuid:ad_id>/approve", ads.ApprovalView.as_view()),
     path("ads/<uuid:ad_id>/export", ads.ExportView.as_view()),
     path("ads/<uuid:ad_id>/render", ads.RenderView.as_view()),

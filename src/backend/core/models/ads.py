@@ -45,6 +45,8 @@ class Ad(BaseModel):
     render_version = models.PositiveIntegerField(default=0)
     rendered_timeline_version = models.PositiveIntegerField(default=0)
     rendered_timeline_digest = models.CharField(blank=True)
+    # What the video shows, as `core.services.snapshots.TimelineSnapshot`.
+    rendered_snapshot = models.JSONField(null=True)
     output_key = models.CharField(null=True)
     thumbnail_key = models.CharField(null=True)
     duration_ms = models.PositiveIntegerField(null=True)

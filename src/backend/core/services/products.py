@@ -9,7 +9,7 @@ from django.utils import timezone
 
 from core.enums import UploadKind
 from core.errors import UnprocessableError
-from core.models import Clip, Product, User
+from core.models import Ad, Clip, Product, User
 from core.services import revoicing, uploads
 from core.services.deletions import schedule_deletion
 from core.services.locks import lock_user
@@ -38,7 +38,7 @@ def save_product(user: User, product_id: UUID, values: dict[str, Any]) -> Produc
         product = Product.objects.filter(id=product_id).first() or Product(id=product_id, user=user)
         if product.user_id != user.id:
             raise Product.DoesNotExist
-        previous_pronunciations = product.pronunciations
+        previous_spoken_name = product.spoken_name
 
         for name, value in text_values.items():
             setattr(product, name, value)
@@ -50,7 +50,7 @@ def save_product(user: User, product_id: UUID, values: dict[str, Any]) -> Produc
             _set_linked_image(product, values["image_url"] or None)
         product.save()
 
-        if product.pronunciations != previous_pronunciations:
+        if product.spoken_name != previous_spoken_name:
             revoicing.update_pronunciations(product)
     return get_product(user, product_id)
 
@@ -70,10 +70,15 @@ def read_product_page(url_text: str) -> ProductPage:
 
 
 def _select_products(user: User) -> QuerySet[Product]:
-    # A subquery runs only for the rows of one page, whereas a join would count every clip.
     clips = Clip.objects.filter(product_id=OuterRef("id"), deleted_at=None)
-    clip_count = clips.values(count=Func("id", function="COUNT", output_field=IntegerField()))
-    return user.products.annotate(clip_count=Subquery(clip_count))
+    ads = Ad.objects.filter(project__product_id=OuterRef("id"), render_version__gt=0)
+    return user.products.annotate(clip_count=_count_rows(clips), finished_ad_count=_count_rows(ads))
+
+
+def _count_rows(rows: QuerySet) -> Subquery:
+    """A subquery runs only for the products of one page, whereas a join would count every row."""
+    count = Func("id", function="COUNT", output_field=IntegerField())
+    return Subquery(rows.order_by().values(count=count))
 
 
 def _set_uploaded_image(product: Product, upload_id: UUID) -> None:

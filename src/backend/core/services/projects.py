@@ -25,7 +25,7 @@ TRIM_TOLERANCE_MS = 1000
 def list_projects(user: User) -> QuerySet[Project]:
     selections = ProjectClip.objects.filter(clip__deleted_at=None).select_related("clip")
     return user.projects.select_related("product", "voice").prefetch_related(
-        Prefetch("ads", Ad.objects.defer("script", "checks", "caption")),
+        Prefetch("ads", Ad.objects.defer("script", "checks", "caption", "rendered_snapshot")),
         Prefetch("clips", selections.defer("clip__analysis", "clip__probe")),
     )
 

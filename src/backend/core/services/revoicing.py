@@ -7,7 +7,7 @@ from uuid import UUID
 from core import prices
 from core.enums import SPOKEN_LINE_STATES, JobKind, JobState, LedgerReason, VoiceLineState
 from core.errors import ServiceError
-from core.models import Ad, Job, Product, User, VoiceLine
+from core.models import Ad, Job, Product, Take, User
 from core.services import ads, jobs, takes, voice_lines, voices
 from core.services.locks import lock_user
 from engine.speech.text.normalizer import is_speakable
@@ -30,13 +30,13 @@ def change_voice(user: User, ad_id: UUID, voice_id: UUID) -> Job:
 
 def update_pronunciations(product: Product) -> None:
     """Re-voice, free of charge, the spoken lines that a changed `spoken_name` affects."""
-    lines = VoiceLine.objects.filter(
-        ad__project__product=product, state__in=SPOKEN_LINE_STATES
-    ).values_list("ad_id", "text", "take__pronunciations")
+    spoken_takes = Take.objects.filter(
+        ad__project__product=product, voice_lines__state__in=SPOKEN_LINE_STATES
+    ).only("ad_id", "text", "pronunciations")
     texts_by_ad_id = defaultdict(list)
-    for ad_id, text, pronunciations in lines:
-        if pronunciations != takes.find_pronunciations(product, text):
-            texts_by_ad_id[ad_id].append(text)
+    for take in spoken_takes:
+        if not takes.has_current_pronunciation(take, product):
+            texts_by_ad_id[take.ad_id].append(take.text)
     # An ad with a deleted clip cannot be rendered, so a new take would block its export.
     renderable_ads = Ad.objects.exclude(segments__clip__deleted_at__isnull=False)
     for ad in renderable_ads.filter(id__in=texts_by_ad_id).select_related("project"):

@@ -3,17 +3,20 @@
 from collections.abc import Collection
 from uuid import UUID
 
+from django.db.models import Exists, OuterRef
+
 from core.enums import ACTIVE_JOB_STATES
-from core.models import Ad, Product, Take, Voice
+from core.models import Ad, Product, Take, Voice, VoiceLine
 from engine.speech.text.pronunciations import contains_phrase
 
 
 def find_takes(ad: Ad, voice_id: UUID, texts: Collection[str]) -> dict[str, Take]:
-    """Return one take per text: the newest, preferring the product's current pronunciation."""
-    candidates = ad.takes.filter(voice_id=voice_id, text__in=texts)
-    ranked_takes = sorted(
-        candidates, key=lambda take: (has_current_pronunciation(take, ad), take.created_at)
+    """Return one take per text, preferring the current pronunciation, then the take in use."""
+    candidates = ad.takes.filter(voice_id=voice_id, text__in=texts).order_by(
+        Exists(VoiceLine.objects.filter(take_id=OuterRef("id"))), "created_at"
     )
+    product = ad.project.product
+    ranked_takes = sorted(candidates, key=lambda take: has_current_pronunciation(take, product))
     return {take.text: take for take in ranked_takes}
 
 
@@ -25,18 +28,20 @@ def find_pronunciations(product: Product, text: str) -> dict[str, str]:
     }
 
 
-def has_current_pronunciation(take: Take, ad: Ad) -> bool:
-    return take.pronunciations == find_pronunciations(ad.project.product, take.text)
+def has_current_pronunciation(take: Take, product: Product) -> bool:
+    """A take that says an earlier name of the product stays as it was spoken."""
+    has_name = contains_phrase(take.text, product.display_name)
+    return not has_name or take.pronunciations == product.pronunciations
 
 
 def find_texts_to_speak(ad: Ad, voice: Voice, texts: Collection[str]) -> list[str]:
     """Return the distinct texts with no take, or with an outdated one that `voice` can replace."""
-    takes = find_takes(ad, voice.id, texts)
-    return [
+    spoken_texts = {
         text
-        for text in dict.fromkeys(texts)
-        if text not in takes or (voice.is_usable and not has_current_pronunciation(takes[text], ad))
-    ]
+        for text, take in find_takes(ad, voice.id, texts).items()
+        if not voice.is_usable or has_current_pronunciation(take, ad.project.product)
+    }
+    return [text for text in dict.fromkeys(texts) if text not in spoken_texts]
 
 
 def find_pending_texts(ad: Ad) -> set[str]:

@@ -14,7 +14,9 @@ from rest_framework.test import APIClient
 from core import factories
 from core.enums import LedgerReason
 from core.models import ScheduledDeletion, Upload
+from core.serialization import dump_dataclass
 from core.services import credits, sessions, timelines
+from core.services.snapshots import create_snapshot
 from core.tasks.maintenance import delete_expired_data
 
 HOOK_TEXT = "Thirsty on the trail?"
@@ -114,7 +116,10 @@ def create_ready_ad(user, **project_values):
         factories.TakeFactory(ad=ad, text=line["text"])
     ad.save_fields(script={"lines": [{"text": NAME_TEXT, "source_field": "name"}]})
     timelines.replace_timeline(ad, segments, lines)
-    ad.save_fields(rendered_timeline_digest=ad.timeline_digest)
+    snapshot = create_snapshot(ad)
+    ad.save_fields(
+        rendered_timeline_digest=snapshot.digest, rendered_snapshot=dump_dataclass(snapshot)
+    )
     return ad
 
 

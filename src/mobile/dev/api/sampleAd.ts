@@ -119,6 +119,7 @@ export function buildAd(
     timeline_version: 1,
     rendered_timeline_version: 0,
     subtitle_style: project.include_subtitles ? project.subtitle_style : null,
+    can_revert: true,
     is_voiceover_muted: false,
     segments,
     voice_lines: voiceLines,

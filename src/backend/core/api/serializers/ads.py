@@ -12,7 +12,7 @@ from core.api.serializers.timelines import SegmentSerializer, TakeSerializer, Vo
 from core.api.serializers.voices import VoiceSummarySerializer
 from core.enums import JobKind, JobState
 from core.models import Ad, Job
-from core.services import clips, takes
+from core.services import clips, reverting, takes
 from engine.script.types import Angle
 
 
@@ -74,6 +74,9 @@ class AdSerializer(AdSummarySerializer):
     voice = VoiceSummarySerializer()
     caption_state = serializers.SerializerMethodField()
     checks = AdChecksSerializer(allow_null=True)
+    can_revert = serializers.SerializerMethodField(
+        help_text="Whether discarding the edits would make the video current."
+    )
     segments = SegmentSerializer(many=True)
     voice_lines = VoiceLineSerializer(many=True)
     clips = serializers.SerializerMethodField(
@@ -93,6 +96,7 @@ class AdSerializer(AdSummarySerializer):
             "checks",
             "timeline_version",
             "rendered_timeline_version",
+            "can_revert",
             "subtitle_style",
             "is_voiceover_muted",
             "segments",
@@ -104,6 +108,9 @@ class AdSerializer(AdSummarySerializer):
     def get_caption_state(self, ad: Ad) -> str | None:
         jobs = ad.jobs.filter(kind=JobKind.CAPTION).order_by("created_at")
         return jobs.values_list("state", flat=True).last()
+
+    def get_can_revert(self, ad: Ad) -> bool:
+        return reverting.can_revert(ad)
 
     @extend_schema_field(ClipSerializer(many=True))
     def get_clips(self, ad: Ad) -> Any:

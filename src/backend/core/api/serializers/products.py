@@ -23,6 +23,9 @@ class ProductSerializer(serializers.ModelSerializer):
     has_uploaded_image = serializers.SerializerMethodField()
     non_english_fields = serializers.ListField(child=serializers.ChoiceField(ProductField.choices))
     clip_count = serializers.IntegerField()
+    finished_ad_count = serializers.IntegerField(
+        help_text="Ads with a video, which a change of `spoken_name` may outdate."
+    )
     is_archived = serializers.SerializerMethodField()
 
     class Meta:
@@ -35,6 +38,7 @@ class ProductSerializer(serializers.ModelSerializer):
             "suggested_short_name",
             "non_english_fields",
             "clip_count",
+            "finished_ad_count",
             "is_archived",
             "created_at",
             "updated_at",

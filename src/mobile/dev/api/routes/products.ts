@@ -35,6 +35,7 @@ export function insertProduct(
     suggested_short_name: '',
     non_english_fields: [],
     clip_count: 0,
+    finished_ad_count: 0,
     is_archived: false,
     created_at: new Date().toISOString(),
     updated_at: new Date().toISOString(),

@@ -803,6 +803,76 @@ export const useRetryAd = <TError = ErrorType<ErrorResponse>,
     }
 
 /**
+ * Discard the edits since the last render, free of charge.
+ *
+ * Errors: 409 `ad_not_ready` during a render, or `render_outdated` unless `can_revert`.
+ */
+export const revertAd = (
+    adId: string,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+
+
+      return sendRequest<Ad>(
+      {url: `/ads/${adId}/revert`, method: 'POST', signal
+    },
+      options);
+    }
+
+
+
+
+export const getRevertAdMutationKey = () => ['revertAd'] as const;
+
+export const getRevertAdMutationOptions = <TError = ErrorType<ErrorResponse>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof revertAd>>, TError,RevertAdMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof revertAd>>, TError,RevertAdMutationVariables, TContext> => {
+
+const mutationKey = getRevertAdMutationKey();
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof revertAd>>, RevertAdMutationVariables> = (props) => {
+          const {adId} = props ?? {};
+
+          return  revertAd(adId,requestOptions)
+        }
+
+
+
+
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type RevertAdMutationResult = NonNullable<Awaited<ReturnType<typeof revertAd>>>
+
+    export type RevertAdMutationError = ErrorType<ErrorResponse>
+    export type RevertAdMutationVariables = {adId: string}
+
+    /**
+ * Discard the edits since the last render, free of charge.
+ *
+ * Errors: 409 `ad_not_ready` during a render, or `render_outdated` unless `can_revert`.
+ */
+export const useRevertAd = <TError = ErrorType<ErrorResponse>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof revertAd>>, TError,RevertAdMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof revertAd>>,
+        TError,
+        RevertAdMutationVariables,
+        TContext
+      > => {
+      return useMutation(getRevertAdMutationOptions(options), queryClient);
+    }
+
+/**
  * Set a line's text and speak it. A text that the ad has already paid for is free.
  *
  * Errors: 400 `nothing_to_say`, 402 `insufficient_credits`, 409 `ad_not_ready` or

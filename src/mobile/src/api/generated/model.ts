@@ -393,6 +393,8 @@ export interface Ad {
      * @maximum 2147483647
      */
   rendered_timeline_version: number;
+  /** Whether discarding the edits would make the video current. */
+  can_revert: boolean;
   subtitle_style: TextStyleName | null;
   is_voiceover_muted: boolean;
   segments: Segment[];
@@ -898,6 +900,8 @@ export interface Product {
   suggested_short_name: string;
   non_english_fields: ProductField[];
   clip_count: number;
+  /** Ads with a video, which a change of `spoken_name` may outdate. */
+  finished_ad_count: number;
   is_archived: boolean;
   created_at: string;
   updated_at: string;

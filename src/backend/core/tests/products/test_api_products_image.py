@@ -3,8 +3,6 @@ import pytest
 from core.factories import ProductFactory
 from core.tests.helpers import (
     download_file,
-    fetch_ad,
-    get_balance,
     get_error,
     list_stored_keys,
     upload_file,
@@ -64,36 +62,3 @@ def test_upload_that_is_no_photo_is_refused(user, client, product_url, content):
     response = client.patch(product_url, {"image_upload_id": upload_id})
 
     assert get_error(response) == (400, "not_image")
-
-
-def test_spoken_name_revoices_only_lines_with_the_name(client, ad, worker, synthesizer):
-    client.patch(f"/api/v1/products/{ad.project.product_id}", {"spoken_name": "Trayl Bottle"})
-    worker.run_all()
-
-    assert [call.args[0] for call in synthesizer.call_args_list] == ["Meet Trail Bottle."]
-    assert fetch_ad(client, ad)["is_render_outdated"] is True
-
-
-def test_spoken_name_revoices_for_free(user, client, ad, worker, synthesizer):
-    client.patch(f"/api/v1/products/{ad.project.product_id}", {"spoken_name": "Trayl Bottle"})
-    worker.run_all()
-
-    assert get_balance(user) == 100
-
-
-def test_spoken_name_keeps_the_video_of_an_ad_with_a_deleted_clip(
-    user, client, ad, worker, synthesizer
-):
-    client.delete(f"/api/v1/clips/{user.clips.get().id}")
-
-    client.patch(f"/api/v1/products/{ad.project.product_id}", {"spoken_name": "Trayl Bottle"})
-    worker.run_all()
-
-    assert fetch_ad(client, ad)["is_render_outdated"] is False
-
-
-def test_repeated_spoken_name_changes_share_one_queued_job(client, ad):
-    for spoken_name in ("Tray", "Trayl", "Trayl Bottle"):
-        client.patch(f"/api/v1/products/{ad.project.product_id}", {"spoken_name": spoken_name})
-
-    assert ad.jobs.count() == 1

@@ -18,8 +18,8 @@ from core.storage.keys import get_parent_prefix, get_product_prefix
 from core.subprocesses import call_in_subprocess
 from engine.errors import EngineError
 from engine.lookup.types import ProductPage
-from engine.script.language import find_non_english_fields
-from engine.script.names import derive_short_name
+from engine.script.subject.short_name import derive_short_name
+from engine.script.text.language import find_non_english_fields
 
 
 def list_products(user: User, search: str = "", has_clips: bool = False) -> QuerySet[Product]:

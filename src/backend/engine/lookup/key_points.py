@@ -7,8 +7,8 @@ from itertools import islice
 from bs4 import BeautifulSoup, Tag
 
 from engine.lookup.visible_text import describe_element
-from engine.script.cleaning import split_sentences
-from engine.script.lexicon import PATTERNS
+from engine.script.data.patterns import PATTERNS
+from engine.script.text.cleaning import split_sentences
 
 MAX_LIST_COUNT = 1000
 MAX_KEY_POINT_COUNT = 5

@@ -24,8 +24,8 @@ from engine.lookup.structured_data import (
 from engine.lookup.titles import choose_title, list_site_names
 from engine.lookup.types import ProductPage
 from engine.lookup.visible_text import read_visible_text
-from engine.script.cleaning import clean_lines
-from engine.script.words import find_content_words, split_words
+from engine.script.text.cleaning import clean_lines
+from engine.script.text.words import find_content_words, split_words
 
 MAX_NAME_LENGTH = 120
 MAX_DESCRIPTION_LENGTH = 2000

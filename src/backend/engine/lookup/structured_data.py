@@ -14,7 +14,7 @@ from price_parser import Price
 
 from engine.lookup.price_labels import OTHER_PRODUCT_MARKER_PATTERN
 from engine.lookup.visible_text import describe_ancestry
-from engine.script.words import split_words
+from engine.script.text.words import split_words
 
 PRODUCT_TYPE_PATTERN = re.compile(r"\b(Individual)?Product(Group|Model)?\b", re.IGNORECASE)
 PLAIN_AMOUNT_PATTERN = re.compile(r"\d{1,12}(\.\d+)?")

@@ -3,13 +3,14 @@
 import re
 from random import Random
 
-from engine.script.facts import ProductFacts, extract_product_facts
-from engine.script.phrases import FRAMES
-from engine.script.picker import PhrasePicker
-from engine.script.prices import write_price_line
-from engine.script.subject import Subject
+from engine.script.composition.picker import PhrasePicker
+from engine.script.composition.prices import write_price_line
+from engine.script.composition.screen_text import format_label
+from engine.script.data.phrases import FRAMES
+from engine.script.facts.extraction import extract_product_facts
+from engine.script.facts.types import ProductFacts
+from engine.script.subject.types import Subject
 from engine.script.types import ProductDetails
-from engine.script.wording import format_label
 
 MAX_FACT_COUNT = 4
 MAX_HASHTAG_COUNT = 5

@@ -8,10 +8,11 @@ import requests
 from pydantic import BaseModel, Field
 
 from engine.lookup.transport import DeadlineAdapter
-from engine.script.composer import build_end_card_text
-from engine.script.data_files import DATA_DIRECTORY
-from engine.script.facts import ProductFacts
-from engine.script.timing import compute_speech_budget_ms
+from engine.script.composition.screen_text import build_end_card_text, build_overlay_text
+from engine.script.data.files import DATA_DIRECTORY
+from engine.script.facts.types import ProductFacts
+from engine.script.rules.timing import compute_speech_budget_ms
+from engine.script.text.words import find_content_words
 from engine.script.types import (
     Angle,
     ModelServer,
@@ -21,8 +22,6 @@ from engine.script.types import (
     ShotIntent,
     SourceField,
 )
-from engine.script.wording import build_overlay_text
-from engine.script.words import find_content_words
 
 SYSTEM_PROMPT = (DATA_DIRECTORY / "model_prompt.txt").read_text(encoding="utf-8")
 # Below the voices' rate, because numbers and pauses take time that a word count misses.

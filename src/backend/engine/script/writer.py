@@ -5,11 +5,12 @@ import logging
 import requests
 from pydantic import ValidationError
 
-from engine.script.builtin import write_builtin_scripts
-from engine.script.facts import ProductFacts, extract_product_facts
+from engine.script.composition.selection import write_builtin_scripts
+from engine.script.facts.extraction import extract_product_facts
+from engine.script.facts.types import ProductFacts
 from engine.script.model_server import request_model_scripts
+from engine.script.rules.validation import find_violations
 from engine.script.types import ModelServer, Script, ScriptRequest
-from engine.script.validation import find_violations
 
 logger = logging.getLogger(__name__)
 

@@ -1,4 +1,4 @@
-# What a fact is about. The first matching pattern wins. engine/script/phrases.py describes the fields.
+# What a fact is about. The first matching pattern wins. phrases.py describes the fields.
 
 offer:
   pattern: '\d ?% off|on sale|discount|buy \w+,? get'

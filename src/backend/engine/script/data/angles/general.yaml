@@ -1,5 +1,5 @@
 # Angles for any product. Each phrase suits goods and services, in the singular and the plural.
-# engine/script/phrases.py describes the fields and placeholders.
+# ../phrases.py describes the fields and placeholders.
 
 problem_and_fix:
   shot_intent: use

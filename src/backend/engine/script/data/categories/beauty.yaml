@@ -1,4 +1,4 @@
-# Product categories. engine/script/phrases.py describes the fields.
+# Product categories. ../phrases.py describes the fields.
 
 skincare:
   nouns: serum, moisturizer, moisturiser, face cream, day cream, night cream, eye cream, hand

@@ -1,4 +1,4 @@
-# Product categories. engine/script/phrases.py describes the fields.
+# Product categories. ../phrases.py describes the fields.
 
 clothing:
   nouns: shirt, t-shirt, tee, dress, trousers, pants, jeans, skirt, sweater, jumper, cardigan,

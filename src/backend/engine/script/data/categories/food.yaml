@@ -1,4 +1,4 @@
-# Product categories. engine/script/phrases.py describes the fields.
+# Product categories. ../phrases.py describes the fields.
 
 coffee:
   nouns: coffee, espresso, cold brew, coffee beans, decaf, arabica, light roast, medium roast,

@@ -1,4 +1,4 @@
-# Product categories. engine/script/phrases.py describes the fields.
+# Product categories. ../phrases.py describes the fields.
 
 repairs:
   kind: service

@@ -1,0 +1,84 @@
+"""Rates a candidate against its angle and the scripts that the batch already has."""
+
+from collections.abc import Sequence
+from typing import NamedTuple
+
+from engine.script.composition.composer import Candidate
+from engine.script.composition.questions import list_specific_questions
+from engine.script.facts.types import Fact, ProductFacts
+from engine.script.rules.similarity import (
+    MAX_SHARED_TRIGRAM_RATIO,
+    compute_shared_ratio,
+    find_generated_trigrams,
+)
+from engine.script.types import Script
+
+TRIGRAM_RATIO_MARGIN = 0.04
+STATIVE_VERBS = ("is", "has", "comes", "includes", "contains", "features", "weighs", "measures")
+
+
+class Rating(NamedTuple):
+    """A candidate's sort key, most important field first."""
+
+    satisfies_angle: bool
+    matches_category: bool
+    is_distinct: bool
+    has_new_hook: bool
+    score: float
+
+
+def rate_candidate(
+    candidate: Candidate, product_facts: ProductFacts, scripts: Sequence[Script]
+) -> Rating:
+    trigrams = find_generated_trigrams(candidate.script, product_facts)
+    shared_ratio = max(
+        (
+            compute_shared_ratio(trigrams, find_generated_trigrams(script, product_facts))
+            for script in scripts
+        ),
+        default=0,
+    )
+    score = (
+        candidate.hook.specificity
+        + min(len(candidate.body_facts), 3) * 0.5
+        + any(fact.is_summary for fact in candidate.body_facts) * 1.5
+        + _contains_price(candidate.script) * 1.0
+        - shared_ratio * 4
+        + candidate.picker.random.random() * 1.5
+    )
+    return Rating(
+        satisfies_angle=_satisfies_angle(candidate, product_facts),
+        is_distinct=shared_ratio <= MAX_SHARED_TRIGRAM_RATIO - TRIGRAM_RATIO_MARGIN,
+        matches_category=candidate.script.angle
+        not in product_facts.subject.category.fallback_angles,
+        has_new_hook=not candidate.hook.is_reused,
+        score=score,
+    )
+
+
+def _satisfies_angle(candidate: Candidate, product_facts: ProductFacts) -> bool:
+    """Return False when the body lacks what the angle announces, such as a third reason."""
+    facts, subject = candidate.body_facts, product_facts.subject
+    match candidate.script.angle:
+        case "three_reasons":
+            return len(facts) >= 3
+        case "checklist":
+            return sum(fact.is_short_phrase for fact in facts) >= 3
+        case "questions":
+            return sum(bool(list_specific_questions(fact, subject)) for fact in facts) >= 2
+        case "how_it_works":
+            has_action = len(facts) > 1 and any(map(_describes_action, facts))
+            return not subject.is_goods or (subject.category.has_mechanism and has_action)
+        case "value":
+            return bool(facts) and _contains_price(candidate.script)
+        case _:
+            return candidate.hook.answering_fact in (None, *facts)
+
+
+def _describes_action(fact: Fact) -> bool:
+    """Return True for "folds flat", and False for "has a lid" or "comes in red"."""
+    return fact.form == "verb" and fact.text.split()[0] not in STATIVE_VERBS
+
+
+def _contains_price(script: Script) -> bool:
+    return any(line.source_field == "price_text" for line in script.lines)

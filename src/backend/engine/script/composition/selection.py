@@ -1,0 +1,79 @@
+"""The built-in writer: composes a script for every angle and keeps the ones that differ most."""
+
+from collections import Counter
+from collections.abc import Iterator, Sequence
+from dataclasses import replace
+from functools import partial
+from itertools import product
+from random import Random
+
+from engine.script.composition.composer import Candidate, compose_candidate
+from engine.script.composition.draft import Draft
+from engine.script.composition.hooks import normalize_hook
+from engine.script.composition.picker import PhrasePicker
+from engine.script.composition.rating import rate_candidate
+from engine.script.facts.types import ProductFacts
+from engine.script.rules.timing import compute_speech_budget_ms
+from engine.script.types import Script, ScriptRequest
+
+CANDIDATES_PER_ANGLE = 3
+
+
+def write_builtin_scripts(request: ScriptRequest, product_facts: ProductFacts) -> list[Script]:
+    """Choose scripts one at a time, so that each avoids the phrases of those before it."""
+    batch_counts: Counter[str] = Counter()
+    scripts: list[Script] = []
+    for _ in range(request.variant_count):
+        candidate = _choose_candidate(request, product_facts, scripts, batch_counts)
+        batch_counts.update(candidate.picker.script_counts)
+        scripts.append(candidate.script)
+    return scripts
+
+
+def _choose_candidate(
+    request: ScriptRequest,
+    product_facts: ProductFacts,
+    scripts: Sequence[Script],
+    batch_counts: Counter[str],
+) -> Candidate:
+    """Return the best candidate, written from less material while it resembles `scripts`."""
+    get_rating = partial(rate_candidate, product_facts=product_facts, scripts=scripts)
+    for reduced_facts in _iterate_reductions(product_facts, batch_counts):
+        candidates = _compose_candidates(request, reduced_facts, scripts, batch_counts)
+        candidate = max(candidates, key=get_rating)
+        if get_rating(candidate).is_distinct:
+            break
+    return candidate
+
+
+def _iterate_reductions(
+    product_facts: ProductFacts, batch_counts: Counter[str]
+) -> Iterator[ProductFacts]:
+    """Yield `product_facts` whole, then without scenes, then with ever fewer of its facts."""
+    yield product_facts
+    subject = product_facts.subject
+    if subject.category.scenes:
+        subject = replace(subject, category=subject.category.model_copy(update={"scenes": ()}))
+        yield replace(product_facts, subject=subject)
+    facts = list(product_facts.facts)
+    while len(facts) > 1:
+        facts.remove(max(facts, key=lambda fact: (not fact.is_summary, batch_counts[fact.text])))
+        yield replace(product_facts, subject=subject, facts=tuple(facts))
+
+
+def _compose_candidates(
+    request: ScriptRequest,
+    product_facts: ProductFacts,
+    scripts: Sequence[Script],
+    batch_counts: Counter[str],
+) -> Iterator[Candidate]:
+    budget_ms = compute_speech_budget_ms(request)
+    used_hooks = {
+        normalize_hook(hook) for hook in (*request.used_hooks, *(script.hook for script in scripts))
+    }
+    used_angles = [script.angle for script in scripts]
+    for angle, attempt_index in product(product_facts.subject.angles, range(CANDIDATES_PER_ANGLE)):
+        if angle not in used_angles:
+            random = Random(f"{request.seed}:{len(scripts)}:{angle}:{attempt_index}")
+            picker = PhrasePicker(random, batch_counts)
+            yield compose_candidate(Draft(angle, product_facts, picker, budget_ms), used_hooks)

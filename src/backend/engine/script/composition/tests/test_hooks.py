@@ -1,0 +1,18 @@
+from dataclasses import replace
+
+from engine.script.tests.builders import LAMP, write_texts_containing
+from engine.script.types import ScriptRequest
+from engine.script.writer import write_scripts
+
+
+def test_second_batch_avoids_the_used_hooks():
+    request = ScriptRequest(LAMP, 5, 15)
+    used_hooks = tuple(script.hook for script in write_scripts(request))
+
+    scripts = write_scripts(replace(request, used_hooks=used_hooks))
+
+    assert {script.hook for script in scripts}.isdisjoint(used_hooks)
+
+
+def test_negated_fact_prompts_no_hook_about_its_topic():
+    assert write_texts_containing(LAMP, "rain") == []

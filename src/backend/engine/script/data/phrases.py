@@ -1,0 +1,107 @@
+"""The writer's phrases: `angles/`, `categories/`, `frames.yaml` and `topics.yaml`.
+
+A phrase is a template. `(it|they)` picks the singular or the plural by the product's number,
+`$name` is its name with an article, and `$this_product` is "this mug", "these socks" or "this
+one". No phrase may claim anything about a product or describe a shot: claims come from facts only.
+"""
+
+from typing import Literal
+
+from pydantic import TypeAdapter
+
+from engine.script.data.files import DATA_DIRECTORY, DataModel, WordSet, read_data_file
+from engine.script.types import Angle, ShotIntent
+
+Phrases = tuple[str, ...]
+ProductKind = Literal["goods", "service", "unknown"]
+
+
+class AnglePhrases(DataModel):
+    """Phrases in script order. `openers` precede the facts; `closers` follow them, in order."""
+
+    # Facts with this intent come first, and connecting lines ask for such shots.
+    shot_intent: ShotIntent
+    # A short ad says this many facts before it spends time on the price.
+    min_fact_count: int = 2
+    max_fact_count: int = 9
+    hooks: Phrases
+    intros: Phrases
+    openers: Phrases = ()
+    closers: Phrases
+    calls_to_action: Phrases
+    end_card: str
+
+
+class Category(DataModel):
+    """A kind of product, with its own hooks and claim-free `scenes` in chronological order."""
+
+    kind: ProductKind = "goods"
+    nouns: WordSet = frozenset()
+    # Modifiers that outrank the noun: a dog sweater is a pet product.
+    audiences: WordSet = frozenset()
+    # True where such a modifier names a motif instead: a cat mug is no pet product.
+    has_motifs: bool = False
+    # Words that decide the category wherever they are in the title, such as "download".
+    title_keywords: WordSet = frozenset()
+    # True for products that do something that an ad can demonstrate.
+    has_mechanism: bool = False
+    # Angles that suit the category badly, and are used only when the others have run out.
+    fallback_angles: WordSet = frozenset()
+    hashtags: WordSet = frozenset()
+    hooks: dict[Angle, Phrases] = {}
+    scenes: Phrases = ()
+
+
+class Topic(DataModel):
+    """What a fact is about. The fact answers `questions` and `hooks`; `reactions` follow it."""
+
+    pattern: str
+    # False for a topic that services have too.
+    is_goods_only: bool = True
+    # The categories in which the pattern has this meaning, if not all: sheets have "pockets" too.
+    categories: WordSet = frozenset()
+    shot_intent: ShotIntent
+    questions: Phrases
+    hooks: Phrases = ()
+    reactions: Phrases = ()
+
+
+class Frames(DataModel):
+    clauses: dict[str, Phrases]
+    questions: dict[str, Phrases]
+    first_questions: Phrases
+    next_questions: Phrases
+    hooks: dict[str, Phrases]
+    short_intros: Phrases
+    links: Phrases
+    additions: Phrases
+    caveats: Phrases
+    counts: Phrases
+    checks: Phrases
+    prices: dict[str, Phrases]
+    caption: dict[str, Phrases]
+
+
+def _read_angles(file_name: str) -> dict[Angle, AnglePhrases]:
+    """Read a file of `data/angles`. A field that it leaves out comes from `general.yaml`."""
+    general_angles = read_data_file("angles/general.yaml")
+    angles = {
+        angle: general_angles.get(angle, {}) | fields
+        for angle, fields in read_data_file(f"angles/{file_name}").items()
+    }
+    return TypeAdapter(dict[Angle, AnglePhrases]).validate_python(angles)
+
+
+ANGLES_BY_KIND: dict[ProductKind, dict[Angle, AnglePhrases]] = {
+    "goods": _read_angles("goods.yaml"),
+    "service": _read_angles("services.yaml"),
+    "unknown": _read_angles("general.yaml"),
+}
+FRAMES = Frames.model_validate(read_data_file("frames.yaml"))
+TOPICS = TypeAdapter(dict[str, Topic]).validate_python(read_data_file("topics.yaml"))
+CATEGORIES = {
+    name: Category.model_validate(fields)
+    for path in sorted(DATA_DIRECTORY.glob("categories/*.yaml"))
+    for name, fields in read_data_file(path).items()
+}
+UNKNOWN_CATEGORY = Category.model_validate({"kind": "unknown", "fallback_angles": "treat_yourself"})

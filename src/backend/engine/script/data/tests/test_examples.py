@@ -1,0 +1,24 @@
+import re
+
+import pytest
+
+from engine.script.data.files import read_data_file
+from engine.script.data.rewrites import REWRITES, apply_rewrites
+
+PATTERN_EXAMPLES = [
+    item
+    for alternatives in read_data_file("patterns.yaml").values()
+    for item in alternatives.items()
+]
+
+
+@pytest.mark.parametrize(("example", "pattern"), PATTERN_EXAMPLES)
+def test_pattern_matches_its_example(example, pattern):
+    assert re.search(pattern, example, re.IGNORECASE)
+
+
+@pytest.mark.parametrize("rewrite", [*REWRITES.spelling, *REWRITES.maker, *REWRITES.clause])
+def test_rewrite_gives_the_result_of_its_example(rewrite):
+    text, expected = rewrite.example
+
+    assert apply_rewrites(text, [rewrite]) == expected

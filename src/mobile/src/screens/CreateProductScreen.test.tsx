@@ -58,6 +58,41 @@ test.each([
   expect(screen.getByLabelText('Name')).toHaveDisplayValue(expectedName)
 })
 
+test("another product's link leaves the saved product unchanged", async () => {
+  const context = createTestContext()
+  addProduct(context.data, {
+    name: 'Linen Apron',
+    source_url: 'https://example.com/apron',
+  })
+  await openProductStep(context)
+  await pressControl(/Linen Apron/)
+
+  await lookUpLink()
+
+  await waitFor(() =>
+    expect(context.data.products).toMatchObject([
+      { name: 'Stoneware Mug', key_points: [] },
+      { name: 'Linen Apron', source_url: 'https://example.com/apron' },
+    ])
+  )
+})
+
+test('a page that differs from a typed product can be added beside it', async () => {
+  const context = createTestContext()
+  await openProductStep(context)
+  await enterText('Name', 'Linen Apron')
+  await lookUpLink()
+
+  await pressControl('Add as a new product')
+
+  await waitFor(() =>
+    expect(context.data.products).toMatchObject([
+      { name: 'Stoneware Mug' },
+      { name: 'Linen Apron' },
+    ])
+  )
+})
+
 test('a product typed offline is sent after a relaunch', async () => {
   const context = createTestContext()
   await openProductStep(context)

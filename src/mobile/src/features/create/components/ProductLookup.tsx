@@ -4,27 +4,28 @@ import { useTranslation } from 'react-i18next'
 import { Keyboard, StyleSheet } from 'react-native'
 import { useIsOnline } from '@/api/connectivity'
 import { getErrorMessage } from '@/api/errorMessages'
-import { AppText } from '@/components/AppText'
 import { Button } from '@/components/Button'
-import { Sheet } from '@/components/Sheet'
 import { TextField } from '@/components/TextField'
 import { radius } from '@/components/theme'
 import type { ProductValues } from '@/features/products/productValues'
 import { updateDraft } from '../draftActions'
 import { useDraft } from '../draftStore'
 import { useProductLookup } from '../hooks/useProductLookup'
+import { LookupConflictSheet } from './LookupConflictSheet'
 
-export function ProductLookup({
-  form,
-}: {
-  form: UseFormReturn<ProductValues>
-}) {
+type ProductLookupProps = { form: UseFormReturn<ProductValues> }
+
+export function ProductLookup({ form }: ProductLookupProps) {
   const { t } = useTranslation(['products', 'common'])
   const isOnline = useIsOnline()
   const linkText = useDraft((draft) => draft.linkText)
   const lookup = useProductLookup(form)
   const canLookUp = isOnline && linkText.trim() !== ''
-  const conflictNames = lookup.conflicts.map((field) => t(`fields.${field}`))
+
+  function changeLink(text: string): void {
+    lookup.resetLookup()
+    updateDraft({ linkText: text })
+  }
 
   function submitLink(): void {
     if (canLookUp) {
@@ -46,7 +47,7 @@ export function ProductLookup({
         selectTextOnFocus
         returnKeyType="go"
         value={linkText}
-        onChangeText={(text) => updateDraft({ linkText: text })}
+        onChangeText={changeLink}
         onSubmitEditing={submitLink}
         error={
           lookup.error && isOnline ? getErrorMessage(lookup.error) : undefined
@@ -63,30 +64,7 @@ export function ProductLookup({
           />
         }
       />
-      <Sheet
-        isVisible={lookup.isPromptVisible}
-        onClose={lookup.discardPage}
-        title={t('overwrite.title')}
-        footer={
-          <>
-            <Button
-              label={t('overwrite.keep')}
-              onPress={() => lookup.resolveConflicts(false)}
-            />
-            <Button
-              label={t('overwrite.replace')}
-              variant="danger"
-              onPress={() => lookup.resolveConflicts(true)}
-            />
-          </>
-        }
-      >
-        <AppText color="textSecondary">
-          {t('overwrite.message', {
-            fields: conflictNames.join(', ').toLowerCase(),
-          })}
-        </AppText>
-      </Sheet>
+      <LookupConflictSheet {...lookup.sheetProps} />
     </>
   )
 }

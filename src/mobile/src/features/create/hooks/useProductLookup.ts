@@ -1,41 +1,69 @@
 import { useState } from 'react'
 import type { UseFormReturn } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+import { v4 as createUuid } from 'uuid'
 import { useLookUpProduct } from '@/api/generated/endpoints'
 import type { ProductPage } from '@/api/generated/model'
-import type { ProductValues } from '@/features/products/productValues'
+import { showToast } from '@/components/toast'
+import type { ImageChange } from '@/features/products/productEditStore'
 import {
-  type EditableField,
+  EMPTY_PRODUCT_VALUES,
+  type ProductValues,
+} from '@/features/products/productValues'
+import {
+  isOtherProductPage,
   mergePage,
-  type PageMerge,
+  type PageField,
 } from '@/features/products/utils/mergePage'
 import { useAppNavigation } from '@/navigation/useAppNavigation'
 import { useServices } from '@/services/ServicesContext'
-import { setDraftImage, updateDraft } from '../draftActions'
+import { setDraftImage, setDraftProduct, updateDraft } from '../draftActions'
 import { getDraft } from '../draftStore'
 import { useDraftProduct } from './useDraftProduct'
 
-/** Fills `form` from a shop page, and first asks if that would overwrite edits. */
+export type ConflictField = PageField | 'image'
+export type ConflictResolution = 'keepEdits' | 'replaceEdits' | 'addProduct'
+
+function getPageImage({ image_url: url }: ProductPage): ImageChange {
+  return url ? { type: 'linked', url } : { type: 'none' }
+}
+
+/**
+ * Fills `form` from a shop page. If that would overwrite edits, it first asks
+ * in a `LookupConflictSheet` that takes `sheetProps`.
+ */
 export function useProductLookup(form: UseFormReturn<ProductValues>) {
+  const { t } = useTranslation('products')
   const { files } = useServices()
   const navigation = useAppNavigation()
   const { image } = useDraftProduct()
-  const [isPromptVisible, setIsPromptVisible] = useState(false)
-  const [conflicts, setConflicts] = useState<(EditableField | 'image')[]>([])
+  const lookup = useLookUpProduct()
+  const [isSheetVisible, setIsSheetVisible] = useState(false)
+  const [conflictFields, setConflictFields] = useState<ConflictField[]>([])
   const hasOwnImage = image.type === 'local' || image.type === 'uploaded'
 
-  function mergeIntoForm(page: ProductPage): PageMerge {
-    return mergePage(form.getValues(), page, getDraft().page)
+  function addProduct(page: ProductPage): void {
+    const values = mergePage(EMPTY_PRODUCT_VALUES, page, null).replacingEdits
+    setDraftProduct(files, { id: createUuid(), values })
+    setDraftImage(files, getPageImage(page))
+    updateDraft({ page })
+    showToast(t('link.added'))
   }
 
   function applyPage(page: ProductPage, replacesEdits: boolean): void {
-    const { replacingEdits, keepingEdits } = mergeIntoForm(page)
-    const url = page.image_url
-    if (!hasOwnImage || (replacesEdits && url)) {
-      setDraftImage(files, url ? { type: 'linked', url } : { type: 'none' })
+    const merge = mergePage(form.getValues(), page, getDraft().page)
+    if (!hasOwnImage || (replacesEdits && page.image_url)) {
+      setDraftImage(files, getPageImage(page))
     }
-    form.reset(replacesEdits ? replacingEdits : keepingEdits)
+    form.reset(replacesEdits ? merge.replacingEdits : merge.keepingEdits)
     updateDraft({ page })
-    setIsPromptVisible(false)
+  }
+
+  function findConflictFields(page: ProductPage): ConflictField[] {
+    const merge = mergePage(form.getValues(), page, getDraft().page)
+    return hasOwnImage && page.image_url
+      ? [...merge.overwrittenFields, 'image']
+      : merge.overwrittenFields
   }
 
   function handlePage(page: ProductPage): void {
@@ -43,28 +71,41 @@ export function useProductLookup(form: UseFormReturn<ProductValues>) {
     if (!navigation.isFocused()) {
       return
     }
-    const { overwrittenFields } = mergeIntoForm(page)
-    const overwritesImage = hasOwnImage && page.image_url !== null
-    if (overwrittenFields.length === 0 && !overwritesImage) {
+    const fields = findConflictFields(page)
+    if (isOtherProductPage(form.getValues(), page)) {
+      addProduct(page)
+    } else if (fields.length === 0) {
       applyPage(page, true)
-      return
+    } else {
+      setConflictFields(fields)
+      setIsSheetVisible(true)
     }
-    setConflicts(
-      overwritesImage ? [...overwrittenFields, 'image'] : overwrittenFields
-    )
-    setIsPromptVisible(true)
   }
 
-  const lookup = useLookUpProduct()
+  function resolveConflict(resolution: ConflictResolution): void {
+    setIsSheetVisible(false)
+    if (!lookup.data) {
+      return
+    }
+    if (resolution === 'addProduct') {
+      addProduct(lookup.data)
+    } else {
+      applyPage(lookup.data, resolution === 'replaceEdits')
+    }
+  }
+
   return {
     lookUpLink: (url: string) =>
       lookup.mutate({ data: { url } }, { onSuccess: handlePage }),
+    /** Clears the error, and ignores the answer to a pending lookup. */
+    resetLookup: lookup.reset,
     isPending: lookup.isPending,
     error: lookup.error,
-    isPromptVisible,
-    conflicts,
-    resolveConflicts: (replacesEdits: boolean) =>
-      lookup.data && applyPage(lookup.data, replacesEdits),
-    discardPage: () => setIsPromptVisible(false),
+    sheetProps: {
+      isVisible: isSheetVisible,
+      conflictFields,
+      onResolve: resolveConflict,
+      onClose: () => setIsSheetVisible(false),
+    },
   }
 }

@@ -24,13 +24,10 @@ test("counts each product's clips under its name", async () => {
 
   await renderScreen(context, 'ClipLibrary')
 
-  const texts = await screen.findAllByText(/^(Bowl|Vase|\d clips?)$/)
-  expect(texts.flatMap((text) => text.children)).toEqual([
-    'Vase',
-    '1 clip',
-    'Bowl',
-    '2 clips',
-  ])
+  const bowlHeading = await screen.findByRole('heading', { name: 'Bowl' })
+  const vaseHeading = screen.getByRole('heading', { name: 'Vase' })
+  expect(bowlHeading.parent).toHaveTextContent('Bowl2 clips')
+  expect(vaseHeading.parent).toHaveTextContent('Vase1 clip')
 })
 
 test('shows clips offline without an earlier visit', async () => {
@@ -100,4 +97,19 @@ test('deleting a selection keeps the clip that is in use', async () => {
   await pressControl('Delete clip')
 
   await waitFor(() => expect(context.data.clips).toMatchObject([{ label: '' }]))
+})
+
+test("deleting a product's last clip clears the product filter", async () => {
+  const context = createTestContext()
+  const { data } = context
+  addClip(data, addProduct(data, { name: 'Bowl' }), { label: 'The rim' })
+  addClip(data, addProduct(data, { name: 'Vase' }), { label: 'The neck' })
+  await renderScreen(context, 'ClipLibrary')
+  await pressControl('Bowl', 'radio')
+  await pressControl('The rim, 0:05')
+
+  await pressControl('Delete')
+  await pressControl('Delete clip')
+
+  expect(await screen.findByText('The neck')).toBeOnTheScreen()
 })

@@ -3,13 +3,12 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import type { Clip } from '@/api/generated/model'
 import { Button } from '@/components/Button'
-import { EmptyState } from '@/components/EmptyState'
 import { OfflineBanner } from '@/components/OfflineBanner'
 import { Screen } from '@/components/Screen'
 import { ScreenHeader } from '@/components/ScreenHeader'
 import { spacing } from '@/components/theme'
 import { useHardwareBack } from '@/components/useHardwareBack'
-import { ClipGrid } from '@/features/clips/components/ClipGrid'
+import { ClipPicker } from '@/features/clips/components/ClipPicker'
 import { ClipSheet } from '@/features/clips/components/ClipSheet'
 import { DeleteClipsSheet } from '@/features/clips/components/DeleteClipsSheet'
 import { useClips } from '@/features/clips/hooks/useClips'
@@ -24,7 +23,7 @@ type SheetState = { name: 'clip' | 'deletion' | null; clips: Clip[] }
 
 export function ClipLibraryScreen() {
   const { t } = useTranslation(['clips', 'common'])
-  const query = useClips()
+  const hasClips = Boolean(useClips().data?.length)
   const { startNewDraft, sheetProps } = useStartNewDraft()
   const selection = useSelection<Clip>()
   const [isSelecting, setIsSelecting] = useState(false)
@@ -45,7 +44,7 @@ export function ClipLibraryScreen() {
         <ScreenHeader
           title={t('title')}
           trailing={
-            query.data?.length ? (
+            hasClips && (
               <Button
                 label={isSelecting ? t('common:cancel') : t('select')}
                 variant="text"
@@ -54,7 +53,7 @@ export function ClipLibraryScreen() {
                   isSelecting ? stopSelecting : () => setIsSelecting(true)
                 }
               />
-            ) : null
+            )
           }
         />
       }
@@ -73,26 +72,19 @@ export function ClipLibraryScreen() {
     >
       <OfflineBanner message={t('offline')} style={styles.banner} />
       <UploadStatusStrip style={styles.banner} />
-      <ClipGrid
-        query={query}
+      <ClipPicker
         selectedClipIds={isSelecting ? selection.ids : undefined}
         onPressClip={(clip) =>
           isSelecting
             ? selection.toggleItem(clip)
             : setSheet({ name: 'clip', clips: [clip] })
         }
-        emptyState={
-          <EmptyState
-            illustration="clips"
-            title={t('empty.title')}
-            message={t('empty.message')}
-          >
-            <Button
-              label={t('empty.action')}
-              onPress={startNewDraft}
-              style={styles.emptyAction}
-            />
-          </EmptyState>
+        emptyAction={
+          <Button
+            label={t('empty.action')}
+            onPress={startNewDraft}
+            style={styles.emptyAction}
+          />
         }
       />
       {sheet.clips.length > 0 && (

@@ -6,7 +6,6 @@ import {
   openFootageStep,
   openImport,
 } from '../../dev/testing/createFlow'
-import { addClip, addProduct } from '../../dev/testing/factories'
 import {
   enterText,
   pressControl,
@@ -174,19 +173,4 @@ test('the preview loops within the trimmed range', async () => {
   await fireEvent(await screen.findByTestId('video-player'), 'progress', 0)
 
   expect(context.services.controls.seeks).toMatchObject([{ positionMs: 500 }])
-})
-
-test('Reuse filters the clips by product', async () => {
-  const context = createTestContext()
-  const { data } = context
-  addClip(data, addProduct(data, { name: 'Bowl' }), { label: 'The rim' })
-  addClip(data, addProduct(data, { name: 'Vase' }), { label: 'The neck' })
-  await openFootageStep(context)
-  await pressControl('Reuse')
-
-  await pressControl('Bowl', 'radio')
-
-  expect(await screen.findByRole('checkbox')).toHaveAccessibleName(
-    'The rim, 0:05'
-  )
 })

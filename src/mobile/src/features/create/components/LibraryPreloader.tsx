@@ -1,7 +1,11 @@
 import { useEffect } from 'react'
 import { cacheMedia } from '@/api/mediaCache'
 import { useClips } from '@/features/clips/hooks/useClips'
-import { useProducts } from '@/features/products/hooks/useProducts'
+import {
+  FILMED_PRODUCTS_FILTER,
+  SAVED_PRODUCTS_FILTER,
+  useProducts,
+} from '@/features/products/hooks/useProducts'
 import { useServices } from '@/services/ServicesContext'
 
 const THUMBNAIL_COUNT = 30
@@ -13,7 +17,8 @@ const THUMBNAIL_COUNT = 30
 export function LibraryPreloader() {
   const { files } = useServices()
   const clips = useClips().data
-  useProducts({ search: '' })
+  useProducts(SAVED_PRODUCTS_FILTER)
+  useProducts(FILMED_PRODUCTS_FILTER)
 
   useEffect(() => {
     const urls = clips

@@ -1,48 +1,74 @@
+import { uniqBy } from 'es-toolkit'
+import Search from 'lucide-react-native/icons/search'
 import { useTranslation } from 'react-i18next'
-import { FlatList, StyleSheet, View } from 'react-native'
-import { requestNextPage } from '@/api/pagination'
+import { ScrollView, StyleSheet, View } from 'react-native'
+import type { Product } from '@/api/generated/model'
 import { Chip } from '@/components/Chip'
+import { IconButton } from '@/components/IconButton'
 import { spacing } from '@/components/theme'
-import { useProducts } from '../hooks/useProducts'
+import { FILMED_PRODUCTS_FILTER, useProducts } from '../hooks/useProducts'
+
+const MAX_PRODUCT_COUNT = 8
+
+export type FilterProduct = Pick<Product, 'id' | 'name'>
 
 type ProductFilterProps = {
   /** Undefined selects all products. */
   productId: string | undefined
+  /** Is listed first, even if it is not a recent product. */
+  pinnedProduct: FilterProduct | undefined
   onChange: (productId: string | undefined) => void
+  onSearch: () => void
 }
 
-/** A row of the products that have clips. Renders nothing when there are none. */
-export function ProductFilter({ productId, onChange }: ProductFilterProps) {
+/** The recent products that have clips. Renders nothing when there are none. */
+export function ProductFilter({
+  productId,
+  pinnedProduct,
+  onChange,
+  onSearch,
+}: ProductFilterProps) {
   const { t } = useTranslation('products')
-  const query = useProducts({ has_clips: true })
-  const products = query.data
-  if (products?.length === 0) {
+  const { data } = useProducts(FILMED_PRODUCTS_FILTER)
+  if (data?.length === 0) {
     return null
   }
+  const recentProducts = data?.slice(0, MAX_PRODUCT_COUNT) ?? []
+  const products = pinnedProduct
+    ? uniqBy([pinnedProduct, ...recentProducts], ({ id }) => id)
+    : recentProducts
+
   return (
-    <View role="radiogroup" aria-label={t('filter.label')}>
-      <FlatList
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        data={[{ id: undefined, name: t('filter.all') }, ...(products ?? [])]}
-        keyExtractor={({ id }) => id ?? 'all'}
-        renderItem={({ item }) => (
-          <View style={styles.option}>
-            <Chip
-              label={item.name}
-              isSelected={item.id === productId}
-              onPress={() => onChange(item.id)}
-            />
-          </View>
-        )}
-        onEndReached={() => requestNextPage(query)}
-        contentContainerStyle={styles.content}
-      />
+    <View style={styles.row}>
+      <IconButton icon={Search} label={t('search.label')} onPress={onSearch} />
+      <ScrollView horizontal showsHorizontalScrollIndicator={false}>
+        <View
+          role="radiogroup"
+          aria-label={t('filter.label')}
+          style={styles.options}
+        >
+          <Chip
+            label={t('filter.all')}
+            isSelected={productId === undefined}
+            onPress={() => onChange(undefined)}
+          />
+          {products.map(({ id, name }) => (
+            <View key={id} style={styles.option}>
+              <Chip
+                label={name}
+                isSelected={id === productId}
+                onPress={() => onChange(id)}
+              />
+            </View>
+          ))}
+        </View>
+      </ScrollView>
     </View>
   )
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+  row: { flexDirection: 'row', alignItems: 'center', paddingLeft: spacing.xs },
+  options: { flexDirection: 'row', gap: spacing.sm, paddingRight: spacing.lg },
   option: { maxWidth: 200 },
 })

@@ -7,12 +7,20 @@ import {
   getListProductsQueryKey,
   listProducts,
 } from '@/api/generated/endpoints'
-import type { ListProductsParams, Product } from '@/api/generated/model'
+import type { Product } from '@/api/generated/model'
 import { cursorPagination, flattenPages } from '@/api/pagination'
+
+export type ProductsFilter = { search: string; has_clips?: true }
+
+export const SAVED_PRODUCTS_FILTER: ProductsFilter = { search: '' }
+export const FILMED_PRODUCTS_FILTER: ProductsFilter = {
+  search: '',
+  has_clips: true,
+}
 
 /** Pages through the products that match `filter`, last changed first. */
 export function useProducts(
-  filter: Pick<ListProductsParams, 'has_clips' | 'search'>
+  filter: ProductsFilter
 ): UseInfiniteQueryResult<Product[]> {
   return useInfiniteQuery({
     ...cursorPagination,

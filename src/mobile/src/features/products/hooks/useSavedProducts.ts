@@ -3,7 +3,7 @@ import type { Product } from '@/api/generated/model'
 import { type ProductEdit, useProductEdits } from '../productEditStore'
 import { getProductImage, type ProductImageSource } from '../productImage'
 import { getProductValues, type ProductValues } from '../productValues'
-import { useProducts } from './useProducts'
+import { SAVED_PRODUCTS_FILTER, useProducts } from './useProducts'
 
 export type SavedProduct = {
   id: string
@@ -32,17 +32,20 @@ function applyEdits(records: Product[], edits: ProductEdit[]): SavedProduct[] {
   return [...editedProducts, ...otherProducts]
 }
 
-/** Lists the products whose name contains `search`, with unsent edits applied. */
-export function useSavedProducts(search = '') {
-  const query = useProducts({ search })
+/** Lists the products that match `filter`, with unsent edits applied. */
+export function useSavedProducts(filter = SAVED_PRODUCTS_FILTER) {
+  const { search, has_clips: hasClips } = filter
+  const query = useProducts(filter)
   const edits = useProductEdits()
-  // Offline, the query still holds the results of the previous search.
+  // The server has not filtered the edits, nor the placeholder data while offline.
   const products = useMemo(
     () =>
-      applyEdits(query.data ?? [], edits).filter(({ values }) =>
-        values.name.toLowerCase().includes(search.toLowerCase())
-      ),
-    [edits, query.data, search]
+      applyEdits(query.data ?? [], edits)
+        .filter(({ record }) => !hasClips || record !== undefined)
+        .filter(({ values }) =>
+          values.name.toLowerCase().includes(search.toLowerCase())
+        ),
+    [edits, hasClips, query.data, search]
   )
   return { products, query }
 }

@@ -59,7 +59,10 @@ export function ClipPickerSheet({
     >
       <View style={{ height: window.height * WINDOW_HEIGHT_RATIO }}>
         <ClipPicker
-          initialProductId={draft.ad.product_id}
+          initialProduct={{
+            id: draft.ad.product_id,
+            name: draft.ad.product_name,
+          }}
           onPressClip={applyClip}
         />
       </View>

@@ -2,15 +2,11 @@ import { AxeBuilder } from '@axe-core/playwright'
 import { expect } from '@playwright/test'
 import type { Inspector } from './SceneApp'
 
-// In a browser, expo-checkbox adds a focusable <input> that no prop can label
-// or skip. On a phone, the consent row is a single control.
-const CONSENT_ROW_SELECTOR = '[role="checkbox"]:has(input)'
-
 async function listSeriousViolations(builder: AxeBuilder): Promise<string[]> {
   // The app has no frames, and this mode opens no second page for each analysis.
   const { violations } = await builder
     .setLegacyMode()
-    .exclude(CONSENT_ROW_SELECTOR)
+
     .analyze()
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')

@@ -11,6 +11,7 @@ import type { ApiSettings } from '@/api/httpClient'
 import { queryClient } from '@/api/queryClient'
 import { darkPaperTheme, lightPaperTheme } from '@/components/paperThemes'
 import { ToastHost } from '@/components/ToastHost'
+import { TokenRevoker } from '@/features/auth/components/TokenRevoker'
 import { useAppStartup } from '@/features/auth/hooks/useAppStartup'
 import { RootNavigator } from '@/navigation/RootNavigator'
 import { ServicesProvider } from '@/services/ServicesContext'
@@ -30,6 +31,7 @@ export function App({ services, api }: AppProps) {
             <PaperProvider theme={theme}>
               <RootNavigator />
               <ToastHost />
+              <TokenRevoker />
             </PaperProvider>
           </QueryClientProvider>
         </ServicesProvider>

@@ -54,6 +54,7 @@ export function createInMemoryApi(
       params,
       query: config.params ?? {},
       database,
+      token,
       data,
       options,
       scheduleStep,
@@ -74,6 +75,9 @@ export function createInMemoryApi(
         throw error
       }
       const response = createResponse(config, error.status, error.body)
+      if (config.validateStatus?.(error.status)) {
+        return response
+      }
       throw new AxiosError(error.message, undefined, config, null, response)
     } finally {
       saveDatabase(options.storage, database)

@@ -63,6 +63,7 @@ export type PublicRequest<Body> = {
 }
 
 export type ApiRequest<Body = undefined> = PublicRequest<Body> & {
+  token: string
   data: AccountData
 }
 

@@ -1,6 +1,7 @@
 import type { KeyValueStorage, TokenStorage } from '@/services/types'
 
 const TOKEN_KEY = 'token'
+const UNREVOKED_TOKENS_KEY = 'unrevokedTokens'
 
 export function createFakeStorage(): KeyValueStorage {
   const values = new Map<string, string>()
@@ -17,5 +18,9 @@ export function createFakeTokenStorage(storage: KeyValueStorage): TokenStorage {
     getToken: async () => storage.getItem(TOKEN_KEY),
     setToken: async (token) => storage.setItem(TOKEN_KEY, token),
     clearToken: async () => storage.removeItem(TOKEN_KEY),
+    getUnrevokedTokens: async () =>
+      JSON.parse(storage.getItem(UNREVOKED_TOKENS_KEY) ?? '[]'),
+    setUnrevokedTokens: async (tokens) =>
+      storage.setItem(UNREVOKED_TOKENS_KEY, JSON.stringify(tokens)),
   }
 }

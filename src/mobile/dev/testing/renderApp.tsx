@@ -7,7 +7,7 @@ import type { RootStackParamList, RouteName } from '@/navigation/types'
 import { App } from '../../App'
 import { createInMemoryApi } from '../api/createInMemoryApi'
 import { createDatabase, createSession } from '../api/database'
-import type { AccountData } from '../api/types'
+import type { AccountData, Database } from '../api/types'
 import {
   createFakeServices,
   type FakeServices,
@@ -19,6 +19,7 @@ const EMAIL = 'seller@example.com'
 
 export type TestContext = {
   services: FakeServices
+  database: Database
   /** The account's records in the in-memory API, to arrange and to assert on. */
   data: AccountData
   /** Replace it before `renderApp` to delay or fail requests. */
@@ -40,7 +41,7 @@ export function createTestContext({
     { storage: createFakeStorage(), media: TEST_MEDIA, stepIntervalMs: 10 },
     database
   )
-  return { services, data: database.accountsByEmail[EMAIL], adapter }
+  return { services, database, data: database.accountsByEmail[EMAIL], adapter }
 }
 
 export async function renderApp({

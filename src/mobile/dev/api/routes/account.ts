@@ -62,7 +62,8 @@ export const accountRoutes: Routes = {
     delete database.accountsByEmail[data.account.email]
   },
 
-  'POST /auth/signout': ({ data }): void => {
+  'POST /auth/signout': ({ data, database, token }): void => {
+    delete database.emailsByToken[token]
     data.account.push_token = null
   },
 

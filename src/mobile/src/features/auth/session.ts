@@ -13,6 +13,7 @@ import {
 } from './accountDirectories'
 import { eraseAccountStorage, openAccountStorage } from './accountStorage'
 import { loadAccountStores } from './accountStore'
+import { enqueueRevocation, loadRevocationQueue } from './revocationQueue'
 import { useSessionStore } from './sessionStore'
 
 export const ACCOUNT_ID_KEY = 'accountId'
@@ -60,10 +61,10 @@ function closeAccount(): void {
 }
 
 export async function restoreSession(services: Services): Promise<void> {
+  await loadRevocationQueue(services.tokenStorage)
   // The keychain outlives a reinstall, so a token counts only with its account id.
   const accountId = services.storage.getItem(ACCOUNT_ID_KEY)
-  // A Keystore entry becomes unreadable when the device is restored from a backup.
-  const token = await services.tokenStorage.getToken().catch(() => null)
+  const token = await services.tokenStorage.getToken()
   if (!token || !accountId) {
     useSessionStore.setState({
       session: { status: 'signedOut', hasExpired: false },
@@ -94,7 +95,7 @@ export async function startSession(
 }
 
 /** Returns to Sign-in. Queued footage and drafts wait for the same account. */
-export async function endSession(
+async function endSession(
   services: Services,
   { hasExpired = false } = {}
 ): Promise<void> {
@@ -105,6 +106,15 @@ export async function endSession(
   await Promise.all([
     services.tokenStorage.clearToken(),
     services.push.unregister(),
+  ])
+}
+
+/** Ends the session at once. `TokenRevoker` tells the server when it is reachable. */
+export async function signOutOfDevice(services: Services): Promise<void> {
+  const token = await services.tokenStorage.getToken()
+  await Promise.all([
+    token && enqueueRevocation(services.tokenStorage, token),
+    endSession(services),
   ])
 }
 

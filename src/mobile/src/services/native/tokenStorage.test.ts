@@ -12,3 +12,9 @@ test.each([
 
   expect(await tokenStorage.getToken()).toBe(expectedToken)
 })
+
+test('an unreadable Keystore entry counts as no token', async () => {
+  getGenericPassword.mockRejectedValue(new Error('Decryption failed'))
+
+  expect(await tokenStorage.getToken()).toBeNull()
+})

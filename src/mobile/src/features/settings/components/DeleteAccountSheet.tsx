@@ -7,7 +7,7 @@ import { showToast } from '@/components/toast'
 import { useAccount } from '@/features/auth/hooks/useAccount'
 import { openPlanManagement } from '@/features/credits/utils/openPlanManagement'
 import { useServices } from '@/services/ServicesContext'
-import { deleteAccountAndDeviceData } from '../accountActions'
+import { deleteAccountAndDeviceData } from '../deleteAccountAndDeviceData'
 
 type DeleteAccountSheetProps = { isVisible: boolean; onClose: () => void }
 

@@ -3,9 +3,9 @@ import CloudUpload from 'lucide-react-native/icons/cloud-upload'
 import { useTranslation } from 'react-i18next'
 import { Banner } from '@/components/Banner'
 import { ConfirmSheet } from '@/components/ConfirmSheet'
+import { signOutOfDevice } from '@/features/auth/session'
 import { useUploads } from '@/features/uploads/uploadStore'
 import { useServices } from '@/services/ServicesContext'
-import { signOutOfDevice } from '../accountActions'
 
 type SignOutSheetProps = { isVisible: boolean; onClose: () => void }
 

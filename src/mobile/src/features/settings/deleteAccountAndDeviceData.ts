@@ -1,20 +1,8 @@
 import { ApiError, isTransientError } from '@/api/ApiError'
-import { deleteAccount, signOut } from '@/api/generated/endpoints'
-import {
-  DELETION_REQUEST_KEY,
-  endSession,
-  eraseAccount,
-} from '@/features/auth/session'
+import { deleteAccount } from '@/api/generated/endpoints'
+import { DELETION_REQUEST_KEY, eraseAccount } from '@/features/auth/session'
 import { getAccountId } from '@/features/auth/sessionStore'
 import type { Services } from '@/services/types'
-
-const SIGN_OUT_TIMEOUT_MS = 3000
-
-/** Discards the token even if the server cannot be reached to revoke it. */
-export async function signOutOfDevice(services: Services): Promise<void> {
-  await Promise.allSettled([signOut({ timeout: SIGN_OUT_TIMEOUT_MS })])
-  await endSession(services)
-}
 
 export async function deleteAccountAndDeviceData(
   services: Services

@@ -159,6 +159,31 @@ test('an edit during a render offers Render again', async () => {
   expect(screen.getByRole('button', { name: 'Render · Free' })).toBeEnabled()
 })
 
+describe('the full-screen preview', () => {
+  test('hides the tools', async () => {
+    await openEditor(createTestContext())
+
+    await pressControl('Full screen')
+
+    expect(screen.queryByRole('button', { name: 'Edit shot' })).toBeNull()
+  })
+
+  test('leaves the playhead where the seller seeks', async () => {
+    const ad = await openEditor(createTestContext())
+    const secondSegmentId = ad.segments[1].id
+    await pressControl('Full screen')
+
+    await runAccessibilityAction('Playback position', 'increment')
+    await pressControl('Exit full screen')
+    await pressControl('Edit shot')
+    await pressControl('Delete')
+
+    await waitFor(() =>
+      expect(ad.segments.map(({ id }) => id)).not.toContain(secondSegmentId)
+    )
+  })
+})
+
 describe('saving', () => {
   test('an offline edit is sent after a relaunch, with the editor closed', async () => {
     const context = createTestContext()

@@ -1,62 +1,37 @@
-import { useEffect } from 'react'
 import { StyleSheet, View } from 'react-native'
 import type { Ad } from '@/api/generated/model'
 import { Screen } from '@/components/Screen'
 import { ScreenHeader } from '@/components/ScreenHeader'
 import { spacing } from '@/components/theme'
-import { useIsShortWindow } from '@/components/useIsShortWindow'
 import { getTimelineDraft } from '../drafts/draftStore'
-import type { LineInput } from '../edits/lineEdits'
 import { useAdDraft } from '../hooks/useAdDraft'
 import { useAdRender } from '../hooks/useAdRender'
 import { useEditorMode } from '../hooks/useEditorMode'
 import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible'
 import { useMediaPrefetch } from '../hooks/useMediaPrefetch'
 import { usePlayback } from '../hooks/usePlayback'
-import { useTakePlayback } from '../hooks/useTakePlayback'
-import { useToolbarCommands } from '../hooks/useToolbarCommands'
 import { scheduleSegments } from '../timeline/schedule'
 import { ConflictSheet } from './ConflictSheet'
 import { EditorNotice } from './EditorNotice'
+import { EditorPanel } from './EditorPanel'
 import { EditorStage } from './EditorStage'
-import { HistoryButtons } from './HistoryButtons'
 import { RenderButton } from './RenderButton'
 import { SpeechFailureSheet } from './SpeechFailureSheet'
-import { TakePlayer } from './TakePlayer'
-import { Toolbar, TOOLBAR_HEIGHT } from './Toolbar'
 import { ClipPickerSheet } from './tools/ClipPickerSheet'
-import { OpenTool } from './tools/OpenTool'
-import { TIMELINE_HEIGHT } from './tracks/metrics'
-import { TimelineView } from './tracks/TimelineView'
 import { TransportBar } from './TransportBar'
-import { VOICE_LINE_ROW_HEIGHT, VoiceLineRow } from './VoiceLineRow'
 
 export function Editor({ ad }: { ad: Ad }) {
   const draft = useAdDraft(ad)
-  const { frameCount } = draft.schedule
   const render = useAdRender(draft)
-  const { mode, toolSegment, setMode } = useEditorMode(draft.schedule)
+  const modeState = useEditorMode(draft.schedule)
+  const { mode, toolSegment, setMode } = modeState
   // While a tool changes one segment, only that segment plays.
   const playback = usePlayback(
-    toolSegment ?? { startFrame: 0, endFrame: frameCount }
+    toolSegment ?? { startFrame: 0, endFrame: draft.schedule.frameCount }
   )
-  const takePlayback = useTakePlayback(draft.schedule)
-  const runCommand = useToolbarCommands(draft, playback, setMode)
   const isKeyboardVisible = useIsKeyboardVisible()
-  const isShortWindow = useIsShortWindow()
+  const areBarsVisible = !isKeyboardVisible && !mode.isFullScreen
   useMediaPrefetch(draft)
-
-  // The timeline and a single take never play together.
-  const stopTake = takePlayback.stop
-  useEffect(() => {
-    if (playback.isPlaying) {
-      stopTake()
-    }
-  }, [playback.isPlaying, stopTake])
-  const playLine = (line: LineInput) => {
-    playback.pause()
-    takePlayback.playLine(line)
-  }
 
   const selectPickedSegment = (segmentId: string) => {
     const segments = scheduleSegments(getTimelineDraft(ad).timeline.segments)
@@ -71,13 +46,15 @@ export function Editor({ ad }: { ad: Ad }) {
     <Screen
       isScrollable={false}
       header={
-        <ScreenHeader
-          leading="close"
-          trailing={<RenderButton draft={draft} render={render} />}
-        />
+        !mode.isFullScreen && (
+          <ScreenHeader
+            leading="close"
+            trailing={<RenderButton draft={draft} render={render} />}
+          />
+        )
       }
     >
-      {!isKeyboardVisible && (
+      {areBarsVisible && (
         <View style={styles.notice}>
           <EditorNotice
             draft={draft}
@@ -92,63 +69,16 @@ export function Editor({ ad }: { ad: Ad }) {
           />
         </View>
       )}
-      <EditorStage
-        draft={draft}
-        playback={playback}
-        motionSegment={mode.tool?.name === 'motion' ? toolSegment : undefined}
-      />
-      {!isKeyboardVisible && (
+      <EditorStage {...modeState} draft={draft} playback={playback} />
+      {areBarsVisible && (
         <TransportBar
-          playback={playback}
-          frameCount={frameCount}
-          isCompact={isShortWindow}
-        >
-          <HistoryButtons ad={ad} />
-        </TransportBar>
-      )}
-
-      {mode.tool && (
-        <View
-          style={[
-            styles.toolArea,
-            mode.tool.name === 'voice' && styles.tallToolArea,
-          ]}
-        >
-          <OpenTool
-            tool={mode.tool}
-            scheduledSegment={toolSegment}
-            draft={draft}
-            playback={playback}
-            setMode={setMode}
-            onRevoice={playLine}
-          />
-        </View>
-      )}
-      <View style={mode.tool && styles.hidden}>
-        <TimelineView
           draft={draft}
           playback={playback}
-          isSegmentSelected={mode.isSegmentSelected}
-          setMode={setMode}
+          onFullScreen={() => setMode({ isFullScreen: true, tool: null })}
         />
-        <VoiceLineRow
-          draft={draft}
-          playback={playback}
-          takePlayback={{ ...takePlayback, playLine }}
-          onEdit={(target) => {
-            playback.pause()
-            setMode({ tool: { name: 'line', target } })
-          }}
-          onAdd={() => runCommand('addLine')}
-        />
-        <Toolbar
-          isSegmentSelected={mode.isSegmentSelected}
-          onCommand={runCommand}
-          onDeselect={() => setMode({ isSegmentSelected: false })}
-        />
-      </View>
+      )}
+      <EditorPanel {...modeState} draft={draft} playback={playback} />
 
-      <TakePlayer playback={takePlayback} />
       {mode.clipRequest && (
         <ClipPickerSheet
           draft={draft}
@@ -165,13 +95,4 @@ export function Editor({ ad }: { ad: Ad }) {
 
 const styles = StyleSheet.create({
   notice: { marginHorizontal: spacing.md, marginBottom: spacing.xs },
-  // A sheet has the height of what it replaces, so that the preview holds still.
-  toolArea: {
-    height: TIMELINE_HEIGHT + VOICE_LINE_ROW_HEIGHT + TOOLBAR_HEIGHT,
-    maxHeight: '62%',
-    // Leaves a text field and its buttons usable above the keyboard.
-    minHeight: 184,
-  },
-  hidden: { display: 'none' },
-  tallToolArea: { height: '58%' },
 })

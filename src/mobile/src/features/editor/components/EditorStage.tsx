@@ -1,49 +1,59 @@
 import { useState } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { type LayoutChangeEvent, StyleSheet, View } from 'react-native'
 import { setSegmentSettings } from '../edits/segmentEdits'
 import type { AdDraft } from '../hooks/useAdDraft'
+import type { EditorModeState } from '../hooks/useEditorMode'
 import type { Playback } from '../hooks/usePlayback'
-import type { ScheduledSegment } from '../timeline/schedule'
+import { OUTPUT_ASPECT_RATIO } from '../timeline/frames'
+import { FullScreenControls } from './FullScreenControls'
 import { FocusMarker } from './preview/FocusMarker'
 import { Preview } from './preview/Preview'
 import { SafeAreaGuide } from './preview/SafeAreaGuide'
 
-type EditorStageProps = {
-  draft: AdDraft
-  playback: Playback
-  /** The segment whose focus point can be dragged. */
-  motionSegment: ScheduledSegment | undefined
-}
+type EditorStageProps = EditorModeState & { draft: AdDraft; playback: Playback }
 
-/** Fits the preview into the free height. */
+/** Fits the preview into the free space, with the guides or controls of `mode`. */
 export function EditorStage({
   draft,
   playback,
-  motionSegment,
+  mode,
+  toolSegment,
+  setMode,
 }: EditorStageProps) {
   const [height, setHeight] = useState(1)
-  const motionClip =
-    motionSegment && draft.context.clips[motionSegment.segment.clip_id]
+  const toolClip =
+    toolSegment && draft.context.clips[toolSegment.segment.clip_id]
+  const hasFocusMarker =
+    mode.tool?.name === 'motion' &&
+    toolClip &&
+    toolSegment.segment.focus_x !== null
+
+  const fitPreview = ({ nativeEvent: { layout } }: LayoutChangeEvent) => {
+    const maxHeight = layout.width / OUTPUT_ASPECT_RATIO
+    setHeight(Math.max(1, Math.min(layout.height, maxHeight)))
+  }
 
   return (
-    <View
-      onLayout={({ nativeEvent }) =>
-        setHeight(Math.max(1, nativeEvent.layout.height))
-      }
-      style={styles.stage}
-    >
-      <View style={StyleSheet.absoluteFill}>
+    <View onLayout={fitPreview} style={styles.stage}>
+      <View style={[StyleSheet.absoluteFill, styles.content]}>
         <Preview draft={draft} playback={playback} height={height}>
-          {!playback.isPlaying && <SafeAreaGuide />}
-          {motionClip && motionSegment.segment.focus_x !== null && (
+          {mode.isFullScreen && (
+            <FullScreenControls
+              playback={playback}
+              frameCount={draft.schedule.frameCount}
+              onExit={() => setMode({ isFullScreen: false })}
+            />
+          )}
+          {!mode.isFullScreen && !playback.isPlaying && <SafeAreaGuide />}
+          {hasFocusMarker && (
             <FocusMarker
-              scheduledSegment={motionSegment}
-              clip={motionClip}
+              scheduledSegment={toolSegment}
+              clip={toolClip}
               playback={playback}
               previewHeight={height}
               onMove={(x, y) =>
                 draft.applyEdit((timeline) =>
-                  setSegmentSettings(timeline, motionSegment.segment.id, {
+                  setSegmentSettings(timeline, toolSegment.segment.id, {
                     focus_x: x,
                     focus_y: y,
                   })
@@ -59,4 +69,5 @@ export function EditorStage({
 
 const styles = StyleSheet.create({
   stage: { flex: 1 },
+  content: { justifyContent: 'center' },
 })

@@ -5,14 +5,12 @@ import { AppText } from '@/components/AppText'
 import { MAX_CONTROL_FONT_SCALE, spacing } from '@/components/theme'
 import { formatClockTime } from '@/utils/formatTime'
 import type { Playback } from '../hooks/usePlayback'
-import { useWorkletState } from '../hooks/useWorkletState'
+import { usePlayheadMs } from '../hooks/usePlayheadMs'
 import { convertFramesToMs, FRAME_RATE } from '../timeline/frames'
-
-const TIME_STEP_MS = 100
 
 /** Formats 7_260 as "0:07.2". */
 function formatPreciseTime(timeMs: number): string {
-  return `${formatClockTime(timeMs)}.${Math.floor((timeMs % 1000) / TIME_STEP_MS)}`
+  return `${formatClockTime(timeMs)}.${Math.floor((timeMs % 1000) / 100)}`
 }
 
 type PlayheadTimeProps = {
@@ -24,17 +22,14 @@ type PlayheadTimeProps = {
 
 /** Screen readers scrub the timeline through this label. */
 export function PlayheadTime({
-  playback: { playhead, seek },
+  playback,
   frameCount,
   isStacked,
 }: PlayheadTimeProps) {
   const { t } = useTranslation('editor')
+  const { playhead, seek } = playback
   const durationMs = convertFramesToMs(frameCount)
-  const timeMs = useWorkletState(() => {
-    'worklet'
-    const positionMs = convertFramesToMs(Math.max(0, playhead.get()))
-    return positionMs - (positionMs % TIME_STEP_MS)
-  })
+  const timeMs = usePlayheadMs(playback)
 
   return (
     <View

@@ -1,34 +1,36 @@
+import Maximize2 from 'lucide-react-native/icons/maximize-2'
 import Pause from 'lucide-react-native/icons/pause'
 import Play from 'lucide-react-native/icons/play'
-import type { PropsWithChildren } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { IconButton } from '@/components/IconButton'
 import { MIN_TOUCH_SIZE, spacing } from '@/components/theme'
+import { useIsShortWindow } from '@/components/useIsShortWindow'
+import type { AdDraft } from '../hooks/useAdDraft'
 import type { Playback } from '../hooks/usePlayback'
+import { HistoryButtons } from './HistoryButtons'
 import { PlayheadTime } from './PlayheadTime'
 
-type TransportBarProps = PropsWithChildren<{
+type TransportBarProps = {
+  draft: AdDraft
   playback: Playback
-  frameCount: number
-  /** Moves the controls up beside the preview, which gains their height. */
-  isCompact?: boolean
-}>
+  onFullScreen: () => void
+}
 
-/** `children` are placed at the end of the row. */
+/** In a short window, the controls stand beside the preview, which gains their height. */
 export function TransportBar({
+  draft,
   playback,
-  frameCount,
-  isCompact = false,
-  children,
+  onFullScreen,
 }: TransportBarProps) {
-  const { t } = useTranslation()
+  const { t } = useTranslation(['common', 'editor'])
+  const isShortWindow = useIsShortWindow()
   const { isPlaying } = playback
   const time = (
     <PlayheadTime
       playback={playback}
-      frameCount={frameCount}
-      isStacked={isCompact}
+      frameCount={draft.schedule.frameCount}
+      isStacked={isShortWindow}
     />
   )
   const playButton = (
@@ -39,15 +41,27 @@ export function TransportBar({
       onPress={isPlaying ? playback.pause : playback.play}
     />
   )
+  const fullScreenButton = (
+    <IconButton
+      icon={Maximize2}
+      label={t('editor:preview.fullScreen')}
+      onPress={onFullScreen}
+    />
+  )
 
-  if (isCompact) {
+  if (isShortWindow) {
     return (
-      <View pointerEvents="box-none" style={[styles.bar, styles.compactBar]}>
+      <View style={[styles.bar, styles.compactBar]}>
         <View style={styles.group}>
           {playButton}
           {time}
         </View>
-        <View style={styles.group}>{children}</View>
+        <View style={styles.column}>
+          {fullScreenButton}
+          <View style={styles.group}>
+            <HistoryButtons ad={draft.ad} />
+          </View>
+        </View>
       </View>
     )
   }
@@ -55,7 +69,10 @@ export function TransportBar({
     <View style={styles.bar}>
       <View style={[styles.group, styles.leading]}>{time}</View>
       {playButton}
-      <View style={[styles.group, styles.trailing]}>{children}</View>
+      <View style={[styles.group, styles.trailing]}>
+        <HistoryButtons ad={draft.ad} />
+        {fullScreenButton}
+      </View>
     </View>
   )
 }
@@ -67,11 +84,14 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xs,
   },
   compactBar: {
+    alignItems: 'flex-end',
     justifyContent: 'space-between',
-    marginTop: -MIN_TOUCH_SIZE,
+    marginTop: -2 * MIN_TOUCH_SIZE,
     marginBottom: spacing.xs,
+    pointerEvents: 'box-none',
   },
   group: { flexDirection: 'row', alignItems: 'center' },
+  column: { alignItems: 'flex-end' },
   leading: { flex: 1 },
   trailing: { flex: 1, justifyContent: 'flex-end' },
 })

@@ -1,4 +1,6 @@
+import { useIsFocused } from '@react-navigation/native'
 import { useReducer } from 'react'
+import { useHardwareBack } from '@/components/useHardwareBack'
 import type { Schedule, ScheduledSegment } from '../timeline/schedule'
 import type { LineTarget } from './useLineForm'
 
@@ -15,27 +17,38 @@ export type Tool =
 export type ClipRequest =
   { kind: 'add'; index: number } | { kind: 'replace'; segmentId: string }
 
-export type EditorMode = {
+type EditorMode = {
   /** The selected segment is always the one under the playhead. */
   isSegmentSelected: boolean
   tool: Tool | null
   clipRequest: ClipRequest | null
+  isFullScreen: boolean
 }
 
 export type SetEditorMode = (changes: Partial<EditorMode>) => void
+
+export type EditorModeState = {
+  mode: EditorMode
+  /** The segment that the open tool changes. */
+  toolSegment: ScheduledSegment | undefined
+  setMode: SetEditorMode
+}
 
 const INITIAL_MODE: EditorMode = {
   isSegmentSelected: false,
   tool: null,
   clipRequest: null,
+  isFullScreen: false,
 }
 
-export function useEditorMode(schedule: Schedule): {
-  mode: EditorMode
-  /** The segment that the open tool changes. */
-  toolSegment: ScheduledSegment | undefined
-  setMode: SetEditorMode
-} {
+function getToolSegmentId(tool: Tool): string | null {
+  if (tool.name === 'line') {
+    return tool.target.segment_id
+  }
+  return 'segmentId' in tool ? tool.segmentId : null
+}
+
+export function useEditorMode(schedule: Schedule): EditorModeState {
   const [mode, setMode] = useReducer(
     (current: EditorMode, changes: Partial<EditorMode>) => ({
       ...current,
@@ -43,14 +56,25 @@ export function useEditorMode(schedule: Schedule): {
     }),
     INITIAL_MODE
   )
-  const segmentId =
-    mode.tool && 'segmentId' in mode.tool ? mode.tool.segmentId : null
-  const toolSegment = schedule.segments.find(
+  const { tool, isFullScreen, isSegmentSelected } = mode
+  const segmentId = tool && getToolSegmentId(tool)
+  const scheduledSegment = schedule.segments.find(
     ({ segment }) => segment.id === segmentId
   )
   // Undo can remove the segment of the open tool.
-  if (segmentId && !toolSegment) {
+  if (segmentId && !scheduledSegment) {
     setMode({ tool: null })
   }
+
+  const isFocused = useIsFocused()
+  useHardwareBack(
+    isFocused && !tool && (isFullScreen || isSegmentSelected),
+    () =>
+      setMode(
+        isFullScreen ? { isFullScreen: false } : { isSegmentSelected: false }
+      )
+  )
+
+  const toolSegment = tool?.name === 'line' ? undefined : scheduledSegment
   return { mode, toolSegment, setMode }
 }

@@ -54,8 +54,10 @@ export function SyncedPlayer({
       if (previousMs === null || currentMs === previousMs) {
         return
       }
-      // During playback the player advances itself, unless the playhead jumps back.
-      if (!isTimelinePlaying || currentMs < previousMs) {
+      // During playback the player advances itself, unless the playhead jumps.
+      const hasJumped =
+        currentMs < previousMs || currentMs - previousMs > MAX_DRIFT_MS * rate
+      if (!isTimelinePlaying || hasJumped) {
         scheduleOnRN(scheduleSeek)
       }
     }

@@ -1,12 +1,11 @@
 import { useEffect, useEffectEvent } from 'react'
-import { StyleSheet, useWindowDimensions, View } from 'react-native'
-import { spacing } from '@/components/theme'
+import { useWindowDimensions } from 'react-native'
 import type { AdDraft } from '../../hooks/useAdDraft'
 import { usePlayback } from '../../hooks/usePlayback'
 import { Preview } from '../preview/Preview'
-import { TransportBar } from '../TransportBar'
+import { PreviewControls } from '../preview/PreviewControls'
 
-const WINDOW_HEIGHT_RATIO = 0.62
+const WINDOW_HEIGHT_RATIO = 0.66
 // Lets the sheet open and the first files load.
 const AUTOPLAY_DELAY_MS = 500
 
@@ -23,17 +22,12 @@ export function DraftPlayer({ draft }: { draft: AdDraft }) {
   }, [])
 
   return (
-    <View style={styles.player}>
-      <Preview
-        draft={draft}
-        playback={playback}
-        height={window.height * WINDOW_HEIGHT_RATIO}
-      />
-      <TransportBar playback={playback} frameCount={frameCount} />
-    </View>
+    <Preview
+      draft={draft}
+      playback={playback}
+      height={window.height * WINDOW_HEIGHT_RATIO}
+    >
+      <PreviewControls playback={playback} frameCount={frameCount} />
+    </Preview>
   )
 }
-
-const styles = StyleSheet.create({
-  player: { gap: spacing.xs },
-})

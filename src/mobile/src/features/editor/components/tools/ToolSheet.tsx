@@ -38,7 +38,6 @@ export function ToolSheet({
         role="dialog"
         aria-label={title}
         onAccessibilityEscape={onClose}
-
         style={[
           styles.sheet,
           {

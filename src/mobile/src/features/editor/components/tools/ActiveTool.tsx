@@ -21,7 +21,7 @@ const SEGMENT_TOOLS = {
   sound: SoundTool,
 }
 
-type OpenToolProps = {
+type ActiveToolProps = {
   tool: Tool
   /** The segment that a segment tool changes. */
   scheduledSegment: ScheduledSegment | undefined
@@ -31,14 +31,14 @@ type OpenToolProps = {
   onRevoice: (line: LineInput) => void
 }
 
-export function OpenTool({
+export function ActiveTool({
   tool,
   scheduledSegment,
   draft,
   playback,
   setMode,
   onRevoice,
-}: OpenToolProps) {
+}: ActiveToolProps) {
   const { t } = useTranslation('editor')
   const closeTool = () => {
     playback.pause()

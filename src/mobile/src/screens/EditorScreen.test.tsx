@@ -159,6 +159,19 @@ test('an edit during a render offers Render again', async () => {
   expect(screen.getByRole('button', { name: 'Render · Free' })).toBeEnabled()
 })
 
+test('the preview releases its players while Finish is open', async () => {
+  await openEditor(createTestContext())
+  await screen.findAllByTestId('segment-player')
+
+  await pressControl('Next')
+
+  expect(
+    screen.queryAllByTestId(/segment-player|line-player/, {
+      includeHiddenElements: true,
+    })
+  ).toHaveLength(0)
+})
+
 describe('the full-screen preview', () => {
   test('hides the tools', async () => {
     await openEditor(createTestContext())

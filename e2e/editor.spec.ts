@@ -140,6 +140,14 @@ test('a long press and a drag reorder the shots', async ({
     .toBe(ad.segments[0].id)
 })
 
+test('a tap just above a text block opens its tool', async ({ page }) => {
+  await getButton(page, /^Text:/)
+    .first()
+    .click({ position: { x: 20, y: 2 } })
+
+  await expect(page.getByRole('dialog', { name: 'Text' })).toBeVisible()
+})
+
 test('a pinch widens the shots', async ({ page }) => {
   const shot = getButton(page, /^Shot 1,/)
   const { y } = await hoverCenter(shot)

@@ -19,5 +19,7 @@ export function usePreloadedIndexes(
     const timer = setTimeout(() => setDebouncedIndex(index), DEBOUNCE_DELAY_MS)
     return () => clearTimeout(timer)
   }, [index])
-  return isFocused ? [debouncedIndex - 1, debouncedIndex, (debouncedIndex + 1) % itemCount] : []
+  return isFocused
+    ? [debouncedIndex - 1, debouncedIndex, (debouncedIndex + 1) % itemCount]
+    : []
 }

@@ -12,7 +12,7 @@ import { BlockLabel } from './BlockLabel'
 import { trackColors, VOICE_TRACK } from './metrics'
 import { TrackBlock, type TrackGeometry } from './TrackBlock'
 
-const WAVEFORM_HEIGHT = 22
+const WAVEFORM_HEIGHT = 24
 
 type LineBlockProps = {
   index: number
@@ -46,9 +46,9 @@ export const LineBlock = memo(function LineBlock({
         { name: 'activate', onAction: () => commands.selectLine(index) },
       ])}
       blockId={line.id}
+      track={VOICE_TRACK}
       geometry={geometry}
       style={[
-        VOICE_TRACK,
         {
           backgroundColor: isCutOff ? colors.warningSurface : trackColors.voice,
         },

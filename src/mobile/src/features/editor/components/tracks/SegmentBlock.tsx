@@ -69,13 +69,11 @@ export const SegmentBlock = memo(function SegmentBlock({
           },
         ])}
         blockId={segment.id}
+        track={VIDEO_TRACK}
         geometry={geometry}
-        style={[
-          VIDEO_TRACK,
-          {
-            backgroundColor: clip ? colors.surfaceVariant : colors.errorSurface,
-          },
-        ]}
+        style={{
+          backgroundColor: clip ? colors.surfaceVariant : colors.errorSurface,
+        }}
         media={
           clip &&
           drawnStartFrame < drawnEndFrame && (
@@ -112,6 +110,7 @@ export const SegmentBlock = memo(function SegmentBlock({
             { name: 'activate', onAction: () => commands.editOverlay(index) },
           ])}
           blockId={segment.id}
+          track={TEXT_TRACK}
           geometry={geometry}
           style={styles.overlay}
         >
@@ -123,7 +122,7 @@ export const SegmentBlock = memo(function SegmentBlock({
 })
 
 const styles = StyleSheet.create({
-  overlay: { ...TEXT_TRACK, backgroundColor: trackColors.text },
+  overlay: { backgroundColor: trackColors.text },
   soundIcon: {
     position: 'absolute',
     bottom: spacing.xs,

@@ -75,6 +75,7 @@ export function SegmentSelection({
       >
         <TrackBlock
           blockId={segment.id}
+          track={VIDEO_TRACK}
           geometry={geometry}
           style={[styles.frame, { borderColor: colors.accent }]}
         >
@@ -102,7 +103,6 @@ export function SegmentSelection({
 const styles = StyleSheet.create({
   layer: { pointerEvents: 'none' },
   frame: {
-    ...VIDEO_TRACK,
     justifyContent: 'flex-start',
     alignItems: 'flex-start',
     padding: 3,

@@ -1,3 +1,4 @@
+import { inRange } from 'es-toolkit'
 import { useMemo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
@@ -26,9 +27,12 @@ import { useTrackLayout } from '../../hooks/useTrackLayout'
 import { findRangeIndex } from '../../timeline/frames'
 import {
   RULER_HEIGHT,
+  TEXT_TRACK,
   TIMELINE_HEIGHT,
+  type Track,
   trackColors,
   VIDEO_TRACK,
+  VOICE_TRACK,
 } from './metrics'
 import { ReorderStrip } from './ReorderStrip'
 import { SegmentSelection } from './SegmentSelection'
@@ -68,18 +72,16 @@ export function TimelineView({
     return (x - originX.get()) / frameWidth.get()
   }
 
-  // The space above and below the thin tracks belongs to their touch targets.
   const handleTap = (frame: number, y: number) => {
     const segmentIndex = findRangeIndex(segments, frame)
     const lineIndex = findRangeIndex(lines, frame)
-    const isAboveVideo = y < VIDEO_TRACK.top
-    const isBelowVideo = y > VIDEO_TRACK.top + VIDEO_TRACK.height
-    if (isAboveVideo && segments[segmentIndex]?.segment.overlay_text) {
+    const isOnTrack = ({ top, height }: Track) => inRange(y, top, top + height)
+    if (isOnTrack(TEXT_TRACK) && segments[segmentIndex]?.segment.overlay_text) {
       commands.editOverlay(segmentIndex)
-    } else if (isBelowVideo && lineIndex !== -1) {
-      commands.selectLine(lineIndex)
-    } else if (!isAboveVideo && !isBelowVideo && segmentIndex !== -1) {
+    } else if (isOnTrack(VIDEO_TRACK) && segmentIndex !== -1) {
       commands.selectSegment(segmentIndex)
+    } else if (isOnTrack(VOICE_TRACK) && lineIndex !== -1) {
+      commands.selectLine(lineIndex)
     } else {
       setMode({ isSegmentSelected: false })
     }

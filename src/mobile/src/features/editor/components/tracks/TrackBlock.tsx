@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react'
-import { StyleSheet, type ViewProps } from 'react-native'
+import { StyleSheet, View, type ViewProps } from 'react-native'
 import Animated, {
   type DerivedValue,
   type SharedValue,
   useAnimatedStyle,
 } from 'react-native-reanimated'
 import type { TrackLayout } from '../../hooks/useTrackLayout'
-import { BLOCK_GAP, BLOCK_RADIUS } from './metrics'
+import { BLOCK_GAP, BLOCK_RADIUS, type Track } from './metrics'
 
 export type TrackGeometry = {
   layout: DerivedValue<TrackLayout>
@@ -17,6 +17,7 @@ export type TrackGeometry = {
 type TrackBlockProps = ViewProps & {
   /** The id of the segment or line that the block spans. */
   blockId: string
+  track: Track
   geometry: TrackGeometry
   /** Drawn at `drawnFrameWidth` from the start of the clip or take. */
   media?: ReactNode
@@ -25,6 +26,7 @@ type TrackBlockProps = ViewProps & {
 /** A block that follows trims and zoom on the UI thread. */
 export function TrackBlock({
   blockId,
+  track,
   geometry: { layout, frameWidth, drawnFrameWidth },
   media,
   style,
@@ -56,20 +58,23 @@ export function TrackBlock({
   })
 
   return (
-    <Animated.View {...viewProps} style={[styles.block, style, blockStyle]}>
-      {media ? (
-        <Animated.View style={[styles.media, mediaStyle]}>
-          {media}
-        </Animated.View>
-      ) : null}
-      {children}
+    <Animated.View {...viewProps} style={[styles.target, track, blockStyle]}>
+      <View style={[styles.block, style]}>
+        {media ? (
+          <Animated.View style={[styles.media, mediaStyle]}>
+            {media}
+          </Animated.View>
+        ) : null}
+        {children}
+      </View>
     </Animated.View>
   )
 }
 
 const styles = StyleSheet.create({
+  target: { position: 'absolute' },
   block: {
-    position: 'absolute',
+    flex: 1,
     justifyContent: 'center',
     overflow: 'hidden',
     borderRadius: BLOCK_RADIUS,

@@ -16,6 +16,7 @@ from core.services.projects import charge_project
 from core.services.voices import select_studio_voices
 from core.storage.backends import get_storage
 from core.storage.keys import get_user_prefix
+from engine.footage import types as footage
 from engine.footage.ingest import ingest_clip
 from engine.footage.probe import probe_clip
 
@@ -31,7 +32,8 @@ class Sample:
     def __init__(self, path: Path, output_directory: Path) -> None:
         self.path = path
         self.probe = probe_clip(path)
-        self.result = ingest_clip(path, self.probe, output_directory)
+        source = footage.ClipSource(path.stem, self.probe, lambda: path)
+        self.result = ingest_clip(source, output_directory)
 
 
 @transaction.atomic

@@ -1,11 +1,11 @@
-"""Worker side of a new clip: analysis, then the preview with its mezzanine chunks."""
+"""Worker side of a new clip: analysis and mezzanine, then the preview."""
 
 from collections.abc import Iterator
 from contextlib import contextmanager, suppress
 from datetime import timedelta
 from pathlib import Path
 
-from django.db.models import QuerySet
+from django.db.models import Sum
 
 from core.enums import IngestState, JobKind, JobState, Queue
 from core.models import Clip, Job
@@ -14,16 +14,20 @@ from core.services import clips
 from core.services.clip_sources import build_clip_source, extend_cache_lifetime
 from core.services.dispatch import wake_worker
 from core.services.leases import Heartbeat, LeaseLostError, hold_lease
-from core.services.scheduling import claim_next_clip
+from core.services.scheduling import claim_next_clip, select_waiting_clips
 from core.storage.backends import get_storage
 from core.storage.cache import get_file_cache
 from core.storage.keys import get_clip_prefix
 from core.storage.scratch import create_scratch_directory
+from engine.cache import FileCache
 from engine.errors import EngineError
-from engine.footage import ingest, preview
+from engine.footage.ingest import ingest_clip
+from engine.footage.preview import create_preview
 
 # A preview reports no progress, and runs at a low priority beside renders.
 PREVIEW_TIMEOUT = timedelta(minutes=20)
+# Ads use only a part of more footage than this, so Create must not wait for all its mezzanines.
+MAX_BACKLOG_DURATION_MS = 90_000
 
 
 def ingest_next_clip() -> None:
@@ -32,8 +36,9 @@ def ingest_next_clip() -> None:
         return
     source = build_clip_source(clip)
     with _handle_deletion(clip), Heartbeat(clip), create_scratch_directory() as directory:
+        cache = None if _has_ingest_backlog(clip) else _open_cache(clip)
         try:
-            result = ingest.ingest_clip(source.get_path(), source.probe, directory)
+            result = ingest_clip(source, directory, cache)
         except EngineError as error:
             if error.code != "not_video":
                 raise
@@ -73,15 +78,21 @@ def create_next_preview() -> None:
     heartbeat = Heartbeat(clip, PREVIEW_TIMEOUT)
     with _handle_deletion(clip), heartbeat, create_scratch_directory() as directory:
         path = directory / "preview.mp4"
-        extend_cache_lifetime(clip)
-        preview.create_preview(source, get_file_cache(clip.user_id), path)
+        create_preview(source, _open_cache(clip), path)
         preview_key = _store_file(clip, path)
         with hold_lease(clip):
             clip.save_fields(preview_key=preview_key, lease_id=None)
 
 
-def _select_clip(clip_id: str) -> QuerySet[Clip]:
-    return Clip.objects.filter(id=clip_id, deleted_at=None)
+def _has_ingest_backlog(clip: Clip) -> bool:
+    waiting_clips = select_waiting_clips(Queue.INGEST).filter(user_id=clip.user_id)
+    duration_ms: int = waiting_clips.aggregate(total=Sum("duration_ms", default=0))["total"]
+    return duration_ms > MAX_BACKLOG_DURATION_MS
+
+
+def _open_cache(clip: Clip) -> FileCache:
+    extend_cache_lifetime(clip)
+    return get_file_cache(clip.user_id)
 
 
 @contextmanager
@@ -91,7 +102,7 @@ def _handle_deletion(clip: Clip) -> Iterator[None]:
         with suppress(LeaseLostError):
             yield
     finally:
-        if not _select_clip(str(clip.id)).exists():
+        if not Clip.objects.filter(id=clip.id, deleted_at=None).exists():
             clips.delete_clip_files(clip)
 
 

@@ -41,11 +41,12 @@ def scale_size(probe: ClipProbe, scale: float) -> Size:
 
 
 class FrameConverter:
-    """Converts the frames of one clip to `size`. An instance serves one thread."""
+    """Converts the frames of one clip to `size`. An instance is not thread-safe."""
 
-    def __init__(self, probe: ClipProbe, size: Size) -> None:
+    def __init__(self, probe: ClipProbe, size: Size, thread_count: int = 1) -> None:
         self._probe = probe
         self._size = size
+        self._thread_count = thread_count
         self._input_format: tuple[int, int, str] | None = None
         self._graph = Graph()
 
@@ -60,7 +61,7 @@ class FrameConverter:
 
     def _build_graph(self, frame: VideoFrame) -> Graph:
         graph = Graph()
-        graph.threads = 1
+        graph.threads = self._thread_count
         source = graph.add(
             "buffer",
             video_size=f"{frame.width}x{frame.height}",

@@ -1,7 +1,9 @@
 """Read an original at a constant 30 fps, whatever its own timing."""
 
+from collections import deque
 from collections.abc import Iterable, Iterator
 from contextlib import contextmanager, suppress
+from dataclasses import dataclass
 from itertools import chain
 from pathlib import Path
 
@@ -24,6 +26,14 @@ FRAME_SAMPLING_PHASE = 0.45
 SEEK_MARGINS_SEC = (0, 1, 10, MAX_CLIP_DURATION_MS / 1000)
 
 
+@dataclass(frozen=True)
+class SourceFrame:
+    """A decoded frame before any conversion. `time_sec` counts from the start of the clip."""
+
+    time_sec: float
+    pixels: VideoFrame
+
+
 class VideoReader:
     """The packets and frames of an original's video stream."""
 
@@ -44,14 +54,15 @@ class VideoReader:
     def read_packets(self) -> Iterator["Packet[VideoStream]"]:
         return (packet for packet in self._container.demux(self._stream) if packet.size)
 
-    def decode_packets(self, packets: Iterable["Packet[VideoStream]"]) -> Iterator[VideoFrame]:
+    def decode_packets(self, packets: Iterable["Packet[VideoStream]"]) -> Iterator[SourceFrame]:
         """Decode `packets`, which start at a keyframe, and skip the damaged ones."""
         self._stream.codec_context.flush_buffers()
         for packet in chain(packets, [None]):
             with suppress(av.InvalidDataError):
-                yield from self._stream.decode(packet)
+                for frame in self._stream.decode(packet):
+                    yield SourceFrame(self.get_time_sec(frame), frame)
 
-    def decode_from(self, time_sec: float) -> Iterator[VideoFrame]:
+    def decode_from(self, time_sec: float) -> Iterator[SourceFrame]:
         """Return at least one frame, starting no later than `time_sec` or with the first frame."""
         for margin_sec in SEEK_MARGINS_SEC:
             if time_sec > 0:
@@ -59,7 +70,7 @@ class VideoReader:
                 self._container.seek(round(target_sec / self._tick_sec), stream=self._stream)
             frames = self.decode_packets(self.read_packets())
             first = next(frames, None)
-            if first and (margin_sec >= time_sec or self.get_time_sec(first) <= time_sec):
+            if first and (margin_sec >= time_sec or first.time_sec <= time_sec):
                 return chain([first], frames)
         raise EngineError("not_video", "video stream has no decodable frame")
 
@@ -78,23 +89,33 @@ def open_video(
 def read_frames(
     path: Path, probe: ClipProbe, size: Size, start_frame: int, end_frame: int
 ) -> Iterator[VideoFrame]:
-    """Yield the converted frames from `start_frame` to `end_frame` (exclusive).
+    """Yield the converted frames from `start_frame` to `end_frame` (exclusive)."""
+    with open_video(path, probe) as reader:
+        frames = reader.decode_from(_get_sampling_time_sec(start_frame) if start_frame else 0)
+        yield from resample_frames(frames, FrameConverter(probe, size), start_frame, end_frame)
+
+
+def resample_frames(
+    frames: Iterator[SourceFrame], converter: FrameConverter, start_frame: int, end_frame: int
+) -> Iterator[VideoFrame]:
+    """Yield one converted frame for each index from `start_frame` to `end_frame` (exclusive).
 
     A frame depends on its index alone, so adjacent ranges join exactly. The first and last source
     frames are held before and after the stream. A repeated frame is the same object.
     """
-    converter = FrameConverter(probe, size)
-    with open_video(path, probe) as reader:
-        frames = reader.decode_from(_get_sampling_time_sec(start_frame) if start_frame else 0)
-        current_frame, next_frame = next(frames), next(frames, None)
-        converted_frame = None
-        for index in range(start_frame, end_frame):
-            time_sec = _get_sampling_time_sec(index)
-            while next_frame and reader.get_time_sec(next_frame) <= time_sec:
-                current_frame, next_frame = next_frame, next(frames, None)
-                converted_frame = None
-            converted_frame = converted_frame or converter.convert_frame(current_frame)
-            yield converted_frame
+    current_frame, next_frame = next(frames), next(frames, None)
+    converted_frame = None
+    for index in range(start_frame, end_frame):
+        while next_frame and next_frame.time_sec <= _get_sampling_time_sec(index):
+            current_frame, next_frame = next_frame, next(frames, None)
+            converted_frame = None
+        converted_frame = converted_frame or converter.convert_frame(current_frame.pixels)
+        yield converted_frame
+
+
+def consume_frames(frames: Iterator[object]) -> None:
+    """Advance `frames` to its end."""
+    deque(frames, maxlen=0)
 
 
 def _get_sampling_time_sec(frame_index: int) -> float:

@@ -13,11 +13,9 @@ from engine.footage.conversion import Size, fit_size
 from engine.footage.decoding import read_frames
 from engine.footage.encoding import write_video
 from engine.footage.ffmpeg import get_input_arguments, run_ffmpeg
-from engine.footage.mezzanine import cache_all_chunks, read_mezzanine_frames
+from engine.footage.mezzanine import is_short_clip, read_mezzanine_frames
 from engine.footage.types import ClipSource
 
-# Ads use most of a short clip, and little of a long one.
-SHORT_CLIP_MAX_DURATION_MS = 20_000
 # 540x960 for portrait clips. Landscape clips get 1280x720, since the app shows a crop of them.
 PREVIEW_MAX_SIZE = (1280, 960)
 # A seek decodes at most 10 frames.
@@ -55,9 +53,8 @@ def create_preview(source: ClipSource, cache: FileCache, output_path: Path) -> N
 
 def _read_preview_frames(source: ClipSource, cache: FileCache, size: Size) -> Iterator[VideoFrame]:
     probe = source.probe
-    if probe.duration_ms > SHORT_CLIP_MAX_DURATION_MS:
+    if not is_short_clip(probe):
         return read_frames(source.get_path(), probe, size, 0, probe.frame_count)
-    cache_all_chunks(source, cache)
     reformatter = VideoReformatter()
     return (
         reformatter.reformat(frame, *size, threads=1)

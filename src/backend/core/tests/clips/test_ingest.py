@@ -3,6 +3,7 @@ from unittest.mock import Mock
 
 import pytest
 
+from core.factories import ClipFactory
 from core.services import ingest
 from core.services.recovery import recover_lost_work
 from core.tests.helpers import download_file, get_balance, list_stored_keys, start_project
@@ -24,10 +25,18 @@ def test_background_queue_makes_the_preview(client, worker, clip_url):
     assert download_file(client.get(clip_url).json()["preview_url"])[4:8] == b"ftyp"
 
 
-def test_background_queue_fills_the_cache_of_a_short_clip(worker, clip_url):
-    worker.run_all("ingest", "background")
+def test_ingest_caches_the_mezzanine_of_a_short_clip(worker, clip_url):
+    worker.run_all("ingest")
 
-    assert any("/cache/clips/" in key for key in list_stored_keys())
+    assert any("/mezzanine-" in key for key in list_stored_keys())
+
+
+def test_ingest_caches_no_mezzanine_while_much_footage_waits(user, clip_url):
+    ClipFactory(user=user, ingest_state="pending", duration_ms=91_000)
+
+    ingest.ingest_next_clip()
+
+    assert not any("/mezzanine-" in key for key in list_stored_keys())
 
 
 def test_generation_waits_for_ingest(user, worker, clip_url):
@@ -50,7 +59,7 @@ def test_finished_ingest_wakes_the_waiting_generation(user, worker, clip_url):
 
 def test_undecodable_clip_fails_and_refunds_the_waiting_ad(user, worker, clip_url, monkeypatch):
     error = EngineError("not_video", "no frame decodes")
-    monkeypatch.setattr(ingest.ingest, "ingest_clip", Mock(side_effect=error))
+    monkeypatch.setattr(ingest, "ingest_clip", Mock(side_effect=error))
     project = start_project(user, clip=user.clips.get())
 
     worker.run_all()
@@ -70,7 +79,7 @@ def test_recovery_repeats_a_lost_ingest_message(client, worker, clip_url, settin
 
 
 def test_clip_deleted_during_ingest_leaves_no_file(client, worker, clip_url, monkeypatch):
-    ingest_clip = ingest.ingest.ingest_clip
+    ingest_clip = ingest.ingest_clip
 
     def ingest_and_delete(*arguments):
         result = ingest_clip(*arguments)
@@ -78,7 +87,7 @@ def test_clip_deleted_during_ingest_leaves_no_file(client, worker, clip_url, mon
         worker.run_all()
         return result
 
-    monkeypatch.setattr(ingest.ingest, "ingest_clip", ingest_and_delete)
+    monkeypatch.setattr(ingest, "ingest_clip", ingest_and_delete)
 
     worker.run_all()
 

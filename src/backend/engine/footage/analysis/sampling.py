@@ -1,21 +1,15 @@
 """Choose and decode the frames that the analysis measures."""
 
-from collections.abc import Iterator
-from dataclasses import dataclass
+from collections.abc import Callable, Iterator
 from itertools import islice
 from pathlib import Path
 
 from av import VideoFrame
 from av.video.reformatter import VideoReformatter
-from cv2.typing import MatLike
 
-from engine.footage.conversion import FrameConverter, fit_size
-from engine.footage.decoding import VideoReader, open_video
+from engine.footage.decoding import SourceFrame, VideoReader, open_video
 from engine.footage.types import ClipProbe
 
-ANALYSIS_MAX_SIZE = (480, 480)
-# Decoding is three quarters of the analysis, and the seller waits for it.
-ANALYSIS_THREAD_COUNT = 6
 # Three frames give two camera velocities, whose difference is shake.
 BURST_FRAME_COUNT = 3
 MIN_FRAME_INTERVAL_SEC = 0.03
@@ -29,29 +23,12 @@ MAX_KEYFRAME_INTERVAL_MS = 12_000
 MAX_BURST_COUNT = 180
 MAX_BLACK_LEVEL = 24
 
-
-@dataclass(frozen=True)
-class Burst:
-    """Up to BURST_FRAME_COUNT neighbouring frames, as small upright BGR images."""
-
-    times_sec: list[float]
-    images: list[MatLike]
+# One to BURST_FRAME_COUNT neighbouring frames, which give one sample.
+Burst = list[SourceFrame]
 
 
-def read_bursts(path: Path, probe: ClipProbe) -> Iterator[Burst]:
-    """Yield four bursts a second of a short clip, or bursts at the keyframes of a long one."""
-    converter = FrameConverter(probe, fit_size(probe, *ANALYSIS_MAX_SIZE))
-    select_frames = _select_at_keyframes if _can_skip_frames(path, probe) else _select_from_all
-    with open_video(path, probe, ANALYSIS_THREAD_COUNT) as reader:
-        for frames in select_frames(reader, probe):
-            if frames and 1000 * reader.get_time_sec(frames[0]) < probe.duration_ms:
-                yield Burst(
-                    [reader.get_time_sec(frame) for frame in frames],
-                    [converter.convert_frame(frame).to_ndarray(format="bgr24") for frame in frames],
-                )
-
-
-def _can_skip_frames(path: Path, probe: ClipProbe) -> bool:
+def should_sample_keyframes(path: Path, probe: ClipProbe) -> bool:
+    """Return whether the clip is too costly to decode in full, and has enough keyframes."""
     with open_video(path, probe) as reader:
         keyframe_flags = [packet.is_keyframe for packet in reader.read_packets()]
     pixel_count = probe.width * probe.height * len(keyframe_flags)
@@ -60,33 +37,35 @@ def _can_skip_frames(path: Path, probe: ClipProbe) -> bool:
     return sum(keyframe_flags) >= max(5, probe.duration_ms / MAX_KEYFRAME_INTERVAL_MS)
 
 
-def _select_from_all(reader: VideoReader, probe: ClipProbe) -> Iterator[list[VideoFrame]]:
+def sample_all_frames(
+    reader: VideoReader, probe: ClipProbe, on_burst: Callable[[Burst], None]
+) -> Iterator[SourceFrame]:
+    """Yield every frame of the clip, and call `on_burst` up to four times per second of it."""
     interval_sec = max(MIN_BURST_INTERVAL_SEC, probe.duration_ms / 1000 / MAX_BURST_COUNT)
     reformatter = VideoReformatter()
-    frames: list[VideoFrame] = []
+    burst: Burst = []
     is_burst_black = False
-    for frame in reader.decode_packets(reader.read_packets()):
-        time_sec = reader.get_time_sec(frame)
-        is_due = not frames or time_sec - reader.get_time_sec(frames[0]) >= interval_sec
+    for frame in reader.decode_from(0):
+        is_due = not burst or frame.time_sec - burst[0].time_sec >= interval_sec
         # A black frame starts its own burst, since even one of them must stay out of an ad.
-        is_black = _is_black(frame, reformatter)
+        is_black = _is_black(frame.pixels, reformatter)
         if is_due or (is_black and not is_burst_black):
-            yield frames
-            frames, is_burst_black = [frame], is_black
+            if burst:
+                on_burst(burst)
+            burst, is_burst_black = [frame], is_black
         elif (
-            len(frames) < BURST_FRAME_COUNT
-            and time_sec - reader.get_time_sec(frames[-1]) >= MIN_FRAME_INTERVAL_SEC
+            len(burst) < BURST_FRAME_COUNT
+            and frame.time_sec - burst[-1].time_sec >= MIN_FRAME_INTERVAL_SEC
         ):
-            frames.append(frame)
-    yield frames
+            burst.append(frame)
+        yield frame
+    on_burst(burst)
 
 
-def _is_black(frame: VideoFrame, reformatter: VideoReformatter) -> bool:
-    grid = reformatter.reformat(frame, 32, 32, "gray", interpolation="POINT", threads=1)
-    return bool(grid.to_ndarray().max() <= MAX_BLACK_LEVEL)
-
-
-def _select_at_keyframes(reader: VideoReader, probe: ClipProbe) -> Iterator[list[VideoFrame]]:
+def sample_keyframes(
+    reader: VideoReader, probe: ClipProbe, on_burst: Callable[[Burst], None]
+) -> None:
+    """Decode only the bursts at evenly spaced keyframes, and call `on_burst` with each."""
     # A keyframe costs about as much to decode as three other frames.
     burst_count = PIXEL_BUDGET / (probe.width * probe.height * (BURST_FRAME_COUNT + 2))
     interval_sec = max(MIN_KEYFRAME_INTERVAL_SEC, probe.duration_ms / 1000 / burst_count)
@@ -99,4 +78,11 @@ def _select_at_keyframes(reader: VideoReader, probe: ClipProbe) -> Iterator[list
         next_time_sec = (time_sec // interval_sec + 1) * interval_sec
         # The leading frames of an open GOP refer to the previous GOP, which is not decoded.
         following = (other for other in packets if reader.get_time_sec(other) > time_sec)
-        yield list(reader.decode_packets([packet, *islice(following, BURST_FRAME_COUNT - 1)]))
+        burst_packets = [packet, *islice(following, BURST_FRAME_COUNT - 1)]
+        if burst := list(reader.decode_packets(burst_packets)):
+            on_burst(burst)
+
+
+def _is_black(frame: VideoFrame, reformatter: VideoReformatter) -> bool:
+    grid = reformatter.reformat(frame, 32, 32, "gray", interpolation="POINT", threads=1)
+    return bool(grid.to_ndarray().max() <= MAX_BLACK_LEVEL)

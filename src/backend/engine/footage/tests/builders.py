@@ -6,8 +6,7 @@ import cv2
 import numpy as np
 
 from engine.footage.ingest import ingest_clip
-from engine.footage.probe import probe_clip
-from engine.tests.media import build_video_from_frames
+from engine.tests.media import build_clip_source, build_video_from_frames
 
 # The a, b, c and d of an MP4 display matrix.
 ROTATE_90 = (0, 1, -1, 0)
@@ -44,7 +43,7 @@ def draw_product(frame_size, center_x, product_size):
 
 def ingest_frames(directory, frames, **options):
     path = build_video_from_frames(directory / "clip.mp4", frames, **options)
-    return ingest_clip(path, probe_clip(path), directory)
+    return ingest_clip(build_clip_source(path), directory)
 
 
 def analyze_frames(directory, frames, **options):

@@ -1,23 +1,57 @@
+from dataclasses import replace
+
 import cv2
 import numpy as np
 import pytest
 from pydantic import TypeAdapter
 
+from engine.cache import DirectoryCache
 from engine.errors import EngineError
 from engine.footage.ingest import ingest_clip
-from engine.footage.probe import probe_clip
+from engine.footage.mezzanine import get_mezzanine_chunk, read_mezzanine_frames
 from engine.footage.tests.builders import analyze_frames, draw_texture, ingest_frames
 from engine.footage.types import ClipAnalysis
-from engine.tests.media import build_counter_video, build_video, read_counter
+from engine.tests.media import build_clip_source, build_counter_video, build_video, read_counter
 
 
 def ingest_file(path):
-    return ingest_clip(path, probe_clip(path), path.parent)
+    return ingest_clip(build_clip_source(path), path.parent, DirectoryCache(path.parent / "cache"))
 
 
 def build_long_video(path, keyframe_interval):
     options = ("-g", keyframe_interval, "-bf", "2")
     return build_video(path, duration_sec=50, size=(48, 48), frame_rate=0.5, output_options=options)
+
+
+def read_cached_counters(source, cache):
+    cached_source = replace(source, get_path=pytest.fail)
+    frames = read_mezzanine_frames(cached_source, 0, source.probe.frame_count, cache)
+    return [read_counter(frame.to_ndarray(format="gray")) for frame in frames]
+
+
+def test_short_clip_gets_its_whole_mezzanine(tmp_path):
+    source = build_clip_source(build_counter_video(tmp_path / "clip.mp4", frame_count=150))
+    cache = DirectoryCache(tmp_path)
+
+    ingest_clip(source, tmp_path, cache)
+
+    assert read_cached_counters(source, cache) == list(range(150))
+
+
+def test_chunk_from_an_earlier_attempt_does_not_shift_the_others(tmp_path):
+    source = build_clip_source(build_counter_video(tmp_path / "clip.mp4", frame_count=150))
+    cache = DirectoryCache(tmp_path)
+    get_mezzanine_chunk(source, 0, cache)
+
+    ingest_clip(source, tmp_path, cache)
+
+    assert read_cached_counters(source, cache) == list(range(150))
+
+
+def test_long_clip_gets_no_mezzanine(tmp_path):
+    ingest_file(build_long_video(tmp_path / "clip.mp4", keyframe_interval=1000))
+
+    assert not (tmp_path / "cache").exists()
 
 
 def test_filmstrip_frames_are_evenly_spaced(tmp_path):
@@ -49,12 +83,12 @@ def test_long_clip_with_one_keyframe_is_sampled_throughout(tmp_path):
 
 def test_clip_without_a_decodable_frame_is_refused(tmp_path):
     path = build_video(tmp_path / "clip.mp4", output_options=("-movflags", "+faststart"))
-    probe = probe_clip(path)
+    source = build_clip_source(path)
     header, box_type, payload = path.read_bytes().partition(b"mdat")
     path.write_bytes(header + box_type + bytes(len(payload)))
 
     with pytest.raises(EngineError, match="not_video"):
-        ingest_clip(path, probe, tmp_path)
+        ingest_clip(source, tmp_path, DirectoryCache(tmp_path))
 
 
 def test_analysis_survives_a_json_round_trip(tmp_path):

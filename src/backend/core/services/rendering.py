@@ -93,5 +93,6 @@ def _publish_video(ad: Ad, snapshot: TimelineSnapshot, prefix: str) -> None:
         render_version=ad.render_version + 1,
         rendered_timeline_version=snapshot.timeline_version,
         rendered_timeline_digest=snapshot.digest,
+        rendered_snapshot=dump_dataclass(snapshot),
     )
     notifications.schedule_notification(ad)

@@ -24,6 +24,17 @@ def test_revert_restores_the_rendered_timeline_as_a_new_version(client, ad):
     assert body["is_render_outdated"] is False
 
 
+def test_revert_returns_to_the_latest_render(client, ad, worker, renderer):
+    edit_timeline(client, ad, segment={"speed": 1.25})
+    client.post(f"/api/v1/ads/{ad.id}/render")
+    worker.run_all()
+    edit_timeline(client, ad, segment={"speed": 2})
+
+    body = revert_ad(client, ad).json()
+
+    assert (body["segments"][0]["speed"], body["is_render_outdated"]) == (1.25, False)
+
+
 def test_revert_restores_a_revoiced_line(client, ad, worker):
     revoice_hook(client, ad, "New words.")
     worker.run_all()

@@ -169,6 +169,26 @@ test('a pinch widens the shots', async ({ page }) => {
     .toBeGreaterThan(1.5 * initialWidth)
 })
 
+test('Discard makes the last video current again', async ({
+  page,
+  workspace: { seller, ad },
+}) => {
+  await getButton(page, 'Edit shot').click()
+  await getButton(page, 'Delete').click()
+  await page.waitForResponse(
+    (response) => response.request().method() === 'PUT'
+  )
+
+  await getButton(page, 'Discard').click()
+  await getButton(page, 'Discard edits').click()
+  await getButton(page, 'Next').waitFor()
+
+  expect(await seller.getAd(ad.id)).toMatchObject({
+    segments: ad.segments,
+    is_render_outdated: false,
+  })
+})
+
 test('Render makes a new video of the edited timeline', async ({
   page,
   workspace: { seller, ad },

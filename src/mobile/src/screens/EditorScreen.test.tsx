@@ -197,6 +197,35 @@ describe('the full-screen preview', () => {
   })
 })
 
+describe('discarding the edits after a relaunch', () => {
+  async function discardDeletedShot(): Promise<Ad> {
+    const context = createTestContext()
+    const ad = await openEditor(context)
+    await pressShotTool('Delete')
+    await waitFor(() => expect(ad.segments).toHaveLength(5))
+    await screen.unmount()
+    await openEditor(context, ad)
+    await pressControl('Discard')
+    await pressControl('Discard edits')
+    await screen.findByRole('button', { name: 'Next' })
+    return ad
+  }
+
+  test('restores the timeline of the last video', async () => {
+    await discardDeletedShot()
+
+    expect(screen.getByLabelText('Shot 6, 2.5 s')).toBeOnTheScreen()
+  })
+
+  test('can be undone', async () => {
+    const ad = await discardDeletedShot()
+
+    await pressControl('Undo')
+
+    await waitFor(() => expect(ad.segments).toHaveLength(5))
+  })
+})
+
 describe('saving', () => {
   test('an offline edit is sent after a relaunch, with the editor closed', async () => {
     const context = createTestContext()

@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit'
+import { cloneDeep, pick, uniq } from 'es-toolkit'
 import { v4 as createUuid } from 'uuid'
 import type {
   Ad,
@@ -20,6 +20,19 @@ import {
   HttpError,
   type Routes,
 } from '../types'
+
+const TIMELINE_FIELD_NAMES = [
+  'segments',
+  'voice_lines',
+  'subtitle_style',
+  'is_voiceover_muted',
+  'voice_id',
+  'voice',
+  'clips',
+] as const
+
+/** From its first edit on, an ad's record holds the timeline of its video. */
+type AdRecord = Ad & { renderedTimeline?: Partial<Ad> }
 
 function addJob(data: AccountData, ad: Ad, kind: JobKind, takes: Take[]): Job {
   const job: Job = {
@@ -102,8 +115,11 @@ export const timelineRoutes: Routes = {
     data,
     params,
   }: ApiRequest<TimelineRequest>): Ad => {
-    const ad = findRecord(data.ads, params.id)
+    const ad: AdRecord = findRecord(data.ads, params.id)
     checkVersion(ad, body.timeline_version)
+    if (!ad.is_render_outdated) {
+      ad.renderedTimeline = cloneDeep(pick(ad, TIMELINE_FIELD_NAMES))
+    }
     const takes = listTakes(data, ad)
     const voice = data.voices.find(({ id }) => id === body.voice_id)
     Object.assign(ad, body, {
@@ -121,6 +137,17 @@ export const timelineRoutes: Routes = {
       })),
     })
     attachTakes(ad, takes)
+    return ad
+  },
+
+  'POST /ads/:id/revert': ({ data, params }): Ad => {
+    const ad: AdRecord = findRecord(data.ads, params.id)
+    if (ad.is_render_outdated) {
+      Object.assign(ad, ad.renderedTimeline, {
+        timeline_version: ad.timeline_version + 1,
+        is_render_outdated: false,
+      })
+    }
     return ad
   },
 

@@ -12,6 +12,7 @@ import { useMediaPrefetch } from '../hooks/useMediaPrefetch'
 import { usePlayback } from '../hooks/usePlayback'
 import { scheduleSegments } from '../timeline/schedule'
 import { ConflictSheet } from './ConflictSheet'
+import { DiscardButton } from './DiscardButton'
 import { EditorNotice } from './EditorNotice'
 import { EditorPanel } from './EditorPanel'
 import { EditorStage } from './EditorStage'
@@ -49,7 +50,15 @@ export function Editor({ ad }: { ad: Ad }) {
         !mode.isFullScreen && (
           <ScreenHeader
             leading="close"
-            trailing={<RenderButton draft={draft} render={render} />}
+            trailing={
+              <>
+                <DiscardButton
+                  ad={ad}
+                  hasUnrenderedEdits={render.hasUnrenderedEdits}
+                />
+                <RenderButton draft={draft} render={render} />
+              </>
+            }
           />
         )
       }

@@ -4,6 +4,7 @@ import { getErrorCode } from '@/api/errorMessages'
 import {
   getAd,
   getGetAdQueryKey,
+  revertAd,
   saveTimeline,
 } from '@/api/generated/endpoints'
 import type { Ad } from '@/api/generated/model'
@@ -27,6 +28,16 @@ export async function cacheAd(ad: Ad): Promise<void> {
   await queryClient.cancelQueries({ queryKey })
   queryClient.setQueryData(queryKey, ad)
   void invalidateUrls(`/projects/${ad.project_id}`)
+}
+
+/** Records `serverAd` as the version that the draft was edited from. */
+function rebaseDraft(serverAd: Ad, status: 'saved' | 'unsent'): void {
+  updateStoredDraft(serverAd.id, {
+    status,
+    baseVersion: serverAd.timeline_version,
+    unconfirmedTimeline: null,
+    saveErrorCode: null,
+  })
 }
 
 function omitDerivedFields(timeline: Timeline) {
@@ -60,12 +71,8 @@ async function sendDraft(adId: string): Promise<void> {
     timeline_version: baseVersion,
   })
   await cacheAd(ad)
-  updateStoredDraft(adId, {
-    status: getStoredDraft(adId)?.timeline === timeline ? 'saved' : 'unsent',
-    baseVersion: ad.timeline_version,
-    unconfirmedTimeline: null,
-    saveErrorCode: null,
-  })
+  const hasNewerEdits = getStoredDraft(adId)?.timeline !== timeline
+  rebaseDraft(ad, hasNewerEdits ? 'unsent' : 'saved')
 }
 
 async function isAdDeleted(adId: string): Promise<boolean> {
@@ -91,21 +98,31 @@ async function recordSaveFailure(adId: string, error: unknown): Promise<void> {
   }
 }
 
-/** Sends the ad's unsent edits, then runs `sendRequest` before any later save. */
-export async function runAfterSave<Result>(
-  adId: string,
-  sendRequest: () => Promise<Result>
+async function runExclusively<Result>(
+  sendRequests: () => Promise<Result>
 ): Promise<Result> {
   await requestMutex.acquire()
   try {
-    await sendDraft(adId).catch(async (error: unknown) => {
-      await recordSaveFailure(adId, error)
-      throw error
-    })
-    return await sendRequest()
+    return await sendRequests()
   } finally {
     requestMutex.release()
   }
+}
+
+/** Sends the ad's unsent edits, then runs `sendRequest` before any later save. */
+export function runAfterSave<Result>(
+  adId: string,
+  sendRequest: () => Promise<Result>
+): Promise<Result> {
+  return runExclusively(async () => {
+    try {
+      await sendDraft(adId)
+    } catch (error) {
+      await recordSaveFailure(adId, error)
+      throw error
+    }
+    return sendRequest()
+  })
 }
 
 export function saveDraft(adId: string): Promise<void> {
@@ -114,17 +131,25 @@ export function saveDraft(adId: string): Promise<void> {
 
 /** Resolves a conflict by sending this device's timeline over the server's. */
 export function keepLocalTimeline(ad: Ad): void {
-  updateStoredDraft(ad.id, {
-    status: 'unsent',
-    baseVersion: ad.timeline_version,
-  })
+  rebaseDraft(ad, 'unsent')
 }
 
-/** Resolves a conflict in favour of the server. Undo brings the local edits back. */
+/** Replaces the draft of `ad` with the timeline of `serverAd`, as one undo step. */
+function resetDraft(ad: Ad, serverAd: Ad): void {
+  editDraft(ad, () => extractTimeline(serverAd))
+  rebaseDraft(serverAd, 'saved')
+}
+
+/** Resolves a conflict in favour of the server. */
 export function keepServerTimeline(ad: Ad): void {
-  editDraft(ad, () => extractTimeline(ad))
-  updateStoredDraft(ad.id, {
-    status: 'saved',
-    baseVersion: ad.timeline_version,
+  resetDraft(ad, ad)
+}
+
+/** Returns to the timeline of the last rendered video, without sending unsent edits. */
+export function discardEdits(ad: Ad): Promise<void> {
+  return runExclusively(async () => {
+    const revertedAd = await revertAd(ad.id)
+    await cacheAd(revertedAd)
+    resetDraft(ad, revertedAd)
   })
 }

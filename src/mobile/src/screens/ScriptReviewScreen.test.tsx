@@ -1,7 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native'
 import { ApiError } from '@/api/ApiError'
 import type { Ad } from '@/api/generated/model'
-import { addReadyAd } from '../../dev/testing/factories'
+import { finishRender } from '../../dev/api/adProgress'
+import { addProject, addReadyAd } from '../../dev/testing/factories'
 import { enterText, pressControl } from '../../dev/testing/interactions'
 import { interceptRequests } from '../../dev/testing/interceptRequests'
 import {
@@ -39,13 +40,74 @@ test('a line shows its start time and the source of its claim', async () => {
   expect(line).toHaveTextContent('0:05Dishwasher safe.From your key points')
 })
 
-test('Approve approves the script and opens Finish', async () => {
+test('Approve saves the approval', async () => {
   const ad = await openReview(createTestContext())
 
   await pressControl('Approve')
 
+  await waitFor(() => expect(ad.script_approved).toBe(true))
+})
+
+test("approving a project's only script opens Finish", async () => {
+  await openReview(createTestContext())
+
+  await pressControl('Approve')
+
   expect(await screen.findByText('Ready to post')).toBeOnTheScreen()
-  expect(ad.script_approved).toBe(true)
+})
+
+test('Approve is disabled while the edits cannot be rendered', async () => {
+  const context = createTestContext()
+  const ad = addReadyAd(context.data, { is_render_outdated: true })
+  ad.segments[1].clip_id = 'deleted'
+
+  await openReview(context, ad)
+
+  expect(await screen.findByRole('button', { name: 'Approve' })).toBeDisabled()
+})
+
+describe('in a project of three ads', () => {
+  function addReadyAds({ data }: TestContext): Ad[] {
+    addProject(data, { variant_count: 3 })
+    data.ads.forEach(finishRender)
+    return data.ads
+  }
+
+  test('approval opens the next unapproved script', async () => {
+    const context = createTestContext()
+    const ads = addReadyAds(context)
+    ads[1].script_approved = true
+    await openReview(context, ads[0])
+
+    await pressControl('Approve and next')
+
+    expect(await screen.findByText(/^Ad 3 of 3/)).toBeOnTheScreen()
+  })
+
+  test('the last approval opens the project', async () => {
+    const context = createTestContext()
+    const ads = addReadyAds(context)
+    ads[0].script_approved = true
+    ads[1].script_approved = true
+    await openReview(context, ads[2])
+    await screen.findByText(/^Ad 3 of 3/)
+
+    await pressControl('Approve')
+
+    await waitFor(() => expect(screen.getAllByText('Approved')).toHaveLength(3))
+  })
+
+  test('a review that Finish opened returns to Finish', async () => {
+    const context = createTestContext()
+    const ads = addReadyAds(context)
+    await renderScreen(context, 'Finish', { adId: ads[0].id })
+    await pressControl('Review script')
+    await screen.findByText(/^Ad 1 of 3/)
+
+    await pressControl('Approve')
+
+    expect(await screen.findByText('Ready to post')).toBeOnTheScreen()
+  })
 })
 
 test('a playing take can be paused', async () => {

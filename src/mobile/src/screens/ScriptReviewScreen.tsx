@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next'
-import { Button } from '@/components/Button'
 import { Screen } from '@/components/Screen'
 import { ScreenHeader } from '@/components/ScreenHeader'
 import { AdFallback } from '@/features/editor/components/AdFallback'
@@ -8,11 +7,8 @@ import { ScriptSkeleton } from '@/features/editor/components/script/ScriptSkelet
 import { useAd } from '@/features/projects/hooks/useAd'
 import type { ScreenProps } from '@/navigation/types'
 
-export function ScriptReviewScreen({
-  navigation,
-  route,
-}: ScreenProps<'ScriptReview'>) {
-  const { t } = useTranslation(['editor', 'common'])
+export function ScriptReviewScreen({ route }: ScreenProps<'ScriptReview'>) {
+  const { t } = useTranslation('editor')
   const { adId } = route.params
   const query = useAd(adId)
 
@@ -23,19 +19,5 @@ export function ScriptReviewScreen({
       </Screen>
     )
   }
-  const editButton = (
-    <Button
-      label={t('common:edit')}
-      variant="text"
-      size="small"
-      onPress={() => navigation.navigate('Editor', { adId }, { pop: true })}
-    />
-  )
-  return (
-    <ScriptReview
-      key={adId}
-      ad={query.data}
-      header={<ScreenHeader title={t('review.title')} trailing={editButton} />}
-    />
-  )
+  return <ScriptReview key={adId} ad={query.data} />
 }

@@ -12,12 +12,15 @@ import { convertFramesToMs } from '../../timeline/frames'
 
 type ScriptSummaryProps = {
   draft: AdDraft
+  /** The number of ads in the project. */
+  adCount: number
   onWatch: () => void
   onOpenEditor: () => void
 }
 
 export function ScriptSummary({
   draft,
+  adCount,
   onWatch,
   onOpenEditor,
 }: ScriptSummaryProps) {
@@ -34,6 +37,8 @@ export function ScriptSummary({
           </AppText>
           <AppText variant="secondary" color="textSecondary" isTabular>
             {t('review.summary', {
+              count: adCount,
+              number: ad.index + 1,
               duration: formatClockTime(convertFramesToMs(schedule.frameCount)),
               voice: ad.voice.name,
             })}

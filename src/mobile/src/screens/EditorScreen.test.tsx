@@ -110,6 +110,35 @@ test('replacing a deleted clip enables Render', async () => {
   ).toBeEnabled()
 })
 
+test("the product's clips can be added offline", async () => {
+  const context = createTestContext()
+  const ad = addReadyAd(context.data)
+  context.data.clips[0].label = 'The pour'
+  await openEditor(context, ad)
+  await setOnline(context, false)
+
+  await pressControl('Add clip')
+  await pressControl(/The pour/)
+
+  expect(await screen.findByLabelText(/^Shot 7,/)).toBeOnTheScreen()
+})
+
+test('a failed re-voice leaves nothing to undo', async () => {
+  const context = createTestContext()
+  interceptRequests(context, 'GET /jobs', async (config, send) => ({
+    ...(await send(config)),
+    data: { state: 'failed', error_code: 'speech_failed', takes: [] },
+  }))
+  await openEditor(context)
+  await typeHook('Need a mug?')
+
+  await pressControl('Re-voice, 1 credit')
+  await screen.findByText("We couldn't voice that line")
+  await pressControl('Close')
+
+  expect(await screen.findByRole('button', { name: 'Undo' })).toBeDisabled()
+})
+
 test('undoing a re-voice restores the earlier take for free', async () => {
   const context = createTestContext()
   const ad = await openEditor(context)

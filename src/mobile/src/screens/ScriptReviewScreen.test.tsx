@@ -139,10 +139,13 @@ test("a re-voiced hook also replaces the hook's on-screen text", async () => {
   await waitFor(() => expect(ad.segments[0].overlay_text).toBe('Coffee first.'))
 })
 
-test('a line shows the on-screen text of its shot', async () => {
+test.each([
+  ['its first shot', 2],
+  ['a later shot', 4],
+])('a line shows the on-screen text of %s', async (_name, segmentIndex) => {
   const context = createTestContext()
   const ad = addReadyAd(context.data)
-  ad.segments[2].overlay_text = 'Now $24'
+  ad.segments[segmentIndex].overlay_text = 'Now $24'
 
   await openReview(context, ad)
 
@@ -166,6 +169,14 @@ test('a change of spacing alone cannot be re-voiced', async () => {
   await typeLine(ORIGINAL_TEXT, ' Dishwasher\n safe. ')
 
   expect(screen.getByRole('button', { name: /^Re-voice/ })).toBeDisabled()
+})
+
+test.each(['☕!', '你好'])('“%s” is refused beside its field', async (text) => {
+  await openReview(createTestContext())
+
+  await typeLine(ORIGINAL_TEXT, text)
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/reads English letters/)
 })
 
 test('of two quick edits the later wins, although its take arrives first', async () => {

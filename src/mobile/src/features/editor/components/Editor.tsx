@@ -3,6 +3,7 @@ import type { Ad } from '@/api/generated/model'
 import { Screen } from '@/components/Screen'
 import { ScreenHeader } from '@/components/ScreenHeader'
 import { spacing } from '@/components/theme'
+import { useClips } from '@/features/clips/hooks/useClips'
 import { getTimelineDraft } from '../drafts/draftStore'
 import { useAdDraft } from '../hooks/useAdDraft'
 import { useAdRender } from '../hooks/useAdRender'
@@ -33,6 +34,8 @@ export function Editor({ ad }: { ad: Ad }) {
   const isKeyboardVisible = useIsKeyboardVisible()
   const areBarsVisible = !isKeyboardVisible && !mode.isFullScreen
   useMediaPrefetch(draft)
+  // Caches the clip picker's list, so that Add clip and Replace work offline.
+  useClips(ad.product_id)
 
   const selectPickedSegment = (segmentId: string) => {
     const segments = scheduleSegments(getTimelineDraft(ad).timeline.segments)

@@ -18,7 +18,7 @@ import {
   getTimelineDraft,
   getStoredDraft,
 } from './draftStore'
-import { addDraftMedia, amendDraft } from './editDraft'
+import { addDraftMedia, amendDraft, rollBackEdit } from './editDraft'
 import { CONFLICT_ERROR_CODE, runAfterSave } from './saveDraft'
 import {
   removeSpeechRequest,
@@ -91,7 +91,7 @@ async function finishRequest(
   if (!isChangeCurrent(draft.timeline, change)) {
     removeSpeechRequest(id)
   } else if (result.error_code) {
-    amendDraft(ad, (timeline) => revertChange(timeline, change))
+    rollBackEdit(ad, (timeline) => revertChange(timeline, change))
     updateSpeechRequest(id, { errorCode: result.error_code })
   } else {
     const context = buildTimelineContext(ad, draft, config)

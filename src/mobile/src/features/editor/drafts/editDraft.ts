@@ -58,6 +58,15 @@ export function editDraft(ad: Ad, edit: TimelineEdit, mergeKey?: string): void {
   })
 }
 
+/** Reverts a failed edit, and drops its undo step unless another edit followed. */
+export function rollBackEdit(ad: Ad, revertEdit: TimelineEdit): void {
+  amendDraft(ad, revertEdit)
+  const { past, future } = selectHistory(useHistoryStore.getState(), ad.id)
+  if (isEqual(past.at(-1), getTimelineDraft(ad).timeline)) {
+    useHistoryStore.setState({ history: { past: past.slice(0, -1), future } })
+  }
+}
+
 /** Undoes or redoes one edit, given `stepBackward` or `stepForward`. */
 export function applyHistoryStep(
   ad: Ad,

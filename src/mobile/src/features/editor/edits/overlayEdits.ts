@@ -1,8 +1,8 @@
 import { difference, intersection } from 'es-toolkit'
 import type { Segment } from '@/api/generated/model'
-import { hasSameWords, splitTokens } from '../timeline/subtitles'
 import { isEndCard } from '../timeline/textLayout'
 import type { Timeline } from '../timeline/types'
+import { hasSameWords, splitTokens } from '../timeline/words'
 import { listLineSegments, removeLine } from './lineEdits'
 
 /** Ignores a final "s", since the line "They fold flat" has the overlay "Folds flat". */

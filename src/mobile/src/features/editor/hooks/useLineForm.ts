@@ -10,7 +10,8 @@ import {
 import { fitSegmentsToLine } from '../edits/fitEdits'
 import { type LineInput, writeLine } from '../edits/lineEdits'
 import { updateLineOverlays } from '../edits/overlayEdits'
-import { findTake, normalizeLineText } from '../timeline/takes'
+import { findTake } from '../timeline/takes'
+import { isSpeakable, normalizeWhitespace } from '../timeline/words'
 import type { AdDraft } from './useAdDraft'
 
 /** A line without an `id` is new. */
@@ -44,8 +45,8 @@ export function useLineForm(
   const key = target.id ?? draft.ad.id
   const text = useTypedLineStore((state) => state.texts[key]) ?? target.text
 
-  const normalizedText = normalizeLineText(text)
-  const hasWords = /[\p{L}\p{N}]/u.test(normalizedText)
+  const normalizedText = normalizeWhitespace(text)
+  const hasWords = isSpeakable(normalizedText)
   const take = findTake(draft.takes, normalizedText, draft.timeline.voice_id)
   const isUnchanged = take !== undefined && normalizedText === target.text
   const buildLine = (): LineInput => ({

@@ -29,6 +29,9 @@ export function useReviewQueue(ad: Ad): ReviewQueue {
     unapprovedAds.find(({ index }) => index > ad.index) ?? unapprovedAds.at(0)
 
   function openNextScreen(): void {
+    if (!navigation.isFocused()) {
+      return
+    }
     if (isSingleReview) {
       navigation.popTo('Finish', { adId: ad.id })
     } else if (nextAd) {

@@ -1,19 +1,11 @@
 import { areOverlapping, convertMsToFrames } from './frames'
 import type { Schedule } from './schedule'
 import type { FrameRange } from './types'
+import { splitTokens } from './words'
 
 export type ScheduledCue = FrameRange & {
   words: string[]
   wordStartFrames: number[]
-}
-
-export function splitTokens(text: string): string[] {
-  return text.toLowerCase().match(/[\p{L}\p{N}]+/gu) ?? []
-}
-
-/** Ignores case and punctuation. */
-export function hasSameWords(text: string, otherText: string): boolean {
-  return splitTokens(text).join() === splitTokens(otherText).join()
 }
 
 /** Whether words of the overlay make up over half of the cue's letters and digits. */

@@ -29,7 +29,3 @@ export function countMissingTakes(
     (text) => !findTake(takes, text, timeline.voice_id)
   ).length
 }
-
-export function normalizeLineText(text: string): string {
-  return text.replace(/\s+/g, ' ').trim()
-}

@@ -46,6 +46,11 @@ export function splitOverlayLines(segment: Segment): string[] {
     .filter(Boolean)
 }
 
+/** Returns the overlay as one line, which is empty without an overlay. */
+export function formatOverlayText(segment: Segment): string {
+  return splitOverlayLines(segment).join(' · ')
+}
+
 /** An end card is the last segment's overlay, when it has several lines. */
 export function isEndCard(
   segments: readonly Segment[],

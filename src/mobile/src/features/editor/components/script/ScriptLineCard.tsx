@@ -2,9 +2,10 @@ import { useIsFocused } from '@react-navigation/native'
 import Pencil from 'lucide-react-native/icons/pencil'
 import Trash2 from 'lucide-react-native/icons/trash-2'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, TextInput, View } from 'react-native'
-import { AppText, typography } from '@/components/AppText'
+import { StyleSheet, View } from 'react-native'
+import { AppText } from '@/components/AppText'
 import { Card } from '@/components/Card'
+import { ErrorText } from '@/components/ErrorText'
 import { IconButton } from '@/components/IconButton'
 import { MIN_TOUCH_SIZE, spacing } from '@/components/theme'
 import { showToast } from '@/components/toast'
@@ -12,17 +13,17 @@ import { Touchable } from '@/components/Touchable'
 import { useColors } from '@/components/useColors'
 import { formatClockTime } from '@/utils/formatTime'
 import { useTypedLineStore } from '../../drafts/typedLineStore'
+import { listLineSegments } from '../../edits/lineEdits'
 import type { AdDraft } from '../../hooks/useAdDraft'
 import { useLineForm } from '../../hooks/useLineForm'
 import type { TakePlayback } from '../../hooks/useTakePlayback'
 import { convertFramesToMs } from '../../timeline/frames'
-import { findSegmentAt, type ScheduledLine } from '../../timeline/schedule'
-import { hasSameWords } from '../../timeline/subtitles'
-import { splitOverlayLines } from '../../timeline/textLayout'
+import type { ScheduledLine } from '../../timeline/schedule'
 import { LineFormActions } from '../LineFormActions'
 import { SegmentThumbnail } from '../SegmentThumbnail'
 import { TakeButton } from '../TakeButton'
-import { LineNote } from './LineNote'
+import { InlineLineField } from './InlineLineField'
+import { LineNotes } from './LineNotes'
 
 type ScriptLineCardProps = {
   draft: AdDraft
@@ -45,8 +46,7 @@ export function ScriptLineCard({
   // The editor, on top of this screen, types into the same store.
   const isEditing = useIsFocused() && hasTypedText
   const form = useLineForm(draft, line, { onRevoice: takePlayback.playLine })
-  const { segment } = findSegmentAt(draft.schedule, startFrame)
-  const overlayText = splitOverlayLines(segment).join(' · ')
+  const [segment] = listLineSegments(draft.timeline, line.id)
   const isPending = draft.pendingLineIds.includes(line.id)
 
   const startEditing = () => {
@@ -77,28 +77,7 @@ export function ScriptLineCard({
           <>
             <View style={styles.text}>
               {heading}
-              <TextInput
-                autoFocus
-                multiline
-                aria-label={t('line.field')}
-                value={form.text}
-                onChangeText={form.setText}
-                onFocus={onFocus}
-                maxLength={draft.context.limits.voice_line_max_length}
-                submitBehavior="blurAndSubmit"
-                returnKeyType="done"
-                cursorColor={colors.text}
-                style={[
-                  typography.bodyMedium,
-                  styles.input,
-                  { color: colors.text },
-                ]}
-              />
-              {form.error ? (
-                <AppText role="alert" variant="secondary" color="error">
-                  {form.error}
-                </AppText>
-              ) : null}
+              <InlineLineField form={form} onFocus={onFocus} />
             </View>
             <IconButton
               icon={Trash2}
@@ -120,14 +99,12 @@ export function ScriptLineCard({
                 )}
               </View>
               <AppText variant="bodyMedium">{line.text}</AppText>
-              <View style={styles.note}>
-                <LineNote line={line} isPending={isPending} />
-                {overlayText !== '' &&
-                  !hasSameWords(overlayText, line.text) && (
-                    <AppText variant="secondary" color="textSecondary">
-                      {t('review.overlay', { text: overlayText })}
-                    </AppText>
-                  )}
+              <View style={styles.notes}>
+                <LineNotes
+                  timeline={draft.timeline}
+                  line={line}
+                  isPending={isPending}
+                />
               </View>
             </Touchable>
             <TakeButton
@@ -138,6 +115,7 @@ export function ScriptLineCard({
           </>
         )}
       </View>
+      {isEditing && form.error ? <ErrorText message={form.error} /> : null}
       {isEditing && <LineFormActions form={form} />}
     </Card>
   )
@@ -148,14 +126,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   text: { flex: 1, gap: 2, marginLeft: spacing.md, marginRight: spacing.xs },
   heading: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  // The note extends under the play button.
-  note: { marginRight: -MIN_TOUCH_SIZE },
-  input: {
-    minHeight: 60,
-    padding: 0,
-    textAlignVertical: 'top',
-    // The card's border is the focus indicator.
-    outlineStyle: 'solid',
-    outlineWidth: 0,
-  },
+  // The notes extend under the play button.
+  notes: { marginRight: -MIN_TOUCH_SIZE },
 })

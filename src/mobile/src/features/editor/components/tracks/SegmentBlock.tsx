@@ -13,7 +13,7 @@ import type { TimelineCommands } from '../../hooks/useTimelineCommands'
 import { getWindowCenterX } from '../../timeline/crop'
 import { computeSourceMs, convertFramesToMs } from '../../timeline/frames'
 import type { ScheduledSegment } from '../../timeline/schedule'
-import { splitOverlayLines } from '../../timeline/textLayout'
+import { formatOverlayText } from '../../timeline/textLayout'
 import { BlockLabel } from './BlockLabel'
 import { TEXT_TRACK, trackColors, VIDEO_TRACK } from './metrics'
 import { SegmentFilmstrip } from './SegmentFilmstrip'
@@ -43,7 +43,7 @@ export const SegmentBlock = memo(function SegmentBlock({
 }: SegmentBlockProps) {
   const { t } = useTranslation('editor')
   const colors = useColors()
-  const overlayText = splitOverlayLines(segment).join(' · ')
+  const overlayText = formatOverlayText(segment)
   const duration = formatSeconds(convertFramesToMs(endFrame - startFrame))
 
   return (

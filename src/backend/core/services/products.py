@@ -4,7 +4,8 @@ from typing import Any
 from uuid import UUID
 
 from django.conf import settings
-from django.db.models import Func, IntegerField, OuterRef, Q, QuerySet, Subquery
+from django.db.models import Func, IntegerField, OuterRef, Q, QuerySet, Subquery, Value
+from django.db.models.functions import Replace
 from django.utils import timezone
 
 from core.enums import UploadKind
@@ -23,7 +24,12 @@ from engine.script.text.language import find_non_english_fields
 
 
 def list_products(user: User, search: str = "", has_clips: bool = False) -> QuerySet[Product]:
-    products = _select_products(user).filter(name__icontains=search)
+    # iOS types a curly apostrophe, whereas most shop pages have a straight one.
+    products = (
+        _select_products(user)
+        .alias(search_name=Replace("name", Value("’"), Value("'")))
+        .filter(search_name__icontains=search.replace("’", "'"))
+    )
     return products.filter(Q(clip_count__gt=0) if has_clips else Q(archived_at=None))
 
 

@@ -1,6 +1,9 @@
 """Sign-in and the account."""
 
+import unicodedata
+
 import regex
+from ftfy.fixes import uncurl_quotes
 from rest_framework import serializers
 
 from core.enums import SubscriptionTier
@@ -9,10 +12,11 @@ from core.services import voices
 
 
 class NormalizedEmailField(serializers.EmailField):
-    """Drops case, and the invisible formatting characters that copying adds on a phone."""
+    """Undoes what a phone adds: capitals, curly quotes, full-width and invisible characters."""
 
     def to_internal_value(self, data: str) -> str:
-        email = regex.sub(r"\p{Format}", "", super().to_internal_value(data)).strip().lower()
+        text = uncurl_quotes(unicodedata.normalize("NFKC", super().to_internal_value(data)))
+        email = regex.sub(r"\p{Format}", "", text).strip().lower()
         try:
             email.rpartition("@")[2].encode("idna")
         except UnicodeError:
@@ -28,7 +32,8 @@ class SignInCodeSerializer(SignInEmailSerializer):
     code = serializers.CharField(max_length=20)
 
     def validate_code(self, code: str) -> str:
-        return "".join(code.split())
+        """Keep only the digits, which a keyboard may give in any script."""
+        return "".join(str(int(character)) for character in code if character.isdecimal())
 
 
 class AppleSignInSerializer(serializers.Serializer):

@@ -8,6 +8,7 @@ from rest_framework import serializers
 from core import limits
 from core.api.serializers.clips import ClipSerializer
 from core.api.serializers.fields import SignedUrlField
+from core.api.serializers.text import SingleLineField, TextModelSerializer
 from core.api.serializers.timelines import SegmentSerializer, TakeSerializer, VoiceLineSerializer
 from core.api.serializers.voices import VoiceSummarySerializer
 from core.enums import JobKind, JobState
@@ -117,7 +118,7 @@ class AdSerializer(AdSummarySerializer):
         return ClipSerializer(clips.list_ad_clips(ad), many=True, context=self.context).data
 
 
-class AdUpdateSerializer(serializers.ModelSerializer):
+class AdUpdateSerializer(TextModelSerializer):
     class Meta:
         model = Ad
         fields = ["caption"]
@@ -125,7 +126,7 @@ class AdUpdateSerializer(serializers.ModelSerializer):
 
 class RevoiceSerializer(serializers.Serializer):
     voice_line_id = serializers.UUIDField()
-    text = serializers.CharField(max_length=limits.VOICE_LINE_MAX_LENGTH)
+    text = SingleLineField(max_length=limits.VOICE_LINE_MAX_LENGTH)
 
 
 class VoiceChangeSerializer(serializers.Serializer):

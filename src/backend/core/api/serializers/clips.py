@@ -3,6 +3,7 @@
 from rest_framework import serializers
 
 from core.api.serializers.fields import SignedUrlField
+from core.api.serializers.text import TextModelSerializer
 from core.models import Clip
 
 
@@ -47,7 +48,7 @@ class ClipSerializer(serializers.ModelSerializer):
         ]
 
 
-class NewClipSerializer(serializers.ModelSerializer):
+class NewClipSerializer(TextModelSerializer):
     """A repeat with the same `id` or `upload_id` returns the existing clip."""
 
     id = serializers.UUIDField(required=False)
@@ -59,7 +60,7 @@ class NewClipSerializer(serializers.ModelSerializer):
         fields = ["id", "upload_id", "product_id", "source", "label"]
 
 
-class ClipUpdateSerializer(serializers.ModelSerializer):
+class ClipUpdateSerializer(TextModelSerializer):
     class Meta:
         model = Clip
         fields = ["label"]

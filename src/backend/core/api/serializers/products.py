@@ -4,6 +4,7 @@ from rest_framework import serializers
 
 from core import limits
 from core.api.serializers.fields import build_signed_url
+from core.api.serializers.text import SingleLineField, TextField, TextModelSerializer
 from core.enums import ProductField
 from core.models import Product
 
@@ -54,11 +55,12 @@ class ProductSerializer(serializers.ModelSerializer):
         return product.archived_at is not None
 
 
-class ProductInputSerializer(serializers.ModelSerializer):
+class ProductInputSerializer(TextModelSerializer):
     """An omitted field keeps its value. A null `image_url` removes the image."""
 
+    name = SingleLineField(max_length=limits.PRODUCT_NAME_MAX_LENGTH)
     key_points = serializers.ListField(
-        child=serializers.CharField(max_length=limits.KEY_POINT_MAX_LENGTH, allow_blank=True),
+        child=TextField(max_length=limits.KEY_POINT_MAX_LENGTH, allow_blank=True),
         max_length=limits.KEY_POINT_MAX_COUNT,
         required=False,
     )
@@ -91,7 +93,7 @@ class NewProductSerializer(ProductInputSerializer):
 
 
 class ProductQuerySerializer(serializers.Serializer):
-    search = serializers.CharField(
+    search = SingleLineField(
         required=False, allow_blank=True, max_length=limits.PRODUCT_NAME_MAX_LENGTH
     )
     has_clips = serializers.BooleanField(

@@ -7,6 +7,7 @@ from rest_framework import serializers
 
 from core import limits
 from core.api.serializers.fields import SignedUrlField
+from core.api.serializers.text import SingleLineField, TextModelSerializer
 from core.enums import TextStyleName
 from core.models import Segment, Take, VoiceLine
 from core.services.snapshots import convert_take
@@ -44,7 +45,7 @@ class TakeSerializer(serializers.ModelSerializer):
         return CueSerializer(build_cues(convert_take(take).words), many=True).data
 
 
-class SegmentSerializer(serializers.ModelSerializer):
+class SegmentSerializer(TextModelSerializer):
     id = serializers.UUIDField()
     clip_id = serializers.UUIDField()
 
@@ -85,6 +86,7 @@ class VoiceLineInputSerializer(serializers.ModelSerializer):
 
     id = serializers.UUIDField()
     segment_id = serializers.UUIDField()
+    text = SingleLineField(max_length=limits.VOICE_LINE_MAX_LENGTH)
 
     class Meta:
         model = VoiceLine

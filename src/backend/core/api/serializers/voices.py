@@ -6,6 +6,7 @@ from rest_framework import serializers
 
 from core import limits
 from core.api.serializers.fields import SignedUrlField
+from core.api.serializers.text import TextModelSerializer
 from core.models import Voice
 
 
@@ -39,7 +40,7 @@ class VoiceSummarySerializer(serializers.ModelSerializer):
         return voice.deleted_at is not None
 
 
-class NewVoiceSerializer(serializers.ModelSerializer):
+class NewVoiceSerializer(TextModelSerializer):
     """`has_consent` is the checkbox. A repeat with the same `id` returns the existing clone."""
 
     id = serializers.UUIDField(default=uuid.uuid4)

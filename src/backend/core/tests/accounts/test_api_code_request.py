@@ -1,5 +1,6 @@
 from unittest.mock import Mock
 
+import pytest
 from freezegun import freeze_time
 
 from core.models import SignInCode
@@ -48,10 +49,13 @@ def test_request_code_reports_an_smtp_failure_without_counting_the_code(monkeypa
     assert SignInCode.objects.count() == 0
 
 
-def test_pasted_address_loses_its_direction_marks(mailoutbox):
-    request_code("\u202aseller@example.com\u202c")
+@pytest.mark.parametrize(
+    "email", ["\u202ao'neil@example.com\u202c", "o’neil@example.com", "ｏ'neil＠example.com"]
+)
+def test_address_as_a_phone_types_it_reaches_the_plain_address(mailoutbox, email):
+    request_code(email)
 
-    assert mailoutbox[0].to == ["seller@example.com"]
+    assert mailoutbox[0].to == ["o'neil@example.com"]
 
 
 def test_address_with_an_unencodable_domain_is_refused():

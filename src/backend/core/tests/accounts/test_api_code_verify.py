@@ -40,12 +40,20 @@ def test_token_is_stored_hashed():
     assert token not in DeviceSession.objects.values().get().values()
 
 
-def test_code_pasted_with_spaces_is_accepted():
+@pytest.mark.parametrize("template", [" {} {}", "{}-{}", "{}{}.", "\u202a{}{}\u202c"])
+def test_code_pasted_with_other_characters_is_accepted(template):
     code = receive_code()
 
-    response = verify_code(f" {code[:3]} {code[3:]}")
+    response = verify_code(template.format(code[:3], code[3:]))
 
     assert response.status_code == 200
+
+
+@pytest.mark.parametrize("digits", ["０１２３４５６７８９", "٠١٢٣٤٥٦٧٨٩"], ids=["wide", "arabic"])
+def test_code_typed_in_other_digits_is_accepted(digits):
+    code = receive_code().translate(str.maketrans("0123456789", digits))
+
+    assert verify_code(code).status_code == 200
 
 
 def test_wrong_code_is_refused():

@@ -66,6 +66,13 @@ def test_unchanged_text_is_free(user, client, ad):
     assert (job["state"], get_balance(user)) == ("succeeded", 100)
 
 
+@pytest.mark.parametrize("text", ["Cafe\u0301 time.", "Café  time.", "Café\r\ntime."])
+def test_text_that_differs_only_in_spacing_or_composition_is_free(client, ad, text):
+    revoice_hook(client, ad, "Café time.")
+
+    assert revoice_hook(client, ad, text).json()["credits_charged"] == 0
+
+
 def test_text_that_is_being_spoken_is_not_charged_again(user, client, ad):
     revoice_hook(client, ad, "New words.")
     revoice_hook(client, ad, "New words.")

@@ -48,6 +48,12 @@ def test_changed_text_is_unvoiced_and_not_charged(user, client, ad):
     assert get_balance(user) == 100
 
 
+def test_line_with_an_extra_space_keeps_its_take(client, ad):
+    response = edit_timeline(client, ad, line={"text": "Thirsty  on the trail?"})
+
+    assert response.json()["voice_lines"][0]["state"] == "ready"
+
+
 def test_changed_hook_text_becomes_the_ads_hook(client, ad):
     assert edit_timeline(client, ad, line={"text": "New words."}).json()["hook"] == "New words."
 

@@ -13,6 +13,31 @@ def test_create_product_needs_only_a_name(client):
     assert response.json()["name"] == "Trail Bottle"
 
 
+@pytest.mark.parametrize(
+    "name", ["Cafe\u0301 Mug", "Café\r\nMug", "\ufeffCafé\u00a0Mug\u200b", "Café Mug\x00"]
+)
+def test_pasted_name_equals_the_typed_one(client, name):
+    assert client.post("/api/v1/products", {"name": name}).json()["name"] == "Café Mug"
+
+
+def test_name_keeps_its_quotes_and_joined_emoji(client):
+    name = "“Chef’s” pan 👩\u200d🍳"
+
+    assert client.post("/api/v1/products", {"name": name}).json()["name"] == name
+
+
+def test_name_of_invisible_characters_is_refused(client):
+    response = client.post("/api/v1/products", {"name": "\u200b"})
+
+    assert response.json()["fields"] == {"name": ["This field may not be blank."]}
+
+
+def test_description_limit_counts_an_accented_letter_and_a_line_break_once(client):
+    body = {"name": "Mug", "description": "e\u0301\r\n" * 999 + "ab"}
+
+    assert client.post("/api/v1/products", body).json()["description"] == "é\n" * 999 + "ab"
+
+
 def test_create_product_suggests_a_short_name(client):
     response = client.post("/api/v1/products", {"name": "Trail Bottle | Steel, 750 ml, Blue"})
 

@@ -1,5 +1,7 @@
 from django.utils import timezone
 
+import pytest
+
 from core.factories import ClipFactory, ProductFactory
 
 
@@ -20,6 +22,15 @@ def test_list_products_searches_names_in_any_case(user, client):
     ProductFactory(user=user, name="Desk Lamp")
 
     assert list_names(client, "?search=lamp") == ["Desk Lamp"]
+
+
+@pytest.mark.parametrize(
+    ("name", "search"), [("Sam's Mug", "sam’s"), ("Sam’s Mug", "sam's"), ("Café", "cafe\u0301")]
+)
+def test_list_products_finds_a_name_from_any_keyboard(user, client, name, search):
+    ProductFactory(user=user, name=name)
+
+    assert list_names(client, f"?search={search}") == [name]
 
 
 def test_list_products_with_clips_includes_archived_ones(user, client):

@@ -3,6 +3,7 @@ import {
   type NativeStackNavigationOptions,
 } from '@react-navigation/native-stack'
 import type { ReactElement } from 'react'
+import { useTheme } from 'react-native-paper'
 import { DarkTheme } from '@/components/DarkTheme'
 import { ClipLibraryScreen } from '@/screens/ClipLibraryScreen'
 import { CreateFootageScreen } from '@/screens/CreateFootageScreen'
@@ -33,14 +34,22 @@ const MODAL_OPTIONS: NativeStackNavigationOptions = {
   gestureEnabled: false,
 }
 
+const DARK_OPTIONS: NativeStackNavigationOptions = { statusBarStyle: 'light' }
+
 function renderDarkScreen({ children }: { children: ReactElement }) {
   return <DarkTheme>{children}</DarkTheme>
 }
 
 export function RootStack({ isSignedIn }: { isSignedIn: boolean }) {
+  const isDark = useTheme().dark
   return (
     <Stack.Navigator
-      screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
+      screenOptions={{
+        headerShown: false,
+        fullScreenGestureEnabled: false,
+        // On iOS, react-native-screens overrides React Native's `StatusBar`.
+        statusBarStyle: isDark ? 'light' : 'dark',
+      }}
     >
       {isSignedIn ? (
         <>
@@ -65,7 +74,10 @@ export function RootStack({ isSignedIn }: { isSignedIn: boolean }) {
           <Stack.Screen name="Store" component={StoreScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Screen name="Licenses" component={LicensesScreen} />
-          <Stack.Group screenLayout={renderDarkScreen}>
+          <Stack.Group
+            screenLayout={renderDarkScreen}
+            screenOptions={DARK_OPTIONS}
+          >
             <Stack.Screen
               name="Record"
               component={RecordScreen}
@@ -85,7 +97,10 @@ export function RootStack({ isSignedIn }: { isSignedIn: boolean }) {
           </Stack.Group>
         </>
       ) : (
-        <Stack.Group screenLayout={renderDarkScreen}>
+        <Stack.Group
+          screenLayout={renderDarkScreen}
+          screenOptions={DARK_OPTIONS}
+        >
           <Stack.Screen name="SignIn" component={SignInScreen} />
           <Stack.Screen name="VerifyCode" component={VerifyCodeScreen} />
         </Stack.Group>

@@ -3,6 +3,7 @@ import assert from 'node:assert/strict'
 import { execFileSync } from 'node:child_process'
 import { mkdirSync, readdirSync, readFileSync, rmSync, statSync } from 'node:fs'
 import { join, relative, resolve } from 'node:path'
+import cliConfig from '../react-native.config.js'
 
 const APP_DIRECTORY = resolve(import.meta.dirname, '..')
 const OUTPUT_DIRECTORY = join(APP_DIRECTORY, 'build/native')
@@ -33,6 +34,10 @@ function hasPodspec(packageName) {
   )
 }
 
+function isLinkingDisabled(packageName, platform) {
+  return cliConfig.dependencies[packageName]?.platforms[platform] === null
+}
+
 function checkAutolinking() {
   const config = JSON.parse(runCommand(REACT_NATIVE_CLI, ['config']))
   const { dependencies } = readJson(join(APP_DIRECTORY, 'package.json'))
@@ -41,14 +46,17 @@ function checkAutolinking() {
   )
   for (const platform of PLATFORMS) {
     assert(config.project[platform], `No ${platform} project was found`)
-    for (const packageName of packageNames) {
+    const expectedNames = packageNames.filter(
+      (packageName) => !isLinkingDisabled(packageName, platform)
+    )
+    for (const packageName of expectedNames) {
       assert(
         config.dependencies[packageName]?.platforms[platform],
         `${packageName} is not autolinked on ${platform}`
       )
     }
+    console.log(`${platform}: ${expectedNames.length} libraries autolinked`)
   }
-  console.log(`Autolinking: ${packageNames.length} libraries on both platforms`)
 }
 
 function checkCodegen() {

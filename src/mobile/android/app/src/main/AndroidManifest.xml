@@ -17,6 +17,10 @@
         android:name="android.permission.WRITE_EXTERNAL_STORAGE"
         android:maxSdkVersion="28"
         tools:node="replace" />
+    <!-- Notifee declares this, but the app's reminders use WorkManager. -->
+    <uses-permission
+        android:name="android.permission.SCHEDULE_EXACT_ALARM"
+        tools:node="remove" />
 
     <application
         android:name=".MainApplication"

@@ -9,6 +9,7 @@ import {
   requestMultiple,
   requestNotifications,
 } from 'react-native-permissions'
+import { isPermissionGranted } from '../isPermissionGranted'
 import type {
   KeyValueStorage,
   PermissionName,
@@ -90,7 +91,7 @@ export function createPermissions(
 
     async check(name) {
       const status = await querySystem(name, 'check')
-      if (status === 'granted' || status === 'limited') {
+      if (isPermissionGranted(status)) {
         refusals.removeItem(name)
       }
       const wasRefused =
@@ -100,7 +101,7 @@ export function createPermissions(
 
     async request(name) {
       const status = await querySystem(name, 'request')
-      if (status === 'granted' || status === 'limited') {
+      if (isPermissionGranted(status)) {
         refusals.removeItem(name)
         return status
       }

@@ -1,10 +1,10 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query'
 import { useCallback } from 'react'
+import { isPermissionGranted } from '@/services/isPermissionGranted'
 import { useServices } from '@/services/ServicesContext'
 import { useOnAppState } from '@/services/useOnAppState'
 import {
   checkPermission,
-  isPermissionGranted,
   type Permission,
   requestPermission,
 } from '../utils/permissionStatus'

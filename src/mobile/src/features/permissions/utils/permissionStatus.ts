@@ -1,3 +1,4 @@
+import { isPermissionGranted } from '@/services/isPermissionGranted'
 import type {
   PermissionName,
   PermissionService,
@@ -15,12 +16,6 @@ const STATUSES_BY_PRECEDENCE: PermissionStatus[] = [
 
 function getPermissionNames(permission: Permission): PermissionName[] {
   return permission === 'recording' ? ['camera', 'microphone'] : [permission]
-}
-
-export function isPermissionGranted(
-  status: PermissionStatus | undefined
-): boolean {
-  return status === 'granted' || status === 'limited'
 }
 
 export async function checkPermission(

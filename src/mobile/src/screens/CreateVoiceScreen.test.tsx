@@ -104,6 +104,25 @@ test('closing with an unsent recording asks first', async () => {
   expect(await screen.findByText('Discard this recording?')).toBeOnTheScreen()
 })
 
+test('closing while the recorder starts releases the microphone', async () => {
+  const context = createTestContext()
+  const { audioRecorder, controls } = context.services
+  const startRecorder = audioRecorder.startRecording
+  let finishStart = () => {}
+  audioRecorder.startRecording = (onProgress) =>
+    new Promise((resolve) => {
+      finishStart = () => resolve(startRecorder(onProgress))
+    })
+  await openPassageStep({}, context)
+  await pressControl('Start recording')
+  await pressControl('Close')
+  await pressControl('Discard')
+
+  await act(async () => finishStart())
+
+  expect(controls.isRecordingAudio()).toBe(false)
+})
+
 test('a recording made offline waits for a connection', async () => {
   const context = await openPassageStep()
   await makeRecording(context, 40_000)

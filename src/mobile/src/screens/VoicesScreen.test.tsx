@@ -33,12 +33,22 @@ test('a ready clone shows its price', async () => {
   expect(await screen.findByText('+2 credits per ad')).toBeOnTheScreen()
 })
 
-test('a clone is deleted only after confirmation', async () => {
+test('deleting a clone asks first', async () => {
+  const context = createTestContext()
+  const clone = addClone(context.data)
+  await renderScreen(context, 'Voices')
+
+  await pressControl('Delete My voice')
+
+  expect(screen.getByText('Delete “My voice”?')).toBeOnTheScreen()
+  expect(context.data.voices).toContain(clone)
+})
+
+test('a confirmed deletion removes the clone', async () => {
   const context = createTestContext()
   const clone = addClone(context.data)
   await renderScreen(context, 'Voices')
   await pressControl('Delete My voice')
-  expect(context.data.voices).toContain(clone)
 
   await pressControl('Delete voice')
 

@@ -7,10 +7,11 @@ import { Screen } from '@/components/Screen'
 import { ScreenHeader } from '@/components/ScreenHeader'
 import { SectionHeader } from '@/components/SectionHeader'
 import { Skeleton } from '@/components/Skeleton'
-import { radius, spacing } from '@/components/theme'
+import { spacing } from '@/components/theme'
 import { CloneSection } from '@/features/voices/components/CloneSection'
 import { CreateVoiceCard } from '@/features/voices/components/CreateVoiceCard'
 import { VoiceLabel } from '@/features/voices/components/VoiceLabel'
+import { VoiceListSkeleton } from '@/features/voices/components/VoiceListSkeleton'
 import { VoicePreviewButton } from '@/features/voices/components/VoicePreviewButton'
 import { VoiceRows } from '@/features/voices/components/VoiceRows'
 import { useVoices } from '@/features/voices/hooks/useVoices'
@@ -29,7 +30,7 @@ export function VoicesScreen() {
             <>
               <Skeleton style={styles.cardSkeleton} />
               <Skeleton style={styles.titleSkeleton} />
-              <Skeleton style={styles.cardSkeleton} />
+              <VoiceListSkeleton />
             </>
           }
         />
@@ -65,6 +66,6 @@ function VoiceSections({ voices }: { voices: Voice[] }) {
 
 const styles = StyleSheet.create({
   studioTitle: { marginTop: spacing.xs },
-  cardSkeleton: { height: 240, borderRadius: radius.card },
-  titleSkeleton: { width: 120, height: 22 },
+  cardSkeleton: { height: 228 },
+  titleSkeleton: { width: 120, height: 22, marginTop: spacing.xs },
 })

@@ -10,7 +10,6 @@ import { Button } from '@/components/Button'
 import { ConfirmSheet } from '@/components/ConfirmSheet'
 import { IconButton } from '@/components/IconButton'
 import { SectionHeader } from '@/components/SectionHeader'
-import { Spinner } from '@/components/Spinner'
 import { showToast } from '@/components/toast'
 import { useAppNavigation } from '@/navigation/useAppNavigation'
 import { updateCachedVoices } from '../hooks/useVoices'
@@ -94,7 +93,6 @@ function CloneRow({ voice, onDelete }: { voice: Voice; onDelete: () => void }) {
         detail={detail}
         detailColor={hasFailed ? 'error' : undefined}
       />
-      {voice.status === 'processing' && <Spinner />}
       <IconButton
         icon={Trash}
         label={t('deletion.label', { name: voice.name })}

@@ -6,7 +6,8 @@ import type { Voice } from '@/api/generated/model'
 import { useConfig } from '@/api/useConfig'
 import { useSendRecording } from '../hooks/useSendRecording'
 import { useVoiceRecorder } from '../hooks/useVoiceRecorder'
-import { ConsentForm } from './ConsentForm'
+import { ConsentCheckbox } from './ConsentCheckbox'
+import { ConsentPrompter } from './ConsentPrompter'
 import { RecorderControls } from './RecorderControls'
 import { RecordingStep } from './RecordingStep'
 
@@ -48,19 +49,25 @@ export function ConsentStep({
       sender={sender}
       minDurationMs={limits.consent_min_duration_ms}
       controls={
-        <RecorderControls
-          recorder={recorder}
-          blockedReason={hasConsent ? undefined : t('consent.required')}
-        />
+        <>
+          {!recorder.hasRecording && (
+            <ConsentCheckbox
+              isChecked={hasConsent}
+              onChange={onConsentChange}
+            />
+          )}
+          <RecorderControls
+            recorder={recorder}
+            blockedReason={hasConsent ? undefined : t('consent.required')}
+          />
+        </>
       }
     >
-      <ConsentForm
+      <ConsentPrompter
         hasConsent={hasConsent}
-        onConsentChange={onConsentChange}
-        isPhraseOnly={recorder.hasRecording}
-      >
-        {recorder.hasRecording ? null : advice}
-      </ConsentForm>
+        hasRecording={recorder.hasRecording}
+        advice={recorder.hasRecording ? null : advice}
+      />
     </RecordingStep>
   )
 }

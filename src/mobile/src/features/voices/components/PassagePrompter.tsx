@@ -1,7 +1,7 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check'
 import {
   type ComponentRef,
-  type PropsWithChildren,
+  type ReactNode,
   useEffect,
   useRef,
   useState,
@@ -16,16 +16,18 @@ import { useColors } from '@/components/useColors'
 import { getPassagePosition } from '../utils/passage'
 import { ScrollFade } from './ScrollFade'
 
-type PassagePrompterProps = PropsWithChildren<{
+type PassagePrompterProps = {
   elapsedMs: number
   isRecorded: boolean
-}>
+  /** Replaces the instruction above the passage. */
+  advice: ReactNode
+}
 
-/** The passage, which scrolls at a reading pace until the user scrolls it. `children` go above it. */
+/** The passage, which scrolls at a reading pace until the user scrolls it. */
 export function PassagePrompter({
   elapsedMs,
   isRecorded,
-  children,
+  advice,
 }: PassagePrompterProps) {
   const { t } = useTranslation('voices')
   const colors = useColors()
@@ -54,7 +56,7 @@ export function PassagePrompter({
   useEffect(() => {
     if (!isScrolledByUser.current) {
       scrollRef.current?.scrollTo({
-        y: scrollOffset,
+        y: hasStarted ? scrollOffset : 0,
         animated: hasStarted && !isMotionReduced,
       })
     }
@@ -62,7 +64,7 @@ export function PassagePrompter({
 
   return (
     <View style={styles.container}>
-      {children ?? (
+      {advice ?? (
         <View style={styles.instruction}>
           <CircleCheck size={16} color={colors.accent} />
           <AppText
@@ -104,7 +106,7 @@ const styles = StyleSheet.create({
     flex: 1,
     gap: spacing.xs,
     paddingTop: spacing.xs,
-    paddingHorizontal: spacing.xl,
+    paddingHorizontal: spacing.lg,
   },
   instruction: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   fill: { flex: 1 },

@@ -37,9 +37,8 @@ export function PassageStep({ voiceId, advice }: PassageStepProps) {
       <PassagePrompter
         elapsedMs={recorder.elapsedMs}
         isRecorded={recorder.file !== null}
-      >
-        {recorder.hasRecording ? null : advice}
-      </PassagePrompter>
+        advice={recorder.hasRecording ? null : advice}
+      />
     </RecordingStep>
   )
 }

@@ -1,10 +1,10 @@
 import type { PropsWithChildren, ReactNode } from 'react'
 import { Screen } from '@/components/Screen'
+import type { RecordingSender } from '../hooks/useSendRecording'
+import type { VoiceRecorder } from '../hooks/useVoiceRecorder'
 import { CreateVoiceHeader } from './CreateVoiceHeader'
 import { DiscardRecordingSheet } from './DiscardRecordingSheet'
 import { RecordingReview } from './RecordingReview'
-import type { RecordingSender } from '../hooks/useSendRecording'
-import type { VoiceRecorder } from '../hooks/useVoiceRecorder'
 
 type RecordingStepProps = PropsWithChildren<{
   recorder: VoiceRecorder

@@ -2,6 +2,7 @@ import Mic from 'lucide-react-native/icons/mic'
 import { StyleSheet, View } from 'react-native'
 import type { Voice } from '@/api/generated/model'
 import { AppText } from '@/components/AppText'
+import { Spinner } from '@/components/Spinner'
 import {
   type ColorName,
   MIN_TOUCH_SIZE,
@@ -24,25 +25,15 @@ export function VoiceLabel({
 }: VoiceLabelProps) {
   const colors = useColors()
   const index = useVoices().data?.findIndex(({ id }) => id === voice.id) ?? 0
-  const isClone = voice.kind === 'clone'
-  const backgroundColor = isClone
-    ? colors.accent
-    : STUDIO_FILLS.at(index % STUDIO_FILLS.length)
+  const backgroundColor =
+    voice.kind === 'clone'
+      ? colors.accent
+      : STUDIO_FILLS.at(index % STUDIO_FILLS.length)
 
   return (
     <View style={styles.row}>
       <View aria-hidden style={[styles.avatar, { backgroundColor }]}>
-        {isClone ? (
-          <Mic size={20} color={colors.onAccent} />
-        ) : (
-          <AppText
-            variant="bodyStrong"
-            color="onAccent"
-            allowFontScaling={false}
-          >
-            {voice.name.charAt(0)}
-          </AppText>
-        )}
+        <AvatarSymbol voice={voice} />
       </View>
       <View style={styles.text}>
         <AppText variant="bodyStrong" numberOfLines={1}>
@@ -55,6 +46,21 @@ export function VoiceLabel({
         ) : null}
       </View>
     </View>
+  )
+}
+
+function AvatarSymbol({ voice }: { voice: Voice }) {
+  const colors = useColors()
+  if (voice.status === 'processing') {
+    return <Spinner size={20} color="onAccent" />
+  }
+  if (voice.kind === 'clone') {
+    return <Mic size={20} color={colors.onAccent} />
+  }
+  return (
+    <AppText variant="bodyStrong" color="onAccent" allowFontScaling={false}>
+      {voice.name.charAt(0)}
+    </AppText>
   )
 }
 

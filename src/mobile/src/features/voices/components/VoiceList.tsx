@@ -4,12 +4,12 @@ import { StyleSheet, View } from 'react-native'
 import type { Voice } from '@/api/generated/model'
 import { Card } from '@/components/Card'
 import { QueryFallback } from '@/components/QueryFallback'
-import { Skeleton } from '@/components/Skeleton'
-import { radius, spacing } from '@/components/theme'
+import { spacing } from '@/components/theme'
 import { Touchable } from '@/components/Touchable'
 import { useColors } from '@/components/useColors'
 import { useReadyVoices, useVoices } from '../hooks/useVoices'
 import { VoiceLabel } from './VoiceLabel'
+import { VoiceListSkeleton } from './VoiceListSkeleton'
 import { VoicePreviewButton } from './VoicePreviewButton'
 
 type VoiceListProps = {
@@ -30,12 +30,7 @@ export function VoiceList({
   const query = useVoices()
   const voices = useReadyVoices()
   if (!voices) {
-    return (
-      <QueryFallback
-        query={query}
-        skeleton={<Skeleton style={styles.skeleton} />}
-      />
-    )
+    return <QueryFallback query={query} skeleton={<VoiceListSkeleton />} />
   }
 
   return (
@@ -69,5 +64,4 @@ const styles = StyleSheet.create({
   list: { gap: spacing.sm, paddingVertical: 1 },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   option: { flex: 1 },
-  skeleton: { height: 304, borderRadius: radius.card },
 })

@@ -21,6 +21,7 @@ export function useVoiceRecorder(maxDurationMs: number) {
   const [progress, setProgress] = useState(NO_PROGRESS)
   // A tap, the time limit and leaving the app can all ask to stop before a re-render.
   const canStop = useRef(false)
+  const isMounted = useRef(false)
   const isRecording = state.status === 'recording'
   const file = state.status === 'recorded' ? state.file : null
   useKeepAwake(isRecording)
@@ -41,6 +42,10 @@ export function useVoiceRecorder(maxDurationMs: number) {
         return
       }
       await audioRecorder.startRecording(addProgress)
+      if (!isMounted.current) {
+        await audioRecorder.cancelRecording()
+        return
+      }
       canStop.current = true
       setState({ status: 'recording' })
     } catch {
@@ -71,11 +76,19 @@ export function useVoiceRecorder(maxDurationMs: number) {
 
   useOnAppState('background', () => void stopRecording())
 
-  useEffect(() => () => void audioRecorder.cancelRecording(), [audioRecorder])
-  useEffect(
-    () => (file ? () => void files.remove(file.path) : undefined),
-    [file, files]
-  )
+  useEffect(() => {
+    isMounted.current = true
+    return () => {
+      isMounted.current = false
+      void audioRecorder.cancelRecording()
+    }
+  }, [audioRecorder])
+
+  useEffect(() => {
+    if (file) {
+      return () => void files.remove(file.path)
+    }
+  }, [file, files])
 
   return {
     status: state.status,
@@ -83,8 +96,8 @@ export function useVoiceRecorder(maxDurationMs: number) {
     file,
     ...progress,
     isMicrophoneDenied: microphone.isDenied,
-    startRecording,
-    stopRecording,
+    startRecording: () => void startRecording(),
+    stopRecording: () => void stopRecording(),
     discardRecording,
   }
 }

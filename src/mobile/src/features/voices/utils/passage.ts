@@ -1,4 +1,4 @@
-// About 150 words a minute: an unhurried reading pace.
+// About 150 words a minute.
 const CHARACTERS_PER_SECOND = 12.5
 
 export type PassagePosition = {

@@ -4,10 +4,22 @@ scene('settings', async ({ app }) => {
   app.denyPermissions('notifications')
   await app.launch('Settings')
   await app.captureState('settings', 'seller@example.com')
-  await app.pressButtons('Licences')
-  await app.captureState('settings-licences', 'open-source software')
-  await app.pressButtons('Back', 'Sign out')
+  await app.pressButtons('Sign out')
   await app.captureState('settings-sign-out', 'Sign out?')
   await app.pressButtons('Cancel', 'Delete account')
   await app.captureState('settings-delete', 'Delete your account?')
+  await app.pressButtons('Keep my account', 'Licences')
+  await app.captureState('settings-licences', 'open-source software')
+  await app.pressButtons(/^Inter/)
+  await app.captureState('settings-licence-text', 'SIL OPEN FONT LICENSE')
+})
+
+scene('settings-subscriber', async ({ api, app }) => {
+  api.data.account.email = 'orders.and.wholesale@morning-mug-studio.example.com'
+  api.data.account.subscription_tier = 'monthly'
+  await app.launch('Settings')
+  await app.captureState('settings-subscriber', 'Monthly plan')
+  await api.failRequests('/account')
+  await app.pressButtons('Delete account', 'Delete my account')
+  await app.captureState('settings-delete-error', 'server_error')
 })

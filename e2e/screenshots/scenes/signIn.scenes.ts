@@ -1,6 +1,16 @@
+import { config } from '../../../src/mobile/dev/api/records'
 import { scene } from '../support/scene'
 
-scene('sign-in', async ({ api, app }) => {
+const CONFIG_WITH_LEGAL_LINKS = {
+  ...config,
+  terms_url: 'https://hookline.example.com/terms',
+  privacy_url: 'https://hookline.example.com/privacy',
+}
+
+scene('sign-in', async ({ api, app, page }) => {
+  await page.route('**/config', (route) =>
+    route.fulfill({ json: CONFIG_WITH_LEGAL_LINKS })
+  )
   await app.launchSignedOut()
   await app.captureState('sign-in', 'credits are on us')
   await app.pressButtons('Email me a code')
@@ -11,7 +21,24 @@ scene('sign-in', async ({ api, app }) => {
   await app.setOffline(false)
   await app.pressButtons('Email me a code')
   await app.captureState('sign-in-code', 'Check your email')
-  await api.failRequests('/auth/code/verify', 'invalid_code')
   await app.enterText('Six-digit code', '123456')
   await app.captureState('sign-in-code-error', "That code isn't right")
+  await api.failRequests('/auth/code/request', 'rate_limited')
+  await app.pressButtons('Back', 'Email me a code')
+  await app.captureState('sign-in-rate-limited', 'Too many tries')
+})
+
+scene('sign-in-restore', async ({ api, app }) => {
+  await api.blockRequests('/account')
+  await app.launch()
+  await app.captureState('sign-in-restoring', 'Loading')
+  await api.failRequests('/account')
+  await app.launch()
+  await app.captureState('sign-in-restore-error', 'Try again')
+})
+
+scene('sign-in-expired', async ({ api, app }) => {
+  api.session.token = 'revoked-token'
+  await app.launch()
+  await app.captureState('sign-in-expired', "You've been signed out")
 })

@@ -67,6 +67,17 @@ test('a wrong code says so', async () => {
   )
 })
 
+test('the right code can be typed straight after a wrong one', async () => {
+  await renderApp(createTestContext({ isSignedIn: false }))
+  await requestCode('new@example.com')
+  await enterCode('000000')
+  await screen.findByRole('alert')
+
+  await userEvent.type(screen.getByLabelText('Six-digit code'), SIGN_IN_CODE)
+
+  expect(await screen.findByText('Create your first ad')).toBeOnTheScreen()
+})
+
 test('too many tries show the time to wait', async () => {
   const context = createTestContext({ isSignedIn: false })
   failRequests(context, 'POST /auth/code/request', {

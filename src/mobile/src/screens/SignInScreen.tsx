@@ -6,17 +6,19 @@ import { AppText } from '@/components/AppText'
 import { Banner } from '@/components/Banner'
 import { Screen } from '@/components/Screen'
 import { spacing } from '@/components/theme'
-import { Wordmark } from '@/components/Wordmark'
+import { useIsShortWindow } from '@/components/useIsShortWindow'
 import { AppleSignIn } from '@/features/auth/components/AppleSignIn'
 import { EmailForm } from '@/features/auth/components/EmailForm'
 import { SignInArtwork } from '@/features/auth/components/SignInArtwork'
+import { SignInHeader } from '@/features/auth/components/SignInHeader'
 import { useSessionStore } from '@/features/auth/sessionStore'
 import type { ScreenProps } from '@/navigation/types'
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const { t } = useTranslation('auth')
-  const welcomeCredits =
-    useQuery(configQueryOptions).data?.prices.welcome_credits
+  const isShortWindow = useIsShortWindow()
+  const { data: config } = useQuery(configQueryOptions)
+  const welcomeCredits = config?.prices.welcome_credits
   const hasExpired = useSessionStore(
     ({ session }) => session.status === 'signedOut' && session.hasExpired
   )
@@ -35,9 +37,9 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
         </>
       }
     >
-      <Wordmark />
+      <SignInHeader config={config} />
       <SignInArtwork />
-      <AppText role="heading" variant="hero">
+      <AppText role="heading" variant={isShortWindow ? 'title' : 'hero'}>
         {t('headline')}
       </AppText>
       <AppText color="textSecondary" style={styles.pitch}>
@@ -50,7 +52,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingTop: spacing.md, paddingBottom: spacing.xs },
+  content: { paddingBottom: spacing.xs },
   // Two lines, so that nothing moves when the welcome credits have loaded.
   pitch: { minHeight: 40 },
 })

@@ -1,12 +1,13 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, View } from 'react-native'
+import { isRetryableError } from '@/api/ApiError'
 import { getErrorMessage } from '@/api/errorMessages'
 import {
   useRequestSignInCode,
   useVerifySignInCode,
 } from '@/api/generated/endpoints'
-import { AppText } from '@/components/AppText'
+import { AppText, typography } from '@/components/AppText'
 import { Button } from '@/components/Button'
 import { ErrorBanner } from '@/components/ErrorBanner'
 import { ErrorText } from '@/components/ErrorText'
@@ -32,7 +33,13 @@ export function VerifyCodeScreen({ route }: ScreenProps<'VerifyCode'>) {
   const verification = useVerifySignInCode({
     mutation: {
       onSuccess: (session) => startSession(services, session),
-      onError: () => services.haptics.trigger('error'),
+      onError: (error) => {
+        services.haptics.trigger('error')
+        // A full input would ignore the next typed or pasted code.
+        if (!isRetryableError(error)) {
+          setCode('')
+        }
+      },
     },
   })
   const codeRequest = useRequestSignInCode({
@@ -81,12 +88,11 @@ export function VerifyCodeScreen({ route }: ScreenProps<'VerifyCode'>) {
         onChange={changeCode}
         hasError={verification.isError}
       />
-      {verification.isError && (
-        <ErrorText
-          variant="body"
-          message={getErrorMessage(verification.error)}
-        />
-      )}
+      <View style={styles.error}>
+        {verification.isError && (
+          <ErrorText message={getErrorMessage(verification.error)} />
+        )}
+      </View>
       <Button
         label={remainingSec > 0 ? t('resendIn', { remainingSec }) : t('resend')}
         variant="text"
@@ -102,4 +108,6 @@ export function VerifyCodeScreen({ route }: ScreenProps<'VerifyCode'>) {
 
 const styles = StyleSheet.create({
   instruction: { marginBottom: spacing.md },
+  // Two lines, so that the button below stays still when an error appears.
+  error: { minHeight: 2 * typography.secondary.lineHeight },
 })

@@ -27,9 +27,12 @@ export function EmailForm({
     defaultValues: { email: '' },
   })
   const codeRequest = useRequestSignInCode()
-  const submitEmail = handleSubmit((data) =>
-    codeRequest.mutate({ data }, { onSuccess: () => onCodeSent(data.email) })
-  )
+  const submitEmail = handleSubmit((data) => {
+    // The keyboard's Send key stays enabled, and a second code would replace the first.
+    if (!codeRequest.isPending) {
+      codeRequest.mutate({ data }, { onSuccess: () => onCodeSent(data.email) })
+    }
+  })
   const isRejectedAddress = codeRequest.error?.code === 'invalid_request'
 
   return (

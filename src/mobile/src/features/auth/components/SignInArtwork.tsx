@@ -1,5 +1,6 @@
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Image, StyleSheet, useWindowDimensions, View } from 'react-native'
+import { Image, StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/AppText'
 import { CardFan } from '@/components/CardFan'
 import { fonts } from '@/components/theme'
@@ -7,24 +8,32 @@ import centerImage from '../../../../assets/artwork/sign-in-center.jpg'
 import leftImage from '../../../../assets/artwork/sign-in-left.jpg'
 import rightImage from '../../../../assets/artwork/sign-in-right.jpg'
 
-/** The height of everything else on the Sign-in screen. */
-const RESERVED_HEIGHT = 560
-const MIN_HEIGHT = 120
+const MIN_HEIGHT = 88
+const MAX_HEIGHT_TO_WIDTH_RATIO = 0.74
 
+/** Shrinks to the height that the text, the form and the keyboard leave free. */
 export function SignInArtwork() {
-  const { t } = useTranslation('auth')
-  const window = useWindowDimensions()
-  const height = Math.min(
-    Math.max(MIN_HEIGHT, window.height - RESERVED_HEIGHT),
-    window.width * 0.68
+  const [size, setSize] = useState({ width: 0, height: 0 })
+  const height = Math.min(size.height, size.width * MAX_HEIGHT_TO_WIDTH_RATIO)
+  return (
+    <View
+      style={styles.container}
+      onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
+    >
+      {height >= MIN_HEIGHT && <SampleAds height={height} />}
+    </View>
   )
+}
+
+function SampleAds({ height }: { height: number }) {
+  const { t } = useTranslation('auth')
   const textStyle = [
     styles.subtitle,
     { fontSize: height / 15, lineHeight: height / 10 },
   ]
 
   return (
-    <View style={styles.container}>
+    <View style={[StyleSheet.absoluteFill, styles.centered]}>
       <CardFan
         height={height}
         left={<Image source={leftImage} style={styles.image} />}
@@ -56,7 +65,8 @@ export function SignInArtwork() {
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
+  container: { flexGrow: 1 },
+  centered: { alignItems: 'center', justifyContent: 'center' },
   image: { width: '100%', height: '100%' },
   subtitleRow: {
     position: 'absolute',

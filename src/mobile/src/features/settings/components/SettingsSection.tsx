@@ -1,9 +1,10 @@
-import type { PropsWithChildren } from 'react'
+import { Children, type PropsWithChildren } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { Card } from '@/components/Card'
+import { CardListItem } from '@/components/CardListItem'
 import { SectionHeader } from '@/components/SectionHeader'
 import { spacing } from '@/components/theme'
 
+/** A card with one row per child. */
 export function SettingsSection({
   title,
   children,
@@ -11,12 +12,18 @@ export function SettingsSection({
   return (
     <View style={styles.section}>
       {title ? <SectionHeader title={title} /> : null}
-      <Card style={styles.card}>{children}</Card>
+      <View>
+        {Children.map(children, (row, index) => (
+          <CardListItem index={index} itemCount={Children.count(children)}>
+            <View style={styles.row}>{row}</View>
+          </CardListItem>
+        ))}
+      </View>
     </View>
   )
 }
 
 const styles = StyleSheet.create({
-  section: { gap: spacing.sm, marginTop: spacing.xs },
-  card: { paddingVertical: 6 },
+  section: { gap: spacing.sm, marginTop: spacing.sm },
+  row: { paddingVertical: spacing.xs },
 })

@@ -30,7 +30,8 @@ def get_editable_ad(user: User, ad_id: UUID) -> Ad:
 
 
 def update_ad(user: User, ad_id: UUID, values: dict[str, Any]) -> None:
-    get_ad(user, ad_id).save_fields(**values)
+    with lock_user(user.id):
+        get_ad(user, ad_id).save_fields(**values)
 
 
 def approve_script(user: User, ad_id: UUID) -> None:

@@ -7,7 +7,7 @@ from dataclasses import dataclass
 from typing import Any
 
 from django.conf import settings
-from django.core.cache import cache
+from django.core.cache import caches
 from django.utils.module_loading import import_string
 
 import jwt
@@ -59,7 +59,7 @@ def hash_nonce(nonce: str) -> str:
 
 def fetch_public_key(key_id: str) -> jwt.PyJWK:
     """Raises KeyError if Apple publishes no such key."""
-    key_set: Any = cache.get_or_set("apple-key-set", _fetch_key_set, KEY_SET_LIFETIME_SEC)
+    key_set: Any = caches["process"].get_or_set("apple-keys", _fetch_key_set, KEY_SET_LIFETIME_SEC)
     return jwt.PyJWKSet.from_dict(key_set)[key_id]
 
 

@@ -63,8 +63,9 @@ def create_clip(user: User, values: dict[str, Any]) -> Clip:
 
 
 def update_clip(user: User, clip_id: UUID, values: dict[str, Any]) -> Clip:
-    clip = get_clip(user, clip_id)
-    clip.save_fields(**values)
+    with lock_user(user.id):
+        clip = get_clip(user, clip_id)
+        clip.save_fields(**values)
     return clip
 
 

@@ -29,7 +29,9 @@ def set_push_token(session: DeviceSession, push_token: str | None) -> None:
     """Move `push_token` to `session`, so that a device never gets a previous user's messages."""
     if push_token is not None:
         DeviceSession.objects.filter(push_token=push_token).update(push_token=None)
-    session.save_fields(push_token=push_token)
+    # Unlike `save_fields`, this does not raise if a sign-out has just deleted the row.
+    DeviceSession.objects.filter(id=session.id).update(push_token=push_token)
+    session.push_token = push_token
 
 
 def _hash_token(token: str) -> str:

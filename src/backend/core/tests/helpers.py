@@ -1,6 +1,7 @@
 """Builders and readers shared by the server's tests."""
 
 import threading
+import time
 from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
 from uuid import uuid4
@@ -153,3 +154,10 @@ def run_concurrently(action, call_count):
 
     with ThreadPoolExecutor(call_count) as executor:
         return list(executor.map(call_action, range(call_count)))
+
+
+def wait_until(predicate, timeout_sec=60):
+    deadline = time.monotonic() + timeout_sec
+    while not predicate():
+        assert time.monotonic() < deadline, f"predicate is false after {timeout_sec} s"
+        time.sleep(0.01)

@@ -33,6 +33,10 @@ def test_unknown_route_has_the_error_shape(client):
     assert get_error(client.get("/api/v1/products/not-an-id")) == (404, "not_found")
 
 
+def test_options_method_is_refused(client):
+    assert get_error(client.options("/api/v1/products")) == (405, "method_not_allowed")
+
+
 def test_requests_over_the_rate_get_a_retry_time(client, monkeypatch):
     monkeypatch.setitem(RequestThrottle.THROTTLE_RATES, "default", "1/hour")
     client.get("/api/v1/account")

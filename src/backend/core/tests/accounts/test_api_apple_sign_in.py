@@ -1,11 +1,15 @@
 import hashlib
 import time
+from unittest.mock import Mock
 from urllib.parse import parse_qs
+
+from django.core.cache.backends.redis import RedisCache
 
 import jwt
 import pytest
 import responses
 from cryptography.hazmat.primitives.asymmetric import rsa
+from redis import RedisError
 from rest_framework.test import APIClient
 
 from core.factories import UserFactory
@@ -87,6 +91,12 @@ def test_apple_sign_in_reports_unreachable_keys(apple_server):
     apple_server.replace("GET", KEYS_URL, status=500)
 
     assert get_error(sign_in()) == (503, "apple_unavailable")
+
+
+def test_apple_sign_in_works_while_redis_is_down(monkeypatch):
+    monkeypatch.setattr(RedisCache, "get", Mock(side_effect=RedisError))
+
+    assert sign_in().status_code == 200
 
 
 def test_apple_sign_in_keeps_the_refresh_token(apple_server, client_key):

@@ -1,4 +1,3 @@
-import time
 from datetime import timedelta
 
 import pytest
@@ -6,6 +5,7 @@ import pytest
 from core.factories import ClipFactory
 from core.models import Clip
 from core.services.leases import Heartbeat, LeaseLostError, acquire_lease
+from core.tests.helpers import wait_until
 
 
 @pytest.fixture
@@ -18,11 +18,9 @@ def clip():
 def test_heartbeat_thread_renews_the_lease(clip, settings):
     settings.HEARTBEAT_INTERVAL = timedelta(milliseconds=1)
     renewed_clips = Clip.objects.filter(heartbeat_at__gt=clip.heartbeat_at)
-    deadline = time.monotonic() + 60
 
     with Heartbeat(clip):
-        while not renewed_clips.exists() and time.monotonic() < deadline:
-            time.sleep(0.01)
+        wait_until(renewed_clips.exists)
 
     assert renewed_clips.exists()
 

@@ -158,3 +158,30 @@ test('a saved product is archived after a confirmation', async () => {
 
   await waitFor(() => expect(product.is_archived).toBe(true))
 })
+
+test('"Say it like" names the finished ads that it re-voices', async () => {
+  const context = createTestContext()
+  addProduct(context.data, { finished_ad_count: 3 })
+  await openProductStep(context)
+  await pressControl(/Morning Mug/)
+
+  await pressControl(/^Say it like/)
+
+  expect(await screen.findByText(/your 3 finished ads/)).toBeOnTheScreen()
+})
+
+test.each([
+  ['Save', 'lin in'],
+  ['Dismiss', ''],
+])('%s in "Say it like" stores the spelling %p', async (action, expected) => {
+  const context = createTestContext()
+  await openProductStep(context)
+  await pressControl(/^Say it like/)
+  await enterText('Say it like', 'lin in')
+
+  await pressControl(action)
+  await enterText('Name', 'Linen Apron')
+  await screen.findByText('Saved')
+
+  expect(context.data.products).toMatchObject([{ spoken_name: expected }])
+})

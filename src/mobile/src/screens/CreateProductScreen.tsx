@@ -91,11 +91,7 @@ export function CreateProductScreen({
         control={control}
         suggestions={page?.suggested_key_points ?? []}
       />
-      <SpokenNameFields
-        control={control}
-        suggestedShortName={record?.suggested_short_name}
-        voiceId={voiceId}
-      />
+      <SpokenNameFields control={control} record={record} voiceId={voiceId} />
     </Screen>
   )
 }

@@ -1,12 +1,8 @@
-import {
-  createProduct,
-  getGetProductQueryKey,
-  getListProductsQueryKey,
-} from '@/api/generated/endpoints'
-import type { NewProductRequest, Product } from '@/api/generated/model'
-import { invalidateUrls, queryClient } from '@/api/queryClient'
+import { createProduct } from '@/api/generated/endpoints'
+import type { NewProductRequest } from '@/api/generated/model'
 import { uploadFile } from '@/features/uploads/uploadFile'
 import type { FileService } from '@/services/types'
+import { cacheChangedProduct } from './productCache'
 import {
   findProductEdit,
   type ImageChange,
@@ -42,17 +38,6 @@ async function buildImageFields(
   }
 }
 
-function cacheSavedProduct(product: Product): void {
-  const queryKey = getGetProductQueryKey(product.id)
-  const previousName = queryClient.getQueryData(queryKey)?.name
-  queryClient.setQueryData(queryKey, product)
-  void queryClient.invalidateQueries({ queryKey: getListProductsQueryKey() })
-  // Clips and projects carry the product's name.
-  if (previousName !== undefined && previousName !== product.name) {
-    void invalidateUrls('/clips', '/projects')
-  }
-}
-
 /** Creates or updates the product. Changes made during the request stay queued. */
 export async function sendProductEdit(
   files: FileService,
@@ -69,7 +54,7 @@ export async function sendProductEdit(
     },
     { signal }
   )
-  cacheSavedProduct(product)
+  cacheChangedProduct(product)
 
   const latestEdit = findProductEdit(productId)
   if (latestEdit?.image === image) {

@@ -2,8 +2,6 @@ import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Keyboard, StyleSheet } from 'react-native'
-import { getGetProductQueryKey } from '@/api/generated/endpoints'
-import { queryClient } from '@/api/queryClient'
 import { Button } from '@/components/Button'
 import { ConfirmSheet } from '@/components/ConfirmSheet'
 import { spacing } from '@/components/theme'
@@ -14,6 +12,7 @@ import {
   type SavedProduct,
   useSavedProducts,
 } from '@/features/products/hooks/useSavedProducts'
+import { cacheProduct } from '@/features/products/productCache'
 import { useServices } from '@/services/ServicesContext'
 import { setDraftProduct } from '../draftActions'
 import { getDraft, useDraft } from '../draftStore'
@@ -40,10 +39,7 @@ export function ProductChooser({ isCollapsed }: { isCollapsed: boolean }) {
 
   function switchProduct(product: SavedProduct | null): void {
     if (product?.record) {
-      queryClient.setQueryData(
-        getGetProductQueryKey(product.id),
-        product.record
-      )
+      cacheProduct(product.record)
     }
     setDraftProduct(files, product)
     setSheetName(null)

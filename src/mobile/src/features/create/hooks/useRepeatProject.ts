@@ -1,9 +1,9 @@
 import { useMutation } from '@tanstack/react-query'
 import { getErrorMessage } from '@/api/errorMessages'
-import { getGetProductQueryKey, getProduct } from '@/api/generated/endpoints'
+import { getProduct } from '@/api/generated/endpoints'
 import type { Product, Project } from '@/api/generated/model'
-import { queryClient } from '@/api/queryClient'
 import { showToast } from '@/components/toast'
+import { cacheProduct } from '@/features/products/productCache'
 import { findProductEdit } from '@/features/products/productEditStore'
 import { getProductValues } from '@/features/products/productValues'
 import { useServices } from '@/services/ServicesContext'
@@ -29,7 +29,7 @@ export function useRepeatProject(project: Project) {
   })
 
   function startDraft(product: Product): void {
-    queryClient.setQueryData(getGetProductQueryKey(product.id), product)
+    cacheProduct(product)
     resetDraft(files)
     setDraftProduct(files, {
       id: product.id,

@@ -12,7 +12,7 @@ export const WRAPPING_INPUT_PROPS = {
 
 type ProductTextFieldProps = Partial<TextFieldProps> & {
   control: Control<ProductValues>
-  name: Exclude<keyof ProductValues, 'key_points' | 'source_url'>
+  name: 'name' | 'price_text' | 'description' | 'short_name'
 }
 
 export function ProductTextField({

@@ -250,3 +250,13 @@ test('"Make more like these" repeats the trims and options', async () => {
     clips: [{ in_ms: 1200, out_ms: 5000 }],
   })
 })
+
+test('a name that is cleared in step 3 shows as not saved in step 1', async () => {
+  await openOptionsStep(createTestContext())
+  await enterText('Product name', '')
+
+  await pressControl('Back')
+  await pressControl('Back')
+
+  expect(await screen.findByText('Not saved')).toBeOnTheScreen()
+})

@@ -99,6 +99,6 @@ export function CreateProductScreen({
 const styles = StyleSheet.create({
   summary: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
   summaryFields: { flex: 1, gap: spacing.sm },
-  name: { minHeight: 26, maxHeight: 106, paddingBottom: 6 },
+  name: { minHeight: 26, paddingBottom: 6 },
   description: { maxHeight: 138 },
 })

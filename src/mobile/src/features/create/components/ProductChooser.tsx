@@ -1,7 +1,7 @@
 import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Keyboard, StyleSheet } from 'react-native'
+import { StyleSheet } from 'react-native'
 import { Button } from '@/components/Button'
 import { ConfirmSheet } from '@/components/ConfirmSheet'
 import { spacing } from '@/components/theme'
@@ -25,14 +25,19 @@ export function ProductChooser({ isCollapsed }: { isCollapsed: boolean }) {
   const { t } = useTranslation('products')
   const { files } = useServices()
   const productId = useDraft((draft) => draft.productId)
+  const isLookedUp = useDraft((draft) => draft.page !== null)
   const { products } = useSavedProducts()
   const [sheetName, setSheetName] = useState<SheetName | null>(null)
   // The product that the archive or discard sheet asks about.
   const [target, setTarget] = useState<SavedProduct | null>(null)
   const otherProducts = products.filter(({ id }) => id !== productId)
+  // After a lookup, the link field is the way to a new product.
+  const hasAlternatives = otherProducts.length > 0 || !isLookedUp
 
-  function openSheet(name: SheetName, product = target): void {
-    Keyboard.dismiss()
+  function openConfirmation(
+    name: SheetName,
+    product: SavedProduct | null
+  ): void {
     setTarget(product)
     setSheetName(name)
   }
@@ -47,21 +52,27 @@ export function ProductChooser({ isCollapsed }: { isCollapsed: boolean }) {
 
   function requestSwitch(product: SavedProduct | null): void {
     if (hasUnsavedProductText(getDraft())) {
-      openSheet('discard', product)
+      openConfirmation('discard', product)
     } else {
       switchProduct(product)
     }
   }
 
+  function deselectProduct(archivedProductId: string): void {
+    if (archivedProductId === productId) {
+      setDraftProduct(files, null)
+    }
+  }
+
   return (
     <>
-      {isCollapsed && (
+      {isCollapsed && hasAlternatives && (
         <Button
           label={t('saved.change')}
           icon={ChevronsUpDown}
           variant="text"
           size="small"
-          onPress={() => openSheet('products')}
+          onPress={() => setSheetName('products')}
           style={styles.changeButton}
         />
       )}
@@ -69,13 +80,13 @@ export function ProductChooser({ isCollapsed }: { isCollapsed: boolean }) {
         <RecentProducts
           products={otherProducts}
           onSelect={requestSwitch}
-          onSeeAll={() => openSheet('products')}
+          onSeeAll={() => setSheetName('products')}
         />
       )}
       <SavedProductsSheet
         isVisible={sheetName === 'products'}
         onSelect={requestSwitch}
-        onArchive={(product) => openSheet('archive', product)}
+        onArchive={(product) => openConfirmation('archive', product)}
         onClose={() => setSheetName(null)}
       />
       {target && (
@@ -83,7 +94,7 @@ export function ProductChooser({ isCollapsed }: { isCollapsed: boolean }) {
           key={target.id}
           product={target}
           isVisible={sheetName === 'archive'}
-          onArchived={(id) => id === productId && setDraftProduct(files, null)}
+          onArchived={deselectProduct}
           onClose={() => setSheetName('products')}
         />
       )}

@@ -1,8 +1,9 @@
 import Check from 'lucide-react-native/icons/check'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet } from 'react-native'
 import { useIsOnline } from '@/api/connectivity'
 import { AppText } from '@/components/AppText'
+import { FadeIn } from '@/components/FadeIn'
 import { MAX_CONTROL_FONT_SCALE, spacing } from '@/components/theme'
 import { useColors } from '@/components/useColors'
 import { useDraft } from '../draftStore'
@@ -18,11 +19,17 @@ export function SaveStatus({ hasErrors }: { hasErrors: boolean }) {
   if (!isProductSaved) {
     return null
   }
-  const validStatus = unsentEdit && isOnline ? 'saving' : 'saved'
-  const status = hasErrors || unsentEdit?.errorCode ? 'failed' : validStatus
+
+  function getStatus(): 'failed' | 'saving' | 'saved' {
+    if (hasErrors || unsentEdit?.errorCode) {
+      return 'failed'
+    }
+    return unsentEdit && isOnline ? 'saving' : 'saved'
+  }
+  const status = getStatus()
 
   return (
-    <View style={styles.row}>
+    <FadeIn style={styles.row}>
       {status === 'saved' && <Check size={14} color={colors.textSecondary} />}
       <AppText
         variant="secondary"
@@ -31,7 +38,7 @@ export function SaveStatus({ hasErrors }: { hasErrors: boolean }) {
       >
         {t(`saveStatus.${status}`)}
       </AppText>
-    </View>
+    </FadeIn>
   )
 }
 

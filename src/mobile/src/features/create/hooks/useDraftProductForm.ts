@@ -30,6 +30,10 @@ export function useDraftProductForm(): UseFormReturn<ProductValues> {
       return
     }
     form.reset(getDraft().productValues)
+    // `reset` clears the errors of an invalid edit, which would then appear saved.
+    if (getDraft().savedValues) {
+      void form.trigger()
+    }
     return form.subscribe({
       formState: { values: true },
       callback: ({ values }) => {

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
-import { AppText } from '@/components/AppText'
+import { Button } from '@/components/Button'
+import { EmptyState } from '@/components/EmptyState'
 import { Sheet } from '@/components/Sheet'
 import { spacing } from '@/components/theme'
 import { LimitedAccessBanner } from '@/features/clips/components/LimitedAccessBanner'
@@ -29,14 +30,12 @@ export function PhotoPickerSheet({
   const { t } = useTranslation('products')
   const { photoLibrary } = useServices()
   const { isGranted } = usePermission('photoLibrary')
-  const windowHeight = useWindowDimensions().height
+  const height = useWindowDimensions().height * WINDOW_HEIGHT_RATIO
   const query = useLibraryAssets(
     'photos',
     photoLibrary.listPhotos,
     isVisible && isGranted
   )
-  const height =
-    query.data?.length === 0 ? undefined : windowHeight * WINDOW_HEIGHT_RATIO
 
   return (
     <Sheet
@@ -62,9 +61,18 @@ export function PhotoPickerSheet({
               </MediaTile>
             )}
             emptyState={
-              <AppText color="textSecondary" style={styles.emptyMessage}>
-                {t('image.empty')}
-              </AppText>
+              <EmptyState
+                illustration="photoLibrary"
+                title={t('image.empty.title')}
+                message={t('image.empty.message')}
+              >
+                <Button
+                  label={t('image.empty.action')}
+                  variant="secondary"
+                  size="small"
+                  onPress={onClose}
+                />
+              </EmptyState>
             }
           />
         </View>
@@ -75,5 +83,4 @@ export function PhotoPickerSheet({
 
 const styles = StyleSheet.create({
   banner: { marginHorizontal: spacing.lg },
-  emptyMessage: { marginBottom: spacing.xl },
 })

@@ -4,7 +4,7 @@ import Pencil from 'lucide-react-native/icons/pencil'
 import Trash from 'lucide-react-native/icons/trash'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Keyboard, StyleSheet, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { getErrorMessage } from '@/api/errorMessages'
 import { ListRow } from '@/components/ListRow'
 import { Sheet } from '@/components/Sheet'
@@ -60,7 +60,6 @@ export function ProductImageField({ image, onChange }: ProductImageFieldProps) {
     <>
       <Touchable
         aria-label={t(hasImage ? 'image.change' : 'image.add')}
-        onPressIn={Keyboard.dismiss}
         onPress={hasImage ? () => setSheetName('menu') : openPicker}
       >
         <ProductImage

@@ -1,19 +1,17 @@
 import { FlashList } from '@shopify/flash-list'
 import type { UseInfiniteQueryResult } from '@tanstack/react-query'
 import Search from 'lucide-react-native/icons/search'
-import SearchX from 'lucide-react-native/icons/search-x'
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { requestNextPage } from '@/api/pagination'
 import { useConfig } from '@/api/useConfig'
-import { AppText } from '@/components/AppText'
 import { Button } from '@/components/Button'
+import { EmptyState } from '@/components/EmptyState'
 import { ErrorState } from '@/components/ErrorState'
 import { Spinner } from '@/components/Spinner'
 import { TextField } from '@/components/TextField'
 import { spacing } from '@/components/theme'
-import { useColors } from '@/components/useColors'
 import { type SavedProduct, useSavedProducts } from '../hooks/useSavedProducts'
 import { SavedProductOption } from './SavedProductOption'
 
@@ -84,7 +82,11 @@ export function ProductSearch({
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
         onEndReached={() => requestNextPage(query)}
-        ListEmptyComponent={<SearchFallback query={query} />}
+        ListEmptyComponent={
+          <View style={styles.fallback}>
+            <SearchFallback query={query} />
+          </View>
+        }
       />
     </>
   )
@@ -92,24 +94,20 @@ export function ProductSearch({
 
 function SearchFallback({ query }: { query: UseInfiniteQueryResult<unknown> }) {
   const { t } = useTranslation('products')
-  const colors = useColors()
   if (query.isFetching) {
-    return (
-      <View style={styles.fallback}>
-        <Spinner size={28} />
-      </View>
-    )
+    return <Spinner size={28} />
   }
   if (query.isError) {
     return <ErrorState error={query.error} onRetry={query.refetch} />
   }
   return (
-    <View style={styles.fallback}>
-      <SearchX size={28} color={colors.textSecondary} />
-      <AppText color="textSecondary" align="center">
-        {t(query.isPaused ? 'search.noOfflineMatches' : 'search.noMatches')}
-      </AppText>
-    </View>
+    <EmptyState
+      illustration="search"
+      title={t('search.empty.title')}
+      message={t(
+        query.isPaused ? 'search.empty.offlineMessage' : 'search.empty.message'
+      )}
+    />
   )
 }
 
@@ -123,5 +121,5 @@ const styles = StyleSheet.create({
   },
   searchRow: { paddingVertical: spacing.xs },
   cancelButton: { paddingHorizontal: spacing.xs },
-  fallback: { alignItems: 'center', gap: spacing.md, padding: spacing.xxl },
+  fallback: { alignItems: 'center', padding: spacing.lg },
 })

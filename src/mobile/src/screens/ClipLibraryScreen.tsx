@@ -15,7 +15,7 @@ import { useClips } from '@/features/clips/hooks/useClips'
 import { useSelection } from '@/features/clips/hooks/useSelection'
 import { ReplaceDraftSheet } from '@/features/create/components/ReplaceDraftSheet'
 import { UploadStatusStrip } from '@/features/create/components/UploadStatusStrip'
-import { removeDraftClip } from '@/features/create/draftActions'
+import { removeDraftClip } from '@/features/create/draftClipActions'
 import { useStartNewDraft } from '@/features/create/hooks/useStartNewDraft'
 
 // `clips` outlives `name`, so that a closing sheet keeps its content.

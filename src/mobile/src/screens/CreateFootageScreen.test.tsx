@@ -54,6 +54,18 @@ test('a video over the length limit shows why it cannot be imported', async () =
   ).toBeDisabled()
 })
 
+test('a video that is in the draft cannot be imported again', async () => {
+  const context = createTestContext()
+  await openFootageStep(context)
+  await importVideo(context)
+
+  await pressControl('Import')
+
+  expect(
+    await screen.findByRole('checkbox', { name: 'apron.mp4, 0:10, Added' })
+  ).toBeDisabled()
+})
+
 test('a clip imported offline is uploaded after a relaunch', async () => {
   const context = createTestContext()
   await openFootageStep(context)

@@ -12,7 +12,7 @@ import { FootageSources } from '@/features/create/components/FootageSources'
 import { FootageTile } from '@/features/create/components/FootageTile'
 import { ProductErrorBanner } from '@/features/create/components/ProductErrorBanner'
 import { StepHeader } from '@/features/create/components/StepHeader'
-import { removeDraftClip } from '@/features/create/draftActions'
+import { removeDraftClip } from '@/features/create/draftClipActions'
 import { useFootage } from '@/features/create/hooks/useFootage'
 import { isFootageUsable } from '@/features/create/utils/checkFootage'
 import {

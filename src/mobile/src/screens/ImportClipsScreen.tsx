@@ -13,7 +13,7 @@ import { MediaGrid } from '@/features/clips/components/MediaGrid'
 import { MediaTile } from '@/features/clips/components/MediaTile'
 import { useLibraryAssets } from '@/features/clips/hooks/useLibraryAssets'
 import { AddClipsButton } from '@/features/create/components/AddClipsButton'
-import { addDraftClips } from '@/features/create/draftActions'
+import { addImportedClips } from '@/features/create/draftClipActions'
 import { useDraft } from '@/features/create/draftStore'
 import { useClipSelection } from '@/features/create/hooks/useClipSelection'
 import {
@@ -22,40 +22,36 @@ import {
 } from '@/features/create/utils/clipLimits'
 import { PermissionBanner } from '@/features/permissions/components/PermissionBanner'
 import { usePermission } from '@/features/permissions/hooks/usePermission'
-import { queueImportedClip } from '@/features/uploads/clipUploads'
 import { AssetThumbnail } from '@/features/uploads/components/AssetThumbnail'
 import type { ScreenProps } from '@/navigation/types'
 import { useServices } from '@/services/ServicesContext'
 import type { LibraryVideo } from '@/services/types'
 
 export function ImportClipsScreen({ navigation }: ScreenProps<'ImportClips'>) {
-  const { t } = useTranslation('create')
+  const { t } = useTranslation(['create', 'clips'])
   const { limits } = useConfig()
   const { photoLibrary } = useServices()
   const { isGranted, isDenied } = usePermission('photoLibrary')
   const query = useLibraryAssets('videos', photoLibrary.listVideos, isGranted)
-  const productId = useDraft((draft) => draft.productId)
+  const draftClips = useDraft((draft) => draft.clips)
   const selection = useClipSelection<LibraryVideo>()
   const displayLimits = getDisplayLimits(limits)
 
-  function importVideos(): void {
-    addDraftClips(
-      selection.items.map((video) => queueImportedClip(productId, video))
-    )
+  function getDisabledReason(video: LibraryVideo): string | undefined {
+    if (draftClips.some((clip) => clip.assetId === video.id)) {
+      return t('clips:alreadyAdded')
+    }
+    const limit = findViolatedLimit(video, limits)
+    return limit ? t(`import.reason.${limit}`, displayLimits) : undefined
   }
 
   function renderVideo({ item: video }: { item: LibraryVideo }) {
-    const violatedLimit = findViolatedLimit(video, limits)
     return (
       <MediaTile
         name={video.fileName ?? t('import.unnamedVideo')}
         durationMs={video.durationMs}
         selectionIndex={selection.ids.indexOf(video.id)}
-        disabledReason={
-          violatedLimit
-            ? t(`import.reason.${violatedLimit}`, displayLimits)
-            : undefined
-        }
+        disabledReason={getDisabledReason(video)}
         onPress={() => selection.toggleItem(video)}
       >
         <AssetThumbnail asset={video} style={StyleSheet.absoluteFill} />
@@ -74,7 +70,7 @@ export function ImportClipsScreen({ navigation }: ScreenProps<'ImportClips'>) {
           </AppText>
           <AddClipsButton
             clipCount={selection.items.length}
-            onAdd={importVideos}
+            onAdd={() => addImportedClips(selection.items)}
           />
         </>
       }

@@ -1,6 +1,4 @@
 import { v4 as createUuid } from 'uuid'
-import type { Clip } from '@/api/generated/model'
-import { cacheClip } from '@/features/clips/clipCache'
 import {
   type ImageChange,
   queueProductEdit,
@@ -15,7 +13,6 @@ import type { FileService } from '@/services/types'
 import {
   createEmptyDraft,
   type Draft,
-  type DraftClip,
   type DraftOptions,
   getDraft,
   type Submission,
@@ -75,46 +72,4 @@ export function setDraftImage(files: FileService, image: ImageChange): void {
   const { productId, savedValues } = getDraft()
   setUnsentImage(files, productId, image)
   queueProductEdit(productId, { values: savedValues })
-}
-
-export function addDraftClips(clipIds: string[]): void {
-  const { clips } = getDraft()
-  const newClips = clipIds
-    .filter((clipId) => !clips.some((clip) => clip.clipId === clipId))
-    .map((clipId) => ({
-      clipId,
-      inMs: 0,
-      outMs: null,
-      keepOriginalSound: false,
-      isTalking: false,
-      followProduct: false,
-    }))
-  updateDraft({ clips: [...clips, ...newClips] })
-}
-
-/** Adds clips that the server has, and caches them for offline use. */
-export function addLibraryClips(clips: Clip[]): void {
-  clips.forEach(cacheClip)
-  addDraftClips(clips.map((clip) => clip.id))
-}
-
-export function updateDraftClip(
-  clipId: string,
-  changes: Partial<DraftClip>
-): void {
-  updateDraft({
-    clips: getDraft().clips.map((clip) =>
-      clip.clipId === clipId ? { ...clip, ...changes } : clip
-    ),
-  })
-}
-
-/** Also cancels a waiting Create, which was pressed for other footage. */
-export function removeDraftClip(clipId: string): void {
-  const { clips, submission } = getDraft()
-  const remainingClips = clips.filter((clip) => clip.clipId !== clipId)
-  if (remainingClips.length < clips.length && submission.status === 'waiting') {
-    setSubmission({ status: 'idle' })
-  }
-  updateDraft({ clips: remainingClips })
 }

@@ -15,6 +15,8 @@ export const CREATE_STEPS = [
 
 const draftClipSchema = z.object({
   clipId: z.string(),
+  /** The photo library's item, if the clip was imported into this draft. */
+  assetId: z.string().optional(),
   inMs: z.number(),
   /** Null means the end of the clip, whose exact duration may not be known yet. */
   outMs: z.number().nullable(),

@@ -8,7 +8,7 @@ import { SwitchRow } from '@/components/SwitchRow'
 import { MOTION_DURATION_MS, radius, spacing } from '@/components/theme'
 import { useColors } from '@/components/useColors'
 import { ClipFrame } from '@/features/clips/components/ClipFrame'
-import { updateDraftClip } from '../draftActions'
+import { updateDraftClip } from '../draftClipActions'
 
 const FRAME_HEIGHT = 64
 const CROP_WIDTH = (FRAME_HEIGHT * 9) / 16

@@ -1,7 +1,7 @@
 import Focus from 'lucide-react-native/icons/focus'
 import { useTranslation } from 'react-i18next'
 import { Banner } from '@/components/Banner'
-import { updateDraftClip } from '../draftActions'
+import { updateDraftClip } from '../draftClipActions'
 import { type FootageItem, isProductCropped } from '../utils/footage'
 
 /** Repeats the crop warnings of step 2, which can arrive after the user has left it. */

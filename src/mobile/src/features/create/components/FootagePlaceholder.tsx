@@ -9,7 +9,7 @@ import { RemoteImage } from '@/components/RemoteImage'
 import { Skeleton } from '@/components/Skeleton'
 import { radius, spacing } from '@/components/theme'
 import { useClips } from '@/features/clips/hooks/useClips'
-import { addLibraryClips } from '../draftActions'
+import { addLibraryClips } from '../draftClipActions'
 import { useDraftProduct } from '../hooks/useDraftProduct'
 
 const THUMBNAIL_COUNT = 4

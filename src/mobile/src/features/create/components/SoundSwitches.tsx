@@ -3,7 +3,7 @@ import Volume2 from 'lucide-react-native/icons/volume-2'
 import VolumeX from 'lucide-react-native/icons/volume-x'
 import { useTranslation } from 'react-i18next'
 import { SwitchRow } from '@/components/SwitchRow'
-import { updateDraftClip } from '../draftActions'
+import { updateDraftClip } from '../draftClipActions'
 import { type FootageItem, keepsOriginalSound } from '../utils/footage'
 
 export function SoundSwitches({ item }: { item: FootageItem }) {

@@ -8,7 +8,7 @@ import {
   FILMSTRIP_FRAME_ASPECT_RATIO,
 } from '@/features/clips/components/Filmstrip'
 import { useServices } from '@/services/ServicesContext'
-import { updateDraftClip } from '../draftActions'
+import { updateDraftClip } from '../draftClipActions'
 import type { FootageItem } from '../utils/footage'
 import type { TrimEdge, TrimRange } from '../utils/trimRange'
 import { FootageThumbnail } from './FootageThumbnail'

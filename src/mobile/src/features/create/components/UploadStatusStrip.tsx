@@ -13,7 +13,7 @@ import { UploadRow } from '@/features/uploads/components/UploadRow'
 import { UploadSummary } from '@/features/uploads/components/UploadSummary'
 import { useCancelUpload } from '@/features/uploads/hooks/useCancelUpload'
 import { useUploads } from '@/features/uploads/uploadStore'
-import { removeDraftClip } from '../draftActions'
+import { removeDraftClip } from '../draftClipActions'
 
 type UploadStatusStripProps = { style?: StyleProp<ViewStyle> }
 

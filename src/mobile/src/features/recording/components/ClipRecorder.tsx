@@ -2,9 +2,11 @@ import { useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { showToast } from '@/components/toast'
 import { useHardwareBack } from '@/components/useHardwareBack'
-import { useAddRecordedClip } from '@/features/create/hooks/useAddRecordedClip'
+import { addRecordedClip } from '@/features/create/draftClipActions'
 import { useFootage } from '@/features/create/hooks/useFootage'
+import { useRemainingClipCount } from '@/features/create/hooks/useRemainingClipCount'
 import type { Recording } from '@/features/uploads/clipUploads'
+import { useServices } from '@/services/ServicesContext'
 import type { CameraHandle } from '@/services/types'
 import { useRecordingSession } from '../hooks/useRecordingSession'
 import { useShotList } from '../hooks/useShotList'
@@ -15,18 +17,19 @@ import { type CameraSettings, Viewfinder } from './Viewfinder'
 /** Records clips one after another and adds the kept ones to the Create draft. */
 export function ClipRecorder({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation('recording')
+  const { files } = useServices()
   const cameraRef = useRef<CameraHandle>(null)
   const [settings, setSettings] = useState<CameraSettings>({
     position: 'back',
     isTorchOn: false,
   })
   const [keptCount, setKeptCount] = useState(0)
-  const { addRecordedClip, remainingClipCount } = useAddRecordedClip()
+  const remainingClipCount = useRemainingClipCount()
   const thumbnailUrl = useFootage().at(-1)?.clip?.thumbnail_url
   const shotList = useShotList()
 
   async function addRecordingToDraft(recording: Recording): Promise<void> {
-    await addRecordedClip({ ...recording, label: shotList.clipLabel })
+    await addRecordedClip(files, { ...recording, label: shotList.clipLabel })
     setKeptCount((count) => count + 1)
     shotList.advanceShot()
     if (remainingClipCount <= 1) {

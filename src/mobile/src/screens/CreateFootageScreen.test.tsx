@@ -133,6 +133,19 @@ test('an import that failed on a full disk can be retried', async () => {
   expect(await screen.findByText(UPLOADED_DURATION)).toBeOnTheScreen()
 })
 
+test('a full clip library can be opened from the failed clip', async () => {
+  const context = createTestContext()
+  failRequests(context, 'POST /uploads', { status: 400, code: 'storage_full' })
+  await openFootageStep(context)
+  await importVideo(context)
+
+  await pressControl('Open Clips')
+
+  expect(
+    await screen.findByRole('heading', { name: 'Clips' })
+  ).toBeOnTheScreen()
+})
+
 test('removing an uploading clip cancels its upload', async () => {
   const context = createTestContext()
   blockUploads(context)

@@ -35,6 +35,7 @@ export function CreateFootageScreen({
   const previewedItem = footage.find(
     ({ selection }) => selection.clipId === preview.clipId
   )
+  const failedItem = footage.find((item) => item.errorCode)
   const uploads = listActiveUploads(footage)
 
   function removeItem({ upload, selection }: FootageItem): void {
@@ -51,9 +52,9 @@ export function CreateFootageScreen({
       footer={
         <>
           {uploads.length > 0 && <UploadSummary uploads={uploads} />}
-          {footage.some((item) => item.errorCode) && (
+          {failedItem && (
             <AppText variant="secondary" color="error">
-              {t('footage.hasFailures')}
+              {t('footage.hasFailure', { name: failedItem.name })}
             </AppText>
           )}
           <Button

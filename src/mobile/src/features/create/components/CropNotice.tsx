@@ -1,29 +1,34 @@
 import Focus from 'lucide-react-native/icons/focus'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
+import Animated, {
+  clamp,
+  useAnimatedStyle,
+  withTiming,
+} from 'react-native-reanimated'
 import type { Clip } from '@/api/generated/model'
 import { AppText } from '@/components/AppText'
 import { SwitchRow } from '@/components/SwitchRow'
 import { MOTION_DURATION_MS, radius, spacing } from '@/components/theme'
 import { useColors } from '@/components/useColors'
 import { ClipFrame } from '@/features/clips/components/ClipFrame'
+import { OUTPUT_ASPECT_RATIO } from '@/features/editor/timeline/frames'
 import { updateDraftClip } from '../draftClipActions'
 
 const FRAME_HEIGHT = 64
-const CROP_WIDTH = (FRAME_HEIGHT * 9) / 16
+const CROP_WIDTH = FRAME_HEIGHT * OUTPUT_ASPECT_RATIO
 
-type CropNoticeProps = { clip: Clip; followProduct: boolean }
+type CropNoticeProps = { clip: Clip; followProduct: boolean; centerX: number }
 
 /** Shows the part of a wide clip that the ad keeps, and offers to move it. */
-export function CropNotice({ clip, followProduct }: CropNoticeProps) {
+export function CropNotice({ clip, followProduct, centerX }: CropNoticeProps) {
   const { t } = useTranslation('create')
   const colors = useColors()
   const frameWidth = (FRAME_HEIGHT * clip.width) / clip.height
-  const cropCenter = (followProduct ? clip.focus_x : 0.5) * frameWidth
-  const cropLeft = Math.max(
+  const cropLeft = clamp(
+    centerX * frameWidth - CROP_WIDTH / 2,
     0,
-    Math.min(cropCenter - CROP_WIDTH / 2, frameWidth - CROP_WIDTH)
+    frameWidth - CROP_WIDTH
   )
   const maskStyle = useAnimatedStyle(() => ({
     transform: [

@@ -6,6 +6,7 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/AppText'
+import { Banner } from '@/components/Banner'
 import { Card } from '@/components/Card'
 import { ConfirmSheet } from '@/components/ConfirmSheet'
 import { spacing } from '@/components/theme'
@@ -70,6 +71,7 @@ export function FootageSources() {
           onPress={() => navigation.navigate('ReuseClips')}
         />
       </View>
+      {isFull && <Banner tone="info" message={t('footage.full')} />}
       <PermissionBanner permission="recording" />
       <PermissionBanner permission="photoLibrary" />
       <ConfirmSheet

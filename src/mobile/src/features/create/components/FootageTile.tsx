@@ -4,22 +4,19 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useIsOnline } from '@/api/connectivity'
-import { getErrorCodeMessage } from '@/api/errorMessages'
 import { AppText } from '@/components/AppText'
-import { Banner } from '@/components/Banner'
 import { Card } from '@/components/Card'
 import { ProgressBar } from '@/components/ProgressBar'
 import { MIN_TOUCH_SIZE, radius, spacing } from '@/components/theme'
 import { Touchable } from '@/components/Touchable'
 import { useColors } from '@/components/useColors'
-import { retryClipUpload } from '@/features/uploads/clipUploads'
 import {
-  canRetryUpload,
   formatUploadStage,
   measureUploads,
 } from '@/features/uploads/utils/uploadProgress'
-import type { FootageItem } from '../utils/footage'
+import { type FootageItem, getCropCenterX } from '../utils/footage'
 import { CropNotice } from './CropNotice'
+import { FootageFailure } from './FootageFailure'
 import { SoundSwitches } from './SoundSwitches'
 import { TrimBar, type TrimDrag } from './TrimBar'
 import { TrimmedDuration } from './TrimmedDuration'
@@ -34,16 +31,12 @@ type FootageTileProps = {
 }
 
 export function FootageTile({ item, onPreview, onRemove }: FootageTileProps) {
-  const { t } = useTranslation(['create', 'common'])
+  const { t } = useTranslation('create')
   const colors = useColors()
   const isOnline = useIsOnline()
   const barWidth = useWindowDimensions().width - 2 * SIDE_INSET
   const [drag, setDrag] = useState<TrimDrag | null>(null)
   const { name, upload, clip, errorCode, selection } = item
-  const retryAction = {
-    label: t('common:tryAgain'),
-    onPress: () => retryClipUpload(selection.clipId),
-  }
 
   return (
     <Card role="group" aria-label={name} style={styles.card}>
@@ -82,13 +75,7 @@ export function FootageTile({ item, onPreview, onRemove }: FootageTileProps) {
         </Touchable>
       </View>
       {errorCode ? (
-        <Banner
-          tone="error"
-          message={getErrorCodeMessage(errorCode)}
-          errorCode={errorCode}
-          action={upload && canRetryUpload(upload) ? retryAction : undefined}
-          style={styles.error}
-        />
+        <FootageFailure item={item} errorCode={errorCode} />
       ) : (
         <>
           <TrimBar item={item} width={barWidth} onDrag={setDrag} />
@@ -101,7 +88,11 @@ export function FootageTile({ item, onPreview, onRemove }: FootageTileProps) {
             )}
           </View>
           {clip?.is_product_cropped && (
-            <CropNotice clip={clip} followProduct={selection.followProduct} />
+            <CropNotice
+              clip={clip}
+              followProduct={selection.followProduct}
+              centerX={getCropCenterX(item)}
+            />
           )}
           <SoundSwitches item={item} />
         </>
@@ -130,7 +121,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     marginRight: -spacing.md,
   },
-  error: { marginBottom: spacing.sm },
   // Keeps its height after the upload, so that the tiles below do not move.
   progress: { height: 4, marginTop: 6, marginBottom: -4 },
 })

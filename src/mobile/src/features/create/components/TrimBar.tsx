@@ -9,7 +9,7 @@ import {
 } from '@/features/clips/components/Filmstrip'
 import { useServices } from '@/services/ServicesContext'
 import { updateDraftClip } from '../draftClipActions'
-import type { FootageItem } from '../utils/footage'
+import { type FootageItem, getCropCenterX } from '../utils/footage'
 import type { TrimEdge, TrimRange } from '../utils/trimRange'
 import { FootageThumbnail } from './FootageThumbnail'
 import { TrimOverlay } from './TrimOverlay'
@@ -58,6 +58,7 @@ export function TrimBar({ item, width, playheadMs, onDrag }: TrimBarProps) {
             outMs={clip.duration_ms}
             width={width}
             height={HEIGHT}
+            centerX={getCropCenterX(item)}
           />
         ) : (
           Array.from({ length: Math.ceil(width / FRAME_WIDTH) }, (_, index) => (

@@ -33,6 +33,11 @@ export function isProductCropped({ selection, clip }: FootageItem): boolean {
   return Boolean(clip?.is_product_cropped) && !selection.followProduct
 }
 
+/** Returns the centre of the 9:16 crop, as a fraction of the clip's width. */
+export function getCropCenterX({ selection, clip }: FootageItem): number {
+  return clip && selection.followProduct ? clip.focus_x : 0.5
+}
+
 /** Whether the server is still looking for the product in a clip wider than 9:16. */
 export function isCropPending({ clip }: FootageItem): boolean {
   return (

@@ -56,6 +56,16 @@ test('keeping a recording prompts for the next shot', async () => {
   expect(await screen.findByText('Shot 2 of 4')).toBeOnTheScreen()
 })
 
+test('a second visit continues with the first missing shot', async () => {
+  await openRecordScreen()
+  await recordAndKeepClip()
+  await pressControl('Done, 1 clip kept')
+
+  await pressControl('Record')
+
+  expect(await screen.findByText('Shot 2 of 4')).toBeOnTheScreen()
+})
+
 test('without the shot list, a recording has no label', async () => {
   const context = await openRecordScreen()
   await pressControl('Hide shot list')

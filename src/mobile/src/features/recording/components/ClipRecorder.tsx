@@ -25,13 +25,12 @@ export function ClipRecorder({ onClose }: { onClose: () => void }) {
   })
   const [keptCount, setKeptCount] = useState(0)
   const remainingClipCount = useRemainingClipCount()
-  const thumbnailUrl = useFootage().at(-1)?.clip?.thumbnail_url
-  const shotList = useShotList()
+  const footage = useFootage()
+  const shotList = useShotList(footage.map((item) => item.label))
 
   async function addRecordingToDraft(recording: Recording): Promise<void> {
     await addRecordedClip(files, { ...recording, label: shotList.clipLabel })
     setKeptCount((count) => count + 1)
-    shotList.advanceShot()
     if (remainingClipCount <= 1) {
       showToast(t('lastClipKept'))
       onClose()
@@ -64,7 +63,7 @@ export function ClipRecorder({ onClose }: { onClose: () => void }) {
         keptCount > 0 && (
           <KeptClipsButton
             clipCount={keptCount}
-            thumbnailUrl={thumbnailUrl}
+            thumbnailUrl={footage.at(-1)?.clip?.thumbnail_url}
             onPress={onClose}
           />
         )

@@ -1,8 +1,16 @@
+import Check from 'lucide-react-native/icons/check'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
+import { AppText } from '@/components/AppText'
 import { Badge } from '@/components/Badge'
 import { RemoteImage } from '@/components/RemoteImage'
-import { darkColors, MIN_TOUCH_SIZE, radius, spacing } from '@/components/theme'
+import {
+  darkColors,
+  MAX_CONTROL_FONT_SCALE,
+  MIN_TOUCH_SIZE,
+  radius,
+  spacing,
+} from '@/components/theme'
 import { Touchable } from '@/components/Touchable'
 
 type KeptClipsButtonProps = {
@@ -16,14 +24,27 @@ export function KeptClipsButton({
   thumbnailUrl,
   onPress,
 }: KeptClipsButtonProps) {
-  const { t } = useTranslation('recording')
+  const { t } = useTranslation(['recording', 'common'])
   return (
     <Touchable
       aria-label={t('doneWithClips', { count: clipCount })}
       onPress={() => onPress()}
     >
-      <RemoteImage url={thumbnailUrl} style={styles.thumbnail} />
+      <RemoteImage
+        url={thumbnailUrl}
+        placeholderIcon={Check}
+        style={styles.thumbnail}
+      />
       <Badge label={String(clipCount)} tone="accent" style={styles.count} />
+      <AppText
+        variant="label"
+        color="onScrim"
+        align="center"
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+        style={styles.label}
+      >
+        {t('common:done')}
+      </AppText>
     </Touchable>
   )
 }
@@ -35,6 +56,11 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderColor: darkColors.onScrim,
     borderRadius: radius.thumbnail,
+  },
+  label: {
+    position: 'absolute',
+    top: MIN_TOUCH_SIZE + spacing.xs,
+    width: '100%',
   },
   count: { position: 'absolute', top: -spacing.md, right: -spacing.md },
 })

@@ -14,7 +14,7 @@ import type { Recording } from '@/features/uploads/clipUploads'
 import { useServices } from '@/services/ServicesContext'
 import { formatClockTime } from '@/utils/formatTime'
 
-interface RecordingReviewProps {
+type RecordingReviewProps = {
   recording: Recording
   label: string
   onKeep: () => void

@@ -12,7 +12,7 @@ type ShotPromptProps = {
 }
 
 export function ShotPrompt({
-  shotList: { shot, advanceShot },
+  shotList: { shot, skipShot },
   canSkip,
 }: ShotPromptProps) {
   const { t } = useTranslation('recording')
@@ -39,7 +39,7 @@ export function ShotPrompt({
         <IconButton
           icon={SkipForward}
           label={t('shotList.skip')}
-          onPress={advanceShot}
+          onPress={() => skipShot(shot)}
         />
       )}
     </View>

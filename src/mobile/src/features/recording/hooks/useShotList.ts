@@ -1,3 +1,4 @@
+import { difference } from 'es-toolkit'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { z } from 'zod'
@@ -11,24 +12,26 @@ const useShotListStore = defineAccountStore({
   initialState: { isVisible: true },
 })
 
+type Shot = (typeof SHOTS)[number]
 export type ShotList = ReturnType<typeof useShotList>
 
-/** Tracks the prompted shot. `shot` is undefined once the list is complete. */
-export function useShotList() {
+/**
+ * Prompts for each shot whose label is not in `existingLabels`. `shot` is
+ * undefined once the list is complete.
+ */
+export function useShotList(existingLabels: string[]) {
   const { t } = useTranslation('recording')
   const isVisible = useShotListStore((state) => state.isVisible)
-  const [shotIndex, setShotIndex] = useState(0)
-  const shot = SHOTS.at(shotIndex)
+  const [skippedShots, setSkippedShots] = useState<Shot[]>([])
+  const shot = difference(SHOTS, skippedShots).find(
+    (name) => !existingLabels.includes(t(`shots.${name}.label`))
+  )
 
   return {
     isVisible,
     shot,
     clipLabel: isVisible && shot ? t(`shots.${shot}.label`) : '',
-    advanceShot: () => {
-      if (isVisible) {
-        setShotIndex(shotIndex + 1)
-      }
-    },
+    skipShot: (name: Shot) => setSkippedShots([...skippedShots, name]),
     toggleVisibility: () =>
       useShotListStore.setState({ isVisible: !isVisible }),
   }

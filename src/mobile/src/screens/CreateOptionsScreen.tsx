@@ -1,17 +1,14 @@
-import { useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useConfig } from '@/api/useConfig'
 import { OfflineBanner } from '@/components/OfflineBanner'
 import { Screen } from '@/components/Screen'
 import { SectionHeader } from '@/components/SectionHeader'
-import { useHardwareBack } from '@/components/useHardwareBack'
 import { CreateFooter } from '@/features/create/components/CreateFooter'
 import { CropWarning } from '@/features/create/components/CropWarning'
 import { OptionFields } from '@/features/create/components/OptionFields'
 import { OptionWarnings } from '@/features/create/components/OptionWarnings'
 import { StepHeader } from '@/features/create/components/StepHeader'
-import { SubmissionFooter } from '@/features/create/components/SubmissionFooter'
-import { SubmissionSummary } from '@/features/create/components/SubmissionSummary'
+import { SubmissionView } from '@/features/create/components/SubmissionView'
 import { setSubmission } from '@/features/create/draftActions'
 import {
   getDraft,
@@ -28,11 +25,8 @@ import {
 } from '@/features/create/utils/footage'
 import { UploadSummary } from '@/features/uploads/components/UploadSummary'
 import { useReadyVoices } from '@/features/voices/hooks/useVoices'
-import type { ScreenProps } from '@/navigation/types'
 
-export function CreateOptionsScreen({
-  navigation,
-}: ScreenProps<'CreateOptions'>) {
+export function CreateOptionsScreen() {
   const { t } = useTranslation('create')
   const options = useDraftOptions()
   const voices = useReadyVoices() ?? []
@@ -46,14 +40,6 @@ export function CreateOptionsScreen({
   const issue = checkFootage(footage, options.targetLengthSec, useConfig())
   const uploads = listActiveUploads(footage)
 
-  // After Create, the draft must not change, so every way back leads to Home.
-  const openHome = () => navigation.popToTop()
-  useHardwareBack(isLocked, openHome)
-  useEffect(
-    () => navigation.setOptions({ gestureEnabled: !isLocked }),
-    [isLocked, navigation]
-  )
-
   const submitDraft = productForm.handleSubmit(() => {
     // Validation is asynchronous, so a second press can arrive here too.
     if (voice && !isSubmitting(getDraft())) {
@@ -66,22 +52,7 @@ export function CreateOptionsScreen({
   })
 
   if (isLocked) {
-    return (
-      <Screen
-        // Remounts the footer's double-tap guard, since Cancel replaces Create.
-        key="submission"
-        header={
-          <StepHeader
-            step="CreateOptions"
-            leading="close"
-            onLeadingPress={openHome}
-          />
-        }
-        footer={<SubmissionFooter footage={footage} />}
-      >
-        <SubmissionSummary footage={footage} isClonedVoice={isClonedVoice} />
-      </Screen>
-    )
+    return <SubmissionView footage={footage} isClonedVoice={isClonedVoice} />
   }
   return (
     <Screen

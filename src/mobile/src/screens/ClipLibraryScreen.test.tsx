@@ -113,3 +113,16 @@ test("deleting a product's last clip clears the product filter", async () => {
 
   expect(await screen.findByText('The neck')).toBeOnTheScreen()
 })
+
+test('a clip that another device deleted can be removed from the list', async () => {
+  const context = createTestContext()
+  addClip(context.data, addProduct(context.data))
+  await renderScreen(context, 'ClipLibrary')
+  await pressControl(UNNAMED_CLIP)
+  context.data.clips = []
+
+  await pressControl('Delete')
+  await pressControl('Delete clip')
+
+  expect(await screen.findByText('No clips yet')).toBeOnTheScreen()
+})

@@ -82,17 +82,25 @@ test('a clip imported offline is uploaded after a relaunch', async () => {
   )
 })
 
-test('the local copy is removed only when the server has the clip', async () => {
+test('the local copy stays during the upload', async () => {
   const context = createTestContext()
-  const unblockUploads = blockUploads(context)
+  blockUploads(context)
   await openFootageStep(context)
+
   await importVideo(context)
   await screen.findByText('Uploading 0%')
+
   expect(listQueuedFiles(context)).toHaveLength(1)
+})
 
-  unblockUploads()
+test('the local copy is removed after the upload', async () => {
+  const context = createTestContext()
+  await openFootageStep(context)
 
-  await waitFor(() => expect(listQueuedFiles(context)).toEqual([]))
+  await importVideo(context)
+  await screen.findByText(UPLOADED_DURATION)
+
+  expect(listQueuedFiles(context)).toEqual([])
 })
 
 test('a lost response does not upload the clip again', async () => {
@@ -109,7 +117,7 @@ test('a lost response does not upload the clip again', async () => {
   expect(context.data.clips).toHaveLength(1)
 })
 
-test('a file that the server refuses shows the reason and blocks Next', async () => {
+test('a file that the server refuses blocks Next', async () => {
   const context = createTestContext()
   failRequests(context, 'POST /clips', { status: 400, code: 'not_video' })
   await openFootageStep(context)

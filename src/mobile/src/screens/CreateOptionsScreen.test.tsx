@@ -40,6 +40,14 @@ async function pressCreateDuringUpload(context: TestContext) {
   return unblockUploads
 }
 
+async function openOptionsStepWithLongTalkingClip() {
+  await openOptionsStep(createTestContext(), { duration_ms: 20_000 })
+  await pressControl('Back')
+  await pressControl('Keep original sound', 'switch')
+  await pressControl("I'm talking in this clip", 'switch')
+  await pressControl('Next')
+}
+
 test('a returning seller starts three 15 s ads in six presses', async () => {
   const context = createTestContext()
   await openOptionsStep(context)
@@ -104,10 +112,17 @@ test('a refused Create says that nothing was charged', async () => {
   expect(await screen.findByText(/nothing was charged/)).toBeOnTheScreen()
 })
 
-test('an early Create charges only when the upload has ended', async () => {
+test('an early Create charges nothing during the upload', async () => {
+  const context = createTestContext()
+
+  await pressCreateDuringUpload(context)
+
+  expect(context.data.account.credit_balance).toBe(60)
+})
+
+test('an early Create charges when the upload has ended', async () => {
   const context = createTestContext()
   const unblockUploads = await pressCreateDuringUpload(context)
-  expect(context.data.account.credit_balance).toBe(60)
 
   unblockUploads()
 
@@ -186,13 +201,14 @@ test('an unanswered Create is repeated with its key after a relaunch', async () 
   await waitFor(() => expect(keys[0]).toBe(firstKey))
 })
 
-test('too much talking blocks Create until a longer ad is chosen', async () => {
-  await openOptionsStep(createTestContext(), { duration_ms: 20_000 })
-  await pressControl('Back')
-  await pressControl('Keep original sound', 'switch')
-  await pressControl("I'm talking in this clip", 'switch')
-  await pressControl('Next')
+test('too much talking blocks Create', async () => {
+  await openOptionsStepWithLongTalkingClip()
+
   expect(screen.getByRole('button', { name: CREATE_LABEL })).toBeDisabled()
+})
+
+test('the talking warning offers a length that enables Create', async () => {
+  await openOptionsStepWithLongTalkingClip()
 
   await pressControl('Use 30 s')
 

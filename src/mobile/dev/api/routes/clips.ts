@@ -109,5 +109,5 @@ export const clipRoutes: Routes = {
   },
 
   'GET /clips/:id/usage': ({ data, params }): ClipUsage =>
-    getClipUsage(data, params.id),
+    getClipUsage(data, findRecord(data.clips, params.id).id),
 }

@@ -1,14 +1,10 @@
 import { v4 as createUuid } from 'uuid'
 import { ignoreNotFound } from '@/api/ApiError'
-import {
-  cancelUpload,
-  createClip,
-  getClip,
-  getGetClipQueryKey,
-} from '@/api/generated/endpoints'
+import { cancelUpload, createClip, getClip } from '@/api/generated/endpoints'
 import type { Clip } from '@/api/generated/model'
-import { invalidateUrls, queryClient } from '@/api/queryClient'
+import { invalidateUrls } from '@/api/queryClient'
 import { getAccountDirectory } from '@/features/auth/accountDirectories'
+import { cacheClip } from '@/features/clips/clipCache'
 import type {
   FileService,
   LibraryAsset,
@@ -90,7 +86,7 @@ export async function sendClipUpload(
       ? await getClip(clipId, { signal }).catch(ignoreNotFound)
       : null
   const clip = existingClip ?? (await uploadClip(files, upload, signal))
-  queryClient.setQueryData(getGetClipQueryKey(clipId), clip)
+  cacheClip(clip)
   await files.remove(getUploadDirectory(clipId))
   removeUpload(clipId)
   void invalidateUrls('/clips', '/products', '/account')

@@ -76,6 +76,35 @@ export function DeleteClipsSheet({
     navigation.navigate('Project', { projectId })
   }
 
+  function renderAction() {
+    if (planQuery.isError) {
+      return (
+        <Button
+          label={t('common:tryAgain')}
+          requiresNetwork
+          onPress={planQuery.refetch}
+        />
+      )
+    }
+    if (blockingProjectId) {
+      return (
+        <Button
+          label={t('inUse.seeProject')}
+          onPress={() => openProject(blockingProjectId)}
+        />
+      )
+    }
+    return (
+      <Button
+        label={t('deletion.confirm', { count })}
+        variant="danger"
+        requiresNetwork
+        isLoading={planQuery.isFetching || deletion.isPending}
+        onPress={() => plan && deleteClips(plan)}
+      />
+    )
+  }
+
   return (
     <Sheet
       isVisible={isVisible}
@@ -84,21 +113,7 @@ export function DeleteClipsSheet({
       isTitleHidden
       footer={
         <>
-          {blockingProjectId ? (
-            <Button
-              label={t('inUse.seeProject')}
-              onPress={() => openProject(blockingProjectId)}
-            />
-          ) : (
-            <Button
-              label={t('deletion.confirm', { count })}
-              variant="danger"
-              requiresNetwork
-              isDisabled={planQuery.isError}
-              isLoading={planQuery.isFetching || deletion.isPending}
-              onPress={() => plan && deleteClips(plan)}
-            />
-          )}
+          {renderAction()}
           <Button
             label={blockingProjectId ? t('common:close') : t('common:cancel')}
             variant="secondary"

@@ -2,6 +2,7 @@ import { useMutation, useQuery } from '@tanstack/react-query'
 import { partition } from 'es-toolkit'
 import { ignoreNotFound } from '@/api/ApiError'
 import { deleteClip, getClipUsage } from '@/api/generated/endpoints'
+import type { ClipUsage } from '@/api/generated/model'
 import { invalidateUrls } from '@/api/queryClient'
 import { updateListedClips } from '../clipCache'
 
@@ -15,10 +16,22 @@ export type DeletionPlan = {
   unfinishedProjectId: string | null
 }
 
+const NO_USAGE: ClipUsage = {
+  unfinished_ad_count: 0,
+  unfinished_project_id: null,
+  finished_ad_count: 0,
+}
+
+async function fetchUsage(
+  clipId: string
+): Promise<ClipUsage & { clipId: string }> {
+  // Another device may have deleted the clip since it was listed.
+  const usage = await getClipUsage(clipId).catch(ignoreNotFound)
+  return { clipId, ...(usage ?? NO_USAGE) }
+}
+
 async function fetchDeletionPlan(clipIds: string[]): Promise<DeletionPlan> {
-  const usages = await Promise.all(
-    clipIds.map(async (clipId) => ({ clipId, ...(await getClipUsage(clipId)) }))
-  )
+  const usages = await Promise.all(clipIds.map(fetchUsage))
   const [deletable, blocked] = partition(
     usages,
     (usage) => usage.unfinished_ad_count === 0

@@ -1,3 +1,4 @@
+import { groupBy } from 'es-toolkit'
 import type { Clip } from '@/api/generated/model'
 
 type HeaderItem = {
@@ -16,22 +17,15 @@ export function buildGridItems(
   clips: Clip[],
   hasNextPage: boolean
 ): GridItem[] {
-  const items: GridItem[] = []
-  let header: HeaderItem | undefined
-  for (const clip of clips) {
-    if (header?.key !== clip.product_id) {
-      header = {
-        type: 'header',
-        key: clip.product_id,
-        productName: clip.product_name,
-        clipCount: 0,
-        isCountFinal:
-          !hasNextPage || clip.product_id !== clips.at(-1)?.product_id,
-      }
-      items.push(header)
-    }
-    header.clipCount += 1
-    items.push({ type: 'clip', key: clip.id, clip })
-  }
-  return items
+  const groups = Object.values(groupBy(clips, (clip) => clip.product_id))
+  return groups.flatMap((group, groupIndex): GridItem[] => [
+    {
+      type: 'header',
+      key: group[0].product_id,
+      productName: group[0].product_name,
+      clipCount: group.length,
+      isCountFinal: !hasNextPage || groupIndex < groups.length - 1,
+    },
+    ...group.map((clip): GridItem => ({ type: 'clip', key: clip.id, clip })),
+  ])
 }

@@ -21,11 +21,11 @@ export function LibraryPreloader() {
   useProducts(FILMED_PRODUCTS_FILTER)
 
   useEffect(() => {
-    const urls = clips
-      ?.slice(0, THUMBNAIL_COUNT)
+    const urls = (clips ?? [])
+      .slice(0, THUMBNAIL_COUNT)
       .flatMap((clip) => clip.thumbnail_url ?? [])
     // A failed download is repeated when its picture is shown.
-    void Promise.allSettled((urls ?? []).map((url) => cacheMedia(files, url)))
+    void Promise.allSettled(urls.map((url) => cacheMedia(files, url)))
   }, [clips, files])
 
   return null

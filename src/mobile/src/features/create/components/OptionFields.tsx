@@ -1,3 +1,4 @@
+import { range } from 'es-toolkit'
 import type { PropsWithChildren } from 'react'
 import type { Control } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
@@ -56,13 +57,10 @@ export function OptionFields({
       <Section title={t('options.variantCount')}>
         <SegmentedControl
           label={t('options.variantCount')}
-          options={Array.from(
-            { length: limits.variant_max_count },
-            (_, index) => ({
-              value: index + 1,
-              label: String(index + 1),
-            })
-          )}
+          options={range(1, limits.variant_max_count + 1).map((count) => ({
+            value: count,
+            label: String(count),
+          }))}
           value={options.variantCount}
           onChange={(variantCount) => updateOptions({ variantCount })}
         />

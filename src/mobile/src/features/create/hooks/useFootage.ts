@@ -13,12 +13,18 @@ import { fitTrimRange } from '../utils/trimRange'
 const INGEST_POLL_INTERVAL_MS = 1500
 const PREVIEW_POLL_INTERVAL_MS = 5000
 
-function getPollInterval(clip: Clip | undefined): number | false {
+function getPollInterval(
+  clip: Clip | undefined,
+  error: unknown
+): number | false {
+  if (hasErrorCode(error, 'not_found')) {
+    return false
+  }
   if (clip?.ingest_state === 'pending') {
     return INGEST_POLL_INTERVAL_MS
   }
   const isPreviewPending = clip?.ingest_state === 'ready' && !clip.preview_url
-  return isPreviewPending && PREVIEW_POLL_INTERVAL_MS
+  return isPreviewPending ? PREVIEW_POLL_INTERVAL_MS : false
 }
 
 function getClipErrorCode(
@@ -44,8 +50,7 @@ export function useFootage(): FootageItem[] {
         query: {
           enabled: !uploads.has(clipId),
           refetchInterval: ({ state }) =>
-            !hasErrorCode(state.error, 'not_found') &&
-            getPollInterval(state.data),
+            getPollInterval(state.data, state.error),
         },
       })
     ),

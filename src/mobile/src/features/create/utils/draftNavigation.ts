@@ -6,12 +6,12 @@ import { CREATE_STEPS, getDraft } from '../draftStore'
 export function resetAboveHome(
   routes: { name: RouteName; params?: object }[]
 ): void {
-  const { key } =
-    navigationRef.getRootState()?.routes.find(({ name }) => name === 'Home') ??
-    {}
+  const homeRoute = navigationRef
+    .getRootState()
+    ?.routes.find(({ name }) => name === 'Home')
   navigationRef.reset({
     index: routes.length,
-    routes: [{ key, name: 'Home' }, ...routes],
+    routes: [{ key: homeRoute?.key, name: 'Home' }, ...routes],
   })
 }
 

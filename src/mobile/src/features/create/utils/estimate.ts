@@ -25,16 +25,17 @@ export function findAffordableBatch(
   isClonedVoice: boolean,
   balance: number
 ): Batch | null {
-  const batches = target_lengths
-    .filter(({ length_sec }) => length_sec <= requested.targetLengthSec)
-    .map(({ length_sec }) => ({
-      targetLengthSec: length_sec,
-      variantCount: Math.min(
-        requested.variantCount,
-        Math.floor(
-          balance / computeAdCredits(prices, length_sec, isClonedVoice)
-        )
-      ),
-    }))
-  return batches.filter((batch) => batch.variantCount > 0).at(-1) ?? null
+  const lengthsSec = target_lengths
+    .map((length) => length.length_sec)
+    .filter((lengthSec) => lengthSec <= requested.targetLengthSec)
+    .reverse()
+  for (const targetLengthSec of lengthsSec) {
+    const adCredits = computeAdCredits(prices, targetLengthSec, isClonedVoice)
+    const affordableCount = Math.floor(balance / adCredits)
+    if (affordableCount > 0) {
+      const variantCount = Math.min(requested.variantCount, affordableCount)
+      return { variantCount, targetLengthSec }
+    }
+  }
+  return null
 }

@@ -9,7 +9,7 @@ from django.utils import timezone
 
 from core.enums import UNFINISHED_AD_STATES, AdState, IngestState, Queue, UploadKind
 from core.errors import ConflictError
-from core.models import Ad, Clip, Job, Upload, User
+from core.models import Ad, Clip, Job, Product, Upload, User
 from core.serialization import dump_dataclass
 from core.services import deletions, uploads
 from core.services.dispatch import wake_worker
@@ -17,7 +17,6 @@ from core.services.leases import MAX_ATTEMPT_COUNT
 from core.services.locks import lock_user
 from core.storage.backends import get_storage
 from core.storage.keys import get_clip_cache_prefix, get_clip_prefix
-from engine.errors import EngineError
 from engine.footage.probe import probe_clip
 
 
@@ -46,20 +45,15 @@ def list_ad_clips(ad: Ad) -> QuerySet[Clip]:
 def create_clip(user: User, values: dict[str, Any]) -> Clip:
     """Turn a complete upload into a clip. A refused file's upload is deleted."""
     upload_id = values["upload_id"]
-    try:
-        with uploads.lock_upload(upload_id):
-            existing_clip = Clip.objects.filter(Q(id=values.get("id")) | Q(upload_id=upload_id))
-            if existing_clip:
-                return get_clip(user, existing_clip[0].id)
-            user.products.get(id=values["product_id"])
-            upload = uploads.get_complete_upload(user, upload_id, UploadKind.CLIP)
-            clip = _store_clip(upload, values)
-            wake_worker(Queue.INGEST)
-            uploads.delete_upload(upload)
-            return clip
-    except EngineError:
-        uploads.delete_upload(upload)
-        raise
+    with uploads.consume_upload(user, upload_id):
+        existing_clip = Clip.objects.filter(Q(id=values.get("id")) | Q(upload_id=upload_id)).first()
+        if existing_clip:
+            return get_clip(user, existing_clip.id)
+        if not user.products.filter(id=values["product_id"]).exists():
+            raise Product.DoesNotExist
+        clip = _store_clip(uploads.get_complete_upload(user, upload_id, UploadKind.CLIP), values)
+        wake_worker(Queue.INGEST)
+        return clip
 
 
 def update_clip(user: User, clip_id: UUID, values: dict[str, Any]) -> Clip:

@@ -8,14 +8,10 @@ from django.db.models import Func, IntegerField, OuterRef, Q, QuerySet, Subquery
 from django.db.models.functions import Replace
 from django.utils import timezone
 
-from core.enums import UploadKind
 from core.errors import UnprocessableError
 from core.models import Ad, Clip, Product, User
-from core.services import revoicing, uploads
-from core.services.deletions import schedule_deletion
+from core.services import product_images, revoicing, uploads
 from core.services.locks import lock_user
-from core.services.product_images import store_product_image
-from core.storage.keys import get_parent_prefix, get_product_prefix
 from core.subprocesses import call_in_subprocess
 from engine.errors import EngineError
 from engine.lookup.types import ProductPage
@@ -39,26 +35,18 @@ def get_product(user: User, product_id: UUID) -> Product:
 
 def save_product(user: User, product_id: UUID, values: dict[str, Any]) -> Product:
     """Create the product, or update it if the user already has one with `product_id`."""
-    text_values = {name: value for name, value in values.items() if not name.startswith("image_")}
-    with lock_user(user.id):
-        product = Product.objects.filter(id=product_id).first() or Product(id=product_id, user=user)
-        if product.user_id != user.id:
-            raise Product.DoesNotExist
-        previous_spoken_name = product.spoken_name
-
-        for name, value in text_values.items():
-            setattr(product, name, value)
-        product.suggested_short_name = derive_short_name(product.name)
-        product.non_english_fields = list(find_non_english_fields(product.details))
-        if "image_upload_id" in values:
-            _set_uploaded_image(product, values["image_upload_id"])
-        elif "image_url" in values:
-            _set_linked_image(product, values["image_url"] or None)
-        product.save()
-
-        if product.spoken_name != previous_spoken_name:
-            revoicing.update_pronunciations(product)
+    if upload_id := values.get("image_upload_id"):
+        # The conversion takes seconds, during which the user's lock would delay running ads.
+        with uploads.consume_upload(user, upload_id):
+            image_key = product_images.store_uploaded_image(user, product_id, upload_id)
+            _save_values(user, product_id, values | {"image_key": image_key})
+    else:
+        _save_values(user, product_id, values)
     return get_product(user, product_id)
+
+
+def update_product(user: User, product_id: UUID, values: dict[str, Any]) -> Product:
+    return save_product(user, user.products.get(id=product_id).id, values)
 
 
 def archive_product(user: User, product_id: UUID) -> None:
@@ -87,21 +75,21 @@ def _count_rows(rows: QuerySet) -> Subquery:
     return Subquery(rows.order_by().values(count=count))
 
 
-def _set_uploaded_image(product: Product, upload_id: UUID) -> None:
-    is_repeat = str(upload_id) in (product.image_key or "")
-    if not is_repeat:
-        upload = uploads.get_complete_upload(product.user, upload_id, UploadKind.PRODUCT_IMAGE)
-        _replace_image(product, key=store_product_image(upload, product.id), url=None)
-        uploads.delete_upload(upload)
-
-
-def _set_linked_image(product: Product, url: str | None) -> None:
-    is_own_signed_url = get_product_prefix(product.user_id, product.id) in (url or "")
-    if not is_own_signed_url:
-        _replace_image(product, key=None, url=url)
-
-
-def _replace_image(product: Product, key: str | None, url: str | None) -> None:
-    if product.image_key:
-        schedule_deletion(get_parent_prefix(product.image_key))
-    product.image_key, product.image_url = key, url
+def _save_values(user: User, product_id: UUID, values: dict[str, Any]) -> None:
+    text_values = {name: value for name, value in values.items() if not name.startswith("image_")}
+    with lock_user(user.id):
+        product = Product.objects.filter(id=product_id).first() or Product(id=product_id, user=user)
+        if product.user_id != user.id:
+            raise Product.DoesNotExist
+        previous_spoken_name = product.spoken_name
+        for name, value in text_values.items():
+            setattr(product, name, value)
+        product.suggested_short_name = derive_short_name(product.name)
+        product.non_english_fields = list(find_non_english_fields(product.details))
+        if "image_key" in values:
+            product_images.set_image(product, key=values["image_key"])
+        elif "image_url" in values:
+            product_images.set_image(product, url=values["image_url"] or None)
+        product.save()
+        if product.spoken_name != previous_spoken_name:
+            revoicing.update_pronunciations(product)

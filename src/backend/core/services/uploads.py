@@ -24,6 +24,7 @@ from core.services.locks import lock_name, lock_user
 from core.storage.backends import get_storage
 from core.storage.keys import get_clip_prefix, get_upload_prefix
 from core.storage.scratch import create_scratch_directory
+from engine.errors import EngineError
 
 IDLE_UPLOAD_LIFETIME = timedelta(hours=24)
 READ_SIZE_BYTES = 64 * 1024
@@ -53,6 +54,10 @@ def create_upload(user: User, kind: str, size_bytes: int) -> Upload:
                 f"Clips and uploads may total {settings.MAX_STORAGE_BYTES_PER_USER} bytes.",
             )
         return user.uploads.create(kind=kind, size_bytes=size_bytes)
+
+
+def get_upload(user: User, upload_id: UUID) -> Upload:
+    return user.uploads.get(id=upload_id)
 
 
 def lock_upload(upload_id: UUID) -> AbstractContextManager[None]:
@@ -90,6 +95,19 @@ def get_complete_upload(user: User, upload_id: UUID, kind: UploadKind) -> Upload
 
 
 @contextmanager
+def consume_upload(user: User, upload_id: UUID) -> Iterator[None]:
+    """Lock the upload, and delete it once the block has stored or refused its file."""
+    try:
+        with lock_upload(upload_id):
+            yield
+            delete_upload(user.id, upload_id)
+    except EngineError:
+        # The lock's transaction has been rolled back.
+        delete_upload(user.id, upload_id)
+        raise
+
+
+@contextmanager
 def assemble_upload(upload: Upload) -> Iterator[Path]:
     """Yield a scratch file that holds the joined chunks."""
     with create_scratch_directory() as directory:
@@ -101,16 +119,16 @@ def assemble_upload(upload: Upload) -> Iterator[Path]:
 
 
 @transaction.atomic
-def delete_upload(upload: Upload) -> None:
-    Upload.objects.filter(id=upload.id).delete()
-    schedule_deletion(get_upload_prefix(upload.user_id, upload.id))
+def delete_upload(user_id: UUID, upload_id: UUID) -> None:
+    Upload.objects.filter(user_id=user_id, id=upload_id).delete()
+    schedule_deletion(get_upload_prefix(user_id, upload_id))
 
 
 def cancel_upload(upload: Upload) -> None:
     """Also deletes the original that an interrupted POST /clips has stored without a clip."""
     with lock_upload(upload.id):
         if Upload.objects.filter(id=upload.id).exists():
-            delete_upload(upload)
+            delete_upload(upload.user_id, upload.id)
             schedule_deletion(get_clip_prefix(upload.user_id, upload.id))
 
 

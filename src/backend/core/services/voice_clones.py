@@ -118,7 +118,7 @@ def _store_recording(voice: Voice, upload: Upload) -> str:
     key = _get_recording_key(voice, upload.id)
     with uploads.assemble_upload(upload) as path:
         get_storage().upload_file(path, key)
-    uploads.delete_upload(upload)
+    uploads.delete_upload(upload.user_id, upload.id)
     return key
 
 

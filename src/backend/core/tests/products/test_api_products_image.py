@@ -62,3 +62,11 @@ def test_upload_that_is_no_photo_is_refused(user, client, product_url, content):
     response = client.patch(product_url, {"image_upload_id": upload_id})
 
     assert get_error(response) == (400, "not_image")
+
+
+def test_refused_image_does_not_stay_an_open_upload(user, client, product_url):
+    upload_id = upload_file(user, b"plain text", "product_image")
+
+    client.patch(product_url, {"image_upload_id": upload_id})
+
+    assert user.uploads.count() == 0

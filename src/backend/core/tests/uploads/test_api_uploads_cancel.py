@@ -28,7 +28,7 @@ def test_cancel_upload_deletes_an_original_that_got_no_clip(user, client, worker
 def test_cancel_upload_keeps_the_original_of_a_clip_that_took_it_first(user, worker):
     upload = user.uploads.get(id=upload_file(user, b"abc"))
     key = get_storage().save(f"users/{user.id}/clips/{upload.id}/original.mp4", ContentFile(b"abc"))
-    uploads.delete_upload(upload)
+    uploads.delete_upload(user.id, upload.id)
 
     uploads.cancel_upload(upload)
     worker.run_all()

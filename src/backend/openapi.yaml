@@ -1637,7 +1637,7 @@ paths:
     post:
       operationId: createVoice
       description: |-
-        Starts a clone from the spoken consent phrase, and deletes an unfinished one.
+        Start a clone from the spoken consent phrase, and delete an unfinished one.
 
         The status becomes `recording` once the phrase is verified, or `failed`.
         Errors: 400 `consent_required`, 409 `too_many_voices` or `upload_incomplete`.
@@ -1705,7 +1705,7 @@ paths:
                 $ref: '#/components/schemas/ErrorResponse'
     delete:
       operationId: deleteVoice
-      description: Erases a clone's recordings and model. Its ads keep their takes.
+      description: Erase a clone's recordings and model. Its ads keep their takes.
       parameters:
       - in: path
         name: voice_id
@@ -1736,7 +1736,7 @@ paths:
     post:
       operationId: previewPronunciation
       description: |-
-        Says a "Say it like" spelling, for free.
+        Synthesize a "Say it like" spelling, for free.
 
         Errors: 400 `nothing_to_say`, 409 `voice_not_ready` or `voice_deleted`, 503 `speech_failed`.
       parameters:
@@ -1779,7 +1779,7 @@ paths:
     post:
       operationId: submitVoiceSample
       description: |-
-        Takes the reading of the passage. The status becomes `ready`, or `failed`.
+        Submit the reading of the passage. The status becomes `ready`, or `failed`.
 
         Errors: 409 `consent_required`, `voice_has_sample` or `upload_incomplete`.
       parameters:

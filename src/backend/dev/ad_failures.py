@@ -24,11 +24,11 @@ def fail_ad_if_requested(
     instance: "Ad", update_fields: frozenset[str] | None, **kwargs: Any
 ) -> None:
     is_starting_render = "state" in (update_fields or ()) and instance.state == AdState.RENDERING
-    if is_starting_render and not instance.has_video and _take_failure(instance.project.user_id):
+    if is_starting_render and not instance.has_video and _pop_failure(instance.project.user_id):
         raise EngineError("render_failed", "failure requested through /dev/ad-failures")
 
 
-def _take_failure(user_id: UUID) -> bool:
+def _pop_failure(user_id: UUID) -> bool:
     try:
         return cache.decr(_get_cache_key(user_id)) >= 0
     except (ValueError, RedisError):

@@ -6,7 +6,7 @@ from typing import Any
 from django.core.cache import cache
 
 from core.serialization import compute_digest
-from core.services.locks import lock_name
+from core.services.locks import hold_advisory_lock
 from core.services.notifications import PushNotification
 
 NOTIFICATION_LIFETIME_SEC = 3600
@@ -14,7 +14,7 @@ NOTIFICATION_LIFETIME_SEC = 3600
 
 def store_notification(notification: PushNotification) -> None:
     cache_key = _get_cache_key(notification.token)
-    with lock_name(cache_key):
+    with hold_advisory_lock(cache_key):
         notifications = [*list_notifications(notification.token), asdict(notification)]
         cache.set(cache_key, notifications, NOTIFICATION_LIFETIME_SEC)
 

@@ -16,14 +16,11 @@ from core.api.serializers.ads import (
 )
 from core.api.serializers.timelines import TimelineSerializer
 from core.services import ads, render_requests, reverting, timelines
-from core.services.locks import lock_user
 
 
 class BaseAdView(ApiView):
     def build_ad_response(self, ad_id: UUID, status: int = 200) -> Response:
-        # The lock keeps a concurrent job from committing between the queries of one response.
-        with lock_user(self.user.id):
-            return self.build_response(AdSerializer, ads.get_ad_detail(self.user, ad_id), status)
+        return self.build_response(AdSerializer, ads.get_ad_detail(self.user, ad_id), status)
 
 
 class AdView(BaseAdView):

@@ -9,13 +9,12 @@ from rest_framework.response import Response
 from core.api.base import ApiView
 from core.api.idempotency import IDEMPOTENCY_KEY_PARAMETER, run_idempotently
 from core.api.serializers.ads import JobSerializer, RevoiceSerializer, VoiceChangeSerializer
-from core.services import revoicing
+from core.services import jobs, revoicing
 
 
 class BaseJobView(ApiView):
     def build_job_response(self, job_id: UUID, status: int = 200) -> Response:
-        job = self.user.jobs.select_related("ad__project__product").get(id=job_id)
-        return self.build_response(JobSerializer, job, status)
+        return self.build_response(JobSerializer, jobs.get_job(self.user, job_id), status)
 
 
 class JobView(BaseJobView):

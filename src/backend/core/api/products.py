@@ -50,9 +50,8 @@ class ProductView(ApiView):
         operation_id="updateProduct", request=ProductInputSerializer, responses=ProductSerializer
     )
     def patch(self, request: Request, product_id: UUID) -> Response:
-        product = products.get_product(self.user, product_id)
         values = self.validate_body(ProductInputSerializer)
-        product = products.save_product(self.user, product.id, values)
+        product = products.update_product(self.user, product_id, values)
         return self.build_response(ProductSerializer, product)
 
     @extend_schema(operation_id="archiveProduct", responses={204: None})

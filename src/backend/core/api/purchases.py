@@ -13,7 +13,6 @@ from core.api.serializers.purchases import (
     StoreProductQuerySerializer,
 )
 from core.services import catalog, purchases
-from core.stores import app_store
 
 
 class StoreProductListView(ApiView):
@@ -53,6 +52,5 @@ class AppStoreNotificationView(PublicApiView):
     def post(self, request: Request) -> Response:
         """Called by the App Store, whose signature authenticates the request."""
         body = self.validate_body(AppStoreNotificationSerializer)
-        if notification := app_store.verify_notification(body["signedPayload"]):
-            purchases.apply_notification(notification)
+        purchases.apply_app_store_notification(body["signedPayload"])
         return Response(status=204)

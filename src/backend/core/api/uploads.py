@@ -29,7 +29,7 @@ class UploadView(ApiView):
     @extend_schema(operation_id="getUpload", responses=UploadSerializer)
     def get(self, request: Request, upload_id: UUID) -> Response:
         """An upload that has expired, or whose file has been used, gives 404."""
-        return self.build_response(UploadSerializer, self.user.uploads.get(id=upload_id))
+        return self.build_response(UploadSerializer, uploads.get_upload(self.user, upload_id))
 
     @extend_schema(
         operation_id="sendUploadChunk",
@@ -46,7 +46,7 @@ class UploadView(ApiView):
 
     @extend_schema(operation_id="cancelUpload", responses={204: None})
     def delete(self, request: Request, upload_id: UUID) -> Response:
-        uploads.cancel_upload(self.user.uploads.get(id=upload_id))
+        uploads.cancel_upload(uploads.get_upload(self.user, upload_id))
         return Response(status=204)
 
 

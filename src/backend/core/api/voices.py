@@ -27,7 +27,7 @@ class VoiceListView(ApiView):
         operation_id="createVoice", request=NewVoiceSerializer, responses={201: VoiceSerializer}
     )
     def post(self, request: Request) -> Response:
-        """Starts a clone from the spoken consent phrase, and deletes an unfinished one.
+        """Start a clone from the spoken consent phrase, and delete an unfinished one.
 
         The status becomes `recording` once the phrase is verified, or `failed`.
         Errors: 400 `consent_required`, 409 `too_many_voices` or `upload_incomplete`.
@@ -39,11 +39,11 @@ class VoiceListView(ApiView):
 class VoiceView(ApiView):
     @extend_schema(operation_id="getVoice", responses=VoiceSerializer)
     def get(self, request: Request, voice_id: UUID) -> Response:
-        return self.build_response(VoiceSerializer, voices.list_voices(self.user).get(id=voice_id))
+        return self.build_response(VoiceSerializer, voices.get_voice(self.user, voice_id))
 
     @extend_schema(operation_id="deleteVoice", responses={204: None})
     def delete(self, request: Request, voice_id: UUID) -> Response:
-        """Erases a clone's recordings and model. Its ads keep their takes."""
+        """Erase a clone's recordings and model. Its ads keep their takes."""
         voice_clones.delete_clone(self.user, voice_id)
         return Response(status=204)
 
@@ -55,7 +55,7 @@ class VoiceSampleView(ApiView):
         responses={202: VoiceSerializer},
     )
     def post(self, request: Request, voice_id: UUID) -> Response:
-        """Takes the reading of the passage. The status becomes `ready`, or `failed`.
+        """Submit the reading of the passage. The status becomes `ready`, or `failed`.
 
         Errors: 409 `consent_required`, `voice_has_sample` or `upload_incomplete`.
         """
@@ -73,7 +73,7 @@ class PronunciationPreviewView(ApiView):
         responses=PronunciationPreviewSerializer,
     )
     def post(self, request: Request, voice_id: UUID) -> Response:
-        """Says a "Say it like" spelling, for free.
+        """Synthesize a "Say it like" spelling, for free.
 
         Errors: 400 `nothing_to_say`, 409 `voice_not_ready` or `voice_deleted`, 503 `speech_failed`.
         """

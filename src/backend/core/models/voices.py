@@ -2,6 +2,7 @@
 
 from django.db import models
 
+from core import limits
 from core.enums import VoiceEngine, VoiceKind, VoiceStatus
 from core.models.accounts import User
 from core.models.base import BaseModel, LeasedModel
@@ -12,7 +13,7 @@ class Voice(LeasedModel):
 
     user = models.ForeignKey(User, models.CASCADE, null=True, related_name="voices")
     kind = models.CharField(choices=VoiceKind)
-    name = models.CharField(max_length=60)
+    name = models.CharField(max_length=limits.VOICE_NAME_MAX_LENGTH)
     description = models.CharField(blank=True)
     status = models.CharField(choices=VoiceStatus)
     error_code = models.CharField(null=True)

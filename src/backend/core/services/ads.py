@@ -3,7 +3,7 @@
 from typing import Any
 from uuid import UUID
 
-from django.db.models import QuerySet
+from django.db.models import QuerySet, Subquery
 from django.utils import timezone
 
 from core import prices
@@ -19,7 +19,11 @@ def get_ad(user: User, ad_id: UUID) -> Ad:
 
 
 def get_ad_detail(user: User, ad_id: UUID) -> Ad:
-    return _select_ads(user).prefetch_related("segments", "voice_lines__take").get(id=ad_id)
+    caption_jobs = Job.objects.filter(ad_id=ad_id, kind=JobKind.CAPTION).order_by("-created_at")
+    ads = _select_ads(user).annotate(caption_state=Subquery(caption_jobs.values("state")[:1]))
+    # The lock keeps a job from committing between the queries for the ad and for its timeline.
+    with lock_user(user.id):
+        return ads.prefetch_related("segments", "voice_lines__take").get(id=ad_id)
 
 
 def get_editable_ad(user: User, ad_id: UUID) -> Ad:

@@ -6,12 +6,18 @@
 from typing import Any
 from uuid import UUID
 
+from django.db.models import QuerySet
+
 from core.enums import LedgerReason
 from core.errors import PaymentRequiredError
 from core.models import LedgerEntry, User
 from core.prices import WELCOME_CREDITS
 from core.services.locks import lock_user
 from core.services.retained_hashes import is_hash_retained
+
+
+def list_ledger_entries(user: User) -> QuerySet[LedgerEntry]:
+    return user.ledger_entries.all()
 
 
 def grant_credits(

@@ -32,7 +32,9 @@ def is_queue_empty(queue: str) -> bool:
         return channel.queue_declare(str(queue)).message_count == 0
 
 
-def enqueue_task(task_name: str, queue: Queue | str, *ids: object, delay_sec: int = 0) -> None:
+def enqueue_task(
+    task_name: str, queue: Queue | str, *arguments: object, delay_sec: int = 0
+) -> None:
     """Send the task when the current transaction commits.
 
     A lost message loses no work: `core.services.recovery` finds it in PostgreSQL.
@@ -42,7 +44,7 @@ def enqueue_task(task_name: str, queue: Queue | str, *ids: object, delay_sec: in
         try:
             app.send_task(
                 task_name,
-                args=[str(value) for value in ids],
+                args=[str(argument) for argument in arguments],
                 queue=str(queue),
                 countdown=delay_sec or None,
                 ignore_result=True,

@@ -4,6 +4,7 @@ from dataclasses import dataclass
 from datetime import datetime, timedelta
 from statistics import median
 from typing import cast
+from uuid import UUID
 
 from django.core.cache import caches
 from django.db.models import F, Sum
@@ -24,16 +25,22 @@ DEFAULT_RENDER_SEC_PER_VIDEO_SEC = 0.6
 SPEED_SAMPLE_COUNT = 15
 
 
+@dataclass(frozen=True)
+class _QueueState:
+    remaining_video_sec_by_user: dict[UUID, float]
+    wait_sec_per_video_sec: float
+
+
 def estimate_finish_time(project: Project) -> datetime | None:
     ads = [ad for ad in project.ads.all() if ad.state in UNFINISHED_AD_STATES]
     if not ads:
         return None
-    # Reading the queue takes longer the more is queued, so polls share one reading.
+    # The query's time grows with the queue, so polls share one cached result.
     queue = cast(_QueueState, caches["process"].get_or_set("queue-state", _read_queue_state))
     other_video_sec = dict(queue.remaining_video_sec_by_user)
-    # The reading may be older than this project.
+    # The cached state may be older than this project.
     own_video_sec = max(
-        other_video_sec.pop(str(project.user_id), 0),
+        other_video_sec.pop(project.user_id, 0),
         sum(project.target_length_sec * (100 - ad.progress_percent) / 100 for ad in ads),
     )
     # Workers serve users in turn, so another user delays this one by at most an equal share.
@@ -42,18 +49,12 @@ def estimate_finish_time(project: Project) -> datetime | None:
     return timezone.now() + timedelta(seconds=remaining_sec)
 
 
-@dataclass(frozen=True)
-class _QueueState:
-    remaining_video_sec_by_user: dict[str, float]
-    wait_sec_per_video_sec: float
-
-
 def _read_queue_state() -> _QueueState:
     jobs = Job.objects.filter(state__in=ACTIVE_JOB_STATES, kind__in=VIDEO_JOB_KINDS)
     remaining_fraction = (100 - F("ad__progress_percent")) / 100.0
     video_sec = Sum(F("ad__project__target_length_sec") * remaining_fraction)
     rows = jobs.values_list("user_id").annotate(video_sec=video_sec)
-    return _QueueState({str(user_id): sec for user_id, sec in rows}, _read_wait_sec_per_video_sec())
+    return _QueueState(dict(rows), _read_wait_sec_per_video_sec())
 
 
 def _read_wait_sec_per_video_sec() -> float:

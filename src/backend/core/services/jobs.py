@@ -1,12 +1,13 @@
-"""The life cycle of a job and of its charge. Callers hold the user's lock."""
+"""The life cycle of a job and of its charge. Writers hold the user's lock."""
 
 from datetime import timedelta
 from typing import Any
+from uuid import UUID
 
 from django.utils import timezone
 
 from core.enums import AdState, JobKind, JobState, LedgerReason, Queue
-from core.models import Ad, Job
+from core.models import Ad, Job, User
 from core.services import credits, notifications, voice_lines
 from core.services.dispatch import wake_worker
 
@@ -18,6 +19,10 @@ FIRST_QUEUE_BY_KIND = {
     JobKind.VOICE_CHANGE: Queue.INTERACTIVE,
     JobKind.CAPTION: Queue.INTERACTIVE,
 }
+
+
+def get_job(user: User, job_id: UUID) -> Job:
+    return user.jobs.select_related("ad__project__product").get(id=job_id)
 
 
 def create_job(ad: Ad, kind: JobKind, **values: Any) -> Job:
@@ -36,14 +41,18 @@ def create_job(ad: Ad, kind: JobKind, **values: Any) -> Job:
 def charge_job(job: Job, reason: LedgerReason, unit_credits: int, item_count: int = 1) -> None:
     if item_count:
         job.save_fields(credits_charged=unit_credits * item_count)
-        details = _describe_job(job) | {"item_count": item_count}
+        details = _build_ledger_details(job) | {"item_count": item_count}
         credits.charge_credits(job.user_id, job.credits_charged, reason, job.id, **details)
 
 
 def refund_job(job: Job) -> None:
     if job.credits_charged:
         credits.grant_credits(
-            job.user_id, job.credits_charged, LedgerReason.REFUND, job.id, **_describe_job(job)
+            job.user_id,
+            job.credits_charged,
+            LedgerReason.REFUND,
+            job.id,
+            **_build_ledger_details(job),
         )
 
 
@@ -88,5 +97,5 @@ def fail_job(job: Job, error_code: str) -> None:
     voice_lines.refresh_voice_lines(ad)
 
 
-def _describe_job(job: Job) -> dict[str, Any]:
+def _build_ledger_details(job: Job) -> dict[str, Any]:
     return {"job_kind": job.kind, "product_name": job.ad.project.product.display_name}

@@ -38,7 +38,7 @@ def lock_user(user_id: UUID) -> Iterator[User]:
 
 
 @contextmanager
-def lock_name(name: str) -> Iterator[None]:
+def hold_advisory_lock(name: str) -> Iterator[None]:
     """Open a transaction that holds an advisory lock. Take it before `lock_user`, never after."""
     with open_transaction(settings.STALL_TIMEOUT):
         with connection.cursor() as cursor:

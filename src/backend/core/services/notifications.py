@@ -10,7 +10,7 @@ from django.utils.module_loading import import_string
 from core.enums import UNFINISHED_AD_STATES, Queue
 from core.models import Ad, DeviceSession
 from core.services import dispatch
-from core.services.locks import lock_name
+from core.services.locks import hold_advisory_lock
 
 RETRY_PERIOD = timedelta(minutes=30)
 
@@ -33,20 +33,12 @@ def schedule_notification(ad: Ad) -> None:
 
 def send_notification(ad_id: str) -> None:
     """If the sender raises, the notification stays due and recovery enqueues it again."""
-    with lock_name(f"notification:{ad_id}"):
+    with hold_advisory_lock(f"notification:{ad_id}"):
         ad = Ad.objects.select_related("project__product").filter(id=ad_id).first()
         if ad is None or ad.notification_due_at is None:
             return
         if ad.state not in UNFINISHED_AD_STATES:
-            send_push = import_string(settings.PUSH_SENDER)
-            notification_id = f"{ad.id}:{ad.notification_due_at.timestamp()}"
-            data = {"project_id": str(ad.project_id), "ad_id": str(ad.id)}
-            title, body = _write_text(ad)
-            for session in DeviceSession.objects.filter(user_id=ad.project.user_id):
-                if session.push_token:
-                    send_push(
-                        PushNotification(notification_id, session.push_token, title, body, data)
-                    )
+            _send_to_devices(ad, f"{ad.id}:{ad.notification_due_at.timestamp()}")
         sent_ad = Ad.objects.filter(id=ad_id, notification_due_at=ad.notification_due_at)
         sent_ad.update(notification_due_at=None)
 
@@ -65,7 +57,16 @@ def _enqueue_notification(ad: Ad, queue: Queue) -> None:
     dispatch.enqueue_task("core.tasks.notifications.send_notification", queue, ad.id)
 
 
-def _write_text(ad: Ad) -> tuple[str, str]:
+def _send_to_devices(ad: Ad, notification_id: str) -> None:
+    send_push = import_string(settings.PUSH_SENDER)
+    data = {"project_id": str(ad.project_id), "ad_id": str(ad.id)}
+    title, body = _build_title_and_body(ad)
+    for session in DeviceSession.objects.filter(user_id=ad.project.user_id):
+        if session.push_token:
+            send_push(PushNotification(notification_id, session.push_token, title, body, data))
+
+
+def _build_title_and_body(ad: Ad) -> tuple[str, str]:
     product_name = ad.project.product.display_name
     if ad.error_code is None:
         return f"Your ad for {product_name} is ready", ad.hook

@@ -12,8 +12,9 @@ from core.enums import LedgerReason
 from core.errors import ConflictError
 from core.models import Purchase, User
 from core.services import catalog, credits
-from core.services.locks import lock_name, lock_user
+from core.services.locks import hold_advisory_lock, lock_user
 from core.services.retained_hashes import is_hash_retained, retain_hash
+from core.stores import app_store
 from core.stores.types import InvalidReceiptError, StoreNotification, StoreTransaction
 
 
@@ -41,7 +42,10 @@ def redeem_receipt(user: User, store: str, receipt: str) -> Redemption:
             return _record_transaction(user.id, transaction)
 
 
-def apply_notification(notification: StoreNotification) -> None:
+def apply_app_store_notification(signed_payload: str) -> None:
+    notification = app_store.verify_notification(signed_payload)
+    if notification is None:
+        return
     transaction = notification.transaction
     with _lock_transaction(transaction):
         owner_id = _find_owner_id(transaction)
@@ -76,7 +80,9 @@ def report_refund(purchase: Purchase, *, is_refunded: bool, reported_at: datetim
 
 
 def _lock_transaction(transaction: StoreTransaction) -> AbstractContextManager[None]:
-    return lock_name(f"{transaction.store}:{transaction.subscription_id or transaction.id}")
+    return hold_advisory_lock(
+        f"{transaction.store}:{transaction.subscription_id or transaction.id}"
+    )
 
 
 def _find_owner_id(transaction: StoreTransaction) -> UUID | None:

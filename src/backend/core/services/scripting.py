@@ -5,7 +5,7 @@ from django.conf import settings
 from core.models import Ad, Job, Project
 from core.serialization import dump_dataclass, load_dataclass
 from core.services.leases import hold_lease
-from core.services.locks import lock_name
+from core.services.locks import hold_advisory_lock
 from engine.script.types import ModelServer, ProductDetails, Script, ScriptRequest
 from engine.script.writer import write_scripts
 from engine.timeline.planning.descriptions import describe_shots
@@ -19,7 +19,7 @@ def get_or_write_script(job: Job, plan_request: PlanRequest) -> Script:
     """The first job of a project writes every script while the others wait."""
     project = job.ad.project
     # Locking the product also lets simultaneous projects avoid each other's hooks.
-    with lock_name(f"scripts:{project.product_id}"):
+    with hold_advisory_lock(f"scripts:{project.product_id}"):
         if project.ads.filter(script__isnull=True).exists():
             scripts = write_scripts(_build_request(project, plan_request), _get_model_server())
             with hold_lease(job):

@@ -11,7 +11,7 @@ from django.utils.crypto import constant_time_compare, salted_hmac
 
 from core.errors import RateLimitError, ServiceError, UnavailableError
 from core.models import SignInCode
-from core.services.locks import lock_name
+from core.services.locks import hold_advisory_lock
 
 logger = logging.getLogger(__name__)
 
@@ -29,7 +29,7 @@ It works once, within 10 minutes. If you didn't ask for it, you can ignore this 
 
 def send_code(email: str) -> None:
     code = f"{secrets.randbelow(10**6):06d}"
-    with lock_name(f"sign-in:{email}"):
+    with hold_advisory_lock(f"sign-in:{email}"):
         recent_codes = SignInCode.objects.filter(
             email=email, created_at__gt=timezone.now() - CODE_COUNT_WINDOW
         ).order_by("created_at")
@@ -48,7 +48,7 @@ def send_code(email: str) -> None:
 
 def consume_code(email: str, code: str) -> None:
     """Return only if `code` is the newest code of `email`, which then cannot be used again."""
-    with lock_name(f"sign-in:{email}"):
+    with hold_advisory_lock(f"sign-in:{email}"):
         codes = SignInCode.objects.filter(email=email)
         newest_code = codes.order_by("created_at").last()
         if newest_code is not None:

@@ -16,7 +16,7 @@ from engine.speech.types import TAKE_FILE_SUFFIX, Pronunciation
 
 def speak_lines(job: Job, heartbeat: Heartbeat) -> None:
     """Run a re-voice, a voice change or a pronunciation update."""
-    get_or_create_takes(job, job.texts, lambda fraction: heartbeat.record_progress())
+    get_or_create_takes(job, job.texts, lambda _: heartbeat.record_progress())
     with hold_lease(job):
         jobs.end_job(job)
         voice_lines.refresh_voice_lines(Ad.objects.get(id=job.ad_id))

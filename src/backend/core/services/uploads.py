@@ -20,7 +20,7 @@ from core.enums import UploadKind
 from core.errors import ConflictError, ServiceError, TooLargeError
 from core.models import Upload, User
 from core.services.deletions import schedule_deletion
-from core.services.locks import lock_name, lock_user
+from core.services.locks import hold_advisory_lock, lock_user
 from core.storage.backends import get_storage
 from core.storage.keys import get_clip_prefix, get_upload_prefix
 from core.storage.scratch import create_scratch_directory
@@ -62,7 +62,7 @@ def get_upload(user: User, upload_id: UUID) -> Upload:
 
 def lock_upload(upload_id: UUID) -> AbstractContextManager[None]:
     """Serialise the chunks, the assembly and the cancellation of one upload."""
-    return lock_name(f"upload:{upload_id}")
+    return hold_advisory_lock(f"upload:{upload_id}")
 
 
 def append_chunk(user: User, upload_id: UUID, offset_bytes: int, body: IO[bytes]) -> Upload:

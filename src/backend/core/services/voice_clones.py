@@ -12,6 +12,7 @@ from django.utils import timezone
 
 from core.enums import Queue, UploadKind, VoiceEngine, VoiceKind, VoiceStatus
 from core.errors import ConflictError, ServiceError
+from core.limits import CLONE_MAX_COUNT
 from core.models import ScheduledCloneDeletion, Upload, User, Voice
 from core.services import uploads
 from core.services.deletions import schedule_deletion
@@ -21,7 +22,6 @@ from core.services.voices import get_clone_engine_name
 from core.storage.backends import get_storage
 from core.storage.keys import get_voice_prefix
 
-CLONE_MAX_COUNT = 5
 _UNFINISHED_STATUSES = (VoiceStatus.RECORDING, VoiceStatus.FAILED)
 
 

@@ -6,7 +6,7 @@ from datetime import timedelta
 from core.enums import VoiceEngine, VoiceKind, VoiceStatus
 from core.models import Voice
 from core.services.deletions import schedule_deletion
-from core.services.locks import lock_name
+from core.services.locks import hold_advisory_lock
 from core.services.voice_synthesis import store_preview
 from core.services.voices import get_server_voice_keys, select_studio_voices
 from core.storage.backends import get_storage
@@ -29,7 +29,7 @@ def prepare_studio_voices() -> None:
                 "name": key.replace("_", " ").title(),
             },
         )
-    with lock_name("studio-voice-previews"):
+    with hold_advisory_lock("studio-voice-previews"):
         for voice in select_studio_voices():
             if voice.preview_key is None or not get_storage().exists(voice.preview_key):
                 prefix = f"voices/{voice.id}"

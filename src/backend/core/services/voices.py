@@ -38,6 +38,10 @@ def list_voices(user: User) -> QuerySet[Voice]:
     return select_studio_voices() | user.voices.filter(deleted_at=None)
 
 
+def get_voice(user: User, voice_id: UUID) -> Voice:
+    return list_voices(user).get(id=voice_id)
+
+
 def get_voice_including_deleted(user: User, voice_id: UUID) -> Voice:
     return Voice.objects.get(Q(user=None) | Q(user=user), id=voice_id)
 

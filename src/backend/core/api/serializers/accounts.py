@@ -8,7 +8,7 @@ from rest_framework import serializers
 
 from core.enums import SubscriptionTier
 from core.models import User
-from core.services import voices
+from core.services import clips, voices
 
 
 class NormalizedEmailField(serializers.EmailField):
@@ -75,7 +75,7 @@ class AccountSerializer(serializers.ModelSerializer):
         return session.push_token if session else None
 
     def get_clip_count(self, user: User) -> int:
-        return user.clips.filter(deleted_at=None).count()
+        return clips.list_clips(user).count()
 
     def get_voice_count(self, user: User) -> int:
         return voices.list_voices(user).count()

@@ -11,7 +11,7 @@ from core.api.serializers.fields import SignedUrlField
 from core.api.serializers.text import SingleLineField, TextModelSerializer
 from core.api.serializers.timelines import SegmentSerializer, TakeSerializer, VoiceLineSerializer
 from core.api.serializers.voices import VoiceSummarySerializer
-from core.enums import JobKind, JobState
+from core.enums import JobState
 from core.models import Ad, Job
 from core.services import clips, reverting, takes
 from engine.script.types import Angle
@@ -73,7 +73,7 @@ class AdSerializer(AdSummarySerializer):
     target_length_sec = serializers.IntegerField(source="project.target_length_sec")
     voice_id = serializers.UUIDField()
     voice = VoiceSummarySerializer()
-    caption_state = serializers.SerializerMethodField()
+    caption_state = serializers.ChoiceField(JobState.choices, allow_null=True)
     checks = AdChecksSerializer(allow_null=True)
     can_revert = serializers.SerializerMethodField(
         help_text="Whether discarding the edits would make the video current."
@@ -104,11 +104,6 @@ class AdSerializer(AdSummarySerializer):
             "voice_lines",
             "clips",
         ]
-
-    @extend_schema_field(serializers.ChoiceField(JobState.choices, allow_null=True))
-    def get_caption_state(self, ad: Ad) -> str | None:
-        jobs = ad.jobs.filter(kind=JobKind.CAPTION).order_by("created_at")
-        return jobs.values_list("state", flat=True).last()
 
     def get_can_revert(self, ad: Ad) -> bool:
         return reverting.can_revert(ad)

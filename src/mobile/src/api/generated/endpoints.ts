@@ -3496,7 +3496,7 @@ export function useListVoices<TData = Awaited<ReturnType<typeof listVoices>>, TE
 
 
 /**
- * Starts a clone from the spoken consent phrase, and deletes an unfinished one.
+ * Start a clone from the spoken consent phrase, and delete an unfinished one.
  *
  * The status becomes `recording` once the phrase is verified, or `failed`.
  * Errors: 400 `consent_required`, 409 `too_many_voices` or `upload_incomplete`.
@@ -3553,7 +3553,7 @@ const {mutation: mutationOptions, request: requestOptions} = options ?
     export type CreateVoiceMutationVariables = {data: NewVoiceRequest}
 
     /**
- * Starts a clone from the spoken consent phrase, and deletes an unfinished one.
+ * Start a clone from the spoken consent phrase, and delete an unfinished one.
  *
  * The status becomes `recording` once the phrase is verified, or `failed`.
  * Errors: 400 `consent_required`, 409 `too_many_voices` or `upload_incomplete`.
@@ -3657,7 +3657,7 @@ export function useGetVoice<TData = Awaited<ReturnType<typeof getVoice>>, TError
 
 
 /**
- * Erases a clone's recordings and model. Its ads keep their takes.
+ * Erase a clone's recordings and model. Its ads keep their takes.
  */
 export const deleteVoice = (
     voiceId: string,
@@ -3708,7 +3708,7 @@ const {mutation: mutationOptions, request: requestOptions} = options ?
     export type DeleteVoiceMutationError = ErrorType<ErrorResponse>
     export type DeleteVoiceMutationVariables = {voiceId: string}
 
-    /** Erases a clone's recordings and model. Its ads keep their takes. */
+    /** Erase a clone's recordings and model. Its ads keep their takes. */
 export const useDeleteVoice = <TError = ErrorType<ErrorResponse>,
     TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof deleteVoice>>, TError,DeleteVoiceMutationVariables, TContext>, request?: SecondParameter<typeof sendRequest>}
  , queryClient?: QueryClient): UseMutationResult<
@@ -3721,7 +3721,7 @@ export const useDeleteVoice = <TError = ErrorType<ErrorResponse>,
     }
 
 /**
- * Says a "Say it like" spelling, for free.
+ * Synthesize a "Say it like" spelling, for free.
  *
  * Errors: 400 `nothing_to_say`, 409 `voice_not_ready` or `voice_deleted`, 503 `speech_failed`.
  */
@@ -3778,7 +3778,7 @@ const {mutation: mutationOptions, request: requestOptions} = options ?
     export type PreviewPronunciationMutationVariables = {voiceId: string;data: PronunciationPreviewRequest}
 
     /**
- * Says a "Say it like" spelling, for free.
+ * Synthesize a "Say it like" spelling, for free.
  *
  * Errors: 400 `nothing_to_say`, 409 `voice_not_ready` or `voice_deleted`, 503 `speech_failed`.
  */
@@ -3794,7 +3794,7 @@ export const usePreviewPronunciation = <TError = ErrorType<ErrorResponse>,
     }
 
 /**
- * Takes the reading of the passage. The status becomes `ready`, or `failed`.
+ * Submit the reading of the passage. The status becomes `ready`, or `failed`.
  *
  * Errors: 409 `consent_required`, `voice_has_sample` or `upload_incomplete`.
  */
@@ -3851,7 +3851,7 @@ const {mutation: mutationOptions, request: requestOptions} = options ?
     export type SubmitVoiceSampleMutationVariables = {voiceId: string;data: VoiceSampleRequest}
 
     /**
- * Takes the reading of the passage. The status becomes `ready`, or `failed`.
+ * Submit the reading of the passage. The status becomes `ready`, or `failed`.
  *
  * Errors: 409 `consent_required`, `voice_has_sample` or `upload_incomplete`.
  */

@@ -30,8 +30,15 @@ MAX_GAIN_ATTEMPTS = 8
 MAX_ENCODE_ATTEMPTS = 5
 # The encoder's delay. With no edit list to hide it, as many samples are dropped from the start.
 AAC_PRIMING_SAMPLE_COUNT = 1024
-# At this bit rate, joint stereo and noise substitution only double the encoding time.
-AAC_OPTIONS = {"b": "192k", "aac_coder": "fast", "aac_ms": "0", "aac_is": "0", "aac_pns": "0"}
+# At this bit rate, joint stereo, noise substitution and noise shaping only add encoding time.
+AAC_OPTIONS = {
+    "b": "192k",
+    "aac_coder": "fast",
+    "aac_ms": "0",
+    "aac_is": "0",
+    "aac_pns": "0",
+    "aac_tns": "0",
+}
 
 
 def master_audio(mix: Samples, output_path: Path) -> None:
@@ -69,7 +76,10 @@ def _normalize_loudness(
     for _ in range(MAX_GAIN_ATTEMPTS):
         step_db = (target_lufs - loudness_lufs) / loudness_per_db
         gain_db += step_db
-        limited = limit_peaks(samples * np.float32(convert_db_to_gain(gain_db)), ceiling_db)
+        amplified = samples * np.float32(convert_db_to_gain(gain_db))
+        if max(amplified.max(), -amplified.min()) <= convert_db_to_gain(ceiling_db):
+            return amplified
+        limited = limit_peaks(amplified, ceiling_db)
         previous_lufs, loudness_lufs = loudness_lufs, measure_loudness(limited)
         if abs(loudness_lufs - target_lufs) <= LIMITED_TOLERANCE_LU:
             break

@@ -13,6 +13,8 @@ from engine.footage.audio import SAMPLE_RATE
 
 # The absolute gate of ITU-R BS.1770, which is also the loudness reported for silence.
 SILENCE_LUFS = -70.0
+# Divides the signal into 0.5 s blocks before any format conversion, which keeps buffers small.
+BLOCK_FILTERS = (f"asetnsamples=n={SAMPLE_RATE // 2}:pad=0", "aformat=flt")
 
 # One row per sample, one column per channel.
 Samples = NDArray[np.float32]
@@ -59,5 +61,4 @@ def _filter_samples(samples: Samples, description: str) -> Samples:
 
 
 def _run_filter(samples: Samples, description: str) -> Iterator[av.AudioFrame]:
-    split_into_seconds = f"asetnsamples=n={SAMPLE_RATE}:pad=0"
-    return run_audio_filters(build_audio_frame(samples), split_into_seconds, description)
+    return run_audio_filters(build_audio_frame(samples), *BLOCK_FILTERS, description)

@@ -1,21 +1,24 @@
-"""Write converted frames as H.264."""
+"""Write and reopen the H.264 files that the engine derives from clips."""
 
 from collections.abc import Iterable
 from fractions import Fraction
 from pathlib import Path
 
 import av
+from av.container import InputContainer
 from av.video.frame import PictureType
 from av.video.reformatter import ColorPrimaries, ColorRange, Colorspace, ColorTrc
 
 from engine.footage.conversion import Size
 from engine.timeline.limits import FRAME_RATE
 
-ENCODER_THREAD_COUNT = 2
-
 
 def write_video(
-    frames: Iterable[av.VideoFrame], size: Size, x264_options: dict[str, str], output_path: Path
+    frames: Iterable[av.VideoFrame],
+    size: Size,
+    x264_options: dict[str, str],
+    output_path: Path,
+    thread_count: int = 2,
 ) -> None:
     """Write a constant-rate MP4 with BT.709 tags, no audio and no metadata of the source."""
     with av.open(str(output_path), "w", format="mp4") as container:
@@ -28,7 +31,7 @@ def write_video(
         encoder.color_trc = ColorTrc.BT709
         encoder.color_range = ColorRange.MPEG
         encoder.thread_type = "FRAME"
-        encoder.thread_count = ENCODER_THREAD_COUNT
+        encoder.thread_count = thread_count
         for index, frame in enumerate(frames):
             frame.pts = index
             frame.duration = 1
@@ -37,3 +40,8 @@ def write_video(
             frame.pict_type = PictureType.NONE
             container.mux(stream.encode(frame))
         container.mux(stream.encode(None))
+
+
+def open_derived_file(path: Path) -> InputContainer:
+    """Open an MP4 that the engine wrote, without decoding its first frame to probe the format."""
+    return av.open(path, "r", options={"skip_frame": "all", "probesize": "32"})

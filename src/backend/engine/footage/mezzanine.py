@@ -11,7 +11,7 @@ import av
 from engine.cache import FileCache
 from engine.footage.conversion import FrameConverter, Size, scale_size
 from engine.footage.decoding import SourceFrame, consume_frames, read_frames, resample_frames
-from engine.footage.encoding import write_video
+from engine.footage.encoding import open_derived_file, write_video
 from engine.footage.types import ClipProbe, ClipSource
 from engine.timeline.limits import FRAME_RATE, OUTPUT_HEIGHT, OUTPUT_WIDTH
 
@@ -95,7 +95,7 @@ def _get_chunk_key(source: ClipSource, chunk_index: int) -> str:
 
 
 def _read_chunk(path: Path, start_frame: int) -> Iterator[av.VideoFrame]:
-    with av.open(str(path)) as container:
+    with open_derived_file(path) as container:
         stream = container.streams.video[0]
         stream.codec_context.thread_count = 1
         start_pts = round(start_frame / FRAME_RATE / float(stream.time_base))

@@ -23,7 +23,7 @@ from engine.footage.mezzanine import (
 )
 from engine.footage.types import ClipSource
 from engine.render.allocator import configure_allocator
-from engine.render.encoder import ENCODER_OPTIONS, encode_video
+from engine.render.encoder import ENCODER_OPTIONS, encode_segment
 from engine.render.frames import compose_frames
 from engine.render.mastering import AAC_OPTIONS, master_audio
 from engine.render.mix import mix_audio, plan_mix
@@ -106,7 +106,7 @@ class _Render:
             self._prepare_chunks(plan, source)
             source_frames = read_mezzanine_frames(source, *plan.source_range, self.cache)
             frames = compose_frames(plan, source_frames)
-            encode_video(frames, plan.frame_count, path, on_frame=self.pool.record_progress)
+            encode_segment(self.pool.track_progress(frames), plan.frame_count, path)
             self.encoded_plans.add(plan)
 
         digest = _compute_digest(plan, ENCODER_OPTIONS, MEZZANINE_VERSION)

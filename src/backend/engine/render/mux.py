@@ -10,12 +10,11 @@ from av.container import OutputContainer
 from av.stream import Stream
 
 from engine.footage.audio import SAMPLE_RATE
+from engine.footage.encoding import open_derived_file
 from engine.timeline.limits import FRAME_RATE
 
 AAC_PACKET_SAMPLE_COUNT = 1024
 MUXER_OPTIONS = {"movflags": "+faststart", "use_editlist": "0"}
-# Opening a file would otherwise decode its first frame.
-DEMUXER_OPTIONS = {"skip_frame": "all", "probesize": "32"}
 
 
 def mux_ad(segment_paths: Sequence[Path], audio_path: Path, output_path: Path) -> None:
@@ -44,7 +43,7 @@ def _read_packets(
     """Yield the files' packets with their times in seconds, numbered as one gapless stream."""
     index = 0
     for path in paths:
-        with av.open(path, options=DEMUXER_OPTIONS) as container:
+        with open_derived_file(path) as container:
             for packet in container.demux():
                 if packet.size == 0:
                     continue

@@ -2,7 +2,7 @@
 
 import threading
 import time
-from collections.abc import Callable, Sequence
+from collections.abc import Callable, Iterable, Iterator, Sequence
 from concurrent.futures import FIRST_EXCEPTION, CancelledError, ThreadPoolExecutor, wait
 from typing import TypeVar
 
@@ -10,6 +10,7 @@ from engine.errors import EngineError
 
 POLL_INTERVAL_SEC = 0.25
 
+Item = TypeVar("Item")
 Result = TypeVar("Result")
 
 
@@ -34,6 +35,12 @@ class SupervisedPool:
         with self._lock:
             self._completed_work += work
             self._last_progress_time = time.monotonic()
+
+    def track_progress(self, items: Iterable[Item]) -> Iterator[Item]:
+        """Yield `items`, and record one unit of work after each."""
+        for item in items:
+            yield item
+            self.record_progress()
 
     def run_tasks(self, tasks: Sequence[Callable[[], Result]], thread_count: int) -> list[Result]:
         """Return the results in task order, calling `on_progress` on this thread meanwhile."""

@@ -7,6 +7,8 @@ import { Touchable } from './Touchable'
 import { useAnnouncement } from './useAnnouncement'
 import { useColors } from './useColors'
 
+const VERTICAL_PADDING = 10
+
 type BannerTone = 'info' | 'warning' | 'error'
 
 const TONE_COLORS: Record<
@@ -45,28 +47,29 @@ export function Banner({
       style={[styles.banner, { backgroundColor: colors[fill] }, style]}
     >
       <Icon size={16} color={colors[foreground]} />
-      <View style={styles.text}>
-        <AppText variant="secondary" color={foreground}>
-          {message}
-        </AppText>
-        {errorCode ? (
-          <AppText variant="label" color={foreground}>
-            {errorCode}
+      <View style={styles.body}>
+        <View style={styles.text}>
+          <AppText variant="secondary" color={foreground}>
+            {message}
           </AppText>
-        ) : null}
+          {errorCode ? (
+            <AppText variant="label" color={foreground}>
+              {errorCode}
+            </AppText>
+          ) : null}
+        </View>
+        {action && (
+          <Touchable onPress={() => action.onPress()} style={styles.action}>
+            <AppText
+              variant="secondaryStrong"
+              color={foreground}
+              style={styles.actionLabel}
+            >
+              {action.label}
+            </AppText>
+          </Touchable>
+        )}
       </View>
-      {action && (
-        <Touchable onPress={() => action.onPress()} style={styles.action}>
-          <AppText
-            variant="secondaryStrong"
-            color={foreground}
-            align="right"
-            style={styles.actionLabel}
-          >
-            {action.label}
-          </AppText>
-        </Touchable>
-      )}
     </View>
   )
 }
@@ -79,12 +82,22 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     borderRadius: radius.input,
   },
-  text: { flex: 1, gap: 2, paddingVertical: 10 },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+    paddingVertical: VERTICAL_PADDING,
+  },
+  // The action moves below the message when it would leave less than this width.
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 180, gap: 2 },
   action: {
     minHeight: MIN_TOUCH_SIZE,
     minWidth: MIN_TOUCH_SIZE,
-    maxWidth: '40%',
     justifyContent: 'center',
+    marginVertical: -VERTICAL_PADDING,
   },
   actionLabel: { textDecorationLine: 'underline' },
 })

@@ -7,6 +7,7 @@ import { AppText } from './AppText'
 import { CreditBadge } from './CreditBadge'
 import { Spinner } from './Spinner'
 import {
+  BUTTON_HEIGHTS,
   type ColorName,
   MAX_CONTROL_FONT_SCALE,
   MIN_TOUCH_SIZE,
@@ -138,13 +139,13 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
   },
   large: {
-    minHeight: 52,
+    minHeight: BUTTON_HEIGHTS.large,
     gap: spacing.sm,
     paddingHorizontal: spacing.md,
     borderRadius: radius.button,
   },
   small: {
-    minHeight: MIN_TOUCH_SIZE,
+    minHeight: BUTTON_HEIGHTS.small,
     minWidth: MIN_TOUCH_SIZE,
     gap: 6,
     paddingHorizontal: spacing.md,

@@ -1,8 +1,10 @@
+import { NavigationContext } from '@react-navigation/native'
 import type { LucideIcon } from 'lucide-react-native'
 import CircleAlert from 'lucide-react-native/icons/circle-alert'
 import RotateCw from 'lucide-react-native/icons/rotate-cw'
 import Trash from 'lucide-react-native/icons/trash'
 import WifiOff from 'lucide-react-native/icons/wifi-off'
+import { useContext } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { hasErrorCode } from '@/api/ApiError'
@@ -19,6 +21,8 @@ type ErrorStateProps = { error: unknown; onRetry: () => void }
 /** Fills a screen that has no content to show because loading failed. */
 export function ErrorState({ error, onRetry }: ErrorStateProps) {
   const { t } = useTranslation()
+  // Undefined at start-up, before the navigator mounts.
+  const navigation = useContext(NavigationContext)
   const isOnline = useIsOnline()
   if (!isOnline) {
     return (
@@ -35,7 +39,16 @@ export function ErrorState({ error, onRetry }: ErrorStateProps) {
         picture={<ErrorIcon icon={Trash} />}
         title={t('notFound')}
         message={getErrorMessage(error)}
-      />
+      >
+        {navigation?.canGoBack() && (
+          <Button
+            label={t('goBack')}
+            variant="secondary"
+            size="small"
+            onPress={navigation.goBack}
+          />
+        )}
+      </StateMessage>
     )
   }
   return (

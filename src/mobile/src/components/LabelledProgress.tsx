@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { AppText } from './AppText'
 import { ProgressBar } from './ProgressBar'
+import { spacing } from './theme'
 
 type LabelledProgressProps = {
   /** The name of the stage. */
@@ -29,6 +30,6 @@ export function LabelledProgress({ label, progress }: LabelledProgressProps) {
 
 const styles = StyleSheet.create({
   container: { gap: 6 },
-  row: { flexDirection: 'row' },
+  row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
   label: { flex: 1 },
 })

@@ -1,26 +1,20 @@
 import { type PropsWithChildren, type ReactNode, useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
 import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native'
-import { GestureDetector, usePanGesture } from 'react-native-gesture-handler'
+import { GestureDetector } from 'react-native-gesture-handler'
 import Animated, {
-  Easing,
   useAnimatedStyle,
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
-import { scheduleOnRN } from 'react-native-worklets'
 import { AppText } from './AppText'
 import { FormScrollView } from './FormScrollView'
+import { MOTION_TIMING } from './motion'
 import { MOTION_DURATION_MS, radius, spacing } from './theme'
 import { useColors } from './useColors'
 import { useHardwareBack } from './useHardwareBack'
-
-const DISMISS_DRAG_DISTANCE = 72
-const TIMING = {
-  duration: MOTION_DURATION_MS,
-  easing: Easing.out(Easing.cubic),
-}
+import { useSheetDrag } from './useSheetDrag'
 
 export type SheetProps = PropsWithChildren<{
   isVisible: boolean
@@ -58,12 +52,12 @@ export function SheetPanel({
   const colors = useColors()
   const insets = useSafeAreaInsets()
   const openProgress = useSharedValue(0)
-  const dragDistance = useSharedValue(0)
+  const { dragGesture, onPanelLayout } = useSheetDrag(openProgress, onClose)
 
   useHardwareBack(isVisible, onClose)
 
   useEffect(() => {
-    openProgress.set(withTiming(isVisible ? 1 : 0, TIMING))
+    openProgress.set(withTiming(isVisible ? 1 : 0, MOTION_TIMING))
     if (isVisible) {
       return
     }
@@ -71,29 +65,11 @@ export function SheetPanel({
     return () => clearTimeout(timer)
   }, [isVisible, onMountedChange, openProgress])
 
-  const dragGesture = usePanGesture({
-    activeOffsetY: 8,
-    onUpdate: (event) => {
-      'worklet'
-      dragDistance.set(Math.max(0, event.translationY))
-    },
-    onDeactivate: (event) => {
-      'worklet'
-      dragDistance.set(withTiming(0, { duration: MOTION_DURATION_MS }))
-      if (event.translationY > DISMISS_DRAG_DISTANCE) {
-        scheduleOnRN(onClose)
-      }
-    },
-  })
-
   const backdropStyle = useAnimatedStyle(() => ({
     opacity: openProgress.get(),
   }))
   const panelStyle = useAnimatedStyle(() => ({
-    transform: [
-      { translateY: `${(1 - openProgress.get()) * 100}%` as const },
-      { translateY: dragDistance.get() },
-    ],
+    transform: [{ translateY: `${(1 - openProgress.get()) * 100}%` as const }],
   }))
 
   return (
@@ -126,6 +102,7 @@ export function SheetPanel({
           style={[styles.fill, { minHeight: insets.top + spacing.xxl }]}
         />
         <Animated.View
+          onLayout={onPanelLayout}
           style={[
             styles.panel,
             {

@@ -33,9 +33,10 @@ export function ToastHost() {
       wrapperStyle={styles.wrapper}
       pointerEvents="none"
       style={styles.toast}
+      contentStyle={styles.content}
     >
       <View role="alert" style={styles.row}>
-        <Icon size={20} color={TONE_ICON_COLORS[tone]} />
+        <Icon size={20} color={TONE_ICON_COLORS[tone]} style={styles.icon} />
         <AppText variant="bodyMedium" color="onScrim" style={styles.message}>
           {message}
         </AppText>
@@ -45,13 +46,18 @@ export function ToastHost() {
 }
 
 const styles = StyleSheet.create({
-  wrapper: { bottom: FOOTER_HEIGHT },
+  wrapper: { bottom: FOOTER_HEIGHT, alignItems: 'center' },
   toast: {
-    marginHorizontal: spacing.xxl,
+    marginHorizontal: spacing.lg,
     borderRadius: radius.sheet,
     // One fill for both themes, since media screens are dark in the light theme too.
-    backgroundColor: darkColors.outline,
+    backgroundColor: darkColors.surfaceVariant,
+    borderColor: darkColors.outline,
+    borderWidth: 1,
   },
+  // Replaces Paper's `flex: 1`, so that the toast is as wide as its message.
+  content: { flex: -1 },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  message: { flex: 1 },
+  icon: { flexShrink: 0 },
+  message: { flexShrink: 1 },
 })

@@ -1,3 +1,4 @@
+import { useState } from 'react'
 import {
   Pressable,
   type PressableProps,
@@ -5,22 +6,52 @@ import {
   StyleSheet,
   type ViewStyle,
 } from 'react-native'
+import Animated, {
+  type CSSTransitionProperties,
+  useReducedMotion,
+} from 'react-native-reanimated'
 
-type TouchableProps = Omit<PressableProps, 'style'> & {
+const AnimatedPressable = Animated.createAnimatedComponent(Pressable)
+
+// The opacity is not animated, so that the shortest tap still shows.
+const SCALE_TRANSITION: CSSTransitionProperties = {
+  transitionProperty: 'transform',
+  transitionDuration: 150,
+  transitionTimingFunction: 'ease-out',
+}
+
+type TouchableProps = Omit<PressableProps, 'style' | 'onPressOut'> & {
   style?: StyleProp<ViewStyle>
 }
 
 /** The base of every control: a button role and a pressed state. */
-export function Touchable({ style, ...pressableProps }: TouchableProps) {
+export function Touchable({
+  style,
+  onPressIn,
+  ...pressableProps
+}: TouchableProps) {
+  const isMotionReduced = useReducedMotion()
+  const [isPressed, setIsPressed] = useState(false)
   return (
-    <Pressable
+    <AnimatedPressable
       role="button"
       {...pressableProps}
-      style={({ pressed }) => [style, pressed && styles.pressed]}
+      onPressIn={(event) => {
+        setIsPressed(true)
+        onPressIn?.(event)
+      }}
+      onPressOut={() => setIsPressed(false)}
+      style={[
+        style,
+        SCALE_TRANSITION,
+        isPressed && styles.dimmed,
+        isPressed && !isMotionReduced && styles.scaled,
+      ]}
     />
   )
 }
 
 const styles = StyleSheet.create({
-  pressed: { opacity: 0.65 },
+  dimmed: { opacity: 0.7 },
+  scaled: { transform: [{ scale: 0.97 }] },
 })

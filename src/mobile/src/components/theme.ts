@@ -72,6 +72,7 @@ export const radius = {
 }
 
 export const MIN_TOUCH_SIZE = 44
+export const BUTTON_HEIGHTS = { large: 52, small: MIN_TOUCH_SIZE }
 export const MOTION_DURATION_MS = 220
 
 /** Text in fixed-height controls stops growing here; body text has no cap. */

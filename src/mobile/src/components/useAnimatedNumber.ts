@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react'
 import { useReducedMotion } from 'react-native-reanimated'
 
-const STEP_INTERVAL_MS = 32
+const STEP_INTERVAL_MS = 24
 
 /** Counts towards the integer `target`, halving the distance at each step. */
 export function useAnimatedNumber(target: number): number {

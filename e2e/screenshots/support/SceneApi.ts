@@ -15,7 +15,7 @@ const EMAIL = 'seller@example.com'
 // Longer than any scene, so that a job stays in the state that the scene gave it.
 const STEP_INTERVAL_MS = 3_600_000
 
-/** Answers the page's requests from the in-memory API, which has one account. */
+/** Serves the page's requests from the in-memory API, which has one account. */
 export class SceneApi {
   private readonly page: Page
   private readonly database = createDatabase()
@@ -36,7 +36,7 @@ export class SceneApi {
 
   async installRoutes(): Promise<void> {
     await this.page.route(`**${API_PATH}/**`, (route) =>
-      this.answerRequest(route)
+      this.handleRequest(route)
     )
     await this.page.route('**/dev/sign-in-code?*', (route) =>
       route.fulfill({ json: {} })
@@ -48,12 +48,12 @@ export class SceneApi {
     )
   }
 
-  /** Leaves the requests that match `pathGlob`, such as `/ads/*`, unanswered. */
+  /** Leaves the requests that match `pathGlob`, such as `/ads/*`, pending. */
   async blockRequests(pathGlob: string): Promise<void> {
     await this.page.route(`**${API_PATH}${pathGlob}`, () => {})
   }
 
-  /** Answers with status 400, which the app reports without retrying. */
+  /** Responds with status 400, which the app reports without retrying. */
   async failRequests(pathGlob: string, code = 'server_error'): Promise<void> {
     await this.page.route(`**${API_PATH}${pathGlob}`, (route) =>
       route.fulfill({ status: 400, json: { code, message: code } })
@@ -65,7 +65,7 @@ export class SceneApi {
     await this.page.unroute(`**${API_PATH}${pathGlob}`)
   }
 
-  private async answerRequest(route: Route): Promise<void> {
+  private async handleRequest(route: Route): Promise<void> {
     const request = route.request()
     const url = new URL(request.url())
     const headers = request.headers()

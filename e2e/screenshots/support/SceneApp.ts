@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test'
 import { createDeviceState } from '../../../src/mobile/dev/services/deviceState'
+import type { FakeOutcome } from '../../../src/mobile/dev/services/fakeBillingState'
 import type { Session } from '../../../src/mobile/src/api/generated/model'
 import type { PermissionName } from '../../../src/mobile/src/services/types'
 import { getButton } from '../../support/navigation'
@@ -38,6 +39,13 @@ export class SceneApp {
       (values) => Object.assign(localStorage, values),
       items
     )
+  }
+
+  /** Takes effect at the next launch. */
+  async setPurchaseOutcome(outcome: FakeOutcome): Promise<void> {
+    await this.setStorageItems({
+      'preview:billing': JSON.stringify({ state: { outcome } }),
+    })
   }
 
   async launchSignedOut(): Promise<void> {

@@ -1,6 +1,6 @@
 import Zap from 'lucide-react-native/icons/zap'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet } from 'react-native'
 import { AppText } from '@/components/AppText'
 import {
   MAX_CONTROL_FONT_SCALE,
@@ -13,20 +13,26 @@ import { useAnimatedNumber } from '@/components/useAnimatedNumber'
 import { useColors } from '@/components/useColors'
 import { useAccount } from '@/features/auth/hooks/useAccount'
 import { useAppNavigation } from '@/navigation/useAppNavigation'
+import { useDeferredBalance } from '../hooks/useDeferredBalance'
+import { BalancePulse } from './BalancePulse'
 
 export function BalanceButton() {
   const { t } = useTranslation()
   const colors = useColors()
   const navigation = useAppNavigation()
   const balance = useAccount().credit_balance
-  const displayedBalance = useAnimatedNumber(balance)
+  const deferredBalance = useDeferredBalance(balance)
+  const displayedBalance = useAnimatedNumber(deferredBalance)
   return (
     <Touchable
       aria-label={t('balance', { count: balance })}
       onPress={() => navigation.navigate('Store')}
       style={styles.target}
     >
-      <View style={[styles.pill, { backgroundColor: colors.accent }]}>
+      <BalancePulse
+        balance={deferredBalance}
+        style={[styles.pill, { backgroundColor: colors.accent }]}
+      >
         <Zap size={14} color={colors.onAccent} fill={colors.onAccent} />
         <AppText
           variant="bodyStrong"
@@ -36,7 +42,7 @@ export function BalanceButton() {
         >
           {displayedBalance}
         </AppText>
-      </View>
+      </BalancePulse>
     </Touchable>
   )
 }

@@ -7,6 +7,7 @@ import { radius, spacing } from '@/components/theme'
 import { useAnimatedNumber } from '@/components/useAnimatedNumber'
 import { useColors } from '@/components/useColors'
 import { computeAdCredits } from '@/features/create/utils/estimate'
+import { BalancePulse } from './BalancePulse'
 
 const EXAMPLE_LENGTH_SEC = 30
 
@@ -38,9 +39,12 @@ export function BalanceSummary({ balance }: { balance: number }) {
             : t('balance.unit', { count: balance })}
         </AppText>
       </View>
-      <View style={[styles.icon, { backgroundColor: colors.accent }]}>
+      <BalancePulse
+        balance={balance}
+        style={[styles.icon, { backgroundColor: colors.accent }]}
+      >
         <Zap size={24} color={colors.onAccent} fill={colors.onAccent} />
-      </View>
+      </BalancePulse>
     </View>
   )
 }

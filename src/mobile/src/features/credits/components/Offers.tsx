@@ -1,6 +1,6 @@
 import StoreIcon from 'lucide-react-native/icons/store'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { Platform, StyleSheet, View } from 'react-native'
 import { useIsOnline } from '@/api/connectivity'
 import { Banner } from '@/components/Banner'
 import { SectionHeader } from '@/components/SectionHeader'
@@ -75,9 +75,12 @@ function OfferCards({ offers }: { offers: Offer[] }) {
 }
 
 function OffersSkeleton() {
+  const hasPlan = useAccount().subscription_tier === 'monthly'
+  // The catalogue has no plan for Android.
+  const isPlanOffered = !hasPlan && Platform.OS !== 'android'
   return (
     <>
-      <Skeleton style={styles.planSkeleton} />
+      {isPlanOffered && <Skeleton style={styles.planSkeleton} />}
       <Skeleton style={[styles.title, styles.titleSkeleton]} />
       <View style={styles.packs}>
         {[0, 1, 2].map((index) => (

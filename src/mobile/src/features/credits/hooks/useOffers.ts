@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query'
+import { useQuery, type UseQueryResult } from '@tanstack/react-query'
 import { Platform } from 'react-native'
 import { listStoreProducts } from '@/api/generated/endpoints'
 import type { StoreProduct } from '@/api/generated/model'
@@ -21,7 +21,7 @@ async function listOffers(billing: BillingService): Promise<Offer[]> {
   })
 }
 
-export function useOffers() {
+export function useOffers(): UseQueryResult<Offer[]> {
   const { billing } = useServices()
   // eslint-disable-next-line @tanstack/query/exhaustive-deps -- `billing` never changes.
   return useQuery({ queryKey: ['offers'], queryFn: () => listOffers(billing) })

@@ -5,8 +5,15 @@ import { useAccount } from '@/features/auth/hooks/useAccount'
 import { useServices } from '@/services/ServicesContext'
 import { useDeliveryStore } from '../deliveryStore'
 
+type PurchaseControl = {
+  buyProduct: (productCode: string) => void
+  /** The code of the product whose payment or grant is in progress. */
+  purchasingCode: string | undefined
+  error: Error | null
+}
+
 /** Opens the store's payment sheet. `TransactionListener` then gets the credits. */
-export function usePurchase() {
+export function usePurchase(): PurchaseControl {
   const { t } = useTranslation('credits')
   const { billing, haptics } = useServices()
   const accountId = useAccount().id
@@ -30,7 +37,6 @@ export function usePurchase() {
 
   return {
     buyProduct: mutation.mutate,
-    /** The product between the tap on its price and the server's answer. */
     purchasingCode: mutation.isPending
       ? mutation.variables
       : runningDelivery?.transaction.productCode,

@@ -12,13 +12,34 @@ scene('finish', async ({ api, app }) => {
   await app.captureState('finish-saved', 'Saved to Photos')
   await api.blockRequests('/ads/*/export')
   await app.pressButtons('Share')
-  await app.captureState('finish-downloading', 'Downloading your ad')
+  await app.captureState('finish-downloading', 'Downloading')
 })
 
 scene('finish-locked', async ({ api, app }) => {
   addProject(api.data)
   await app.launch(...TO_FINISH)
   await app.captureState('finish-locked', 'Approve the script')
+})
+
+scene('finish-outdated', async ({ api, app }) => {
+  const [ad] = addProject(api.data, [
+    { ...APPROVED_AD, is_render_outdated: true },
+  ])
+  Object.assign(ad.checks!, { hook_end_ms: 4200, has_end_card: false })
+  await app.launch(...TO_FINISH)
+  await app.captureState('finish-outdated', 'Your latest edits')
+  await app.pressButtons(/^Render/)
+  await app.captureState('finish-rendering', /^\d+%$/)
+})
+
+scene('finish-caption', async ({ api, app }) => {
+  addProject(api.data, [APPROVED_AD])
+  await api.failRequests('/ads/*/caption')
+  await app.launch(...TO_FINISH, /^AI caption/)
+  await app.captureState('finish-caption-error', 'server_error')
+  await api.restoreRequests('/ads/*/caption')
+  await app.pressButtons(/^AI caption/)
+  await app.captureState('finish-caption-loading', 'Loading')
 })
 
 scene('finish-denied', async ({ api, app }) => {

@@ -66,3 +66,29 @@ scene('project-error', async ({ api, app }) => {
   await app.launch(/Morning Mug/)
   await app.captureState('project-error', 'This has been deleted')
 })
+
+scene('project-save', async ({ api, app }) => {
+  const ads = addProject(api.data, Array(5).fill(APPROVED_AD))
+  const thirdExportPath = `/ads/${ads[2].id}/export`
+  await app.launch(/Morning Mug/)
+  await app.captureState('project-approved', 'Save 5 ads to Photos')
+  await api.failRequests(thirdExportPath)
+  await app.pressButtons('Save 5 ads to Photos')
+  await app.captureState('project-save-error', 'server_error')
+  await api.blockRequests(thirdExportPath)
+  await app.pressButtons('Save 3 remaining ads')
+  await app.captureState('project-saving', '2 of 5 saved')
+  await app.pressButtons('Cancel')
+  await api.restoreRequests(thirdExportPath)
+  await app.pressButtons('Save 5 ads to Photos')
+  await app.captureState('project-saved', '5 of 5 saved')
+})
+
+// Only a project that Home has not listed opens without cached data.
+scene('project-loading', async ({ api, app }) => {
+  addProject(api.data, [RENDERING_AD])
+  await api.blockRequests('/projects*')
+  await api.blockRequests('/projects/*')
+  await app.launch(/^Clips/, /^Whole mug/, /^Delete/, 'See the project')
+  await app.captureState('project-loading', 'Loading')
+})

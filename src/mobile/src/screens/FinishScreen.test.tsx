@@ -9,6 +9,7 @@ import type { Ad } from '@/api/generated/model'
 import { DiskFullError } from '@/services/errors'
 import { addReadyAd } from '../../dev/testing/factories'
 import { pressControl } from '../../dev/testing/interactions'
+import { interceptRequests } from '../../dev/testing/interceptRequests'
 import { createTestContext, renderScreen } from '../../dev/testing/renderApp'
 
 async function renderFinish(
@@ -39,21 +40,24 @@ test('Save adds the video to the photo library', async () => {
 
   await pressControl('Save to Photos')
 
-  await screen.findByText('Saved to Photos')
+  await screen.findByRole('button', { name: 'Saved' })
   expect(services.controls.savedPaths).toHaveLength(1)
 })
 
 test('a double tap on Save saves one video', async () => {
   const { services } = await renderFinish()
   const button = screen.getByRole('button', { name: 'Save to Photos' })
+  let finishSave = () => {}
   const saveVideo = jest
     .spyOn(services.photoLibrary, 'saveVideo')
-    .mockReturnValue(new Promise(() => {}))
+    .mockReturnValue(new Promise((resolve) => (finishSave = resolve)))
 
   await fireEvent.press(button)
   await fireEvent.press(button)
+  await act(finishSave)
 
-  await waitFor(() => expect(saveVideo).toHaveBeenCalledTimes(1))
+  await screen.findByRole('button', { name: 'Saved' })
+  expect(saveVideo).toHaveBeenCalledTimes(1)
 })
 
 test('Share opens the share sheet with the video', async () => {
@@ -66,6 +70,26 @@ test('Share opens the share sheet with the video', async () => {
       expect.stringMatching(/^cache\/.*\/hookline-ad-1\.mp4$/),
     ])
   )
+})
+
+test('Cancel aborts the export request', async () => {
+  const context = createTestContext()
+  interceptRequests(
+    context,
+    'POST /ads',
+    ({ signal }) =>
+      new Promise((_resolve, reject) =>
+        signal?.addEventListener?.('abort', reject)
+      )
+  )
+  await renderFinish({}, context)
+  await pressControl('Save to Photos')
+
+  await pressControl('Cancel')
+
+  expect(
+    await screen.findByRole('button', { name: 'Save to Photos' })
+  ).toBeEnabled()
 })
 
 test('a full disk is reported', async () => {

@@ -1,13 +1,13 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet } from 'react-native'
+import { hasErrorCode } from '@/api/ApiError'
 import type { Ad } from '@/api/generated/model'
 import { Button } from '@/components/Button'
 import { EmptyState } from '@/components/EmptyState'
 import { QueryFallback } from '@/components/QueryFallback'
 import { Screen } from '@/components/Screen'
 import { ScreenHeader } from '@/components/ScreenHeader'
-import { Skeleton } from '@/components/Skeleton'
+import { FinishSkeleton } from '@/features/export/components/FinishSkeleton'
 import { RenderedAd } from '@/features/export/components/RenderedAd'
 import { AdProgress } from '@/features/projects/components/AdProgress'
 import { useAd } from '@/features/projects/hooks/useAd'
@@ -17,17 +17,12 @@ import { useAppNavigation } from '@/navigation/useAppNavigation'
 
 export function FinishScreen({ route }: ScreenProps<'Finish'>) {
   const { t } = useTranslation('finish')
-  const query = useAd(route.params.adId)
-  const ad = query.data
+  const { adId } = route.params
+  const query = useAd(adId)
+  const ad = hasErrorCode(query.error, 'not_found') ? undefined : query.data
   if (ad?.video_url) {
     return <RenderedAd key={ad.id} ad={ad} videoUrl={ad.video_url} />
   }
-  const skeleton = (
-    <>
-      <Skeleton style={styles.playerSkeleton} />
-      <Skeleton style={styles.captionSkeleton} />
-    </>
-  )
   return (
     <Screen
       header={<ScreenHeader title={t('titleLocked')} />}
@@ -36,7 +31,10 @@ export function FinishScreen({ route }: ScreenProps<'Finish'>) {
       {ad ? (
         <MissingVideo ad={ad} />
       ) : (
-        <QueryFallback query={query} skeleton={skeleton} />
+        <QueryFallback
+          query={query}
+          skeleton={<FinishSkeleton adId={adId} />}
+        />
       )}
     </Screen>
   )
@@ -64,8 +62,3 @@ function MissingVideo({ ad }: { ad: Ad }) {
     </EmptyState>
   )
 }
-
-const styles = StyleSheet.create({
-  playerSkeleton: { alignSelf: 'center', width: '66%', aspectRatio: 9 / 16 },
-  captionSkeleton: { height: 136 },
-})

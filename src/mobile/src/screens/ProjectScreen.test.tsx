@@ -1,8 +1,17 @@
 import { screen, userEvent } from '@testing-library/react-native'
 import type { Ad } from '@/api/generated/model'
+import { navigationRef } from '@/navigation/navigationRef'
+import { DiskFullError } from '@/services/errors'
+import { finishRender } from '../../dev/api/adProgress'
 import { addProject } from '../../dev/testing/factories'
 import { pressControl } from '../../dev/testing/interactions'
-import { createTestContext, renderScreen } from '../../dev/testing/renderApp'
+import {
+  createTestContext,
+  renderScreen,
+  type TestContext,
+} from '../../dev/testing/renderApp'
+
+const APPROVED_AD = { script_approved: true }
 
 const FAILED_AD = {
   state: 'failed',
@@ -60,4 +69,81 @@ test('a deleted project leaves Home', async () => {
   await userEvent.press(await screen.findByLabelText('Delete project'))
 
   expect(await screen.findByText('Create your first ad')).toBeOnTheScreen()
+})
+
+async function renderReadyAds(
+  adFields: Partial<Ad>[],
+  context = createTestContext()
+) {
+  const project = addProject(context.data, { variant_count: adFields.length })
+  for (const ad of context.data.ads) {
+    finishRender(ad)
+    Object.assign(ad, adFields[ad.index])
+  }
+  await renderScreen(context, 'Project', { projectId: project.id })
+  return context
+}
+
+function getSavedFileNames({ services }: TestContext) {
+  return services.controls.savedPaths.map((path) => path.split('/').at(-1))
+}
+
+test('reviewing all scripts starts at the first unapproved ad', async () => {
+  const { data } = await renderReadyAds([APPROVED_AD, {}, {}])
+
+  await pressControl('Review 2 scripts')
+
+  await screen.findByRole('button', { name: /^Approve/ })
+  expect(navigationRef.getCurrentRoute()?.params).toEqual({
+    adId: data.ads[1].id,
+  })
+})
+
+test('saving all ads skips the unapproved and the outdated', async () => {
+  const outdatedAd = { ...APPROVED_AD, is_render_outdated: true }
+  const context = await renderReadyAds([
+    APPROVED_AD,
+    {},
+    outdatedAd,
+    APPROVED_AD,
+  ])
+
+  await pressControl('Save 2 ads to Photos')
+
+  await screen.findByText('2 of 2 saved')
+  expect(getSavedFileNames(context)).toEqual([
+    'hookline-ad-1.mp4',
+    'hookline-ad-4.mp4',
+  ])
+})
+
+test('an interrupted save resumes without saving an ad twice', async () => {
+  const context = await renderReadyAds([APPROVED_AD, APPROVED_AD])
+  const { photoLibrary } = context.services
+  const { saveVideo } = photoLibrary
+  jest
+    .spyOn(photoLibrary, 'saveVideo')
+    .mockImplementationOnce(saveVideo)
+    .mockRejectedValueOnce(new DiskFullError())
+  await pressControl('Save 2 ads to Photos')
+
+  await pressControl('Save 1 remaining ad')
+
+  await screen.findByText('2 of 2 saved')
+  expect(getSavedFileNames(context)).toEqual([
+    'hookline-ad-1.mp4',
+    'hookline-ad-2.mp4',
+  ])
+})
+
+test('saving all ads to a denied photo library shows the settings banner', async () => {
+  const context = createTestContext()
+  context.services.controls.setPermission('photoLibrary', 'denied')
+  await renderReadyAds([APPROVED_AD, APPROVED_AD], context)
+
+  await pressControl('Save 2 ads to Photos')
+
+  expect(
+    await screen.findByRole('button', { name: 'Open settings' })
+  ).toBeOnTheScreen()
 })

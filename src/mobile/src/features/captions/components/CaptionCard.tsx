@@ -17,12 +17,22 @@ import { ChargeButton } from '@/features/credits/components/ChargeButton'
 import { useServices } from '@/services/ServicesContext'
 import { useCaption } from '../hooks/useCaption'
 
-export function CaptionCard({ ad }: { ad: Ad }) {
+const NEAR_LIMIT_RATIO = 0.9
+
+type CaptionCardProps = {
+  ad: Ad
+  /** Shows two lines, and the character count only near the limit. */
+  isCompact: boolean
+}
+
+export function CaptionCard({ ad, isCompact }: CaptionCardProps) {
   const { t } = useTranslation('finish')
   const colors = useColors()
   const { clipboard } = useServices()
   const { limits, prices } = useConfig()
   const caption = useCaption(ad)
+  const isNearLimit =
+    caption.text.length > limits.caption_max_length * NEAR_LIMIT_RATIO
 
   function copyCaption(): void {
     clipboard.setText(caption.text)
@@ -41,24 +51,31 @@ export function CaptionCard({ ad }: { ad: Ad }) {
         maxLength={limits.caption_max_length}
         keyboardAppearance="dark"
         multiline
-        style={[typography.body, styles.input, { color: colors.text }]}
+        style={[
+          typography.body,
+          styles.input,
+          isCompact && styles.compactInput,
+          { color: colors.text },
+        ]}
       />
       {caption.hasJobFailed && (
         <Banner tone="error" message={t('caption.failed')} />
       )}
       <ErrorBanner error={caption.error} />
       <View style={styles.toolbar}>
-        <AppText
-          variant="secondary"
-          color="textSecondary"
-          isTabular
-          style={styles.counter}
-        >
-          {t('caption.length', {
-            length: caption.text.length,
-            maxLength: limits.caption_max_length,
-          })}
-        </AppText>
+        {(!isCompact || isNearLimit) && (
+          <AppText
+            variant="secondary"
+            color="textSecondary"
+            isTabular
+            style={styles.counter}
+          >
+            {t('caption.length', {
+              length: caption.text.length,
+              maxLength: limits.caption_max_length,
+            })}
+          </AppText>
+        )}
         {caption.undoGeneration && (
           <IconButton
             icon={Undo2}
@@ -76,7 +93,7 @@ export function CaptionCard({ ad }: { ad: Ad }) {
         />
         <ChargeButton
           label={t('caption.generate')}
-          icon={Sparkles}
+          icon={isCompact ? undefined : Sparkles}
           variant="secondary"
           size="small"
           creditAmount={prices.caption_credits}
@@ -90,7 +107,11 @@ export function CaptionCard({ ad }: { ad: Ad }) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.sm },
+  card: {
+    gap: spacing.sm,
+    paddingRight: spacing.sm,
+    paddingBottom: spacing.sm,
+  },
   input: {
     minHeight: 60,
     maxHeight: 140,
@@ -99,6 +120,7 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
+  compactInput: { minHeight: 40, maxHeight: 80 },
   toolbar: {
     flexDirection: 'row',
     flexWrap: 'wrap',

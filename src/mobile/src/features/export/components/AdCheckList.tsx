@@ -1,49 +1,35 @@
 import Check from 'lucide-react-native/icons/check'
 import CircleAlert from 'lucide-react-native/icons/circle-alert'
-import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import type { AdChecks } from '@/api/generated/model'
 import { Badge } from '@/components/Badge'
-import { formatSeconds } from '@/utils/formatTime'
+import { spacing } from '@/components/theme'
+import { listCheckResults } from '../checkResults'
 
-const MAX_HOOK_END_MS = 3000
+type AdCheckListProps = {
+  checks: AdChecks
+  /** Leaves out the checks that passed. */
+  isCompact: boolean
+}
 
-export function AdCheckList({ checks }: { checks: AdChecks }) {
-  const { t } = useTranslation('finish')
-  const {
-    hook_end_ms: hookEndMs,
-    is_text_in_safe_area: isTextSafe,
-    width,
-    height,
-  } = checks
+export function AdCheckList({ checks, isCompact }: AdCheckListProps) {
+  const results = listCheckResults(checks).filter(
+    ({ isPassed }) => !isPassed || !isCompact
+  )
+  if (results.length === 0) {
+    return null
+  }
   return (
     <View style={styles.row}>
-      {hookEndMs !== null && (
-        <CheckBadge
-          label={t('checks.hook', { duration: formatSeconds(hookEndMs) })}
-          isPassed={hookEndMs <= MAX_HOOK_END_MS}
-        />
-      )}
-      <CheckBadge
-        label={t(isTextSafe ? 'checks.textSafe' : 'checks.textUnsafe')}
-        isPassed={isTextSafe}
-      />
-      <CheckBadge label={t('checks.size', { width, height })} isPassed />
-      {!checks.has_text_in_first_frame && (
-        <CheckBadge label={t('checks.noOpeningText')} isPassed={false} />
-      )}
-      {!checks.has_end_card && (
-        <CheckBadge label={t('checks.noEndCard')} isPassed={false} />
+      {results.map(({ label, isPassed }) =>
+        isPassed ? (
+          <Badge key={label} label={label} icon={Check} iconColor="accent" />
+        ) : (
+          <Badge key={label} label={label} icon={CircleAlert} tone="warning" />
+        )
       )}
     </View>
   )
-}
-
-function CheckBadge({ label, isPassed }: { label: string; isPassed: boolean }) {
-  if (isPassed) {
-    return <Badge label={label} icon={Check} iconColor="accent" />
-  }
-  return <Badge label={label} icon={CircleAlert} tone="warning" />
 }
 
 const styles = StyleSheet.create({
@@ -51,7 +37,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'center',
-    gap: 4,
-    marginHorizontal: -12,
+    gap: spacing.xs,
+    marginHorizontal: -spacing.md,
   },
 })

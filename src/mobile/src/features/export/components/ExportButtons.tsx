@@ -1,3 +1,4 @@
+import Check from 'lucide-react-native/icons/check'
 import Download from 'lucide-react-native/icons/download'
 import Lock from 'lucide-react-native/icons/lock'
 import Share from 'lucide-react-native/icons/share'
@@ -7,18 +8,25 @@ import { useIsOnline } from '@/api/connectivity'
 import type { Ad } from '@/api/generated/model'
 import { Button } from '@/components/Button'
 import { DoubleTapGuard } from '@/components/DoubleTapGuard'
+import { ErrorBanner } from '@/components/ErrorBanner'
 import { LabelledProgress } from '@/components/LabelledProgress'
 import { spacing } from '@/components/theme'
+import { useIsShortWindow } from '@/components/useIsShortWindow'
 import { PermissionBanner } from '@/features/permissions/components/PermissionBanner'
 import { usePermission } from '@/features/permissions/hooks/usePermission'
-import { useAdExport } from '../hooks/useAdExport'
+import type { AdExport } from '../hooks/useAdExport'
 
-export function ExportButtons({ ad, isLocked }: { ad: Ad; isLocked: boolean }) {
+type ExportButtonsProps = { ad: Ad; adExport: AdExport; isLocked: boolean }
+
+export function ExportButtons({ ad, adExport, isLocked }: ExportButtonsProps) {
   const { t } = useTranslation(['finish', 'common'])
   const isOnline = useIsOnline()
   const { isDenied } = usePermission('photoLibrary')
-  const { saveVideo, shareVideo, cancelDownload, progress } = useAdExport(ad)
-  const size = isLocked ? 'small' : 'large'
+  const isShortWindow = useIsShortWindow()
+  const { saveAds, shareAd, cancelExport, savedAds, progress } = adExport
+  const isSaved = savedAds.at(-1)?.render_version === ad.render_version
+  const saveIcon = isSaved ? Check : Download
+  const size = isLocked || isShortWindow ? 'small' : 'large'
 
   if (progress !== null) {
     return (
@@ -29,25 +37,34 @@ export function ExportButtons({ ad, isLocked }: { ad: Ad; isLocked: boolean }) {
         <Button
           label={t('common:cancel')}
           variant="secondary"
-          onPress={cancelDownload}
+          size={size}
+          onPress={cancelExport}
         />
         <DoubleTapGuard />
       </View>
     )
   }
   if (!isOnline && !isLocked) {
-    return <Button label={t('share')} onPress={shareVideo} requiresNetwork />
+    return (
+      <Button
+        label={t('share')}
+        size={size}
+        onPress={() => shareAd(ad)}
+        requiresNetwork
+      />
+    )
   }
   return (
     <>
       {!isLocked && <PermissionBanner permission="photoLibrary" />}
+      {!isLocked && <ErrorBanner error={adExport.error} />}
       <View style={styles.row}>
         <Button
-          label={t('save')}
-          icon={isLocked ? Lock : Download}
+          label={t(isSaved ? 'savedShort' : 'save')}
+          icon={isLocked ? Lock : saveIcon}
           variant="secondary"
           size={size}
-          onPress={saveVideo}
+          onPress={() => saveAds([ad])}
           isDisabled={isLocked || isDenied}
           style={styles.saveButton}
         />
@@ -55,7 +72,7 @@ export function ExportButtons({ ad, isLocked }: { ad: Ad; isLocked: boolean }) {
           label={t('share')}
           icon={isLocked ? Lock : Share}
           size={size}
-          onPress={shareVideo}
+          onPress={() => shareAd(ad)}
           isDisabled={isLocked}
           style={styles.shareButton}
         />
@@ -67,6 +84,7 @@ export function ExportButtons({ ad, isLocked }: { ad: Ad; isLocked: boolean }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.sm },
   progress: { flex: 1, justifyContent: 'center', marginRight: spacing.sm },
-  saveButton: { flexGrow: 1 },
+  // The fixed basis keeps both buttons in place when the label changes.
+  saveButton: { flexGrow: 1, flexBasis: 180 },
   shareButton: { flexGrow: 6, flexShrink: 0 },
 })

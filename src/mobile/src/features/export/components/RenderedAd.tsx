@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet } from 'react-native'
 import type { Ad } from '@/api/generated/model'
 import { Button } from '@/components/Button'
 import { OfflineBanner } from '@/components/OfflineBanner'
@@ -12,8 +12,12 @@ import { useAdDraft } from '@/features/editor/hooks/useAdDraft'
 import { useAdRender } from '@/features/editor/hooks/useAdRender'
 import { isAdRunning } from '@/features/projects/utils/adStatus'
 import { useAppNavigation } from '@/navigation/useAppNavigation'
+import { useAdExport } from '../hooks/useAdExport'
 import { AdCheckList } from './AdCheckList'
 import { ExportButtons } from './ExportButtons'
+import { LockReason } from './LockReason'
+import { PlayerFrame } from './PlayerFrame'
+import { SavedOverlay } from './SavedOverlay'
 import { UnlockAction } from './UnlockAction'
 
 /** The Finish screen of an ad that has a video. */
@@ -21,14 +25,16 @@ export function RenderedAd({ ad, videoUrl }: { ad: Ad; videoUrl: string }) {
   const { t } = useTranslation(['finish', 'common'])
   const navigation = useAppNavigation()
   const render = useAdRender(useAdDraft(ad))
+  const adExport = useAdExport()
+  const saveCount = adExport.savedAds.length
   const isShortWindow = useIsShortWindow()
   const isLocked =
     !ad.script_approved || isAdRunning(ad) || render.hasUnrenderedEdits
 
   return (
     <Screen
-      hasFooterDivider={isShortWindow}
-      contentStyle={!isShortWindow && styles.content}
+      hasFooterDivider={false}
+      contentStyle={styles.content}
       header={
         <ScreenHeader
           title={t(isLocked ? 'titleLocked' : 'titleReady')}
@@ -46,28 +52,29 @@ export function RenderedAd({ ad, videoUrl }: { ad: Ad; videoUrl: string }) {
       }
       footer={
         <>
-          <ExportButtons ad={ad} isLocked={isLocked} />
+          {isLocked && <LockReason ad={ad} render={render} />}
+          <ExportButtons ad={ad} adExport={adExport} isLocked={isLocked} />
           {isLocked && <UnlockAction ad={ad} render={render} />}
         </>
       }
     >
       <OfflineBanner message={t('offline')} />
-      <View style={styles.playerArea}>
+      <PlayerFrame>
         <StreamingPlayer
           videoUrl={videoUrl}
           posterUrl={ad.thumbnail_url}
-          style={styles.player}
+          style={StyleSheet.absoluteFill}
         />
-      </View>
-      {ad.checks && <AdCheckList checks={ad.checks} />}
-      <CaptionCard ad={ad} />
+        {saveCount > 0 && <SavedOverlay key={saveCount} />}
+      </PlayerFrame>
+      {ad.checks && (
+        <AdCheckList checks={ad.checks} isCompact={isShortWindow} />
+      )}
+      <CaptionCard ad={ad} isCompact={isShortWindow} />
     </Screen>
   )
 }
 
 const styles = StyleSheet.create({
   content: { paddingBottom: 0 },
-  // The player takes the height that the other parts leave.
-  playerArea: { flexGrow: 1, minHeight: 240, alignItems: 'center' },
-  player: { position: 'absolute', height: '100%', aspectRatio: 9 / 16 },
 })

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
 import type { Ad } from '@/api/generated/model'
-import { AppText } from '@/components/AppText'
-import { Banner } from '@/components/Banner'
 import { Button } from '@/components/Button'
-import { ErrorBanner } from '@/components/ErrorBanner'
+import { BUTTON_HEIGHTS } from '@/components/theme'
+import { useIsShortWindow } from '@/components/useIsShortWindow'
 import { PricedButton } from '@/features/editor/components/PricedButton'
 import type { AdRender } from '@/features/editor/hooks/useAdRender'
 import { AdProgress } from '@/features/projects/components/AdProgress'
@@ -12,68 +12,52 @@ import { useAppNavigation } from '@/navigation/useAppNavigation'
 
 type UnlockActionProps = { ad: Ad; render: AdRender }
 
-/** Says why the ad cannot be exported yet and offers the next step. */
+/** The next step towards exporting a locked ad. */
 export function UnlockAction({ ad, render }: UnlockActionProps) {
-  const { t } = useTranslation(['finish', 'projects'])
-  const navigation = useAppNavigation()
-
-  if (isAdRunning(ad)) {
-    return <AdProgress ad={ad} />
-  }
-  if (render.hasUnrenderedEdits) {
-    return (
-      <>
-        {ad.error_code ? (
-          <Banner
-            tone="error"
-            message={t('projects:rerenderFailed')}
-            errorCode={ad.error_code}
-          />
-        ) : (
-          <AppText variant="secondary" color="textSecondary" align="center">
-            {t('outdated')}
-          </AppText>
-        )}
-        <ErrorBanner error={render.error} />
-        <RenderAction ad={ad} render={render} />
-      </>
-    )
-  }
-  return (
-    <>
-      <AppText variant="secondary" color="textSecondary" align="center">
-        {t('lockedUntilApproved')}
-      </AppText>
-      <Button
-        label={t('reviewScript')}
-        onPress={() =>
-          navigation.navigate('ScriptReview', { adId: ad.id }, { pop: true })
-        }
-      />
-    </>
-  )
-}
-
-function RenderAction({ ad, render }: UnlockActionProps) {
   const { t } = useTranslation('finish')
   const navigation = useAppNavigation()
+  const size = useIsShortWindow() ? 'small' : 'large'
 
+  function openScreen(name: 'Editor' | 'ScriptReview'): void {
+    navigation.navigate(name, { adId: ad.id }, { pop: true })
+  }
+
+  if (isAdRunning(ad)) {
+    return (
+      <View style={[styles.progress, { minHeight: BUTTON_HEIGHTS[size] }]}>
+        <AdProgress ad={ad} />
+      </View>
+    )
+  }
+  if (!render.hasUnrenderedEdits) {
+    return (
+      <Button
+        label={t('reviewScript')}
+        size={size}
+        onPress={() => openScreen('ScriptReview')}
+      />
+    )
+  }
   if (!render.canRender) {
     return (
       <Button
         label={t('openEditor')}
-        onPress={() =>
-          navigation.navigate('Editor', { adId: ad.id }, { pop: true })
-        }
+        size={size}
+        onPress={() => openScreen('Editor')}
       />
     )
   }
   return (
     <PricedButton
       label={t('render')}
+      size={size}
       creditAmount={render.creditAmount}
       onPress={render.startRender}
       isLoading={render.isStarting}
     />
   )
 }
+
+const styles = StyleSheet.create({
+  progress: { justifyContent: 'center' },
+})

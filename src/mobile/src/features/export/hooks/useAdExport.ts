@@ -1,67 +1,84 @@
 import { useMutation } from '@tanstack/react-query'
 import { useEffect, useRef, useState } from 'react'
-import { useTranslation } from 'react-i18next'
-import { getErrorMessage } from '@/api/errorMessages'
-import type { Ad } from '@/api/generated/model'
+import type { AdSummary } from '@/api/generated/model'
 import { invalidateUrls } from '@/api/queryClient'
-import { showToast } from '@/components/toast'
 import { usePermission } from '@/features/permissions/hooks/usePermission'
-import { TransferCancelledError } from '@/services/errors'
 import { useServices } from '@/services/ServicesContext'
+import { useKeepAwake } from '@/services/useKeepAwake'
 import { downloadAd } from '../downloadAd'
 
-type AdExport = {
-  saveVideo: () => void
-  shareVideo: () => void
-  cancelDownload: () => void
-  /** From 0 to 1 while an export runs, otherwise null. */
+export type AdExport = {
+  /** Saves `ads` to the photo library in order, and stops at the first failure. */
+  saveAds: (ads: AdSummary[]) => void
+  shareAd: (ad: AdSummary) => void
+  cancelExport: () => void
+  savedAds: AdSummary[]
+  clearSavedAds: () => void
+  /** The current ad's download, from 0 to 1. Null unless an export is running. */
   progress: number | null
+  error: Error | null
 }
 
-export function useAdExport(ad: Ad): AdExport {
-  const { t } = useTranslation('finish')
+export function useAdExport(): AdExport {
   const { files, haptics, photoLibrary, share } = useServices()
-  const libraryPermission = usePermission('photoLibrary')
+  const { requestAccess } = usePermission('photoLibrary')
   const [progress, setProgress] = useState(0)
+  const [savedAds, setSavedAds] = useState<AdSummary[]>([])
   const abortController = useRef<AbortController>(null)
 
   useEffect(() => () => abortController.current?.abort(), [])
 
-  function downloadVideo(): Promise<string> {
-    abortController.current = new AbortController()
-    setProgress(0)
-    return downloadAd(files, ad, {
-      signal: abortController.current.signal,
-      onProgress: setProgress,
+  const mutation = useMutation({
+    mutationFn: async (runExport: (signal: AbortSignal) => Promise<void>) => {
+      abortController.current = new AbortController()
+      const { signal } = abortController.current
+      try {
+        await runExport(signal)
+      } catch (error) {
+        if (!signal.aborted) {
+          throw error
+        }
+      } finally {
+        setProgress(0)
+      }
+    },
+    // The server refuses an ad that was edited since it was cached.
+    onError: () => void invalidateUrls('/ads/', '/projects/'),
+  })
+
+  useKeepAwake(mutation.isPending)
+
+  function downloadVideo(ad: AdSummary, signal: AbortSignal): Promise<string> {
+    return downloadAd(files, ad, { signal, onProgress: setProgress })
+  }
+
+  function saveAds(ads: AdSummary[]): void {
+    mutation.mutate(async (signal) => {
+      if (!(await requestAccess())) {
+        return
+      }
+      for (const ad of ads) {
+        await photoLibrary.saveVideo(await downloadVideo(ad, signal))
+        setSavedAds((previousAds) => [...previousAds, ad])
+        setProgress(0)
+      }
+      haptics.trigger('success')
     })
   }
 
-  function reportFailure(error: Error): void {
-    if (!(error instanceof TransferCancelledError)) {
-      showToast(getErrorMessage(error), 'error')
-      void invalidateUrls(`/ads/${ad.id}`)
-    }
+  function shareAd(ad: AdSummary): void {
+    mutation.mutate(async (signal) => {
+      await share.shareVideo(await downloadVideo(ad, signal))
+    })
   }
 
-  const saving = useMutation({
-    mutationFn: async () => {
-      if (await libraryPermission.requestAccess()) {
-        await photoLibrary.saveVideo(await downloadVideo())
-        haptics.trigger('success')
-        showToast(t('saved'))
-      }
-    },
-    onError: reportFailure,
-  })
-  const sharing = useMutation({
-    mutationFn: async () => share.shareVideo(await downloadVideo()),
-    onError: reportFailure,
-  })
-
   return {
-    saveVideo: saving.mutate,
-    shareVideo: sharing.mutate,
-    cancelDownload: () => abortController.current?.abort(),
-    progress: saving.isPending || sharing.isPending ? progress : null,
+    saveAds,
+    shareAd,
+    cancelExport: () => abortController.current?.abort(),
+    savedAds,
+    clearSavedAds: () => setSavedAds([]),
+    progress: mutation.isPending ? progress : null,
+    error: mutation.error,
   }
 }

@@ -1,18 +1,16 @@
 import { queryOptions } from '@tanstack/react-query'
-import { hasErrorCode } from '@/api/ApiError'
 import { getGetProjectQueryKey, getProject } from '@/api/generated/endpoints'
 import type { Project } from '@/api/generated/model'
 import { invalidateUrls, queryClient } from '@/api/queryClient'
 import { isProjectRunning } from '../utils/adStatus'
+import { getPollInterval } from './polling'
 import {
   findListedProject,
   projectListQueryOptions,
   updateListedProjects,
 } from './projectList'
 
-export const POLL_INTERVAL_MS = 1500
-
-/** Fetches a project and brings the other cached records in line with it. */
+/** Fetches a project and updates the cached records that depend on it. */
 async function fetchProject(projectId: string): Promise<Project> {
   const project = await getProject(projectId)
   const listedProject = findListedProject(projectId)
@@ -43,11 +41,6 @@ export function getProjectQueryOptions(projectId: string) {
     queryFn: () => fetchProject(projectId),
     initialData: () => findListedProject(projectId),
     staleTime: 0,
-    refetchInterval: ({ state }) =>
-      state.data &&
-      isProjectRunning(state.data) &&
-      !hasErrorCode(state.error, 'not_found')
-        ? POLL_INTERVAL_MS
-        : false,
+    refetchInterval: ({ state }) => getPollInterval(state, isProjectRunning),
   })
 }

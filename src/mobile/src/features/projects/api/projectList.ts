@@ -1,6 +1,6 @@
 import { infiniteQueryOptions } from '@tanstack/react-query'
 import { listProjects } from '@/api/generated/endpoints'
-import type { Project } from '@/api/generated/model'
+import type { AdSummary, Project } from '@/api/generated/model'
 import {
   cursorPagination,
   flattenPages,
@@ -18,9 +18,19 @@ export function truncateProjectPages(): void {
   truncateCachedPages(projectListQueryOptions.queryKey)
 }
 
-export function findListedProject(projectId: string): Project | undefined {
+function getListedProjects(): Project[] {
   const data = queryClient.getQueryData(projectListQueryOptions.queryKey)
-  return data && flattenPages(data).find(({ id }) => id === projectId)
+  return data ? flattenPages(data) : []
+}
+
+export function findListedProject(projectId: string): Project | undefined {
+  return getListedProjects().find(({ id }) => id === projectId)
+}
+
+export function findListedAd(adId: string): AdSummary | undefined {
+  return getListedProjects()
+    .flatMap(({ ads }) => ads)
+    .find(({ id }) => id === adId)
 }
 
 /** Changes the cached list in place, which avoids refetching all its pages. */

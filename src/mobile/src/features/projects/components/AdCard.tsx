@@ -1,20 +1,17 @@
-import Play from 'lucide-react-native/icons/play'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import type { AdSummary } from '@/api/generated/model'
 import { AppText } from '@/components/AppText'
 import { Card } from '@/components/Card'
-import { RemoteImage } from '@/components/RemoteImage'
 import { Skeleton } from '@/components/Skeleton'
-import { radius, spacing } from '@/components/theme'
-import { Touchable } from '@/components/Touchable'
-import { useColors } from '@/components/useColors'
-import { useAppNavigation } from '@/navigation/useAppNavigation'
+import { spacing } from '@/components/theme'
 import { formatClockTime } from '@/utils/formatTime'
 import { isAdRunning } from '../utils/adStatus'
 import { AdFailure } from './AdFailure'
 import { AdProgress } from './AdProgress'
+import { AdThumbnail } from './AdThumbnail'
 import { ReadyAdActions } from './ReadyAdActions'
+import { ReadyHighlight } from './ReadyHighlight'
 
 type AdCardProps = { ad: AdSummary; retryCredits: number }
 
@@ -27,58 +24,32 @@ export function AdCard({ ad, retryCredits }: AdCardProps) {
   ]
 
   return (
-    <Card role="group" aria-label={name} style={styles.card}>
-      <AdThumbnail ad={ad} />
-      <View style={styles.body}>
-        <View style={styles.text}>
-          <AppText variant="secondary" color="textSecondary" numberOfLines={1}>
-            {details.filter(Boolean).join(' · ')}
-          </AppText>
-          {ad.hook ? (
-            <AppText role="heading" variant="bodyStrong" numberOfLines={2}>
-              {ad.hook}
+    <ReadyHighlight renderVersion={ad.render_version}>
+      <Card role="group" aria-label={name} style={styles.card}>
+        <AdThumbnail ad={ad} />
+        <View style={styles.body}>
+          <View style={styles.text}>
+            <AppText variant="secondary" color="textSecondary">
+              {details.filter(Boolean).join(' · ')}
             </AppText>
-          ) : null}
-          {!ad.hook && isAdRunning(ad) && (
-            <Skeleton style={styles.hookSkeleton} />
+            {ad.hook ? (
+              <AppText role="heading" variant="bodyStrong" numberOfLines={3}>
+                {ad.hook}
+              </AppText>
+            ) : null}
+            {!ad.hook && isAdRunning(ad) && (
+              <Skeleton style={styles.hookSkeleton} />
+            )}
+          </View>
+          {isAdRunning(ad) && <AdProgress ad={ad} />}
+          {ad.state === 'ready' && <ReadyAdActions ad={ad} />}
+          {ad.state === 'failed' && (
+            <AdFailure ad={ad} retryCredits={retryCredits} />
           )}
         </View>
-        {isAdRunning(ad) && <AdProgress ad={ad} />}
-        {ad.state === 'ready' && <ReadyAdActions ad={ad} />}
-        {ad.state === 'failed' && (
-          <AdFailure ad={ad} retryCredits={retryCredits} />
-        )}
-      </View>
-    </Card>
+      </Card>
+    </ReadyHighlight>
   )
-}
-
-function AdThumbnail({ ad }: { ad: AdSummary }) {
-  const { t } = useTranslation('projects')
-  const colors = useColors()
-  const navigation = useAppNavigation()
-  if (!ad.video_url) {
-    return <RemoteImage url={ad.thumbnail_url} style={styles.thumbnail} />
-  }
-  return (
-    <Touchable
-      aria-label={t('watch')}
-      onPress={() => navigation.navigate('Finish', { adId: ad.id })}
-      style={styles.watchButton}
-    >
-      <RemoteImage url={ad.thumbnail_url} style={styles.thumbnail}>
-        <View style={[styles.playIcon, { backgroundColor: colors.backdrop }]}>
-          <Play size={14} color={colors.onScrim} fill={colors.onScrim} />
-        </View>
-      </RemoteImage>
-    </Touchable>
-  )
-}
-
-export function AdCardsSkeleton() {
-  return [0, 1, 2].map((index) => (
-    <Skeleton key={index} style={styles.cardSkeleton} />
-  ))
 }
 
 const styles = StyleSheet.create({
@@ -88,15 +59,6 @@ const styles = StyleSheet.create({
     padding: spacing.sm,
     paddingRight: spacing.md,
   },
-  thumbnail: {
-    width: 62,
-    minHeight: 110,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.thumbnail,
-  },
-  watchButton: { flexDirection: 'row' },
-  playIcon: { padding: spacing.sm, borderRadius: radius.pill },
   body: {
     flex: 1,
     justifyContent: 'space-between',
@@ -105,5 +67,4 @@ const styles = StyleSheet.create({
   },
   text: { gap: 2 },
   hookSkeleton: { width: '75%', height: 16, marginTop: 2 },
-  cardSkeleton: { height: 128 },
 })

@@ -9,7 +9,6 @@ import { QueryFallback } from '@/components/QueryFallback'
 import { SectionHeader } from '@/components/SectionHeader'
 import { Spinner } from '@/components/Spinner'
 import { spacing } from '@/components/theme'
-import { useIsShortWindow } from '@/components/useIsShortWindow'
 import { usePullToRefresh } from '@/components/usePullToRefresh'
 import { truncateProjectPages } from '../api/projectList'
 import { useProjects } from '../hooks/useProjects'
@@ -22,7 +21,6 @@ export function ProjectGrid({ children }: PropsWithChildren) {
   const refreshProps = usePullToRefresh(() =>
     invalidateUrls('/projects', '/account')
   )
-  const isShortWindow = useIsShortWindow()
   const hasRows = Boolean(query.data?.length) || query.isLoading
 
   return (
@@ -50,17 +48,15 @@ export function ProjectGrid({ children }: PropsWithChildren) {
         </View>
       }
       ListEmptyComponent={
-        <View style={!hasRows && !isShortWindow && styles.emptyState}>
-          {query.data ? (
-            <EmptyState
-              illustration="ads"
-              title={t('home.emptyTitle')}
-              message={t('home.emptyMessage')}
-            />
-          ) : (
-            <QueryFallback query={query} skeleton={<ProjectGridSkeleton />} />
-          )}
-        </View>
+        query.data ? (
+          <EmptyState
+            illustration="ads"
+            title={t('home.emptyTitle')}
+            message={t('home.emptyMessage')}
+          />
+        ) : (
+          <QueryFallback query={query} skeleton={<ProjectGridSkeleton />} />
+        )
       }
       ListFooterComponent={query.isFetchingNextPage ? <Spinner /> : null}
     />
@@ -68,7 +64,7 @@ export function ProjectGrid({ children }: PropsWithChildren) {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.lg - TILE_MARGIN },
+  content: { flexGrow: 1, paddingHorizontal: spacing.lg - TILE_MARGIN },
   header: {
     gap: spacing.md,
     paddingHorizontal: TILE_MARGIN,
@@ -76,5 +72,4 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.md,
   },
   title: { marginTop: spacing.xs },
-  emptyState: { paddingTop: '12%' },
 })

@@ -6,12 +6,14 @@ import { AppText } from '@/components/AppText'
 import { Badge } from '@/components/Badge'
 import { Button } from '@/components/Button'
 import { FadeIn } from '@/components/FadeIn'
+import { useIsShortWindow } from '@/components/useIsShortWindow'
 import { useAppNavigation } from '@/navigation/useAppNavigation'
 import { formatRelativeDate } from '@/utils/formatTime'
 
 export function ReadyAdActions({ ad }: { ad: AdSummary }) {
   const { t } = useTranslation(['projects', 'common'])
   const navigation = useAppNavigation()
+  const isShortWindow = useIsShortWindow()
   const params = { adId: ad.id }
 
   return (
@@ -52,7 +54,8 @@ export function ReadyAdActions({ ad }: { ad: AdSummary }) {
             />
           ) : (
             <Button
-              label={t('reviewScript')}
+              label={t(isShortWindow ? 'review' : 'reviewScript')}
+              accessibilityLabel={t('reviewScript')}
               size="small"
               onPress={() => navigation.navigate('ScriptReview', params)}
               style={styles.mainButton}

@@ -1,8 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query'
-import { hasErrorCode } from '@/api/ApiError'
 import { useGetAd } from '@/api/generated/endpoints'
 import type { Ad } from '@/api/generated/model'
-import { POLL_INTERVAL_MS } from '../api/projectDetail'
+import { getPollInterval } from '../api/polling'
 import { isAdRunning, isCaptionJobRunning } from '../utils/adStatus'
 
 function hasRunningJob(ad: Ad): boolean {
@@ -18,12 +17,7 @@ export function useAd(adId: string): UseQueryResult<Ad> {
   return useGetAd<Ad, Error>(adId, {
     query: {
       staleTime: 0,
-      refetchInterval: ({ state }) =>
-        state.data &&
-        hasRunningJob(state.data) &&
-        !hasErrorCode(state.error, 'not_found')
-          ? POLL_INTERVAL_MS
-          : false,
+      refetchInterval: ({ state }) => getPollInterval(state, hasRunningJob),
     },
   })
 }

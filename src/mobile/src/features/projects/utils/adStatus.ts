@@ -8,6 +8,10 @@ export function isAwaitingReview(ad: AdSummary): boolean {
   return ad.state === 'ready' && !ad.script_approved
 }
 
+export function isAdExportable(ad: AdSummary): boolean {
+  return ad.state === 'ready' && ad.script_approved && !ad.is_render_outdated
+}
+
 export function isProjectRunning({ ads }: Pick<Project, 'ads'>): boolean {
   return ads.some(isAdRunning)
 }

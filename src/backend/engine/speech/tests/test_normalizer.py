@@ -62,6 +62,13 @@ def test_prices_are_read_with_their_currency(written, expected):
         ("14k gold", "fourteen karat gold"),
         ("4K and 5G", "four K and five G"),
         ("XS-3XL", "extra small to three X L"),
+        ("2T-5T", "two T to five T"),
+        ("6-12M", "six to twelve months"),
+        ("a 5'x7' rug", "a five by seven foot rug"),
+        ("rated 9/10", "rated nine out of ten"),
+        ("18/10 steel", "eighteen ten steel"),
+        ("925 sterling", "nine two five sterling"),
+        ("1 x mug", "one mug"),
         ("S/M/L", "small medium and large"),
     ],
 )

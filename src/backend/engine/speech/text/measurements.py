@@ -97,6 +97,16 @@ MEASUREMENT_RULES = (
         rf"(?i)(\d{{1,9}})(?:st|nd|rd|th){WORD_END}", lambda match: read_ordinal(int(match[1]))
     ),
     create_rule(
+        rf"({NUMBER})'? ?[xX] ?(?P<quantity>{NUMBER})'(?![\w'])",
+        lambda match: f"{read_number(match[1])} by {_read_with_unit(match, 'foot', 'feet')}",
+    ),
+    # Baby clothes are sized in steps of three months.
+    create_rule(
+        rf"(0|3|6|9|12|18)-(3|6|9|12|18|24)M{WORD_END}",
+        lambda match: f"{read_integer(match[1])} to {read_integer(match[2])} months",
+    ),
+    create_rule(r"(?i)925(?= (?:sterling|silver))", lambda _: "nine two five"),
+    create_rule(
         r"(\d)' ?(\d\d?)(?!\d)\"?",
         lambda match: f"{read_integer(match[1])} foot {read_integer(match[2])}",
     ),
@@ -139,10 +149,13 @@ MEASUREMENT_RULES = (
 # Signs whose reading depends on the numbers around them.
 OPERATOR_RULES = (
     create_rule(r"(?:(?<=[\d\"])|(?<=[\d ][cm]m)|(?<=\d(?:in|ft))) ?[xX*] ?(?=\d)", lambda _: "by"),
+    # A count in a packing list, such as "1 x mug".
+    create_rule(r"(?<=\d) x(?= [A-Za-z])", lambda _: ""),
     create_rule(rf"(?<=\d)[xX]{WORD_END}|{WORD_START}x(?= ?\d)", lambda _: "times"),
-    create_rule(r"(?<=[\d%])[-~](?=\d)|(?<=\d):(?=\d)", lambda _: "to"),
+    create_rule(r"(?:(?<=[\d%])|(?<=\dT))[-~](?=\d)|(?<=\d):(?=\d)", lambda _: "to"),
     create_rule(rf"(?<=[\d$€£])/(?=100 ?{_UNIT}{WORD_END})", lambda _: "per"),
-    create_rule(r"(?<=\d)/(?=(?:5|10)\b(?!/))", lambda _: "out of"),
+    # A rating, unlike the steel grade 18/10.
+    create_rule(r"(?<=\d)(?<!\b18)/(?=(?:5|10)\b(?!/))", lambda _: "out of"),
     create_rule(r"(?<![^\s(])-(?=\d)", lambda _: "minus"),
     create_rule(rf"(?:#|{WORD_START}[Nn]o\.) ?(?=\d)", lambda _: "number"),
     create_rule(r"~ ?(?=\W?\d)", lambda _: "about"),

@@ -71,7 +71,7 @@ def list_stored_keys():
     return sorted(str(path.relative_to(settings.MEDIA_ROOT)) for path in paths)
 
 
-def clean_up_after(**duration):
+def run_cleanup_after(**duration):
     """Run the scheduler's clean-up as if `duration` had passed."""
     elapsed = timedelta(**duration)
     ScheduledDeletion.objects.update(

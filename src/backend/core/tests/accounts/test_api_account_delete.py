@@ -14,10 +14,10 @@ from core.tasks import maintenance
 from core.tests.accounts.helpers import receive_code, request_code, verify_code
 from core.tests.helpers import (
     build_project_payload,
-    clean_up_after,
     create_client,
     create_ready_ad,
     list_stored_keys,
+    run_cleanup_after,
     start_project,
     upload_file,
 )
@@ -56,7 +56,7 @@ def test_deletion_leaves_only_hashes(user, client, worker, settings):
 
     client.delete("/api/v1/account")
     worker.run_all()
-    clean_up_after(minutes=21)
+    run_cleanup_after(minutes=21)
 
     assert count_rows_by_model() == {"RetainedHash": 3}
     assert list_stored_keys() == []
@@ -90,7 +90,7 @@ def test_deletion_during_a_render_leaves_no_file(user, client, worker, renderer)
     renderer.side_effect = delete_account
 
     worker.run_all()
-    clean_up_after(minutes=21)
+    run_cleanup_after(minutes=21)
 
     assert (list_stored_keys(), count_rows_by_model()) == ([], {"RetainedHash": 1})
 

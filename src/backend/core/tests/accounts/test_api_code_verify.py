@@ -9,6 +9,9 @@ from core.models import DeviceSession, LedgerEntry, SignInCode
 from core.tests.accounts.helpers import receive_code, verify_code
 from core.tests.helpers import get_error, run_concurrently
 
+# One digit too long, so it never equals the random code.
+WRONG_CODE = "0000000"
+
 
 def test_first_sign_in_grants_the_welcome_credits():
     response = verify_code(receive_code())
@@ -59,7 +62,7 @@ def test_code_typed_in_other_digits_is_accepted(digits):
 def test_wrong_code_is_refused():
     receive_code()
 
-    assert get_error(verify_code("wrong")) == (400, "invalid_code")
+    assert get_error(verify_code(WRONG_CODE)) == (400, "invalid_code")
 
 
 def test_code_of_another_address_is_refused():
@@ -85,7 +88,7 @@ def test_code_expires_after_ten_minutes():
 def test_right_code_is_refused_after_five_wrong_ones():
     code = receive_code()
     for _ in range(5):
-        verify_code("wrong")
+        verify_code(WRONG_CODE)
 
     assert get_error(verify_code(code)) == (429, "rate_limited")
 

@@ -36,13 +36,22 @@ def test_change_back_to_an_earlier_voice_is_free(client, ad, worker):
     assert (job["state"], job["credits_charged"]) == ("succeeded", 0)
 
 
-def test_failed_change_restores_the_voice_and_credits(user, client, ad, worker, synthesizer):
+def test_failed_change_restores_the_voice(client, ad, worker, synthesizer):
     synthesizer.side_effect = EngineError("speech_failed", "synthesis failed")
 
     change_voice(client, ad, StudioVoiceFactory(engine_key="rowan"))
     worker.run_all()
 
-    assert (fetch_ad(client, ad)["voice"]["name"], get_balance(user)) == ("Clara", 100)
+    assert fetch_ad(client, ad)["voice"]["name"] == "Clara"
+
+
+def test_failed_change_is_refunded(user, client, ad, worker, synthesizer):
+    synthesizer.side_effect = EngineError("speech_failed", "synthesis failed")
+
+    change_voice(client, ad, StudioVoiceFactory(engine_key="rowan"))
+    worker.run_all()
+
+    assert get_balance(user) == 100
 
 
 def test_change_voice_to_another_users_clone_is_not_found(client, ad):

@@ -14,14 +14,19 @@ def revert_ad(client, ad):
     return client.post(f"/api/v1/ads/{ad.id}/revert")
 
 
-def test_revert_restores_the_rendered_timeline_as_a_new_version(client, ad):
+def test_revert_restores_the_rendered_timeline(client, ad):
     original = fetch_ad(client, ad)
     edit_timeline(client, ad, segment={"speed": 2}, voice_lines=[], subtitle_style="clean")
 
     body = revert_ad(client, ad).json()
 
-    assert (body["segments"], body["timeline_version"]) == (original["segments"], 3)
-    assert body["is_render_outdated"] is False
+    assert (body["segments"], body["is_render_outdated"]) == (original["segments"], False)
+
+
+def test_revert_raises_the_version(client, ad):
+    edit_timeline(client, ad, segment={"speed": 2})
+
+    assert revert_ad(client, ad).json()["timeline_version"] == 3
 
 
 def test_revert_returns_to_the_latest_render(client, ad, worker, renderer):

@@ -11,14 +11,14 @@ from core.services.deletions import schedule_deletion
 from core.storage.backends import LocalStorage, get_storage
 from core.storage.cache import get_file_cache
 from core.tasks.maintenance import delete_expired_data
-from core.tests.helpers import clean_up_after, list_stored_keys, start_project, upload_file
+from core.tests.helpers import list_stored_keys, run_cleanup_after, start_project, upload_file
 
 
 @pytest.mark.parametrize(("hours", "file_count"), [(23, 1), (25, 0)])
 def test_upload_is_deleted_after_a_day_without_activity(user, hours, file_count):
     upload_file(user, b"abc")
 
-    clean_up_after(hours=hours)
+    run_cleanup_after(hours=hours)
 
     assert len(list_stored_keys()) == file_count
 
@@ -29,7 +29,7 @@ def test_cache_entry_is_deleted_after_a_week_without_use(user, days, file_count)
     extend_cache_lifetime(clip)
     get_file_cache(user.id).get_or_create(f"clips/{clip.id}/entry", lambda path: path.touch())
 
-    clean_up_after(days=days)
+    run_cleanup_after(days=days)
 
     assert len(list_stored_keys()) == file_count
 
@@ -39,7 +39,7 @@ def test_superseded_render_is_deleted_and_the_current_one_kept(client, ad, worke
     client.post(f"/api/v1/ads/{ad.id}/render")
     worker.run_all()
 
-    clean_up_after(hours=3)
+    run_cleanup_after(hours=3)
 
     ad.refresh_from_db()
     assert list_stored_keys() == [ad.thumbnail_key, ad.output_key]
@@ -63,7 +63,7 @@ def test_cache_of_a_clip_in_weekly_use_is_deleted_after_a_month(user):
 
     for _ in range(7):
         extend_cache_lifetime(clip)
-        clean_up_after(days=6)
+        run_cleanup_after(days=6)
 
     assert list_stored_keys() == []
 
@@ -73,7 +73,7 @@ def test_file_stored_after_a_deletion_is_deleted_without_a_message(worker):
     worker.run_all()
     get_storage().save("first/file", ContentFile(b"abc"))
 
-    clean_up_after(minutes=21)
+    run_cleanup_after(minutes=21)
 
     assert (list_stored_keys(), ScheduledDeletion.objects.count()) == ([], 0)
 
@@ -90,6 +90,6 @@ def test_takes_of_an_interrupted_attempt_are_deleted(user, worker, synthesizer):
     ad = start_project(user).ads.get()
     worker.run_all("default")
 
-    clean_up_after(hours=2)
+    run_cleanup_after(hours=2)
 
     assert list_stored_keys() == sorted(ad.takes.values_list("audio_key", flat=True))

@@ -20,13 +20,17 @@ def test_deleted_clone_is_not_listed(user, client):
     assert "My voice" not in list_voice_names(client)
 
 
-def test_deletion_erases_the_files_and_the_servers_copy(
-    client, worker, speech_server, server_clone_id
-):
+def test_deletion_erases_the_files(client, worker, server_clone_id):
     client.delete(f"/api/v1/voices/{server_clone_id}")
     worker.run_all()
 
     assert list_stored_keys() == []
+
+
+def test_deletion_erases_the_speech_servers_copy(client, worker, speech_server, server_clone_id):
+    client.delete(f"/api/v1/voices/{server_clone_id}")
+    worker.run_all()
+
     assert speech_server.voices == {}
 
 

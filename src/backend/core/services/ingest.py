@@ -10,7 +10,7 @@ from django.db.models import Sum
 from core.enums import IngestState, JobKind, JobState, Queue
 from core.models import Clip, Job
 from core.serialization import dump_dataclass
-from core.services import clips
+from core.services import clips, deletions
 from core.services.clip_sources import build_clip_source, extend_cache_lifetime
 from core.services.dispatch import wake_worker
 from core.services.leases import Heartbeat, LeaseLostError, hold_lease
@@ -45,9 +45,11 @@ def ingest_next_clip() -> None:
             with hold_lease(clip):
                 fail_ingest(clip)
             return
-        thumbnail_key = _store_file(clip, result.thumbnail_path)
-        filmstrip_key = _store_file(clip, result.filmstrip_path)
+        prefix = _create_attempt_prefix(clip)
+        thumbnail_key = _store_file(prefix, result.thumbnail_path)
+        filmstrip_key = _store_file(prefix, result.filmstrip_path)
         with hold_lease(clip):
+            deletions.cancel_deletion(prefix)
             clip.save_fields(
                 ingest_state=IngestState.READY,
                 analysis=dump_dataclass(result.analysis),
@@ -79,8 +81,10 @@ def create_next_preview() -> None:
     with _handle_deletion(clip), heartbeat, create_scratch_directory() as directory:
         path = directory / "preview.mp4"
         create_preview(source, _open_cache(clip), path)
-        preview_key = _store_file(clip, path)
+        prefix = _create_attempt_prefix(clip)
+        preview_key = _store_file(prefix, path)
         with hold_lease(clip):
+            deletions.cancel_deletion(prefix)
             clip.save_fields(preview_key=preview_key, lease_id=None)
 
 
@@ -106,8 +110,16 @@ def _handle_deletion(clip: Clip) -> Iterator[None]:
             clips.delete_clip_files(clip)
 
 
-def _store_file(clip: Clip, path: Path) -> str:
-    key = f"{get_clip_prefix(clip.user_id, clip.upload_id)}/{path.name}"
+def _create_attempt_prefix(clip: Clip) -> str:
+    """Return a storage directory that is deleted unless the attempt cancels the deletion."""
+    prefix = f"{get_clip_prefix(clip.user_id, clip.upload_id)}/{clip.lease_id}"
+    with hold_lease(clip):
+        deletions.schedule_deletion(prefix, deletions.UNCOMMITTED_FILE_LIFETIME)
+    return prefix
+
+
+def _store_file(prefix: str, path: Path) -> str:
+    key = f"{prefix}/{path.name}"
     get_storage().upload_file(path, key)
     return key
 

@@ -1,12 +1,20 @@
 from datetime import timedelta
 from unittest.mock import Mock
 
+from django.db import OperationalError
+
 import pytest
 
 from core.factories import ClipFactory
 from core.services import ingest
 from core.services.recovery import recover_lost_work
-from core.tests.helpers import download_file, get_balance, list_stored_keys, start_project
+from core.tests.helpers import (
+    download_file,
+    get_balance,
+    list_stored_keys,
+    run_cleanup_after,
+    start_project,
+)
 from engine.errors import EngineError
 
 
@@ -92,3 +100,23 @@ def test_clip_deleted_during_ingest_leaves_no_file(client, worker, clip_url, mon
     worker.run_all()
 
     assert list_stored_keys() == []
+
+
+def test_failed_ingest_leaves_only_the_original(user, worker, clip_url, monkeypatch):
+    monkeypatch.setattr(ingest, "dump_dataclass", Mock(side_effect=OperationalError))
+    with pytest.raises(OperationalError):
+        worker.run_all("ingest")
+
+    run_cleanup_after(hours=2)
+
+    keys = [key for key in list_stored_keys() if "/cache/" not in key]
+    assert keys == [user.clips.get().storage_key]
+
+
+def test_cleanup_keeps_the_files_of_an_ingested_clip(user, worker, clip_url):
+    worker.run_all()
+
+    run_cleanup_after(hours=2)
+
+    clip = user.clips.get()
+    assert {clip.thumbnail_key, clip.filmstrip_key, clip.preview_key} <= set(list_stored_keys())

@@ -72,8 +72,7 @@ scene('editor-unavailable', async ({ api, app }) => {
 })
 
 scene('editor-gestures', async ({ app, page }) => {
-  await app.launch(...TO_EDITOR, 'Edit shot', 'Split')
-  await app.captureState('editor-split-refused', 'from either end')
+  await app.launch(...TO_EDITOR, 'Edit shot')
   await page.getByRole('slider', { name: 'Trim end' }).hover()
   await page.mouse.down()
   await page.getByRole('slider', { name: 'Trim start' }).hover()
@@ -123,4 +122,6 @@ scene('editor-without-media', async ({ api, app, page }) => {
   await page.route(`${MEDIA_URL}/**/*.mp4`, (route) => route.abort())
   await app.launch(...TO_EDITOR)
   await app.captureState('editor-not-loaded', 'Not loaded')
+  await app.pressButtons('Edit shot', 'Split')
+  await app.captureState('editor-split-rejected', 'Move the playhead')
 })

@@ -8,9 +8,7 @@ scene('script', async ({ api, app }) => {
   addProject(api.data, [{}, {}, {}])
   await app.launch(...TO_SCRIPT)
   await app.captureState('script', 'Approve and next')
-  await app.pressButtons('Watch', 'Pause')
-  await app.captureState('script-watch', 'Playback position')
-  await app.pressButtons('Done', HOOK_LINE)
+  await app.pressButtons(HOOK_LINE)
   await app.enterText('Words to say', '☕')
   await app.captureState('script-invalid-line', 'reads English letters')
   await app.enterText('Words to say', 'Need a better mug?')
@@ -24,6 +22,8 @@ scene('script', async ({ api, app }) => {
   await app.captureState('script-remove-line', 'Remove this line?')
   await app.pressButtons(/^Remove/, 'Add a line')
   await app.captureState('script-new-line', 'Words to say')
+  await app.pressButtons('Cancel', 'Watch', 'Pause')
+  await app.captureState('script-watch', 'Playback position')
 })
 
 scene('script-revoice', async ({ api, app }) => {

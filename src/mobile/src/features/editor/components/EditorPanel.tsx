@@ -44,7 +44,8 @@ export function EditorPanel({
         <View
           style={[
             styles.toolArea,
-            mode.tool.name === 'voice' && styles.tallToolArea,
+            mode.tool.name === 'voice' && styles.voiceToolArea,
+            mode.tool.name === 'line' && styles.lineToolArea,
           ]}
         >
           <ActiveTool
@@ -90,10 +91,12 @@ const styles = StyleSheet.create({
   toolArea: {
     height: TIMELINE_HEIGHT + VOICE_LINE_ROW_HEIGHT + TOOLBAR_HEIGHT,
     maxHeight: '62%',
-    // Leaves a text field and its buttons usable above the keyboard.
+    // Leaves the Text tool's field usable above the keyboard.
     minHeight: 184,
   },
-  tallToolArea: { height: '58%' },
+  voiceToolArea: { height: '58%' },
+  // Above the keyboard, the field and its buttons take the preview's height.
+  lineToolArea: { maxHeight: '100%' },
   // The timeline stays mounted, so that it keeps its zoom.
   hidden: { display: 'none' },
 })

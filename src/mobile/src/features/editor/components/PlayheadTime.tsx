@@ -50,7 +50,7 @@ export function PlayheadTime({
           onAction: () => seek(playhead.get() - FRAME_RATE / 2),
         },
       ])}
-      style={!isStacked && styles.time}
+      style={styles.time}
     >
       <AppText
         variant="secondary"

@@ -17,7 +17,7 @@ type TransportBarProps = {
   onFullScreen: () => void
 }
 
-/** In a short window, the controls stand beside the preview, which gains their height. */
+/** In a short window, the controls are beside the preview, which gains their height. */
 export function TransportBar({
   draft,
   playback,
@@ -52,11 +52,11 @@ export function TransportBar({
   if (isShortWindow) {
     return (
       <View style={[styles.bar, styles.compactBar]}>
-        <View style={styles.group}>
-          {playButton}
+        <View>
           {time}
+          {playButton}
         </View>
-        <View style={styles.column}>
+        <View style={styles.trailingColumn}>
           {fullScreenButton}
           <View style={styles.group}>
             <HistoryButtons ad={draft.ad} />
@@ -84,6 +84,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xs,
   },
   compactBar: {
+    height: 2 * MIN_TOUCH_SIZE,
     alignItems: 'flex-end',
     justifyContent: 'space-between',
     marginTop: -2 * MIN_TOUCH_SIZE,
@@ -91,7 +92,7 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   group: { flexDirection: 'row', alignItems: 'center' },
-  column: { alignItems: 'flex-end' },
+  trailingColumn: { alignItems: 'flex-end' },
   leading: { flex: 1 },
   trailing: { flex: 1, justifyContent: 'flex-end' },
 })

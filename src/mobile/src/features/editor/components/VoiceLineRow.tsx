@@ -46,7 +46,7 @@ export function VoiceLineRow({
           variant="text"
           size="small"
           onPress={onAdd}
-          style={styles.text}
+          style={styles.addButton}
         />
       </Card>
     )
@@ -96,5 +96,7 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.sm,
     paddingRight: spacing.md,
   },
-  text: { flex: 1 },
+  addButton: { flex: 1 },
+  // Two lines fit the row at the largest text size.
+  text: { flex: 1, lineHeight: 18 },
 })

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { useCachedMedia } from '@/api/mediaCache'
 import { Badge } from '@/components/Badge'
-import { spacing } from '@/components/theme'
+import { darkColors } from '@/components/theme'
 import type { AdDraft } from '../../hooks/useAdDraft'
 import type { Playback } from '../../hooks/usePlayback'
 import { usePreloadedIndexes } from '../../hooks/usePreloadedIndexes'
@@ -55,13 +55,7 @@ export function PictureLayer({
         )
       })}
       <View style={styles.status}>
-        {!currentClip && (
-          <Badge
-            tone="error"
-            icon={VideoOff}
-            label={t('preview.clipDeleted')}
-          />
-        )}
+        {!currentClip && <VideoOff size={24} color={darkColors.error} />}
         {currentClip?.preview_url && !uri ? (
           <Badge
             tone="scrim"
@@ -77,5 +71,6 @@ export function PictureLayer({
 }
 
 const styles = StyleSheet.create({
-  status: { alignSelf: 'center', marginTop: spacing.sm },
+  // Below the text boxes, and above the seek bar.
+  status: { position: 'absolute', bottom: '14%', alignSelf: 'center' },
 })

@@ -9,6 +9,7 @@ import {
 import { useTranslation } from 'react-i18next'
 import { ScrollView, StyleSheet, View } from 'react-native'
 import { Button } from '@/components/Button'
+import { EmptyState } from '@/components/EmptyState'
 import { spacing } from '@/components/theme'
 import type { LineInput } from '../../edits/lineEdits'
 import type { AdDraft } from '../../hooks/useAdDraft'
@@ -48,6 +49,15 @@ export function ScriptLineList({
     }
   }, [isKeyboardVisible, focusedLineId])
 
+  const addButton = canAddLine && (
+    <Button
+      label={t('line.add')}
+      icon={Plus}
+      variant={lines.length > 0 ? 'text' : 'secondary'}
+      size="small"
+      onPress={onAdd}
+    />
+  )
   return (
     <ScrollView
       ref={scrollView}
@@ -74,19 +84,26 @@ export function ScriptLineList({
           </View>
         )
       })}
-      {canAddLine && (
-        <Button
-          label={t('line.add')}
-          icon={Plus}
-          variant="text"
-          size="small"
-          onPress={onAdd}
-        />
+      {lines.length > 0 ? (
+        addButton
+      ) : (
+        <EmptyState
+          illustration="voice"
+          title={t('review.noLines.title')}
+          message={t('review.noLines.message')}
+        >
+          {addButton}
+        </EmptyState>
       )}
     </ScrollView>
   )
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.sm, padding: spacing.lg, paddingTop: spacing.xs },
+  content: {
+    flexGrow: 1,
+    gap: spacing.sm,
+    padding: spacing.lg,
+    paddingTop: spacing.xs,
+  },
 })

@@ -1,4 +1,5 @@
 import Play from 'lucide-react-native/icons/play'
+import VolumeX from 'lucide-react-native/icons/volume-x'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/AppText'
@@ -59,9 +60,8 @@ export function ScriptSummary({
           action={{ label: t('review.openEditor'), onPress: onOpenEditor }}
         />
       )}
-      {!hasLines && <Banner tone="info" message={t('review.noLines')} />}
       {hasLines && draft.timeline.is_voiceover_muted && (
-        <Banner tone="info" message={t('review.muted')} />
+        <Banner tone="info" icon={VolumeX} message={t('review.muted')} />
       )}
     </>
   )

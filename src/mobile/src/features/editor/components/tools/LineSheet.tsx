@@ -1,10 +1,12 @@
 import Trash2 from 'lucide-react-native/icons/trash-2'
 import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
 import { useIsOnline } from '@/api/connectivity'
 import { AppText } from '@/components/AppText'
 import { Banner } from '@/components/Banner'
 import { Button } from '@/components/Button'
 import { IconButton } from '@/components/IconButton'
+import { spacing } from '@/components/theme'
 import type { LineInput } from '../../edits/lineEdits'
 import { removeLineAndOverlays } from '../../edits/overlayEdits'
 import type { AdDraft } from '../../hooks/useAdDraft'
@@ -44,40 +46,53 @@ export function LineSheet({
     />
   )
 
+  const sheetProps = {
+    title: t(lineId ? 'line.title' : 'line.add'),
+    trailing: removeButton,
+    onClose,
+  }
+
+  if (draft.isVoiceDeleted) {
+    return (
+      <ToolSheet
+        {...sheetProps}
+        footer={
+          <View style={styles.buttons}>
+            <Button
+              label={t('common:cancel')}
+              variant="secondary"
+              size="small"
+              onPress={onClose}
+            />
+            <Button
+              label={t('voice.change')}
+              size="small"
+              onPress={onChangeVoice}
+            />
+          </View>
+        }
+      >
+        {lineId ? <AppText variant="bodyMedium">{target.text}</AppText> : null}
+        <Banner message={t('line.voiceDeleted')} />
+      </ToolSheet>
+    )
+  }
   return (
-    <ToolSheet
-      title={t(lineId ? 'line.title' : 'line.add')}
-      trailing={removeButton}
-      onClose={onClose}
-      footer={
-        draft.isVoiceDeleted ? (
-          <Button
-            label={t('common:close')}
-            variant="secondary"
-            size="small"
-            onPress={onClose}
-          />
-        ) : (
-          <LineFormActions form={form} />
-        )
-      }
-    >
-      {draft.isVoiceDeleted ? (
-        <>
-          <AppText variant="bodyMedium">{target.text}</AppText>
-          <Banner
-            message={t('line.voiceDeleted')}
-            action={{ label: t('voice.change'), onPress: onChangeVoice }}
-          />
-        </>
-      ) : (
-        <LineField
-          form={form}
-          hint={t(isOnline ? 'line.spokenBy' : 'line.spokenAtRender', {
-            voice: draft.ad.voice.name,
-          })}
-        />
-      )}
+    <ToolSheet {...sheetProps} footer={<LineFormActions form={form} />}>
+      <LineField
+        form={form}
+        hint={t(isOnline ? 'line.spokenBy' : 'line.spokenAtRender', {
+          voice: draft.ad.voice.name,
+        })}
+      />
     </ToolSheet>
   )
 }
+
+const styles = StyleSheet.create({
+  buttons: {
+    flexDirection: 'row',
+    justifyContent: 'flex-end',
+    gap: spacing.sm,
+  },
+})

@@ -92,6 +92,6 @@ export function TextTool({ draft, segment, clip }: SegmentToolProps) {
 }
 
 const styles = StyleSheet.create({
-  input: { height: 68 },
+  input: { height: 76 },
   tallInput: { height: 88 },
 })

@@ -92,7 +92,7 @@ export const SegmentBlock = memo(function SegmentBlock({
           <BlockLabel
             icon={VideoOff}
             color="error"
-            text={t('preview.clipDeleted')}
+            text={t('timeline.clipDeleted')}
           />
         )}
         {clip && segment.keep_original_sound && (

@@ -18,6 +18,8 @@ import { BLOCK_RADIUS, VIDEO_TRACK } from './metrics'
 import { TrackBlock, type TrackGeometry } from './TrackBlock'
 import { TrimHandle } from './TrimHandle'
 
+const MIN_SUMMARY_BLOCK_WIDTH = 72
+
 type SegmentSelectionProps = Pick<
   TrimOptions,
   'playback' | 'viewport' | 'timelineGesture'
@@ -43,6 +45,8 @@ export function SegmentSelection({
     'worklet'
     return countSegmentFrames(trim.get()?.segment ?? segment)
   })
+  const isSummaryVisible =
+    frameCount * geometry.drawnFrameWidth >= MIN_SUMMARY_BLOCK_WIDTH
   const scrollStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: originX.get() }],
   }))
@@ -79,19 +83,21 @@ export function SegmentSelection({
           geometry={geometry}
           style={[styles.frame, { borderColor: colors.accent }]}
         >
-          <AppText
-            variant="label"
-            color="onScrim"
-            isTabular
-            numberOfLines={1}
-            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
-            style={[styles.summary, { backgroundColor: colors.scrim }]}
-          >
-            {t('timeline.segmentSummary', {
-              duration: formatSeconds(convertFramesToMs(frameCount)),
-              speed: segment.speed,
-            })}
-          </AppText>
+          {isSummaryVisible && (
+            <AppText
+              variant="label"
+              color="onScrim"
+              isTabular
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+              style={[styles.summary, { backgroundColor: colors.scrim }]}
+            >
+              {t('timeline.segmentSummary', {
+                duration: formatSeconds(convertFramesToMs(frameCount)),
+                speed: segment.speed,
+              })}
+            </AppText>
+          )}
         </TrackBlock>
       </Animated.View>
       <TrimHandle {...handleProps} edge="start" />

@@ -153,6 +153,25 @@ test('undoing a re-voice restores the earlier take for free', async () => {
   expect(context.data.account.credit_balance).toBe(47)
 })
 
+test("undoing an edit made during a re-voice keeps the hook's new text on screen", async () => {
+  const context = createTestContext()
+  let releaseJob = () => {}
+  const jobRelease = new Promise<void>((resolve) => (releaseJob = resolve))
+  interceptRequests(context, 'GET /jobs', (config, send) =>
+    jobRelease.then(() => send(config))
+  )
+  await openEditor(context)
+  await typeHook('Need a mug?')
+  await pressControl('Re-voice, 1 credit')
+  await runAccessibilityAction(/^Shot 5,/, 'moveLater')
+  releaseJob()
+  await screen.findByLabelText('Text: Need a mug?')
+
+  await pressControl('Undo')
+
+  expect(screen.getByLabelText('Text: Need a mug?')).toBeOnTheScreen()
+})
+
 test('Render is priced for a line that was edited offline', async () => {
   const context = createTestContext()
   await openEditor(context)

@@ -166,7 +166,7 @@ test('no length warning shows while a long line is being re-voiced', async () =>
 test('a change of spacing alone cannot be re-voiced', async () => {
   await openReview(createTestContext())
 
-  await typeLine(ORIGINAL_TEXT, ' Dishwasher\n safe. ')
+  await typeLine(ORIGINAL_TEXT, ' Dishwasher\n safe.\u200b ')
 
   expect(screen.getByRole('button', { name: /^Re-voice/ })).toBeDisabled()
 })

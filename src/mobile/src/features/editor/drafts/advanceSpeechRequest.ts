@@ -18,7 +18,7 @@ import {
   getTimelineDraft,
   getStoredDraft,
 } from './draftStore'
-import { addDraftMedia, amendDraft, rollBackEdit } from './editDraft'
+import { addDraftMedia, amendPendingEdit } from './editDraft'
 import { CONFLICT_ERROR_CODE, runAfterSave } from './saveDraft'
 import {
   removeSpeechRequest,
@@ -87,15 +87,19 @@ async function finishRequest(
   const ad = await getAd(adId)
   addDraftMedia(ad, { takes: result.takes })
   const draft = getTimelineDraft(ad)
+  const context = buildTimelineContext(ad, draft, config)
 
-  if (!isChangeCurrent(draft.timeline, change)) {
-    removeSpeechRequest(id)
-  } else if (result.error_code) {
-    rollBackEdit(ad, (timeline) => revertChange(timeline, change))
+  amendPendingEdit(
+    ad,
+    (timeline) => isChangeCurrent(timeline, change),
+    (timeline) =>
+      result.error_code
+        ? revertChange(timeline, change)
+        : completeChange(timeline, context, change)
+  )
+  if (result.error_code && isChangeCurrent(draft.timeline, change)) {
     updateSpeechRequest(id, { errorCode: result.error_code })
   } else {
-    const context = buildTimelineContext(ad, draft, config)
-    amendDraft(ad, (timeline) => completeChange(timeline, context, change))
     removeSpeechRequest(id)
   }
   void invalidateUrls('/account', '/credits', `/ads/${adId}`)

@@ -1,21 +1,20 @@
-import { isEqual } from 'es-toolkit'
+import { dropRightWhile, isEqual } from 'es-toolkit'
 import { create } from 'zustand'
 import type { Ad, Clip, Take } from '@/api/generated/model'
 import {
+  amendHistory,
   EMPTY_HISTORY,
   type History,
   type HistoryStep,
   recordEdit,
 } from '../edits/history'
-import type { Timeline } from '../timeline/types'
+import type { Timeline, TimelineEdit } from '../timeline/types'
 import {
   getTimelineDraft,
   listAdIds,
   removeDrafts,
   storeDraft,
 } from './draftStore'
-
-export type TimelineEdit = (timeline: Timeline) => Timeline
 
 type HistoryState = { adId: string | null; history: History }
 
@@ -30,7 +29,7 @@ export function selectHistory(state: HistoryState, adId: string): History {
 }
 
 /** Changes the timeline without an undo step, and returns whether it changed. */
-export function amendDraft(ad: Ad, edit: TimelineEdit): boolean {
+function amendDraft(ad: Ad, edit: TimelineEdit): boolean {
   const draft = getTimelineDraft(ad)
   const timeline = edit(draft.timeline)
   if (isEqual(timeline, draft.timeline)) {
@@ -58,13 +57,27 @@ export function editDraft(ad: Ad, edit: TimelineEdit, mergeKey?: string): void {
   })
 }
 
-/** Reverts a failed edit, and drops its undo step unless another edit followed. */
-export function rollBackEdit(ad: Ad, revertEdit: TimelineEdit): void {
-  amendDraft(ad, revertEdit)
-  const { past, future } = selectHistory(useHistoryStore.getState(), ad.id)
-  if (isEqual(past.at(-1), getTimelineDraft(ad).timeline)) {
-    useHistoryStore.setState({ history: { past: past.slice(0, -1), future } })
+/**
+ * Completes or reverts an edit whose result has arrived late, in every timeline
+ * that `hasPendingEdit`, so that no undo or redo shows it unfinished.
+ */
+export function amendPendingEdit(
+  ad: Ad,
+  hasPendingEdit: (timeline: Timeline) => boolean,
+  edit: TimelineEdit
+): void {
+  amendDraft(ad, (timeline) =>
+    hasPendingEdit(timeline) ? edit(timeline) : timeline
+  )
+  const state = useHistoryStore.getState()
+  if (state.adId !== ad.id) {
+    return
   }
+  const history = amendHistory(state.history, hasPendingEdit, edit)
+  // A reverted edit leaves an undo step that would change nothing.
+  const { timeline } = getTimelineDraft(ad)
+  const past = dropRightWhile(history.past, (step) => isEqual(step, timeline))
+  useHistoryStore.setState({ history: { ...history, past } })
 }
 
 /** Undoes or redoes one edit, given `stepBackward` or `stepForward`. */

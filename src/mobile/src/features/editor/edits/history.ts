@@ -1,4 +1,5 @@
-import type { Timeline } from '../timeline/types'
+import { dropRightWhile } from 'es-toolkit'
+import type { Timeline, TimelineEdit } from '../timeline/types'
 
 const MAX_UNDO_COUNT = 200
 
@@ -23,6 +24,23 @@ export function recordEdit(
   }
   const past = [...history.past, previousTimeline].slice(-MAX_UNDO_COUNT)
   return { past, future: [], mergeKey }
+}
+
+/** Applies `edit` to the redo steps, and the latest undo steps, for which `isAffected` holds. */
+export function amendHistory(
+  history: History,
+  isAffected: (timeline: Timeline) => boolean,
+  edit: TimelineEdit
+): History {
+  const earlierSteps = dropRightWhile(history.past, isAffected)
+  const affectedSteps = history.past.slice(earlierSteps.length)
+  return {
+    ...history,
+    past: [...earlierSteps, ...affectedSteps.map(edit)],
+    future: history.future.map((step) =>
+      isAffected(step) ? edit(step) : step
+    ),
+  }
 }
 
 export function stepBackward(step: HistoryStep): HistoryStep {

@@ -7,14 +7,14 @@ import {
   resolveDraft,
   useTimelineDraftStore,
 } from '../drafts/draftStore'
-import { editDraft, type TimelineEdit } from '../drafts/editDraft'
+import { editDraft } from '../drafts/editDraft'
 import {
   type SpeechRequest,
   useSpeechRequestStore,
 } from '../drafts/speechRequestStore'
 import { findTimelineIssues, type TimelineIssue } from '../timeline/issues'
 import { buildSchedule, type Schedule } from '../timeline/schedule'
-import type { TimelineContext } from '../timeline/types'
+import type { TimelineContext, TimelineEdit } from '../timeline/types'
 
 /** An ad with the device's edits applied, and everything derived from them. */
 export type AdDraft = TimelineDraft & {

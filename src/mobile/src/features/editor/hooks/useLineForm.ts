@@ -11,7 +11,7 @@ import { fitSegmentsToLine } from '../edits/fitEdits'
 import { type LineInput, writeLine } from '../edits/lineEdits'
 import { updateLineOverlays } from '../edits/overlayEdits'
 import { findTake } from '../timeline/takes'
-import { isSpeakable, normalizeWhitespace } from '../timeline/words'
+import { isSpeakable, normalizeLineText } from '../timeline/words'
 import type { AdDraft } from './useAdDraft'
 
 /** A line without an `id` is new. */
@@ -45,7 +45,7 @@ export function useLineForm(
   const key = target.id ?? draft.ad.id
   const text = useTypedLineStore((state) => state.texts[key]) ?? target.text
 
-  const normalizedText = normalizeWhitespace(text)
+  const normalizedText = normalizeLineText(text)
   const hasWords = isSpeakable(normalizedText)
   const take = findTake(draft.takes, normalizedText, draft.timeline.voice_id)
   const isUnchanged = take !== undefined && normalizedText === target.text

@@ -9,6 +9,8 @@ export type Timeline = Pick<
   'segments' | 'subtitle_style' | 'is_voiceover_muted' | 'voice_id'
 > & { voice_lines: TimelineLine[] }
 
+export type TimelineEdit = (timeline: Timeline) => Timeline
+
 /** The media and the rules that a timeline refers to. */
 export type TimelineContext = {
   /** A deleted clip is absent. */

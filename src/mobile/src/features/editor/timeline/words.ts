@@ -1,3 +1,5 @@
+const ZERO_WIDTH_SPACE = '\u200b'
+
 /** Returns the lower-case runs of letters and digits in `text`. */
 export function splitTokens(text: string): string[] {
   return text.toLowerCase().match(/[\p{L}\p{N}]+/gu) ?? []
@@ -8,8 +10,13 @@ export function hasSameWords(text: string, otherText: string): boolean {
   return splitTokens(text).join() === splitTokens(otherText).join()
 }
 
-export function normalizeWhitespace(text: string): string {
-  return text.replace(/\s+/g, ' ').trim()
+/** Returns `text` as the server stores it, so that `findTake` can compare strings. */
+export function normalizeLineText(text: string): string {
+  return text
+    .replaceAll(ZERO_WIDTH_SPACE, '')
+    .normalize('NFC')
+    .replace(/\s+/g, ' ')
+    .trim()
 }
 
 /** The server refuses any other text with `nothing_to_say`. */

@@ -171,13 +171,16 @@ test('a change of spacing alone cannot be re-voiced', async () => {
   expect(screen.getByRole('button', { name: /^Re-voice/ })).toBeDisabled()
 })
 
-test.each(['☕!', '你好'])('“%s” is refused beside its field', async (text) => {
-  await openReview(createTestContext())
+test.each(['☕!', '你好'])(
+  '“%s” shows an error beside its field',
+  async (text) => {
+    await openReview(createTestContext())
 
-  await typeLine(ORIGINAL_TEXT, text)
+    await typeLine(ORIGINAL_TEXT, text)
 
-  expect(screen.getByRole('alert')).toHaveTextContent(/reads English letters/)
-})
+    expect(screen.getByRole('alert')).toHaveTextContent(/reads English letters/)
+  }
+)
 
 test('of two quick edits the later wins, although its take arrives first', async () => {
   const context = createTestContext()

@@ -9,7 +9,7 @@ import { useAppNavigation } from '@/navigation/useAppNavigation'
 
 type AdFallbackProps = { query: UseQueryResult<Ad>; skeleton: ReactNode }
 
-/** Stands in for an ad that has not loaded or has no timeline to edit yet. */
+/** Shown for an ad that has not loaded or has no timeline to edit yet. */
 export function AdFallback({ query, skeleton }: AdFallbackProps) {
   const { t } = useTranslation('editor')
   const navigation = useAppNavigation()

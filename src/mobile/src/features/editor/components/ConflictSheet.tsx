@@ -4,7 +4,7 @@ import { AppText } from '@/components/AppText'
 import { Button } from '@/components/Button'
 import { Sheet } from '@/components/Sheet'
 import { useAppNavigation } from '@/navigation/useAppNavigation'
-import { keepLocalTimeline, keepServerTimeline } from '../drafts/saveDraft'
+import { keepLocalTimeline, keepServerTimeline } from '../drafts/replaceDraft'
 import type { AdDraft } from '../hooks/useAdDraft'
 
 /** Dismissing it leaves the screen, and keeps both versions for the next visit. */

@@ -7,7 +7,7 @@ import { Button } from '@/components/Button'
 import { ConfirmSheet } from '@/components/ConfirmSheet'
 import { showToast } from '@/components/toast'
 import { isAdRunning } from '@/features/projects/utils/adStatus'
-import { discardEdits } from '../drafts/saveDraft'
+import { discardEdits } from '../drafts/replaceDraft'
 
 type DiscardButtonProps = { ad: Ad; hasUnrenderedEdits: boolean }
 

@@ -23,11 +23,11 @@ export function DraftSync() {
     }
     const timers = listAdIds('unsent').map((adId) => {
       const errorCode = drafts[adId]?.saveErrorCode
-      const wasRefused = errorCode && errorCode !== NETWORK_ERROR_CODE
+      const wasRejected = errorCode && errorCode !== NETWORK_ERROR_CODE
       return setTimeout(
         // The draft records a failure, which runs this effect again.
         () => saveDraft(adId).catch(() => undefined),
-        wasRefused ? SAVE_RETRY_DELAY_MS : SAVE_DELAY_MS
+        wasRejected ? SAVE_RETRY_DELAY_MS : SAVE_DELAY_MS
       )
     })
     return () => timers.forEach((timer) => clearTimeout(timer))

@@ -16,7 +16,7 @@ import { ConflictSheet } from './ConflictSheet'
 import { DiscardButton } from './DiscardButton'
 import { EditorNotice } from './EditorNotice'
 import { EditorPanel } from './EditorPanel'
-import { EditorStage } from './EditorStage'
+import { PreviewArea } from './PreviewArea'
 import { RenderButton } from './RenderButton'
 import { SpeechFailureSheet } from './SpeechFailureSheet'
 import { ClipPickerSheet } from './tools/ClipPickerSheet'
@@ -81,7 +81,7 @@ export function Editor({ ad }: { ad: Ad }) {
           />
         </View>
       )}
-      <EditorStage {...modeState} draft={draft} playback={playback} />
+      <PreviewArea {...modeState} draft={draft} playback={playback} />
       {areBarsVisible && (
         <TransportBar
           draft={draft}

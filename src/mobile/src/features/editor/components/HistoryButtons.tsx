@@ -8,7 +8,7 @@ import {
   selectHistory,
   useHistoryStore,
 } from '../drafts/editDraft'
-import { stepBackward, stepForward } from '../edits/history'
+import { undoEdit, redoEdit } from '../edits/history'
 
 export function HistoryButtons({ ad }: { ad: Ad }) {
   const { t } = useTranslation('editor')
@@ -21,13 +21,13 @@ export function HistoryButtons({ ad }: { ad: Ad }) {
         icon={Undo2}
         label={t('undo')}
         isDisabled={past.length === 0}
-        onPress={() => applyHistoryStep(ad, stepBackward)}
+        onPress={() => applyHistoryStep(ad, undoEdit)}
       />
       <IconButton
         icon={Redo2}
         label={t('redo')}
         isDisabled={future.length === 0}
-        onPress={() => applyHistoryStep(ad, stepForward)}
+        onPress={() => applyHistoryStep(ad, redoEdit)}
       />
     </>
   )

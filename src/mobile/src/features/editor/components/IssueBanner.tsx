@@ -40,7 +40,7 @@ export function IssueBanner({
   }
 
   // The last issue is the line that ends latest, when speech is cut off.
-  const lengthIssue = issues.filter((issue) => 'excessMs' in issue).pop()
+  const lengthIssue = issues.filter((issue) => 'excessMs' in issue).at(-1)
   // A pending line's length is an estimate, and its segment grows to fit the take.
   if (!lengthIssue || draft.pendingLineIds.length > 0) {
     return null

@@ -19,7 +19,7 @@ export type StyledTextProps = {
   /** View pixels per pixel of the 1080×1920 output. */
   scale: number
   highlightedWordIndex?: number
-  /** In view pixels. Given it, a background hugs the longest wrapped line. */
+  /** In view pixels. When set, a background shrinks to the longest wrapped line. */
   maxWidth?: number
 }
 

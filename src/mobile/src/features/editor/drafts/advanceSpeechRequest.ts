@@ -122,11 +122,11 @@ export async function advanceSpeechRequest(
     }
     return job
   } catch (error) {
-    const isRefusal =
+    const isPermanentError =
       error instanceof ApiError &&
       !isRetryableError(error) &&
       error.code !== CONFLICT_ERROR_CODE
-    if (!isRefusal) {
+    if (!isPermanentError) {
       throw error
     }
     if (error.code === 'not_found') {

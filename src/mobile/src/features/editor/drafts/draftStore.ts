@@ -114,6 +114,16 @@ export function updateStoredDraft(
   }
 }
 
+/** Records `serverAd` as the version that the draft was edited from. */
+export function rebaseDraft(serverAd: Ad, status: 'saved' | 'unsent'): void {
+  updateStoredDraft(serverAd.id, {
+    status,
+    baseVersion: serverAd.timeline_version,
+    unconfirmedTimeline: null,
+    saveErrorCode: null,
+  })
+}
+
 export function removeDrafts(adIds: string[]): void {
   useTimelineDraftStore.setState(({ drafts }) => ({
     drafts: omit(drafts, adIds),

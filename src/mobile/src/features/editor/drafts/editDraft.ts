@@ -80,12 +80,12 @@ export function amendPendingEdit(
   useHistoryStore.setState({ history: { ...history, past } })
 }
 
-/** Undoes or redoes one edit, given `stepBackward` or `stepForward`. */
+/** Undoes or redoes one edit, given `undoEdit` or `redoEdit`. */
 export function applyHistoryStep(
   ad: Ad,
-  takeStep: (step: HistoryStep) => HistoryStep
+  undoOrRedo: (step: HistoryStep) => HistoryStep
 ): void {
-  const { history, timeline } = takeStep({
+  const { history, timeline } = undoOrRedo({
     history: selectHistory(useHistoryStore.getState(), ad.id),
     timeline: getTimelineDraft(ad).timeline,
   })

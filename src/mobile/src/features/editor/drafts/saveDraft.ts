@@ -4,7 +4,6 @@ import { getErrorCode } from '@/api/errorMessages'
 import {
   getAd,
   getGetAdQueryKey,
-  revertAd,
   saveTimeline,
 } from '@/api/generated/endpoints'
 import type { Ad } from '@/api/generated/model'
@@ -13,10 +12,10 @@ import type { Timeline } from '../timeline/types'
 import {
   extractTimeline,
   getStoredDraft,
+  rebaseDraft,
   removeDrafts,
   updateStoredDraft,
 } from './draftStore'
-import { editDraft } from './editDraft'
 
 export const CONFLICT_ERROR_CODE = 'timeline_conflict'
 
@@ -28,16 +27,6 @@ export async function cacheAd(ad: Ad): Promise<void> {
   await queryClient.cancelQueries({ queryKey })
   queryClient.setQueryData(queryKey, ad)
   void invalidateUrls(`/projects/${ad.project_id}`)
-}
-
-/** Records `serverAd` as the version that the draft was edited from. */
-function rebaseDraft(serverAd: Ad, status: 'saved' | 'unsent'): void {
-  updateStoredDraft(serverAd.id, {
-    status,
-    baseVersion: serverAd.timeline_version,
-    unconfirmedTimeline: null,
-    saveErrorCode: null,
-  })
 }
 
 function omitDerivedFields(timeline: Timeline) {
@@ -98,7 +87,7 @@ async function recordSaveFailure(adId: string, error: unknown): Promise<void> {
   }
 }
 
-async function runExclusively<Result>(
+export async function runExclusively<Result>(
   sendRequests: () => Promise<Result>
 ): Promise<Result> {
   await requestMutex.acquire()
@@ -127,29 +116,4 @@ export function runAfterSave<Result>(
 
 export function saveDraft(adId: string): Promise<void> {
   return runAfterSave(adId, () => Promise.resolve())
-}
-
-/** Resolves a conflict by sending this device's timeline over the server's. */
-export function keepLocalTimeline(ad: Ad): void {
-  rebaseDraft(ad, 'unsent')
-}
-
-/** Replaces the draft of `ad` with the timeline of `serverAd`, as one undo step. */
-function resetDraft(ad: Ad, serverAd: Ad): void {
-  editDraft(ad, () => extractTimeline(serverAd))
-  rebaseDraft(serverAd, 'saved')
-}
-
-/** Resolves a conflict in favour of the server. */
-export function keepServerTimeline(ad: Ad): void {
-  resetDraft(ad, ad)
-}
-
-/** Returns to the timeline of the last rendered video, without sending unsent edits. */
-export function discardEdits(ad: Ad): Promise<void> {
-  return runExclusively(async () => {
-    const revertedAd = await revertAd(ad.id)
-    await cacheAd(revertedAd)
-    resetDraft(ad, revertedAd)
-  })
 }

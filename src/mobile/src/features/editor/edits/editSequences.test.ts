@@ -14,8 +14,8 @@ import {
   EMPTY_HISTORY,
   type HistoryStep,
   recordEdit,
-  stepBackward,
-  stepForward,
+  undoEdit,
+  redoEdit,
 } from './history'
 import { removeLine, writeLine } from './lineEdits'
 import {
@@ -117,7 +117,7 @@ function assertAfterAnyEdits(assertStep: (step: HistoryStep) => void): void {
 }
 
 function undoAll(step: HistoryStep): HistoryStep {
-  return step.history.past.reduce((current) => stepBackward(current), step)
+  return step.history.past.reduce((current) => undoEdit(current), step)
 }
 
 test('every segment stays inside its clip and lasts at least 0.5 s', () => {
@@ -163,7 +163,7 @@ test('redoing every undone edit restores the edited timeline', () => {
     const undoneStep = undoAll(step)
 
     const { timeline } = undoneStep.history.future.reduce(
-      (current) => stepForward(current),
+      (current) => redoEdit(current),
       undoneStep
     )
 

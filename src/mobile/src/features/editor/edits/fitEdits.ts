@@ -60,7 +60,7 @@ export function fitSegmentsToLine(
 
 /**
  * Is 0 when the length and the speech fit. Cut speech counts double, so that a
- * step that rescues speech is taken even when it makes the ad too long.
+ * step that fits the speech is taken even when it makes the ad too long.
  */
 function computeFitCost(timeline: Timeline, context: TimelineContext): number {
   const { lines, frameCount } = buildSchedule(timeline, context.takes)
@@ -114,8 +114,8 @@ function minimizeFitCost(
 /**
  * Spreads over the segments the change that brings the length within bounds
  * and fits the speech. Talking segments never change, and the segment
- * `protectedSegmentId` changes only when the others do not suffice. A
- * segment gets shorter than its speech only as the last resort.
+ * `protectedSegmentId` changes only when the others do not suffice. Lines
+ * are delayed further only when nothing else suffices.
  */
 export function fitLength(
   timeline: Timeline,

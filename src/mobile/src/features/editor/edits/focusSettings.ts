@@ -21,7 +21,7 @@ export function isClipCropped(clip: Clip): boolean {
   )
 }
 
-/** Turning AI zoom on also gives a still segment a zoom to aim. */
+/** Turning AI zoom on also sets a zoom preset on a segment without motion. */
 export function buildAiZoomSettings(
   segment: Segment,
   clip: Clip | undefined,
@@ -30,10 +30,10 @@ export function buildAiZoomSettings(
   if (!isOn) {
     return { focus_x: null, focus_y: null, follow_product: false }
   }
-  const isStill = segment.motion_preset === 'none'
+  const isStatic = segment.motion_preset === 'none'
   return {
     ...getDetectedFocus(clip),
-    motion_preset: isStill ? 'slowZoomIn' : segment.motion_preset,
+    motion_preset: isStatic ? 'slowZoomIn' : segment.motion_preset,
   }
 }
 

@@ -43,7 +43,7 @@ export function amendHistory(
   }
 }
 
-export function stepBackward(step: HistoryStep): HistoryStep {
+export function undoEdit(step: HistoryStep): HistoryStep {
   const { past, future } = step.history
   if (past.length === 0) {
     return step
@@ -54,7 +54,7 @@ export function stepBackward(step: HistoryStep): HistoryStep {
   }
 }
 
-export function stepForward(step: HistoryStep): HistoryStep {
+export function redoEdit(step: HistoryStep): HistoryStep {
   const { past, future } = step.history
   if (future.length === 0) {
     return step

@@ -1,7 +1,7 @@
 import type { Segment } from '@/api/generated/model'
 import type { Timeline, TimelineLine } from '../timeline/types'
 
-export type LineContent = Pick<TimelineLine, 'text' | 'source_field'>
+type LineContent = Pick<TimelineLine, 'text' | 'source_field'>
 export type LineInput = Pick<TimelineLine, 'id' | 'segment_id' | 'text'>
 
 /** Puts the voice lines in speaking order. */

@@ -1,5 +1,5 @@
 import { useMemo } from 'react'
-import { findStartedIndex } from '../timeline/frames'
+import { findLastStartIndex } from '../timeline/frames'
 import type { Schedule } from '../timeline/schedule'
 import type { Playback } from './usePlayback'
 import { useWorkletState } from './useWorkletState'
@@ -15,7 +15,7 @@ export function useLineIndex(
   )
   const index = useWorkletState(() => {
     'worklet'
-    return findStartedIndex(startFrames, playhead.get())
+    return findLastStartIndex(startFrames, playhead.get())
   })
   // The index follows an edit one frame late.
   return Math.min(index, lines.length - 1)

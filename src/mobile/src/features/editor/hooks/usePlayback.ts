@@ -72,8 +72,11 @@ export function usePlayback({ startFrame, endFrame }: FrameRange): Playback {
     },
     [playhead, lastPosition, pause]
   )
-  const clock = useFrameCallback(advancePlayhead, false)
-  useEffect(() => clock.setActive(isPlaying), [clock, isPlaying])
+  const frameCallback = useFrameCallback(advancePlayhead, false)
+  useEffect(
+    () => frameCallback.setActive(isPlaying),
+    [frameCallback, isPlaying]
+  )
 
   useEffect(() => {
     scheduleOnUI(() => {

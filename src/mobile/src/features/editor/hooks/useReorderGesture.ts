@@ -19,7 +19,7 @@ export type ReorderDrag = {
   stripX: number
 }
 
-export type Reorder = {
+type Reorder = {
   gesture: PanGesture
   drag: SharedValue<ReorderDrag>
   /** Null while no segment is being dragged. */

@@ -1,6 +1,6 @@
 import { clamp } from 'es-toolkit'
 import { useMemo } from 'react'
-import { findStartedIndex } from '../timeline/frames'
+import { findLastStartIndex } from '../timeline/frames'
 import type { Schedule } from '../timeline/schedule'
 import type { Playback } from './usePlayback'
 import { useWorkletState } from './useWorkletState'
@@ -16,7 +16,7 @@ export function useSegmentIndex(
   )
   const index = useWorkletState(() => {
     'worklet'
-    return trim.get()?.index ?? findStartedIndex(startFrames, playhead.get())
+    return trim.get()?.index ?? findLastStartIndex(startFrames, playhead.get())
   })
   // The index follows an edit one frame late.
   return clamp(index, 0, segments.length - 1)

@@ -11,7 +11,7 @@ import type { Playback } from './usePlayback'
 import type { TimelineViewport } from './useTimelineViewport'
 
 // A range of up to twice this length is centred, so that both handles show.
-const MAX_REVEAL_INSET_FRAMES = 60
+const MAX_REVEAL_INSET_FRAME_COUNT = 60
 
 /** What a gesture on the timeline, or its accessibility action, does. */
 export type TimelineCommands = {
@@ -32,7 +32,7 @@ export function useTimelineCommands(
     function revealRange({ startFrame, endFrame }: FrameRange): void {
       const frame = playhead.get()
       const inset = Math.min(
-        MAX_REVEAL_INSET_FRAMES,
+        MAX_REVEAL_INSET_FRAME_COUNT,
         (endFrame - startFrame) / 2
       )
       if (frame < startFrame || frame >= endFrame) {

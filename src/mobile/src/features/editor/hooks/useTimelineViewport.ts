@@ -15,7 +15,7 @@ export type TimelineViewport = {
   frameWidth: SharedValue<number>
   /** The position of frame 0 in the viewport. */
   originX: DerivedValue<number>
-  /** A worklet that moves the playhead at once, and lets the tracks glide after it. */
+  /** A worklet that moves the playhead at once, and animates the tracks to it. */
   jumpTo: (frame: number) => void
 }
 
@@ -24,20 +24,25 @@ export function useTimelineViewport(
   frameWidth: SharedValue<number>,
   width: number
 ): TimelineViewport {
-  const scrollLagFrames = useSharedValue(0)
+  const scrollOffsetFrameCount = useSharedValue(0)
   const originX = useDerivedValue(
     () =>
-      width / 2 - (playhead.get() + scrollLagFrames.get()) * frameWidth.get()
+      width / 2 -
+      (playhead.get() + scrollOffsetFrameCount.get()) * frameWidth.get()
   )
 
   const jumpTo = useCallback(
     (frame: number) => {
       'worklet'
-      scrollLagFrames.set(scrollLagFrames.get() + playhead.get() - frame)
-      scrollLagFrames.set(withTiming(0, { duration: MOTION_DURATION_MS }))
+      scrollOffsetFrameCount.set(
+        scrollOffsetFrameCount.get() + playhead.get() - frame
+      )
+      scrollOffsetFrameCount.set(
+        withTiming(0, { duration: MOTION_DURATION_MS })
+      )
       playhead.set(frame)
     },
-    [playhead, scrollLagFrames]
+    [playhead, scrollOffsetFrameCount]
   )
 
   return useMemo(

@@ -19,7 +19,7 @@ const DEFAULT_FRAME_WIDTH = 1.8
 const MIN_FRAME_WIDTH = DEFAULT_FRAME_WIDTH / ZOOM_STEP_RATIO ** 10
 const MAX_FRAME_WIDTH = DEFAULT_FRAME_WIDTH * ZOOM_STEP_RATIO ** 8
 
-export type TimelineZoom = {
+type TimelineZoom = {
   /** Pixels per frame. */
   frameWidth: SharedValue<number>
   /** `frameWidth` rounded to a zoom step. Pictures are drawn at it, then stretched. */

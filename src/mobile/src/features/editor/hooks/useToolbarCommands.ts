@@ -35,7 +35,7 @@ export function useToolbarCommands(
   const triggerHaptic = useHapticTrigger()
   const { limits } = context
 
-  function refuseCommand(message: string): void {
+  function rejectCommand(message: string): void {
     triggerHaptic('warning')
     showToast(message, 'info')
   }
@@ -53,8 +53,8 @@ export function useToolbarCommands(
       isAddingSegment &&
       timeline.segments.length >= limits.segment_max_count
     ) {
-      return refuseCommand(
-        t('refusals.tooManySegments', { count: limits.segment_max_count })
+      return rejectCommand(
+        t('rejections.tooManySegments', { count: limits.segment_max_count })
       )
     }
 
@@ -63,8 +63,8 @@ export function useToolbarCommands(
         return setMode({ isSegmentSelected: true })
       case 'split':
         if (!canSplitSegment(segment, frameOffset, context)) {
-          return refuseCommand(
-            t('refusals.splitTooShort', {
+          return rejectCommand(
+            t('rejections.splitTooShort', {
               min: formatSeconds(limits.segment_min_duration_ms),
             })
           )
@@ -74,7 +74,7 @@ export function useToolbarCommands(
         )
       case 'delete':
         if (timeline.segments.length === 1) {
-          return refuseCommand(t('refusals.lastSegment'))
+          return rejectCommand(t('rejections.lastSegment'))
         }
         playback.seek(startFrame)
         return applyEdit((current) => deleteSegment(current, segment.id))
@@ -89,8 +89,8 @@ export function useToolbarCommands(
       }
       case 'addLine':
         if (timeline.voice_lines.length >= limits.voice_line_max_count) {
-          return refuseCommand(
-            t('refusals.tooManyLines', { count: limits.voice_line_max_count })
+          return rejectCommand(
+            t('rejections.tooManyLines', { count: limits.voice_line_max_count })
           )
         }
         return setMode({
@@ -99,7 +99,7 @@ export function useToolbarCommands(
       case 'subtitles': {
         // The preview can show a style only while a cue is on screen.
         const cues = scheduleCues(schedule)
-        const cue = cues.find((item) => frame < item.endFrame) ?? cues.pop()
+        const cue = cues.find((item) => frame < item.endFrame) ?? cues.at(-1)
         playback.seek(cue?.startFrame ?? frame)
         return setMode({ tool: { name } })
       }

@@ -25,7 +25,7 @@ export function useTrackLayout(
   { trim }: Playback,
   schedule: Schedule
 ): DerivedValue<TrackLayout> {
-  // Worklets copy what they capture, so the takes stay behind.
+  // Worklets copy what they capture, so the takes are omitted.
   const { segments, lines } = useMemo(
     () => ({
       segments: schedule.segments.map(({ segment }) => segment),

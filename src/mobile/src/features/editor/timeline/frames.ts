@@ -40,7 +40,7 @@ export function getEndFrame(orderedRanges: readonly FrameRange[]): number {
 }
 
 /** Returns the index of the last of `startFrames` at or before `frame`, or -1. */
-export function findStartedIndex(
+export function findLastStartIndex(
   startFrames: readonly number[],
   frame: number
 ): number {

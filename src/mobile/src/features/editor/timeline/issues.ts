@@ -12,7 +12,7 @@ export type TimelineIssue =
   | { code: 'ad_too_short' | 'ad_too_long'; excessMs: number }
   | { code: 'speech_cut_off'; lineId: string; excessMs: number }
 
-export type LengthBounds = { minMs: number; maxMs: number }
+type LengthBounds = { minMs: number; maxMs: number }
 
 export function computeLengthBounds({
   targetLengthSec,

@@ -6,7 +6,7 @@ import type { FrameRange, Timeline, TimelineLine } from './types'
 export type ScheduledSegment = FrameRange & { segment: Segment }
 
 /** The part of a line that its timing depends on. */
-export type LineDuration = {
+type LineDuration = {
   id: string
   segment_id: string
   frameCount: number

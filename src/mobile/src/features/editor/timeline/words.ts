@@ -19,7 +19,7 @@ export function normalizeLineText(text: string): string {
     .trim()
 }
 
-/** The server refuses any other text with `nothing_to_say`. */
+/** The server rejects any other text with `nothing_to_say`. */
 export function isSpeakable(text: string): boolean {
   return /[a-z0-9]/i.test(text)
 }

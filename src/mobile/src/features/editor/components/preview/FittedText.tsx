@@ -3,7 +3,7 @@ import { StyleSheet, Text, View } from 'react-native'
 import { buildFont, StyledText, type StyledTextProps } from '../StyledText'
 
 // Keeps rounding from breaking a word that only just fits.
-const WIDTH_SHARE = 0.97
+const USABLE_WIDTH_RATIO = 0.97
 
 type FittedTextProps = StyledTextProps & {
   maxWidth: number
@@ -19,7 +19,7 @@ export function FittedText({ minScale, ...props }: FittedTextProps) {
   const { text, textStyle, scale, maxWidth } = props
   const [wordWidth, setWordWidth] = useState(0)
   const wrapWidth = maxWidth - 2 * textStyle.padding_x * scale
-  const ratio = (WIDTH_SHARE * wrapWidth) / wordWidth
+  const ratio = (USABLE_WIDTH_RATIO * wrapWidth) / wordWidth
   const isShrunk = ratio < 1 && scale * ratio >= minScale
 
   return (

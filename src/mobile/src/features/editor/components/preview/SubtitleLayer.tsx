@@ -3,7 +3,7 @@ import type { Segment, TextStyleName } from '@/api/generated/model'
 import { useConfig } from '@/api/useConfig'
 import type { Playback } from '../../hooks/usePlayback'
 import { useWorkletState } from '../../hooks/useWorkletState'
-import { findStartedIndex } from '../../timeline/frames'
+import { findLastStartIndex } from '../../timeline/frames'
 import type { Schedule } from '../../timeline/schedule'
 import { scheduleCues } from '../../timeline/subtitles'
 import { fitTextBlock, getSubtitlePosition } from '../../timeline/textLayout'
@@ -39,7 +39,7 @@ export function SubtitleLayer({
     'worklet'
     // During a trim, the picture is not the one at the playhead.
     const position = trim.get() ? -1 : playhead.get()
-    return changeFrames[findStartedIndex(changeFrames, position)] ?? -1
+    return changeFrames[findLastStartIndex(changeFrames, position)] ?? -1
   })
 
   const cue = cues.find(
@@ -48,20 +48,20 @@ export function SubtitleLayer({
   if (!cue) {
     return null
   }
+  // Fitting to the bottom box keeps a cue's size when an overlay displaces it.
+  const block = fitTextBlock(
+    cue.words.join(' '),
+    textStyles[styleName],
+    textBoxes.bottom
+  )
   return (
     <TextStack
-      blocks={[
-        fitTextBlock(
-          cue.words.join(' '),
-          textStyles[styleName],
-          textBoxes.bottom
-        ),
-      ]}
+      blocks={[block]}
       box={textBoxes[getSubtitlePosition(segment)]}
       scale={scale}
       highlightedWordIndex={Math.max(
         0,
-        findStartedIndex(cue.wordStartFrames, frame)
+        findLastStartIndex(cue.wordStartFrames, frame)
       )}
     />
   )

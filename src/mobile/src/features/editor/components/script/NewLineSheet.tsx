@@ -30,10 +30,10 @@ export function NewLineSheet({
 }: NewLineSheetProps) {
   const { t } = useTranslation('editor')
   const colors = useColors()
-  const [chosenSegmentId, setChosenSegmentId] = useState<string>()
+  const [selectedSegmentId, setSelectedSegmentId] = useState<string>()
   const { segments, voice_lines: lines } = draft.timeline
   const selectedSegment =
-    segments.find(({ id }) => id === chosenSegmentId) ??
+    segments.find(({ id }) => id === selectedSegmentId) ??
     segments.find(({ id }) => !lines.some((line) => line.segment_id === id)) ??
     segments[0]
   const form = useLineForm(
@@ -65,7 +65,7 @@ export function NewLineSheet({
               key={segment.id}
               role="radio"
               aria-checked={isSelected}
-              onPress={() => setChosenSegmentId(segment.id)}
+              onPress={() => setSelectedSegmentId(segment.id)}
               style={styles.option}
             >
               <View

@@ -30,13 +30,13 @@ export function ScriptReview({ ad }: { ad: Ad }) {
   const draft = useAdDraft(ad)
   const queue = useReviewQueue(ad)
   const takePlayback = useTakePlayback(draft.schedule)
-  const [openSheet, setOpenSheet] = useState<
+  const [activeSheet, setActiveSheet] = useState<
     'watch' | 'newLine' | 'removeLine' | null
   >(null)
   const [lineToRemove, setLineToRemove] = useState<LineInput | null>(null)
   useMediaPrefetch(draft)
 
-  const closeSheet = () => setOpenSheet(null)
+  const closeSheet = () => setActiveSheet(null)
   const openEditor = () =>
     navigation.navigate('Editor', { adId: ad.id }, { pop: true })
   const confirmRemoval = ({ id }: LineInput) => {
@@ -74,10 +74,10 @@ export function ScriptReview({ ad }: { ad: Ad }) {
       <ScriptLineList
         draft={draft}
         takePlayback={takePlayback}
-        onAdd={() => setOpenSheet('newLine')}
+        onAdd={() => setActiveSheet('newLine')}
         onRemove={(line) => {
           setLineToRemove(line)
-          setOpenSheet('removeLine')
+          setActiveSheet('removeLine')
         }}
       >
         <ScriptSummary
@@ -86,7 +86,7 @@ export function ScriptReview({ ad }: { ad: Ad }) {
           onOpenEditor={openEditor}
           onWatch={() => {
             takePlayback.stop()
-            setOpenSheet('watch')
+            setActiveSheet('watch')
           }}
         />
       </ScriptLineList>
@@ -94,18 +94,18 @@ export function ScriptReview({ ad }: { ad: Ad }) {
       <TakePlayer playback={takePlayback} />
       <WatchSheet
         draft={draft}
-        isVisible={openSheet === 'watch'}
+        isVisible={activeSheet === 'watch'}
         onClose={closeSheet}
       />
       <NewLineSheet
         draft={draft}
-        isVisible={openSheet === 'newLine'}
+        isVisible={activeSheet === 'newLine'}
         onRevoice={takePlayback.playLine}
         onClose={closeSheet}
       />
       {lineToRemove && (
         <ConfirmSheet
-          isVisible={openSheet === 'removeLine'}
+          isVisible={activeSheet === 'removeLine'}
           title={t('review.removeTitle')}
           message={t('review.removeMessage', { text: lineToRemove.text })}
           confirmLabel={t('common:remove')}

@@ -18,8 +18,8 @@ export function VoiceSheet({ draft, onClose }: VoiceSheetProps) {
   const { t } = useTranslation(['editor', 'common'])
   const { prices } = useConfig()
   const { timeline } = draft
-  const [chosenVoiceId, setChosenVoiceId] = useState<string | null>(null)
-  const voiceId = chosenVoiceId ?? timeline.voice_id
+  const [selectedVoiceId, setSelectedVoiceId] = useState<string | null>(null)
+  const voiceId = selectedVoiceId ?? timeline.voice_id
   const takeCount = countMissingTakes(
     { ...timeline, voice_id: voiceId },
     draft.takes
@@ -71,7 +71,7 @@ export function VoiceSheet({ draft, onClose }: VoiceSheetProps) {
       {draft.isVoiceDeleted && <Banner message={t('line.voiceDeleted')} />}
       <VoiceList
         selectedVoiceId={voiceId}
-        onSelect={(voice) => setChosenVoiceId(voice.id)}
+        onSelect={(voice) => setSelectedVoiceId(voice.id)}
       />
     </ToolSheet>
   )

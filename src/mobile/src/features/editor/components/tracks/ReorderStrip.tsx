@@ -111,7 +111,7 @@ export function ReorderStrip({
   )
 
   return (
-    <View style={[StyleSheet.absoluteFill, styles.cover]}>
+    <View style={[StyleSheet.absoluteFill, styles.overlay]}>
       <Animated.View style={[styles.strip, stripStyle]}>
         {segments
           .filter((_, index) => index !== draggedIndex)
@@ -138,7 +138,7 @@ export function ReorderStrip({
 }
 
 const styles = StyleSheet.create({
-  cover: {
+  overlay: {
     paddingTop: spacing.md,
     backgroundColor: trackColors.background,
     pointerEvents: 'none',

@@ -31,8 +31,11 @@ export function TrimReadout({ draft, layout, trim }: TrimReadoutProps) {
   const status = useWorkletState(() => {
     'worklet'
     const activeTrim = trim.get()
-    if (!activeTrim || activeTrim.limit) {
-      return activeTrim?.limit ?? 'idle'
+    if (!activeTrim) {
+      return 'idle'
+    }
+    if (activeTrim.limit) {
+      return activeTrim.limit
     }
     const { frameCount, speechEndFrame } = layout.get()
     if (convertFramesToMs(frameCount) < minMs) {

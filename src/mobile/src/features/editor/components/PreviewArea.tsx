@@ -10,16 +10,16 @@ import { FocusMarker } from './preview/FocusMarker'
 import { Preview } from './preview/Preview'
 import { SafeAreaGuide } from './preview/SafeAreaGuide'
 
-type EditorStageProps = EditorModeState & { draft: AdDraft; playback: Playback }
+type PreviewAreaProps = EditorModeState & { draft: AdDraft; playback: Playback }
 
 /** Fits the preview into the free space, with the guides or controls of `mode`. */
-export function EditorStage({
+export function PreviewArea({
   draft,
   playback,
   mode,
   toolSegment,
   setMode,
-}: EditorStageProps) {
+}: PreviewAreaProps) {
   const [height, setHeight] = useState(1)
   const toolClip =
     toolSegment && draft.context.clips[toolSegment.segment.clip_id]
@@ -34,7 +34,7 @@ export function EditorStage({
   }
 
   return (
-    <View onLayout={fitPreview} style={styles.stage}>
+    <View onLayout={fitPreview} style={styles.container}>
       <View style={[StyleSheet.absoluteFill, styles.content]}>
         <Preview draft={draft} playback={playback} height={height}>
           {mode.isFullScreen && (
@@ -68,6 +68,6 @@ export function EditorStage({
 }
 
 const styles = StyleSheet.create({
-  stage: { flex: 1 },
+  container: { flex: 1 },
   content: { justifyContent: 'center' },
 })

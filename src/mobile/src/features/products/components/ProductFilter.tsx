@@ -21,7 +21,7 @@ type ProductFilterProps = {
   onSearch: () => void
 }
 
-/** The recent products that have clips. Renders nothing when there are none. */
+/** The recent products that have clips. Renders nothing without a choice. */
 export function ProductFilter({
   productId,
   pinnedProduct,
@@ -30,13 +30,13 @@ export function ProductFilter({
 }: ProductFilterProps) {
   const { t } = useTranslation('products')
   const { data } = useProducts(FILMED_PRODUCTS_FILTER)
-  if (data?.length === 0) {
-    return null
-  }
   const recentProducts = data?.slice(0, MAX_PRODUCT_COUNT) ?? []
   const products = pinnedProduct
     ? uniqBy([pinnedProduct, ...recentProducts], ({ id }) => id)
     : recentProducts
+  if (productId === undefined && products.length <= 1) {
+    return null
+  }
 
   return (
     <View style={styles.row}>

@@ -1,7 +1,7 @@
 import SwitchCamera from 'lucide-react-native/icons/switch-camera'
 import { type ReactNode, type Ref, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StatusBar, StyleSheet, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { Button } from '@/components/Button'
 import { IconButton } from '@/components/IconButton'
@@ -87,7 +87,6 @@ export function Viewfinder({
   }
   return (
     <View style={styles.screen}>
-      <StatusBar barStyle="light-content" />
       <Camera
         ref={cameraRef}
         position={position}

@@ -1,0 +1,72 @@
+import { importVideos, openPanel, TO_FOOTAGE } from '../support/createFlow'
+import { addFilmedProduct } from '../support/sampleData'
+import { scene } from '../support/scene'
+
+scene('footage', async ({ api, app }) => {
+  addFilmedProduct(api.data)
+  await app.launch(...TO_FOOTAGE)
+  await app.captureState('footage-saved', "You've filmed this product before")
+  await app.pressButtons('Reuse')
+  await app.pressControl('checkbox', 'Whole mug')
+  await app.pressControl('checkbox', 'The glaze')
+  await app.captureState('footage-reuse', 'Add 2 clips')
+  await app.pressButtons('Add 2 clips', 'Import')
+  await app.captureState('footage-ownership', 'Use only footage you own')
+  await app.pressButtons('I understand')
+  await app.pressControl('checkbox', 'mug-box.mp4')
+  await app.captureState('footage-import', 'Add 1 clip')
+  await api.blockRequests('/uploads/*')
+  await app.pressButtons('Add 1 clip')
+  await app.captureState('footage', 'Uploading')
+  await app.setOffline(true)
+  await app.captureState('footage-offline', /waiting to upload/i)
+  await app.setOffline(false)
+  await app.pressButtons('Preview Whole mug')
+  await app.captureState('footage-clip', 'Clip name')
+  await app.pressButtons('Done', 'Next', /^Create 3 ads/)
+  await app.captureState('options-waiting', 'after the upload')
+})
+
+scene('footage-error', async ({ api, app }) => {
+  addFilmedProduct(api.data)
+  await api.failRequests('/uploads', 'storage_full')
+  await app.launch(...TO_FOOTAGE)
+  await importVideos(app, 'mug-box.mp4')
+  await app.captureState('footage-error', 'Your clip library is full')
+  await app.pressButtons('Back', 'Close')
+  await app.captureState('home-upload-error', 'See why')
+  await app.pressButtons('See why')
+  await app.captureState('uploads-error', 'mug-box.mp4')
+})
+
+scene('footage-denied', async ({ app }) => {
+  app.denyPermissions('camera', 'photoLibrary')
+  await app.launch('Create an ad')
+  await app.enterText('Name', 'Morning Mug')
+  await app.pressButtons('Next')
+  await app.captureState('footage-denied', 'Open settings')
+})
+
+scene('footage-uploads', async ({ api, app }) => {
+  addFilmedProduct(api.data)
+  await api.blockRequests('/uploads/*')
+  await app.launch(...TO_FOOTAGE)
+  await importVideos(app, 'mug-box.mp4', 'mug-wide.mp4')
+  await app.pressButtons('Back', 'Close')
+  await app.captureState('home-uploading', 'Uploading 2 clips')
+  await app.pressButtons(/^Uploading 2 clips/)
+  await app.captureState('uploads', 'mug-wide.mp4')
+})
+
+scene('footage-import-access', async ({ api, app, page }) => {
+  addFilmedProduct(api.data)
+  await api.blockRequests('/uploads/*')
+  await app.launch(...TO_FOOTAGE)
+  await importVideos(app, 'mug-box.mp4')
+  await app.pressButtons('Import')
+  const panel = await openPanel(page)
+  await panel.getByRole('switch', { name: 'Limited library' }).check()
+  await app.captureState('footage-import-limited', 'Choose more')
+  await panel.getByRole('switch', { name: 'Photos' }).uncheck()
+  await app.captureState('footage-import-denied', 'Your videos are private')
+})

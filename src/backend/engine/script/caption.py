@@ -10,6 +10,7 @@ from engine.script.data.phrases import FRAMES
 from engine.script.facts.extraction import extract_product_facts
 from engine.script.facts.types import ProductFacts
 from engine.script.subject.types import Subject
+from engine.script.text.words import contains_words
 from engine.script.types import ProductDetails
 
 MAX_FACT_COUNT = 4
@@ -48,7 +49,7 @@ def _list_facts(product_facts: ProductFacts, hook: str, random: Random) -> str:
     facts = [
         fact
         for fact in product_facts.facts
-        if not fact.is_caveat and fact.text.lower() not in hook.lower()
+        if not fact.is_caveat and not contains_words(hook, fact.text)
     ]
     shortest_facts = sorted(facts, key=lambda fact: len(fact.text))[: MAX_FACT_COUNT + 2]
     random.shuffle(shortest_facts)

@@ -12,7 +12,7 @@ from engine.script.composition.screen_text import build_end_card_text, build_ove
 from engine.script.data.files import DATA_DIRECTORY
 from engine.script.facts.types import ProductFacts
 from engine.script.rules.timing import compute_speech_budget_ms
-from engine.script.text.words import find_content_words
+from engine.script.text.words import contains_words
 from engine.script.types import (
     Angle,
     ModelServer,
@@ -118,11 +118,10 @@ def _build_script(answer: AnswerScript, product_facts: ProductFacts) -> Script:
 
 
 def _build_body_line(line: AnswerLine, product_facts: ProductFacts) -> ScriptLine:
-    words = find_content_words(line.text)
     overlay_texts = (
         build_overlay_text(fact)
         for fact in product_facts.facts
-        if fact.source_field == line.source_field and find_content_words(fact.text) <= words
+        if fact.source_field == line.source_field and contains_words(line.text, fact.text)
     )
     overlay_text = next(filter(None, overlay_texts), None)
     return ScriptLine(line.text, "body", line.shot_intent, line.source_field, overlay_text)

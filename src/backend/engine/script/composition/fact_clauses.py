@@ -6,7 +6,7 @@ from engine.script.composition.draft import Draft
 from engine.script.data.lexicon import LEXICON
 from engine.script.data.phrases import FRAMES, TOPICS
 from engine.script.facts.types import Fact
-from engine.script.text.words import split_words
+from engine.script.text.words import contains_words, split_words
 from engine.script.types import ScriptLine
 
 BARE_CLAUSE_TEMPLATE = "$fact"
@@ -59,6 +59,6 @@ def _get_clause_kind(draft: Draft, fact: Fact) -> str:
     if fact.form != "noun" or " and " in fact.text:
         return fact.form
     head = split_words(fact.text)[-1]
-    if fact.topic is TOPICS["packaging"] and head not in draft.subject.short_name.lower():
+    if fact.topic is TOPICS["packaging"] and not contains_words(draft.subject.short_name, head):
         return "packaging"
     return "part" if head.removesuffix("s") in LEXICON.part_nouns else "noun"

@@ -10,6 +10,7 @@ from engine.script.data.phrases import FRAMES
 from engine.script.facts.types import Fact
 from engine.script.rules.timing import MAX_NAME_END_MS, estimate_lines_duration_ms
 from engine.script.subject.types import Subject
+from engine.script.text.words import contains_words
 from engine.script.types import ScriptLine
 
 MAX_APPOSITION_WORD_COUNT = 7
@@ -27,8 +28,7 @@ def write_intro(draft: Draft, hook: Hook) -> Intro:
     definition = next(filter(_can_be_apposition, draft.product_facts.selling_points), None)
     if not definition or definition == hook.answering_fact or not template.endswith("$name."):
         return Intro(line)
-    _, _, noun_phrase = definition.text.partition(" ")
-    if noun_phrase in hook.text:
+    if contains_words(hook.text, definition.text):
         return Intro(line, definition)
     text = f"{line.text.removesuffix('.')}, {definition.text}."
     return Intro(replace(line, text=text, source_field=definition.source_field), definition)

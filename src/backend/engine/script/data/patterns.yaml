@@ -4,23 +4,23 @@
 # Sentences about the shop or the page.
 boilerplate:
   Add to cart:
-    add to (cart|bag|basket|wishlist)|(buy|shop|order|book) (it |yours )?(now|today|online)|check ?out\b
+    \b(add to (cart|bag|basket|wishlist)|(buy|shop|order|book) (it |yours )?(now|today|online)|check ?out)\b
   Follow us:
-    newsletter|subscribe|sign (up|in)|log ?in\b|follow us|contact us|(message|dm|email|call) (us|me)\b|\bdm\b
+    \b(newsletters?|subscribe\w*|sign (up|in)|log ?in|follow us|contact us|(message|dm|email|call) (us|me)|dm)\b
   Click here:
-    ^click|click (here|on|the|below|add)\b|link in bio|learn more|read more|see (more|below|above|photos|pictures|pics|details|our)|visit (our|us)
+    \b(^click|click (here|on|the|below|add)|link in bio|learn more|read more|see (more|below|above|photos|pictures|pics|details|our)|visit (our|us))\b
   All rights reserved:
-    privacy|cookie (policy|settings)|uses? cookies|all rights|copyright|terms (and|of|apply)|javascript
+    \b(privacy|cookie (policy|settings)|uses? cookies|all rights|copyright\w*|terms (and|of|apply)|javascript)\b
   In stock:
-    (in|out of) stock|sold out|\bsku\b|\basin\b|\bupc\b|(item|model|part) (no|number)|size (chart|guide)
+    \b((in|out of) stock|sold out|sku|asin|upc|(item|model|part) (no|number)|size (chart|guide)s?)\b
   Thanks for looking:
-    customer (service|support)|thanks? (you|for)|welcome to|please\b|feel free|listing|feedback
+    \b(customer (services?|support)|thanks? (you|for)|welcome to|please|feel free|listings?|feedback)\b
   As pictured:
-    \b(the|last|first|front) (pictures?|pics?)\b|as (shown|pictured)|brought to you|available since|sales unit|promotional|eligible
+    \b((the|last|first|front) (pictures?|pics?)|as (shown|pictured)|brought to you|available since|sales unit|promotional|eligible)\b
   Care instructions:
     ^the (\w+ )?benefits of\b[^,]{0,40}$|^\w+ (profile|information|instructions)\W*$
   Colors may vary:
-    may (vary|differ)|manual measurement|(best|great|low|lowest) (prices?|deals?)|(amazon|ebay|etsy|aliexpress)\b
+    \b(may (vary|differ)|manual measurements?|(best|great|low|lowest) (prices?|deals?)|(amazon|ebay|etsy|aliexpress))\b
   www.example.com:
     https?:|www\.|\w\.(com|net|org|co)\b|\S@\S|^(buy|shop|find|browse|order)\b|sold by|ships from|listed on
   About this item:

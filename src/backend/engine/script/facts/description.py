@@ -11,7 +11,7 @@ from engine.script.facts.types import Fact
 from engine.script.subject.types import Subject
 from engine.script.text import grammar
 from engine.script.text.forms import find_head_words
-from engine.script.text.words import get_word, split_words
+from engine.script.text.words import contains_words, get_word, split_words
 from engine.script.types import ProductDetails
 
 # "features", "the details", "the small print"
@@ -36,7 +36,7 @@ def parse_description_facts(clauses: Sequence[str], subject: Subject) -> Iterato
         elif is_verbless and grammar.has_article(clause) and _defines_product(fact.text, subject):
             yield from _split_definition(fact.text, subject)
         else:
-            names_product = subject.noun is not None and subject.noun in fact.text
+            names_product = subject.noun is not None and contains_words(fact.text, subject.noun)
             yield replace(fact, is_summary=names_product or not subject.is_goods)
 
 

@@ -1,5 +1,6 @@
 """The rules that every script must meet, whichever writer it comes from."""
 
+import re
 from collections.abc import Iterator, Sequence
 from dataclasses import replace
 from itertools import combinations
@@ -19,7 +20,7 @@ from engine.script.rules.timing import (
     estimate_text_duration_ms,
 )
 from engine.script.text.language import is_english
-from engine.script.text.words import split_words
+from engine.script.text.words import compile_phrase_pattern, split_words
 from engine.script.types import Script, ScriptRequest
 
 MAX_LINE_LENGTH = 300
@@ -61,16 +62,17 @@ def _find_script_violations(
 ) -> Iterator[str]:
     texts = [line.text for line in script.lines]
     name = product_facts.subject.spoken_name.lower().removeprefix("the ").removeprefix("our ")
+    name_pattern = compile_phrase_pattern(name)
     if not all(split_words(text) and len(text) <= MAX_LINE_LENGTH for text in texts):
         yield f"a line has no words or over {MAX_LINE_LENGTH} characters"
         return
     if _has_duplicates(texts):
         yield "a line is repeated"
-    if not is_english(" ".join(texts).lower().replace(name, "")):
+    if not is_english(name_pattern.sub("", " ".join(texts))):
         yield "the text is not English"
     if estimate_text_duration_ms(script.hook) > MAX_HOOK_DURATION_MS:
         yield f"the hook lasts over {MAX_HOOK_DURATION_MS} ms"
-    if not _is_name_within_time_limit(script, name):
+    if not _is_name_within_time_limit(script, name_pattern):
         yield f"the product is not named by {MAX_NAME_END_MS} ms"
     if estimate_lines_duration_ms(script.lines) > compute_speech_budget_ms(request):
         yield "the speech does not fit target_length_sec"
@@ -79,11 +81,10 @@ def _find_script_violations(
             yield f"lines[{index}] {violation}"
 
 
-def _is_name_within_time_limit(script: Script, name: str) -> bool:
+def _is_name_within_time_limit(script: Script, name_pattern: re.Pattern[str]) -> bool:
     for index, line in enumerate(script.lines):
-        text_before, found_name, _ = line.text.lower().partition(name)
-        if found_name:
-            lines = [*script.lines[:index], replace(line, text=text_before + name)]
+        if name_match := name_pattern.search(line.text):
+            lines = [*script.lines[:index], replace(line, text=line.text[: name_match.end()])]
             return estimate_lines_duration_ms(lines) <= MAX_NAME_END_MS
     return False
 

@@ -67,4 +67,7 @@ def _may_be_business_name(name: str) -> bool:
 
 
 def _is_activity(name: str) -> bool:
-    return name.lower().endswith(("ing", *LEXICON.activity_nouns))
+    """Return True for "dog walking" and "boiler repair"."""
+    words = name.lower().split()
+    final_phrases = {words[-1], " ".join(words[-2:])}
+    return words[-1].endswith("ing") or bool(final_phrases & LEXICON.activity_nouns)

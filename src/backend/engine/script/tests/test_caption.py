@@ -24,3 +24,9 @@ def test_caption_differs_from_the_previous_one_even_with_the_same_seed():
     previous_caption = write_caption(LAMP, HOOK, None, seed=1)
 
     assert write_caption(LAMP, HOOK, previous_caption, seed=1) != previous_caption
+
+
+def test_caption_keeps_a_fact_that_is_only_part_of_a_word_in_the_hook():
+    product = ProductDetails("Nova Lamp", key_points=("Oak",))
+
+    assert " Oak\n" in write_caption(product, "Soaking up a book?", None, seed=1)

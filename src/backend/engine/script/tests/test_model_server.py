@@ -83,6 +83,7 @@ def test_api_key_is_sent_as_a_bearer_token(server):
         (2, {"text": "Meet the Nova Lamp!"}, "a line is repeated"),
         (2, {"text": "Take a look, and then take another look. " * 6}, "does not fit"),
         (1, {"text": "Take a look."}, "not named"),
+        (1, {"text": "Meet the Nova Lampshade."}, "not named"),
         (0, {"text": "Have you ever wanted to read in bed for the whole night?"}, "the hook lasts"),
         (0, {"text": "Need a light?"}, "a hook is repeated"),
     ],

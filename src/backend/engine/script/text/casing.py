@@ -6,6 +6,7 @@ from engine.script.data.lexicon import FUNCTION_WORDS, LEXICON
 from engine.script.text.frequency import RARE_WORD_FREQUENCY, get_word_frequency
 from engine.script.text.grammar import is_common_word
 from engine.script.text.nouns import get_noun_category
+from engine.script.text.words import compile_phrase_pattern
 
 MIN_TITLE_CASE_RATIO = 0.75
 
@@ -38,7 +39,11 @@ def is_lower_case_word(word: str) -> bool:
 def _find_proper_noun_offsets(text: str, product_name: str) -> set[int]:
     matches = list(DAY_RANGE_PATTERN.finditer(text))
     if product_name.istitle():
-        matches += re.finditer(re.escape(product_name), text)
+        matches += [
+            match
+            for match in compile_phrase_pattern(product_name).finditer(text)
+            if match[0] == product_name
+        ]
     return {offset for match in matches for offset in range(*match.span())}
 
 

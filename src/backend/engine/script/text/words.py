@@ -41,6 +41,16 @@ def find_content_words(text: str) -> set[str]:
     }
 
 
+def compile_phrase_pattern(phrase: str) -> re.Pattern[str]:
+    """Match `phrase` as whole words in any case: "pen" in "A Pen", but not in "happen"."""
+    return re.compile(rf"(?<!\w){re.escape(phrase)}(?!\w)", re.IGNORECASE)
+
+
+def contains_words(text: str, phrase: str) -> bool:
+    """Return True when `text` has every content word of `phrase`, in the singular or plural."""
+    return find_content_words(phrase) <= find_content_words(text)
+
+
 def find_numbers(text: str) -> set[str]:
     return set(NUMBER_PATTERN.findall(text))
 

@@ -82,3 +82,9 @@ def test_packaging_is_what_the_product_comes_in():
     product = ProductDetails("Nova Tea", key_points=("Resealable pouch",))
 
     assert "It comes in a resealable pouch." in write_texts_containing(product, "pouch")
+
+
+def test_packaging_that_is_only_part_of_a_word_in_the_name_is_not_the_product():
+    product = ProductDetails("Satin Balm", key_points=("Recyclable tin",))
+
+    assert "It comes in a recyclable tin." in write_texts_containing(product, "recyclable")

@@ -1,3 +1,10 @@
+from random import Random
+
+from engine.script.composition.draft import Draft
+from engine.script.composition.hooks import Hook
+from engine.script.composition.intros import write_intro
+from engine.script.composition.picker import PhrasePicker
+from engine.script.facts.extraction import extract_product_facts
 from engine.script.types import ProductDetails, ScriptRequest
 from engine.script.writer import write_scripts
 
@@ -13,3 +20,12 @@ def test_intro_does_not_repeat_the_noun_phrase_of_the_hook():
     ]
 
     assert {"dark roast" in script.lines[1].text for script in scripts} == {False}
+
+
+def test_intro_keeps_a_definition_that_is_only_part_of_a_word_in_the_hook():
+    product_facts = extract_product_facts(ProductDetails("Nova", description="A pen with a clip."))
+    draft = Draft("first_look", product_facts, PhrasePicker(Random(0)), budget_ms=15_000)
+
+    intro = write_intro(draft, Hook("How did this happen?", specificity=0))
+
+    assert intro.line.text.endswith("Nova, a pen.")

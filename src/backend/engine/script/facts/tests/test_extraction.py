@@ -196,3 +196,14 @@ def test_service_attribute_describes_the_provider():
     texts = extract_texts(name="Window cleaning", key_points=("Open 9:00-17:00, Tue-Sat",))
 
     assert texts == ["we're open 9:00-17:00, Tue-Sat"]
+
+
+@pytest.mark.parametrize(
+    "text", ["made in Stockholm", "the design includes a dimmer", "sewn by Betsy"]
+)
+def test_boilerplate_inside_other_words_is_kept(text):
+    assert extract_texts(key_points=(text,)) == [text]
+
+
+def test_word_that_only_starts_with_the_name_loses_its_capital():
+    assert extract_texts(name="Sol", key_points=("Solid brass",)) == ["solid brass"]

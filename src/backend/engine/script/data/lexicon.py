@@ -22,6 +22,7 @@ class Lexicon(DataModel):
     compound_starts: WordSet
     materials: WordSet
     ambiguous_nouns: WordSet
+    modifying_nouns: WordSet
     activity_nouns: WordSet
     part_nouns: WordSet
     accessory_nouns: WordSet

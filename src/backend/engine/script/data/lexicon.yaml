@@ -38,7 +38,8 @@ adjective_endings: free, safe, proof, resistant, friendly, ready, compatible, ba
 title_modifiers: mini, small, medium, large, big, thin, thick, soft, strong, front, rear, indoor,
   outdoor, handheld, digital, smart, bluetooth, wifi, pro, premium, modern, retro, vintage, cute,
   funny, custom, black, white, grey, gray, red, blue, green, pink, brown, clear, men, mens, women,
-  womens, ladies, kids, boys, girls, adults, sports, pcs
+  womens, ladies, kids, boys, girls, adults, sports, pcs, electric, personal, minimalist, dainty,
+  boho, rustic, casual, luxury, instant, sterling, toddler, indoors, outdoors
 # First words of compounds such as "high waisted", which a short name never splits.
 compound_starts: long, short, wide, slim, heavy, high, low, double, dual, fast, quick, full, anti,
   multi, self, non, no, stainless
@@ -53,6 +54,12 @@ ambiguous_nouns: bag, balm, belt, bench, bike, blender, blocks, blush, book, bot
   monitor, mouse, paddle, pen, pencil, pendant, pillow, plate, pouch, readers, ring, rub, salt,
   scissors, scrub, shampoo, sheets, slides, soda, sponge, spoon, sticker, stool, studs, syrup, table,
   tablet, tent, toner, tracker, trainers, tray, umbrella, vest
+# Product nouns that often modify another, as in "coffee" of "cold brew coffee concentrate".
+modifying_nouns: bed, beer, bike, book, bread, butter, cake, camera, candy, cheese, chocolate,
+  coffee, cold brew, collagen, cookie, cream, crossbody, desk, drink, espresso, fleece, game, gel,
+  guitar, honey, juice, laptop, light, matcha, pasta, peanut butter, plant, plush, print, rice,
+  salt, snack, sourdough, spice, table, tea, throw, vacuum, wine, whiskey, whisky, cleaning,
+  training, massage, facial, spa, grooming, repair, gardening, tattoo, salon
 # Nouns that need "service" after them, like those that end in "ing".
 activity_nouns: repair, restoration, installation, rental, lawn care, translation, web design, logo design
 # Count nouns, and the only ones that get an article. A product "has" parts; "you get" accessories.

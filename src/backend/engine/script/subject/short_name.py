@@ -6,16 +6,23 @@ import regex
 
 from engine.script.data.lexicon import LEXICON
 from engine.script.data.patterns import PATTERNS
+from engine.script.subject.head_noun import (
+    LINKING_WORDS,
+    PARTICLES,
+    find_head_index,
+    is_modifier,
+    is_product_noun,
+)
 from engine.script.text.cleaning import clean_lines
-from engine.script.text.frequency import RARE_WORD_FREQUENCY, get_word_frequency
+from engine.script.text.frequency import get_word_frequency
 from engine.script.text.language import NON_LATIN_LETTER_PATTERN
 from engine.script.text.nouns import find_final_noun
+from engine.script.text.words import find_numbers
 
 MAX_SHORT_NAME_LENGTH = 40
-MAX_WORD_COUNT = 4
-MAX_LONG_WORD_COUNT = 6
-LINKING_WORDS = frozenset({"&", "+", "and", "of"})
-PARTICLES = (LEXICON.prepositions | LEXICON.determiners) - LINKING_WORDS
+SHORT_WORD_COUNT = 4
+MAX_WORD_COUNT = 6
+FALLBACK_WORD_COUNT = 3
 
 # "(Black)", "[2 Pack]"
 BRACKETS_PATTERN = regex.compile(r"\([^)]*\)|\[[^\]]*\]|\{[^}]*\}")
@@ -29,9 +36,8 @@ QUALIFIER_PATTERN = regex.compile(
 )
 # After a digit, a double quote means inches.
 QUOTES_PATTERN = regex.compile(r'(?<!\d)"')
+# "KB-2200X", "800W"
 MODEL_NUMBER_PATTERN = regex.compile(r"(?=\S*\d)[\p{Lu}\d/-]{6,}|\d+[WV]|/")
-MODIFIER_PATTERN = regex.compile(r"\d|(?:\w\w[^e]ed|\w{5}ive|\w{6}ic|\w{7}al|\w{5}[^m]ent|men's)$")
-PLURAL_PATTERN = regex.compile(r"\p{L}{2,}[^\Wsiu\d]s")
 
 
 def split_title(name: str) -> list[str]:
@@ -48,7 +54,7 @@ def split_title(name: str) -> list[str]:
 def derive_short_name(name: str) -> str:
     """Return the few words of `name` that a person would call the product."""
     candidates = (" ".join(_shorten_segment(segment)) for segment in split_title(name))
-    text = next((text for text in candidates if regex.search(r"\p{L}", text)), name)
+    text = next((text for text in candidates if any(map(str.isalpha, text))), name)
     short_name = " ".join(_normalize_upper_case(word, text) for word in text.split())
     return next(iter(textwrap.wrap(short_name, MAX_SHORT_NAME_LENGTH)), "")
 
@@ -59,11 +65,28 @@ def _shorten_segment(segment: str) -> list[str]:
     is_phrase = {"the", "your", "my", "a"} & set(words) and len(segment) <= MAX_SHORT_NAME_LENGTH
     if _is_short(words) or is_phrase:
         return _drop_specifications(segment)
-    return _cut_after_head_noun(QUALIFIER_PATTERN.sub("", segment).split())
+    return _drop_keywords(QUALIFIER_PATTERN.sub("", segment).split())
+
+
+def _drop_keywords(words: list[str]) -> list[str]:
+    """Return the name that ends at the head noun, or the first words when there is none."""
+    name_by_index = {
+        index: _drop_modifiers(_drop_specifications(" ".join(words[: index + 1])))
+        for index in range(1, len(words))
+    }
+    indexes = [index for index, name in name_by_index.items() if _fits_limits(name)]
+    head_index = find_head_index([word.lower() for word in words], indexes)
+    if head_index is None:
+        return _drop_specifications(" ".join(words))[:FALLBACK_WORD_COUNT]
+    return name_by_index[head_index]
+
+
+def _fits_limits(words: list[str]) -> bool:
+    return len(words) <= MAX_WORD_COUNT and len(" ".join(words)) <= MAX_SHORT_NAME_LENGTH
 
 
 def _is_short(words: list[str]) -> bool:
-    return len(words) - words.count("&") <= MAX_WORD_COUNT
+    return len(words) - words.count("&") <= SHORT_WORD_COUNT
 
 
 def _drop_specifications(segment: str) -> list[str]:
@@ -78,84 +101,35 @@ def _drop_specifications(segment: str) -> list[str]:
     return words if is_name else segment.split()
 
 
-def _cut_after_head_noun(words: list[str]) -> list[str]:
-    """Drop the keywords that follow the head noun of a search title.
-
-    A late cut is only clumsy, whereas an early one names another product, so weak evidence
-    selects the later cut.
-    """
-    lower_words = [word.lower() for word in words]
-    head_names: list[tuple[int, list[str]]] = []
-    boundary_names: list[tuple[int, list[str]]] = []
-    for end_index, word in enumerate(lower_words[1:], start=2):
-        name = _drop_modifiers(_drop_specifications(" ".join(words[:end_index])))
-        next_word = "".join(lower_words[end_index:][:1])
-        is_too_long = name[MAX_LONG_WORD_COUNT:] or len(" ".join(name)) > MAX_SHORT_NAME_LENGTH
-        if is_too_long or _is_modifier(word) or next_word in LEXICON.adjective_endings:
-            continue
-        # A participle may belong to the word before it, as in "Vacuum Insulated".
-        is_boundary = all(map(_is_modifier, lower_words[end_index:])) or (
-            _is_modifier(next_word) and not next_word.endswith("ed")
-        )
-        # Past a boundary, an unlisted plural is a feature, as in "Stunt Kite 2 Lines".
-        is_feature = boundary_names and word.endswith("s") and not find_final_noun([word])
-        if _ends_in_head_noun(lower_words[:end_index]) and not is_feature:
-            is_last_noun = not _ends_in_head_noun(lower_words[: end_index + 1])
-            if is_boundary or (PLURAL_PATTERN.fullmatch(word) and is_last_noun):
-                return name
-            head_names.append((end_index, name))
-        elif is_boundary and word not in LEXICON.materials | LINKING_WORDS:
-            boundary_names.append((end_index, name))
-        if len(boundary_names) > 1:
-            break
-    first_words = _drop_specifications(" ".join(words))[: MAX_WORD_COUNT - 1]
-    return max(head_names[-1:] + boundary_names[:1], default=(0, first_words))[1]
-
-
-def _ends_in_head_noun(words: list[str]) -> bool:
-    """Return True for a listed noun, a plural, or a tool named after its verb, like "opener"."""
-    word = words[-1]
-    gerund_frequency = get_word_frequency(f"{word[:-2]}ing")
-    is_derived = gerund_frequency > RARE_WORD_FREQUENCY or len(word) > 9
-    is_tool = word.endswith(("er", "or")) and is_derived
-    return bool(find_final_noun(words) or PLURAL_PATTERN.fullmatch(word) or is_tool)
-
-
-def _is_modifier(word: str) -> bool:
-    return not find_final_noun([word]) and bool(
-        word in LEXICON.title_modifiers | LEXICON.adjectives | LEXICON.adjective_endings
-        or word in PARTICLES | LEXICON.adverbs | LEXICON.unit_words | LEXICON.compound_starts
-        or word.upper() in LEXICON.acronyms
-        or PATTERNS.adjective_affix.search(word)
-        or MODIFIER_PATTERN.search(word)
-    )
-
-
 def _drop_modifiers(words: list[str]) -> list[str]:
     """Drop whole modifiers from the left until the name is short. Any noun may be essential."""
-    kept_words: list[str] = []
-    while words[2:] and not _is_short(kept_words + words):
-        word_count = _count_modifier_words(words[0].lower(), words[1].lower(), not kept_words)
-        kept_words += [] if word_count else words[:1]
-        words = words[word_count or 1 :]
-    return kept_words + words
+    words = list(words)
+    index = 0
+    while index < len(words) - 2 and not _is_short(words):
+        word, next_word = words[index].lower(), words[index + 1].lower()
+        if word_count := _count_modifier_words(word, next_word, is_first=index == 0):
+            del words[index : index + word_count]
+        else:
+            index += 1
+    return words
 
 
 def _count_modifier_words(word: str, next_word: str, is_first: bool) -> int:
     """Return the length of the modifier that starts at `word`: 2 for "Non Slip", 0 for a noun."""
-    starts_compound = word in LEXICON.compound_starts and not _ends_in_head_noun([next_word])
+    starts_compound = word in LEXICON.compound_starts and not is_product_noun([next_word], 0)
     if starts_compound or next_word in LEXICON.adjective_endings:
         return 2
-    if is_first and next_word.endswith("ed") and _is_modifier(next_word):
+    if is_first and next_word.endswith("ed") and is_modifier(next_word):
         return 2
-    # After a noun, a material or a participle completes it: "Cast Iron", "Fleece Lined".
-    if is_first and word in LEXICON.materials | LINKING_WORDS:
-        return 1
-    return int(_is_modifier(word) and (is_first or not (word.endswith("ed") or word in PARTICLES)))
+    if is_first:
+        return 1 if is_modifier(word) or word in LEXICON.materials | LINKING_WORDS else 0
+    # After a noun, a material, participle or particle completes it: "Cast Iron", "Fleece Lined".
+    completes_noun = word.endswith("ed") or word in PARTICLES
+    return 1 if is_modifier(word) and not completes_noun else 0
 
 
 def _normalize_upper_case(word: str, name: str) -> str:
-    if not word.isupper() or word in LEXICON.acronyms or regex.search(r"[\d.]", word):
+    if not word.isupper() or word in LEXICON.acronyms or "." in word or find_numbers(word):
         return word
     max_initialism_length = 3 if name.isupper() else 4
     min_word_frequency = 3.5 if len(word) > 2 else 5

@@ -1,9 +1,10 @@
 # Product categories. ../phrases.py describes the fields.
 
 skincare:
-  nouns: serum, moisturizer, moisturiser, face cream, day cream, night cream, eye cream, hand
-    cream, cleanser, toner, sunscreen, face mask, face oil, lotion, balm, lip balm, face wash,
-    body butter, face mist, body oil, deodorant
+  nouns: serum, moisturizer, moisturiser, face cream, day cream, night cream, eye cream, hand cream,
+    cleanser, toner, sunscreen, face mask, face oil, lotion, balm, lip balm, face wash, body butter,
+    face mist, body oil, deodorant, pimple patch, eye patch, sheet mask, clay mask, face roller,
+    jade roller, gua sha, lip mask, face scrub, body cream, body lotion
   hashtags: skincare, skincareroutine, selfcare
   hooks:
     problem_and_fix:
@@ -26,8 +27,9 @@ skincare:
     - The rest of the day can wait.
 
 bath:
-  nouns: soap, soap bar, bath bomb, body wash, scrub, bath salts, shower gel, shampoo, shampoo
-    bar, conditioner, bathrobe, bath towel
+  nouns: soap, soap bar, bath bomb, body wash, scrub, bath salts, shower gel, shampoo, shampoo bar,
+    conditioner, bathrobe, bath towel, body scrub, sugar scrub, shower steamer, loofah, bath soak,
+    hair mask
   hashtags: selfcare, bathtime, bodycare
   hooks:
     problem_and_fix:
@@ -48,7 +50,9 @@ makeup:
   has_motifs: true
   nouns: lipstick, lip gloss, mascara, eyeliner, blush, foundation, concealer, eyeshadow,
     eyeshadow palette, nail polish, press-on nails, press on nails, lashes, perfume, cologne,
-    beard oil, hair oil, pomade, razor, hair dryer, lip liner, lip oil, bronzer, wig
+    beard oil, hair oil, pomade, razor, hair dryer, lip liner, lip oil, bronzer, wig, makeup brush,
+    eyelash curler, curling iron, hair straightener, hairbrush, hair brush, lip tint, lip stain,
+    brow gel, setting spray, beard balm, beard trimmer, aftershave, eau de parfum
   hashtags: beauty, grwm, beautyfinds
   hooks:
     problem_and_fix:

@@ -3,7 +3,8 @@
 clothing:
   nouns: shirt, t-shirt, tee, dress, trousers, pants, jeans, skirt, sweater, jumper, cardigan,
     hoodie, sweatshirt, blouse, shorts, jumpsuit, crop top, tank top, overalls, blazer, vest,
-    kimono
+    kimono, pullover, joggers, sweatpants, chinos, polo, tunic, bodysuit, camisole, dungarees,
+    kaftan
   hashtags: ootd, outfitinspo, style
   hooks:
     problem_and_fix:
@@ -26,7 +27,8 @@ clothing:
     - Style (it|them) your own way.
 
 outerwear:
-  nouns: jacket, coat, raincoat, parka, fleece, scarf, beanie, gloves, mittens, umbrella
+  nouns: jacket, coat, raincoat, parka, fleece, scarf, beanie, gloves, mittens, umbrella,
+    windbreaker, poncho, shawl, rain coat, winter coat, trench coat
   hashtags: outerwear, ootd, getoutside
   hooks:
     problem_and_fix:
@@ -46,7 +48,7 @@ outerwear:
 footwear:
   has_motifs: true
   nouns: shoe, sneaker, trainers, boot, sandal, loafer, heels, slides, clogs, wool runner,
-    running shoe, socks
+    running shoe, socks, flats, mules, moccasin, flip flops, espadrilles
   hashtags: shoes, footwear, ootd
   hooks:
     problem_and_fix:
@@ -68,8 +70,8 @@ footwear:
 
 jewelry:
   has_motifs: true
-  nouns: necklace, earring, bracelet, ring, pendant, anklet, brooch, bangle, hoops, studs,
-    watch, choker, cufflinks
+  nouns: necklace, earring, bracelet, ring, pendant, anklet, brooch, bangle, hoops, studs, watch,
+    choker, cufflinks, signet ring, stacking ring, engagement ring, locket, ear cuff
   hashtags: jewelry, accessories, jewelrylover
   hooks:
     problem_and_fix:
@@ -91,7 +93,8 @@ jewelry:
 bags:
   has_motifs: true
   nouns: bag, tote, tote bag, backpack, handbag, purse, wallet, clutch, pouch, satchel, duffel,
-    suitcase, card holder, crossbody, crossbody bag, shoulder bag, sling bag
+    suitcase, card holder, crossbody, crossbody bag, shoulder bag, sling bag, fanny pack, belt bag,
+    duffel bag, gym bag, messenger bag, laptop bag, weekender bag, rucksack, briefcase
   hashtags: everydaycarry, whatsinmybag, accessories
   hooks:
     problem_and_fix:
@@ -110,7 +113,8 @@ bags:
 
 eyewear:
   has_motifs: true
-  nouns: sunglasses, eyeglasses, reading glasses, blue light glasses, spectacles, readers
+  nouns: sunglasses, eyeglasses, reading glasses, blue light glasses, spectacles, readers,
+    blocking glasses
   hashtags: eyewear, newframes, accessories
   hooks:
     problem_and_fix:
@@ -128,7 +132,7 @@ eyewear:
 
 accessories:
   nouns: hat, cap, belt, scrunchie, headband, hair clip, claw clip, bandana, bow tie, keychain,
-    enamel pin
+    enamel pin, baseball cap, necktie, barrette, keyring, lanyard
   hashtags: accessories, styleinspo, ootd
   hooks:
     problem_and_fix:

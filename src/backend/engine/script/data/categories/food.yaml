@@ -2,7 +2,7 @@
 
 coffee:
   nouns: coffee, espresso, cold brew, coffee beans, decaf, arabica, light roast, medium roast,
-    dark roast
+    dark roast, coffee concentrate, espresso blend, coffee blend
   hashtags: coffee, coffeetime, coffeelover, homebarista
   hooks:
     problem_and_fix:
@@ -27,7 +27,7 @@ coffee:
     - Take five slow minutes before the day gets loud.
 
 tea:
-  nouns: tea, matcha, chai, rooibos, oolong, hot chocolate, tea bags
+  nouns: tea, matcha, chai, rooibos, oolong, hot chocolate, tea bags, tea powder, matcha powder
   hashtags: teatime, tealover, cozyvibes
   hooks:
     problem_and_fix:
@@ -71,7 +71,8 @@ snacks:
   nouns: cookie, brownie, cake, cupcake, chocolate, chocolate bar, candy, fudge, granola, snack,
     chips, crisps, popcorn, jerky, protein bar, granola bar, macaron, truffle, donut, biscuit,
     bread, loaf, sourdough, pie, trail mix, sunflower seeds, pumpkin seeds, almonds, cashews,
-    caramels
+    caramels, pretzel, cracker, marshmallow, toffee, shortbread, pecans, pistachios, potato chips,
+    tortilla chips
   hashtags: snacks, foodie, snacktime
   hooks:
     problem_and_fix:
@@ -91,9 +92,10 @@ snacks:
     - Pour a drink and make it a proper break.
 
 pantry:
-  nouns: sauce, hot sauce, honey, jam, olive oil, chili oil, chilli oil, seasoning, spice,
-    salsa, syrup, chutney, pesto, vinegar, peanut butter, pasta, marmalade, pickles, kimchi,
-    sauerkraut, rice, noodles, flour, rub, salt, mustard, relish, dressing, curry paste, butter, cheese
+  nouns: sauce, hot sauce, honey, jam, olive oil, chili oil, chilli oil, seasoning, spice, salsa,
+    syrup, chutney, pesto, vinegar, peanut butter, pasta, marmalade, pickles, kimchi, sauerkraut,
+    rice, noodles, flour, rub, salt, mustard, relish, dressing, curry paste, butter, cheese,
+    maple syrup, chili crisp, almond butter, spice blend, marinade, ketchup, tahini
   hashtags: foodie, homecooking, pantry
   hooks:
     problem_and_fix:

@@ -2,7 +2,7 @@
 
 candles:
   has_motifs: true
-  nouns: candle, wax melts, incense, diffuser, room spray
+  nouns: candle, wax melts, incense, diffuser, room spray, reed diffuser
   hashtags: homefragrance, cozyhome, nightin
   hooks:
     problem_and_fix:
@@ -25,8 +25,8 @@ candles:
 
 drinkware:
   has_motifs: true
-  nouns: mug, cup, teacup, teapot, kettle, french press, coffee grinder, coffee maker, espresso
-    machine, milk frother, dripper
+  nouns: mug, cup, teacup, teapot, kettle, french press, coffee grinder, coffee maker,
+    espresso machine, milk frother, dripper, coffee cup, espresso cup, moka pot, tea infuser
   hashtags: coffeetime, morningritual, kitchenfinds
   hooks:
     problem_and_fix:
@@ -69,7 +69,11 @@ kitchen:
   nouns: pan, skillet, chef knife, chef's knife, kitchen knife, cutting board, chopping board,
     serving board, bowl, plate, apron, blender, air fryer, spatula, spoon, garlic press, grater,
     peeler, chopper, microwave, toaster, grill, barbecue, tea towel, dutch oven, food wraps,
-    rolling pin
+    rolling pin, salad bowl, mixing bowl, serving bowl, dinner plate, kitchen scale, food scale,
+    meat thermometer, baking mat, waffle maker, rice cooker, slow cooker, pressure cooker,
+    stand mixer, hand mixer, food processor, wok, saucepan, colander, whisk, tongs, ladle,
+    mandoline, salad spinner, can opener, knife sharpener, knife set, measuring cup, oven mitt,
+    pepper grinder, spice rack, pizza stone, cookware
   hashtags: kitchenfinds, homecooking, kitchen
   hooks:
     problem_and_fix:
@@ -91,9 +95,11 @@ kitchen:
 decor:
   has_motifs: true
   nouns: vase, lamp, rug, mirror, cushion, clock, planter, plant pot, coaster, shelf, table,
-    coffee table, side table, wall mirror, throw pillow,
-    chair, stool, sofa, desk, bench, candle holder, wall hanging, wreath, tray, ornament, neon
-    sign, string lights, strip lights, pendant light, lampshade, pillow cover, plant hanger
+    coffee table, side table, wall mirror, throw pillow, chair, stool, sofa, desk, bench,
+    candle holder, wall hanging, wreath, tray, ornament, neon sign, string lights, strip lights,
+    pendant light, lampshade, pillow cover, plant hanger, tapestry, picture frame, photo frame,
+    bookends, doormat, nightstand, bookshelf, ottoman, armchair, figurine, suncatcher, garland,
+    sconce, dining table, bar stool
   hashtags: homedecor, interiorinspo, homefinds
   hooks:
     problem_and_fix:
@@ -114,8 +120,9 @@ decor:
     - No need to redo the whole room.
 
 bedding:
-  nouns: blanket, throw, pillow, pillowcase, duvet, duvet cover, quilt, sheets, mattress,
-    pajamas, pyjamas, sleep mask, slippers
+  nouns: blanket, throw, pillow, pillowcase, duvet, duvet cover, quilt, sheets, mattress, pajamas,
+    pyjamas, sleep mask, slippers, foam pillow, bed pillow, bed sheets, sheet set, comforter,
+    mattress topper, bedspread
   hashtags: cozyhome, bedroominspo, nightroutine
   hooks:
     problem_and_fix:
@@ -170,9 +177,9 @@ garden:
 
 household:
   has_mechanism: true
-  nouns: cleaner, detergent, vacuum, mop, sponge, dish soap, storage box, drill,
-    screwdriver, wrench, flashlight, multitool, stain remover, saw, hammer, pliers, scissors,
-    shears, sander, ladder, hose, shovel
+  nouns: cleaner, detergent, vacuum, mop, sponge, dish soap, storage box, drill, screwdriver,
+    wrench, flashlight, multitool, stain remover, saw, hammer, pliers, scissors, shears, sander,
+    ladder, hose, shovel, vacuum cleaner, broom, squeegee, duster, scrubber, tape measure
   fallback_angles: gift, treat_yourself
   hashtags: homehacks, homefinds, getitdone
   hooks:
@@ -193,5 +200,14 @@ other_goods:
   has_mechanism: true
   nouns: set, kit, holder, stand, rack, case, cover, mat, dispenser, machine, brush, fountain, fan,
     oil, harness, collar, cream, gel, powder, spray, bed, treats, pad, light, pump, mount, tool,
-    organizer, organiser, hot water bottle
+    organizer, organiser, hot water bottle, adapter, album, basket, bin, board, box, brace, bracket,
+    bucket, bulb, cabinet, caddy, cam, carrier, cart, clamp, clip, clipper, comb, compressor,
+    console, container, cord, corrector, crate, cube, curtain, cutter, decal, dish, dock, dryer,
+    filter, frame, grinder, hanger, heater, hook, humidifier, inflator, insole, jar, jug, knife,
+    knob, label, lid, liner, lock, magnet, maker, marker, mask, massager, mold, opener, patch,
+    pitcher, plug, pot, printer, protector, purifier, remover, roller, scale, scraper, sensor,
+    shaver, sign, slicer, steamer, stopper, strap, swimsuit, thermometer, timer, toothbrush,
+    toothpaste, topper, towel, trimmer, warmer, watch band, shower head, trash can, wine glass,
+    greeting card, birthday card, night light, wipes, wrap, bra, underwear, binoculars, scooter,
+    kite
   fallback_angles: gift, treat_yourself

@@ -30,7 +30,8 @@ tech:
   nouns: charger, power bank, cable, keyboard, mouse, phone case, iphone case, laptop stand,
     phone stand, phone holder, phone mount, webcam, camera, monitor, smartwatch, smart watch,
     tablet, laptop, projector, microphone, tripod, ring light, desk mat, drone, hub, controller,
-    tracker, neck fan, desk fan
+    tracker, neck fan, desk fan, mouse pad, gaming mouse, charging station, charging cable, usb hub,
+    docking station, screen protector, selfie stick, monitor stand, stylus, flash drive
   hashtags: techfinds, gadgets, setup
   hooks:
     problem_and_fix:
@@ -52,7 +53,8 @@ tech:
 fitness:
   has_mechanism: true
   nouns: yoga mat, dumbbell, kettlebell, resistance band, jump rope, foam roller, leggings,
-    sports bra, yoga block, racket, paddle
+    sports bra, yoga block, racket, paddle, pickleball paddle, ankle weights, exercise mat,
+    exercise bike, treadmill, ab roller, boxing gloves
   hashtags: fitness, workout, getmoving
   hooks:
     problem_and_fix:
@@ -71,8 +73,9 @@ fitness:
 
 outdoors:
   has_mechanism: true
-  nouns: tent, sleeping bag, hammock, lantern, headlamp, cooler, camping chair, camping stove,
-    bike, bike light, helmet, skateboard, kayak, picnic blanket, beach towel
+  nouns: tent, sleeping bag, hammock, lantern, headlamp, cooler, camping chair, camping stove, bike,
+    bike light, helmet, skateboard, kayak, picnic blanket, beach towel, camping hammock,
+    camping tent, camping lantern, sleeping pad, trekking poles, fishing rod, dry bag, paddle board
   hashtags: outdoors, adventure, getoutside
   hooks:
     problem_and_fix:
@@ -91,7 +94,8 @@ outdoors:
 toys:
   has_mechanism: true
   nouns: toy, blocks, doll, plush, plushie, teddy bear, stuffed animal, play kitchen, rattle,
-    stacker, train set, building blocks, stacking blocks, alphabet blocks
+    stacker, train set, building blocks, stacking blocks, alphabet blocks, busy board, dollhouse,
+    play tent
   fallback_angles: treat_yourself
   hashtags: playtime, kidstoys, parenting
   hooks:
@@ -113,7 +117,8 @@ toys:
     - Grown-ups get a turn, too.
 
 baby:
-  nouns: onesie, swaddle, bib, stroller, romper, teether, crib, diaper bag, sleep sack
+  nouns: onesie, swaddle, bib, stroller, romper, teether, crib, diaper bag, sleep sack,
+    baby carrier, pacifier, high chair, burp cloth, baby monitor
   audiences: baby, newborn, toddler, kids, girls, boys
   fallback_angles: treat_yourself
   hashtags: parenting, littleones, familylife
@@ -153,8 +158,8 @@ pets:
 
 stationery:
   has_motifs: true
-  nouns: notebook, journal, planner, pen, pencil, sticker, sketchbook, calendar, diary, washi
-    tape, notepad, bookmark
+  nouns: notebook, journal, planner, pen, pencil, sticker, sketchbook, calendar, diary, washi tape,
+    notepad, bookmark, fountain pen, gel pen, ballpoint pen, pencil case, sticky notes
   hashtags: stationery, deskinspo, papergoods
   hooks:
     problem_and_fix:

@@ -59,5 +59,30 @@ def test_modifier_is_dropped_whole(name, expected):
     assert derive_short_name(name) == expected
 
 
+@pytest.mark.parametrize(
+    ("name", "expected"),
+    [
+        ("Maple Cutting Board Edge Grain Butcher Block Large", "Maple Cutting Board"),
+        ("Initial Necklace Gold Tiny Letter Custom Jewelry", "Initial Necklace"),
+        ("Coat Hooks Hangers Rust Proof Hallway", "Coat Hooks"),
+        ("Round Cat Bed Washable Donut Cushion", "Round Cat Bed"),
+    ],
+)
+def test_keywords_after_the_head_noun_are_dropped(name, expected):
+    assert derive_short_name(name) == expected
+
+
+@pytest.mark.parametrize(
+    ("name", "expected"),
+    [
+        ("Milk Chocolate Almond Butter Cups 6 Pieces", "Milk Chocolate Almond Butter Cups"),
+        ("Garden Ring Toss Game Outdoor Family", "Garden Ring Toss Game"),
+        ("Zorvik Machine Washable Runner Rug Hallway", "Zorvik Runner Rug"),
+    ],
+)
+def test_noun_that_modifies_a_later_one_is_not_the_head(name, expected):
+    assert derive_short_name(name) == expected
+
+
 def test_initialism_keeps_its_capitals():
     assert derive_short_name("MIDI Pad") == "MIDI Pad"

@@ -63,19 +63,19 @@ def _write_body(
     price_lines = _write_price(draft) if is_price_first else []
     offer_lines = _add_facts(draft, {}, offers, max_count=1).values()
     definition_lines = _add_facts(draft, {}, definitions, max_count=1).values()
-    line_by_fact = _add_facts(draft, {}, facts, draft.phrases.min_fact_count)
+    min_fact_count = draft.phrases.min_fact_count - len(definition_lines)
+    line_by_fact = _add_facts(draft, {}, facts, min_fact_count)
     if not is_price_first:
         price_lines = _write_price(draft)
     line_by_fact = _add_facts(draft, line_by_fact, facts, draft.phrases.max_fact_count)
     caveat_lines = _add_facts(draft, {}, caveats, MAX_CAVEAT_COUNT).values()
-    connecting_lines = write_connecting_lines(draft, len(line_by_fact))
+    connecting_lines = write_connecting_lines(draft)
 
     lines = [
         *definition_lines,
-        *connecting_lines.before_facts,
         *line_by_fact.values(),
         *caveat_lines,
-        *connecting_lines.after_facts,
+        *connecting_lines,
         *offer_lines,
         *price_lines,
     ]

@@ -20,6 +20,8 @@ class Draft:
     product_facts: ProductFacts
     picker: PhrasePicker
     budget_ms: int
+    # The size of the batch, whose scripts share the category's scenes.
+    variant_count: int = 1
     used_ms: int = 0
 
     @property

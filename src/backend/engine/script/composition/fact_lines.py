@@ -3,32 +3,61 @@
 from collections.abc import Sequence
 
 from engine.script.composition.draft import Draft
-from engine.script.composition.fact_clauses import write_clause
 from engine.script.composition.questions import (
     get_base_form,
     list_specific_questions,
     list_topic_questions,
 )
 from engine.script.composition.screen_text import build_overlay_text
-from engine.script.data.phrases import FRAMES
+from engine.script.data.lexicon import LEXICON
+from engine.script.data.phrases import FRAMES, TOPICS
 from engine.script.facts.types import Fact
-from engine.script.text.words import has_coordination, has_negation
+from engine.script.subject.types import Subject
+from engine.script.text.cleaning import split_sentences
+from engine.script.text.words import (
+    contains_words,
+    get_word,
+    has_coordination,
+    has_negation,
+    split_words,
+    strip_contraction,
+)
 from engine.script.types import ScriptLine
 
 PLAIN_TEMPLATE = "$clause."
+# A longer fact says enough without a reaction.
+MAX_REACTION_FACT_WORD_COUNT = 4
 
 
 def write_fact_line(draft: Draft, fact: Fact, previous_lines: Sequence[ScriptLine]) -> ScriptLine:
     """Word `fact` to follow `previous_lines`, the script's earlier fact lines."""
-    clause = write_clause(draft, fact, previous_lines)
+    clause = _write_clause(draft, fact)
     template = _choose_template(draft, fact, clause, previous_lines)
-    base_fact = get_base_form(fact) or ""
-    text = draft.subject.fill_sentence(template, fact=fact.text, base_fact=base_fact, clause=clause)
-    reactions = draft.picker.filter_unused(fact.topic.reactions if fact.topic else ())
-    is_plain = template == PLAIN_TEMPLATE and len(fact.text.split()) < 5
-    if reactions and is_plain and not draft.is_terse:
-        text += " " + draft.picker.pick_phrase(reactions)
+    text = draft.subject.fill_sentence(
+        template, fact=fact.text, base_fact=get_base_form(fact) or "", clause=clause
+    )
+    if "?" not in template and (reactions := _list_reactions(draft, fact)):
+        text = f"{text} {draft.subject.fill_sentence(draft.picker.pick_phrase(reactions))}"
     return ScriptLine(text, "body", fact.shot_intent, fact.source_field, build_overlay_text(fact))
+
+
+def _write_clause(draft: Draft, fact: Fact) -> str:
+    """Give the fact a subject where its form needs one: "folds flat" becomes "they fold flat"."""
+    clause_kind = _get_clause_kind(fact, draft.subject)
+    templates = draft.subject.filter_templates(FRAMES.clauses.get(clause_kind, ()))
+    text = fact.get_agreeing_text(draft.subject)
+    if not templates or (fact.form == "noun" and fact.is_caveat):
+        return text
+    return draft.subject.fill_clause(draft.picker.pick_phrase(templates), fact=text)
+
+
+def _get_clause_kind(fact: Fact, subject: Subject) -> str:
+    if fact.form != "noun" or fact.conjunct:
+        return fact.form
+    head = split_words(fact.text)[-1]
+    if fact.topic is TOPICS["packaging"] and not contains_words(subject.short_name, head):
+        return "packaging"
+    return "part" if head.removesuffix("s") in LEXICON.part_nouns else "noun"
 
 
 def _choose_template(
@@ -46,29 +75,40 @@ def _choose_template(
         open_questions = FRAMES.next_questions if previous_lines else FRAMES.first_questions
         questions = list_specific_questions(fact, draft.subject)
         return draft.picker.pick_phrase(questions or open_questions)
-    return _choose_narrative_template(draft, fact, clause, previous_lines)
+    return _choose_transition(draft, fact, clause, previous_lines)
 
 
-def _choose_narrative_template(
+def _choose_transition(
     draft: Draft, fact: Fact, clause: str, previous_lines: Sequence[ScriptLine]
 ) -> str:
-    """Alternate plain statements with questions and links such as "Plus, …"."""
-    is_simple = fact.is_short_phrase and not (has_negation(clause) or has_coordination(clause))
-    # A phrase without a subject is no answer, and "Plus, …" does not suit every form.
-    is_bare = clause == fact.text and fact.form != "sentence"
-    if is_bare or not previous_lines:
-        takes_link = is_simple and fact.form != "fragment" and len(previous_lines) == 2
-        return draft.picker.pick_phrase(FRAMES.links) if takes_link else PLAIN_TEMPLATE
-    previous_text = previous_lines[-1].text
-    questions = [] if draft.is_terse else draft.picker.filter_unused(list_topic_questions(fact))
-    if questions and "?" not in previous_text and " and " not in fact.text:
-        return draft.picker.pick_phrase(questions)
-    # "Plus, you get 12 blocks" would offer the product itself as an extra.
-    if fact.form == "noun" and fact.text[0].isdigit():
+    """Lead in with a question or a link, so that two facts in a row do not open alike."""
+    # A phrase without a subject is no answer to a question, and takes no link.
+    has_subject = fact.form == "sentence" or not clause.startswith(fact.text)
+    if not (has_subject and previous_lines):
         return PLAIN_TEMPLATE
-    if len(previous_lines) % 3 == 2:
-        return draft.picker.pick_phrase(FRAMES.additions)
-    repeats_opening = previous_text[:2].lower() == clause[:2]
-    if repeats_opening and is_simple and len(previous_lines) == 1 and not draft.is_terse:
-        return draft.picker.pick_phrase(FRAMES.links)
-    return PLAIN_TEMPLATE
+    previous_text = previous_lines[-1].text
+    questions = draft.picker.filter_unused(list_topic_questions(fact))
+    if questions and not (draft.is_terse or fact.conjunct or "?" in previous_text):
+        return draft.picker.pick_phrase(questions)
+    previous_sentence = split_sentences(previous_text)[-1]
+    if _get_first_word(clause) != _get_first_word(previous_sentence):
+        return PLAIN_TEMPLATE
+    return draft.picker.pick_phrase(FRAMES.links[_get_link_kind(fact, clause)])
+
+
+def _get_link_kind(fact: Fact, clause: str) -> str:
+    if has_coordination(clause):
+        return "compound"
+    is_short_adjective = fact.form == "adjective" and fact.is_short_phrase
+    return "adjective" if is_short_adjective and not has_negation(clause) else "simple"
+
+
+def _get_first_word(text: str) -> str:
+    return strip_contraction(get_word(split_words(text), 0))
+
+
+def _list_reactions(draft: Draft, fact: Fact) -> list[str]:
+    is_brief = len(fact.text.split()) <= MAX_REACTION_FACT_WORD_COUNT and not fact.conjunct
+    if fact.topic is None or fact.is_caveat or draft.is_terse or not is_brief:
+        return []
+    return draft.picker.filter_unused(fact.topic.reactions)

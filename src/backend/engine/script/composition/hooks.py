@@ -1,10 +1,9 @@
 """Chooses a script's first line."""
 
-from collections.abc import Collection, Iterator, Sequence
+from collections.abc import Collection, Iterator
 from dataclasses import dataclass, replace
 
 from engine.script.composition.draft import Draft
-from engine.script.data.phrases import FRAMES
 from engine.script.facts.types import Fact
 from engine.script.rules.timing import (
     LINE_GAP_MS,
@@ -13,8 +12,9 @@ from engine.script.rules.timing import (
     estimate_text_duration_ms,
 )
 from engine.script.subject.types import Subject
-from engine.script.text.words import find_numbers, split_words
-from engine.script.types import Angle, ScriptLine
+from engine.script.text import grammar
+from engine.script.text.words import split_words
+from engine.script.types import ScriptLine
 
 
 @dataclass(frozen=True)
@@ -48,31 +48,49 @@ def choose_hook(draft: Draft, used_hooks: Collection[str]) -> Hook:
 
     hooks = (
         replace(hook, is_reused=normalize_hook(hook.text) in used_hooks)
-        for hook in _list_hooks(draft.angle, draft.subject, draft.product_facts.selling_points)
+        for hook in _list_hooks(draft)
     )
-    return min(hooks, key=get_sort_key)
+    hook = min(hooks, key=get_sort_key)
+    if fact := hook.stated_fact or hook.answering_fact:
+        draft.picker.record_use(_get_use_key(fact))
+    return hook
 
 
-def _list_hooks(angle: Angle, subject: Subject, facts: Sequence[Fact]) -> Iterator[Hook]:
+def _list_hooks(draft: Draft) -> Iterator[Hook]:
+    subject = draft.subject
     # "Look at this mug" would make a following "Meet our mug" redundant.
-    if subject.spoken_name.islower():
+    if subject.spoken_name.islower() or subject.noun == subject.short_name.lower():
         subject = replace(subject, noun=None)
-    for template in subject.angles[angle].hooks:
+    for template in draft.phrases.hooks:
         names_noun = "$this_product" in template and subject.noun is not None
-        yield Hook(subject.fill_sentence(template), specificity=int(names_noun))
-    for template in subject.category.hooks.get(angle, ()):
+        yield Hook(subject.fill_sentence(template), specificity=1 if names_noun else 0)
+    for template in subject.category.hooks.get(draft.angle, ()):
         yield Hook(subject.fill_sentence(template), specificity=1)
-    for fact in facts:
-        if angle == "problem_and_fix" and fact.topic:
-            for template in fact.topic.hooks:
-                yield Hook(subject.fill_sentence(template), specificity=2, answering_fact=fact)
-        is_notable = fact.topic is not None or fact.form in ("adjective", "verb")
-        if (
-            angle == "first_look"
-            and is_notable
-            and fact.is_short_phrase
-            and not find_numbers(fact.text)
-        ):
-            for template in subject.filter_templates(FRAMES.hooks[fact.form]):
-                text = subject.fill_sentence(template, fact=fact.get_agreeing_text(subject))
-                yield Hook(text, specificity=2, stated_fact=fact)
+    for fact in draft.product_facts.selling_points:
+        if not draft.picker.batch_counts[_get_use_key(fact)]:
+            yield from _list_fact_hooks(draft, subject, fact)
+
+
+def _list_fact_hooks(draft: Draft, subject: Subject, fact: Fact) -> Iterator[Hook]:
+    """Yield the hooks that `fact` answers, and those that state it."""
+    if fact.topic:
+        for template in fact.topic.hooks.get(draft.angle, ()):
+            yield Hook(subject.fill_sentence(template), specificity=2, answering_fact=fact)
+    if _can_open_ad(fact, subject):
+        for template in draft.phrases.fact_hooks.get(fact.form, ()):
+            text = subject.fill_sentence(template, fact=fact.get_agreeing_text(subject))
+            yield Hook(text, specificity=2, stated_fact=fact)
+
+
+def _can_open_ad(fact: Fact, subject: Subject) -> bool:
+    # A title's keyword, such as "portable", or a plain feature, such as "a lid", is too weak.
+    is_weak = fact.source_field == "name" or not (fact.topic or fact.form == "verb")
+    # "This dark roast is roasted daily" would say its noun twice.
+    verbs = filter(None, map(grammar.get_verb_lemma, split_words(fact.text)))
+    repeats_noun = not set(verbs).isdisjoint(split_words(subject.noun or ""))
+    return fact.is_short_phrase and not (is_weak or repeats_noun or fact.is_minor_detail)
+
+
+def _get_use_key(fact: Fact) -> str:
+    """Return the picker's key for hooks about `fact`, of which a batch has at most one."""
+    return f"hook:{fact.text}"

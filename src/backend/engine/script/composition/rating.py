@@ -31,28 +31,30 @@ def rate_candidate(
     candidate: Candidate, product_facts: ProductFacts, scripts: Sequence[Script]
 ) -> Rating:
     trigrams = find_generated_trigrams(candidate.script, product_facts)
-    shared_ratio = max(
-        (
-            compute_shared_ratio(trigrams, find_generated_trigrams(script, product_facts))
-            for script in scripts
-        ),
-        default=0,
+    shared_ratios = [
+        compute_shared_ratio(trigrams, find_generated_trigrams(script, product_facts))
+        for script in scripts
+    ]
+    shared_ratio = max(shared_ratios, default=0)
+    fallback_angles = product_facts.subject.category.fallback_angles
+    return Rating(
+        satisfies_angle=_satisfies_angle(candidate, product_facts),
+        matches_category=candidate.script.angle not in fallback_angles,
+        is_distinct=shared_ratio <= MAX_SHARED_TRIGRAM_RATIO - TRIGRAM_RATIO_MARGIN,
+        has_new_hook=not candidate.hook.is_reused,
+        score=_compute_score(candidate, shared_ratio),
     )
-    score = (
+
+
+def _compute_score(candidate: Candidate, shared_ratio: float) -> float:
+    """Reward what sells. The random term varies the angles from one project to the next."""
+    return (
         candidate.hook.specificity
         + min(len(candidate.body_facts), 3) * 0.5
         + any(fact.is_summary for fact in candidate.body_facts) * 1.5
-        + _contains_price(candidate.script) * 1.0
+        + _contains_price(candidate.script) * 2
         - shared_ratio * 4
         + candidate.picker.random.random() * 1.5
-    )
-    return Rating(
-        satisfies_angle=_satisfies_angle(candidate, product_facts),
-        is_distinct=shared_ratio <= MAX_SHARED_TRIGRAM_RATIO - TRIGRAM_RATIO_MARGIN,
-        matches_category=candidate.script.angle
-        not in product_facts.subject.category.fallback_angles,
-        has_new_hook=not candidate.hook.is_reused,
-        score=score,
     )
 
 

@@ -49,16 +49,12 @@ def _choose_candidate(
 def _iterate_reductions(
     product_facts: ProductFacts, batch_counts: Counter[str]
 ) -> Iterator[ProductFacts]:
-    """Yield `product_facts` whole, then without scenes, then with ever fewer of its facts."""
+    """Yield `product_facts` whole, then with ever fewer of its facts."""
     yield product_facts
-    subject = product_facts.subject
-    if subject.category.scenes:
-        subject = replace(subject, category=subject.category.model_copy(update={"scenes": ()}))
-        yield replace(product_facts, subject=subject)
     facts = list(product_facts.facts)
-    while len(facts) > 1:
+    while len(facts) > 1 or (facts and facts[0].is_minor_detail):
         facts.remove(max(facts, key=lambda fact: (not fact.is_summary, batch_counts[fact.text])))
-        yield replace(product_facts, subject=subject, facts=tuple(facts))
+        yield replace(product_facts, facts=tuple(facts))
 
 
 def _compose_candidates(
@@ -76,4 +72,5 @@ def _compose_candidates(
         if angle not in used_angles:
             random = Random(f"{request.seed}:{len(scripts)}:{angle}:{attempt_index}")
             picker = PhrasePicker(random, batch_counts)
-            yield compose_candidate(Draft(angle, product_facts, picker, budget_ms), used_hooks)
+            draft = Draft(angle, product_facts, picker, budget_ms, request.variant_count)
+            yield compose_candidate(draft, used_hooks)

@@ -1,12 +1,12 @@
 # Sentences that carry a fact. $fact is the fact as typed, $clause the fact as a full clause.
 
-# Clauses by grammatical form, in order of preference. A form without an entry is a clause already.
+# Clauses by grammatical form. A form without an entry is a clause already.
 clauses:
   identity: [(it's|they're) $fact]
-  adjective: [(it's|they're) $fact, $fact, $this_product (is|are) $fact]
-  verb: [(it|they) $fact, $this_product $fact]
-  noun: [you get $fact, $fact]
-  part: [(it has|they have) $fact, $fact, $this_product (has|have) $fact]
+  adjective: [(it's|they're) $fact]
+  verb: [(it|they) $fact]
+  noun: [you get $fact]
+  part: [(it has|they have) $fact, you get $fact]
   packaging: [(it comes|they come) in $fact, you get (it|them) in $fact]
 
 # Yes-or-no questions by form, for the questions angle.
@@ -33,34 +33,24 @@ next_questions:
   - Want more? $clause.
   - $clause.
 
-# Hooks by form, for the first-look angle.
-hooks:
-  adjective:
-    - Did you know $this_product (is|are) $fact?
-    - $fact? You heard right.
-    - $fact? Yes, please.
-  verb:
-    - Did you know $this_product $fact?
-    - Wait, $this_product $fact?
-  noun:
-    - $fact? Yes, please.
-    - $fact? You heard right.
-  fragment:
-    - $fact? You heard right.
-
 # For a name so long that its angle's introductions would end too late.
 short_intros:
   - Try $name.
 
-# A second fact with the same subject takes a link, and every third fact an addition.
+# For a fact that would otherwise open like the one before it.
 links:
-  - $clause, too.
-  - $clause as well.
-additions:
-  - Plus, $clause.
-  - And $clause.
-  - Oh, and $clause.
-  - Also, $clause.
+  adjective:
+    - $fact, too.
+    - And $clause.
+  simple:
+    - And $clause.
+    - Plus, $clause.
+    - Oh, and $clause.
+  # For a clause that has an "and" or a comma of its own.
+  compound:
+    - Plus, $clause.
+    - On top of that, $clause.
+    - What's more, $clause.
 
 caveats:
   - "Good to know: $clause."
@@ -83,7 +73,7 @@ prices:
   goods:
     - (It's|They're) $price.
     - Yours for $price.
-    - The price? $price.
+    - The price is $price.
     - Get (it|them) for $price.
     - (It costs|They cost) $price.
   amount:

@@ -66,9 +66,11 @@ activity_nouns: repair, restoration, installation, rental, lawn care, translatio
 part_nouns: pocket, finish, glaze, coating, grip, heel, battery, seam, buckle, lid, strap, handle,
   sole, insole, hood, lining, display, screen, design, zip, zipper, clasp, closure, wick, frame,
   blade, motor, base, body, core, waistband, edge, drawer, wheel, compartment, interior, texture,
-  scent, formula, spout, capacity, fit, bristle, timer, sensor, mic, microphone, mode, slot
-accessory_nouns: warranty, guarantee, trial, quote, consultation, guide, cable, charger, case, cover,
-  attachment, straw, tray, bag, box, jar, tin, pouch, tube, bottle
+  scent, formula, spout, capacity, fit, bristle, timer, sensor, mic, microphone, mode, slot, knob,
+  hinge, keycap, port, vent, setting, speed, dial, nozzle, cuff, neckline, drawstring, brim, rim,
+  nib, kickstand, backrest, armrest
+accessory_nouns: warranty, guarantee, trial, quote, consultation, guide, cable, charger, case,
+  cover, attachment, straw, tray, bag, box, jar, tin, pouch, tube, bottle, wrapper
 unit_words: g, kg, mg, ml, l, oz, fl, lb, lbs, cm, mm, m, in, inch, inches, ft, grams, liters, litres,
   liter, litre, ounces, pounds, x, qt, quart
 acronyms: USB, LED, LCD, OLED, SPF, UPF, UV, UVA, UVB, BPA, HD, UHD, HDMI, GPS, NFC, RGB, ANC, ENC,

@@ -11,6 +11,8 @@ boilerplate:
     \b(^click|click (here|on|the|below|add)|link in bio|learn more|read more|see (more|below|above|photos|pictures|pics|details|our)|visit (our|us))\b
   All rights reserved:
     \b(privacy|cookie (policy|settings)|uses? cookies|all rights|copyright\w*|terms (and|of|apply)|javascript)\b
+  "Brand: Nova":
+    ^(brand|manufacturer):\s
   In stock:
     \b((in|out of) stock|sold out|sku|asin|upc|(item|model|part) (no|number)|size (chart|guide)s?)\b
   Thanks for looking:
@@ -61,7 +63,7 @@ dependent:
 # True statements that are no selling point.
 caveat:
   Contains peanuts:
-    ^(not|contains ((pea|tree )?nuts|soy|milk|dairy|eggs?|gluten|wheat|sesame|(shell)?fish|alcohol)|may|requires?|avoid|do not|keep (away|out))\b(?! (tested on|only|just|too|contain\b))
+    ^(not|contains ((pea|tree )?nuts|soy|milk|dairy|eggs?|gluten|wheat|sesame|(shell)?fish|alcohol)|may|requires?|avoid|do not|keep (away|out))\b(?! (tested on|only|just|too|contain|greasy|sticky|oily|itchy|bulky|heavy)\b)
   Batteries not included:
     \b(not (included|suitable|for|intended|recommended)|sold separately|(wash|clean|use) only|(is|are) not|isn't|aren't|does not (include|come))\b|^hand[- ]wash
   Small dent on the base:
@@ -126,7 +128,9 @@ accepted_group:
 # Facts that a short ad can do without.
 minor_detail:
   Measures 4 x 6 cm:
-    ^comes in an? \d.* size$|^an? [\d.]+ ?(g|ml|oz)\b|^(sold as|measures)\b|^instructions
+    ^comes in an? \d.* size$|^an? [\d.]+ ?(g|ml|oz)\b|^(sold as|measures|comes with)\b|^instructions
+  "Body: alder":
+    ^[\w ]{1,20}:\s
 
 # A volume with no other words.
 volume:

@@ -17,23 +17,26 @@ ProductKind = Literal["goods", "service", "unknown"]
 
 
 class AnglePhrases(DataModel):
-    """Phrases in script order. `openers` precede the facts; `closers` follow them, in order."""
+    """Phrases in script order. `closer` follows the facts, where there is time."""
 
-    # Facts with this intent come first, and connecting lines ask for such shots.
+    # True when the facts form one list, with a line for each.
+    is_list: bool = False
+    # Facts with this intent come first.
     shot_intent: ShotIntent
     # A short ad says this many facts before it spends time on the price.
     min_fact_count: int = 2
     max_fact_count: int = 9
     hooks: Phrases
+    # Hooks that state a fact, by its grammatical form.
+    fact_hooks: dict[str, Phrases] = {}
     intros: Phrases
-    openers: Phrases = ()
-    closers: Phrases
+    closer: str
     calls_to_action: Phrases
     end_card: str
 
 
 class Category(DataModel):
-    """A kind of product, with its own hooks and claim-free `scenes` in chronological order."""
+    """A kind of product, with its own hooks and scenes."""
 
     kind: ProductKind = "goods"
     nouns: WordSet = frozenset()
@@ -49,6 +52,7 @@ class Category(DataModel):
     fallback_angles: WordSet = frozenset()
     hashtags: WordSet = frozenset()
     hooks: dict[Angle, Phrases] = {}
+    # Each pictures life with the product, and makes sense without the others.
     scenes: Phrases = ()
 
 
@@ -61,20 +65,20 @@ class Topic(DataModel):
     # The categories in which the pattern has this meaning, if not all: sheets have "pockets" too.
     categories: WordSet = frozenset()
     shot_intent: ShotIntent
+    hooks: dict[Angle, Phrases] = {}
     questions: Phrases
-    hooks: Phrases = ()
     reactions: Phrases = ()
 
 
 class Frames(DataModel):
+    """Sentences that carry a fact or a price. `frames.yaml` describes each group."""
+
     clauses: dict[str, Phrases]
     questions: dict[str, Phrases]
     first_questions: Phrases
     next_questions: Phrases
-    hooks: dict[str, Phrases]
     short_intros: Phrases
-    links: Phrases
-    additions: Phrases
+    links: dict[str, Phrases]
     caveats: Phrases
     counts: Phrases
     checks: Phrases

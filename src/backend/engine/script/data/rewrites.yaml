@@ -78,12 +78,18 @@ clause:
   - example: ['12 colors', 'comes in 12 colors']
     pattern: '^(sizes (?!are|run|vary).+|(\d+|two|three|four|five|six|ten) (different )?(colou?rs|sizes|scents|flavou?rs|shades))( available)?$'
     replacement: 'comes in \1'
+  - example: ['XS-3XL', 'comes in sizes XS-3XL']
+    pattern: '^X{0,2}S ?[-–] ?(\d|X{0,2})XL$'
+    replacement: 'comes in sizes \g<0>'
   - example: ['ages 3+', 'for ages 3+']
     pattern: '^ages?:? (\d.*)'
     replacement: 'for ages \1'
   - example: ['material: oak', 'made of oak']
     pattern: '^(materials?|fabric): (?!made)(.+)'
     replacement: 'made of \2'
+  - example: ['stainless steel', 'made of stainless steel']
+    pattern: '^stainless steel$'
+    replacement: 'made of \g<0>'
   - example: ['capacity: 2 l', 'holds 2 l']
     pattern: '^(capacity|volume): (\d.+)'
     replacement: 'holds \2'

@@ -1,7 +1,7 @@
 # What a fact is about. The first matching pattern wins. phrases.py describes the fields.
 
 offer:
-  pattern: '\d ?% off|on sale|discount|buy \w+,? get'
+  pattern: '\d ?% off|\bon sale\b|\bdiscount|\bbuy \w+,? get\b'
   is_goods_only: false
   shot_intent: product
   questions:
@@ -10,188 +10,247 @@ offer:
 dishwasher:
   pattern: 'dishwasher[- ](and \w+ )?(safe|friendly)|in the dishwasher'
   shot_intent: detail
+  hooks:
+    problem_and_fix:
+      - Hate washing up by hand?
+    daily_routine:
+      - Spend less of your day at the sink.
   questions:
     - And the cleanup?
     - What about washing up?
-  hooks:
-    - Hate washing up by hand?
   reactions:
     - One less job at the sink.
+    - So put the sponge down.
 
 laundry:
   pattern: 'machine[- ]wash'
   shot_intent: detail
+  hooks:
+    problem_and_fix:
+      - Tired of washing things by hand?
+    daily_routine:
+      - Laundry day is long enough.
   questions:
     - Laundry day?
     - What about washing?
-  hooks:
-    - Tired of washing things by hand?
   reactions:
     - No soaking in the sink.
+    - That's one less chore.
 
 charging:
   pattern: '(fast|quick|rapid)[- ]charg|min\w* (of )?charg'
   shot_intent: use
+  hooks:
+    problem_and_fix:
+      - Forgot to charge again?
   questions:
     - In a hurry?
     - Forgot to charge?
-  hooks:
-    - Forgot to charge again?
 
 battery:
   pattern: '\d ?(h|hrs?|hours?|days?)\b.*(battery|charge|playtime|playback)|battery.*\d ?(h|hrs?|hours?|days?)\b'
   shot_intent: use
+  hooks:
+    problem_and_fix:
+      - Always hunting for a charger?
+      - Battery dead again?
+    first_look:
+      - Let's talk battery life.
+    daily_routine:
+      - How often do you plug in?
   questions:
     - How long (does it|do they) last?
     - Long day ahead?
-  hooks:
-    - Always hunting for a charger?
-    - Battery dead again?
 
 noise:
   pattern: 'noise[- ]cancel'
   categories: audio
   shot_intent: use
+  hooks:
+    problem_and_fix:
+      - World a little too loud?
+    daily_routine:
+      - Turn the world down for a while.
   questions:
     - Noisy commute?
     - Loud out there?
-  hooks:
-    - World a little too loud?
 
 pockets:
   pattern: '\bpockets$'
   categories: clothing, outerwear, bags, fitness, kitchen
   shot_intent: detail
+  hooks:
+    problem_and_fix:
+      - Never enough pocket space?
+    first_look:
+      - Let's talk about pockets.
   questions:
     - Got things to carry?
     - Hands full?
-  hooks:
-    - Never enough pocket space?
   reactions:
-    - Yes, pockets.
+    - Go ahead and fill them.
 
 leaks:
   pattern: '(leak|spill)[- ]?proof'
   shot_intent: use
+  hooks:
+    problem_and_fix:
+      - Had enough of leaks?
   questions:
     - Worried about spills?
-  hooks:
-    - Had enough of leaks?
+  reactions:
+    - What's inside stays inside.
 
 water:
   pattern: 'water[- ]?(proof|resistant|repellent)'
   shot_intent: use
+  hooks:
+    problem_and_fix:
+      - Worried about a splash?
   questions:
     - What about splashes?
-  hooks:
-    - Worried about getting things wet?
 
 cold:
   pattern: '(keeps?|stays?) .*\bcold'
   categories: bottles, drinkware
   shot_intent: use
+  hooks:
+    problem_and_fix:
+      - Tired of lukewarm drinks?
+    daily_routine:
+      - Is your drink warm by lunch?
   questions:
     - Long day ahead?
-  hooks:
-    - Tired of lukewarm drinks?
 
 freshness:
   pattern: 'roasted (the day|to order|daily|fresh)|fresh(ly)?[- ]roasted'
   categories: coffee
   shot_intent: use
-  questions:
-    - How fresh?
-    - What about freshness?
   hooks:
-    - Still drinking stale coffee?
+    problem_and_fix:
+      - Still drinking stale coffee?
+    first_look:
+      - When was your coffee roasted?
+  questions:
+    - How fresh is it?
+    - What about freshness?
 
 laces:
-  pattern: 'no laces|slip[- ]on'
+  pattern: '\bno laces|(?<![\w-])slip[- ]ons?\b'
   categories: footwear
   shot_intent: use
+  hooks:
+    problem_and_fix:
+      - Tired of tying laces?
+    daily_routine:
+      - Always running out the door?
   questions:
     - In a rush?
-  hooks:
-    - Tired of tying laces?
   reactions:
     - Nothing to tie.
 
 grip:
-  pattern: '(non|anti|no)[- ]?slip'
+  pattern: '\b(non|anti|no)[- ]?slip'
   shot_intent: use
+  hooks:
+    problem_and_fix:
+      - Need a better grip?
   questions:
     - What about grip?
-  hooks:
-    - Need a better grip?
 
 folding:
   pattern: '\bfolds? (flat|up|down|away)|foldable|collapsible|packable'
   shot_intent: use
+  hooks:
+    problem_and_fix:
+      - Running out of space?
   questions:
     - Short on space?
-    - Packing a bag?
-  hooks:
-    - Always short on space?
+    - What about storage?
+  reactions:
+    - So you get your space back.
 
 unique:
-  pattern: 'no two|one[- ]of[- ]a[- ]kind'
+  pattern: '\bno two\b|\bone[- ]of[- ]a[- ]kind'
   shot_intent: detail
+  hooks:
+    problem_and_fix:
+      - Tired of owning what everyone owns?
+    gift:
+      - Give something nobody else has.
+    close_up:
+      - Try finding another like this.
   questions:
     - Want something of your own?
-  hooks:
-    - Tired of owning what everyone owns?
   reactions:
     - So yours is yours alone.
 
 personal:
   pattern: 'personali[sz]|engrav|monogram'
   shot_intent: detail
+  hooks:
+    problem_and_fix:
+      - Want something more personal?
+    gift:
+      - Make this gift a personal one.
   questions:
     - Want to make it personal?
-  hooks:
-    - Want something more personal?
 
 handmade:
   pattern: 'hand[- ]?(made|crafted|poured|thrown|stitched|painted|woven|knit|carved)|(?<!wash )by hand'
   shot_intent: detail
+  hooks:
+    problem_and_fix:
+      - Tired of mass-produced?
+    close_up:
+      - Care how your things are made?
   questions:
     - How (is it|are they) made?
-  hooks:
-    - Tired of mass-produced everything?
 
 comfort:
   pattern: '\bcomf(y|ortable)\b'
   shot_intent: use
+  hooks:
+    problem_and_fix:
+      - Done being uncomfortable?
+    treat_yourself:
+      - Put comfort first for once.
   questions:
     - How (does it|do they) feel?
-  hooks:
-    - Tired of giving up on comfort?
 
 sugar:
   pattern: 'sugar[- ]free|no (added )?sugar'
   shot_intent: detail
+  hooks:
+    problem_and_fix:
+      - Cutting back on sugar?
   questions:
     - What about sugar?
-  hooks:
-    - Cutting back on sugar?
 
 fragrance:
   pattern: 'fragrance[- ]free|unscented|(no|not contain) (added )?fragrance'
   shot_intent: detail
-  questions:
-    - Checking the label?
   hooks:
-    - Not a fan of added fragrance?
+    problem_and_fix:
+      - Not a fan of added fragrance?
+  questions:
+    - Sensitive nose?
 
 notes:
   pattern: '\b(notes|hints?) of'
   shot_intent: detail
+  hooks:
+    close_up:
+      - If only you could smell this.
   questions:
-    - What can you expect?
+    - What will you notice?
 
 scent:
   pattern: '\bsmells? (like|of)|\bscent(ed)?\b'
   shot_intent: detail
+  hooks:
+    close_up:
+      - If only you could smell this.
   questions:
     - And the scent?
 
@@ -205,25 +264,31 @@ packaging:
 sizes:
   pattern: '^(comes|available) in .*\bsizes\b'
   shot_intent: product
+  hooks:
+    problem_and_fix:
+      - Can't find the right size?
   questions:
     - What about sizing?
-  hooks:
-    - Can't find the right size?
 
 colors:
   pattern: '^(comes|available) in .*\bcolou?rs\b'
   shot_intent: product
   questions:
     - What about color?
+  reactions:
+    - Good luck picking one.
 
 weight:
   pattern: '^(weighs? )?(only|just|under) .*\d ?(g|grams|kg|lbs?)\b'
   shot_intent: detail
+  hooks:
+    problem_and_fix:
+      - Want something lighter to carry?
+    first_look:
+      - How light (is this|are these)?
   questions:
     - And the weight?
     - Traveling light?
-  hooks:
-    - Want something lighter to carry?
 
 capacity:
   pattern: '^holds? (up to )?[\d.]+ ?(ml|l|oz|fl oz|liters?|litres?)\b'
@@ -235,17 +300,24 @@ included:
   pattern: '^(comes? with|includes?)\b'
   shot_intent: product
   questions:
+    - What else do you get?
     - Any extras?
 
 material:
   pattern: '^(made|cut|crafted|carved|woven) (of|from)\b'
   shot_intent: detail
+  hooks:
+    close_up:
+      - What (is this|are these) made of?
   questions:
     - And the material?
 
 origin:
-  pattern: '^made in\b'
+  pattern: '^made in\b(?! small)'
   shot_intent: detail
+  hooks:
+    close_up:
+      - Care where your things are made?
   questions:
     - Where (is it|are they) from?
 
@@ -263,3 +335,91 @@ hours:
   questions:
     - When can you book?
     - What are the hours?
+
+rechargeable:
+  pattern: '^(usb(-c)? )?rechargeable$'
+  shot_intent: use
+  hooks:
+    problem_and_fix:
+      - Still buying batteries?
+  questions:
+    - What about power?
+  reactions:
+    - Just plug (it|them) in.
+
+cordless:
+  pattern: '^cordless$|^no (cords|wires|wiring)\b'
+  shot_intent: use
+  hooks:
+    problem_and_fix:
+      - Tired of fighting with cables?
+  questions:
+    - What about cables?
+  reactions:
+    - One less thing to untangle.
+
+setup:
+  pattern: '^(installs?|sets? up|assembles?) in (\w+ ){0,2}(seconds|minutes)|\b(no|without) (tools|drilling)\b'
+  shot_intent: use
+  hooks:
+    problem_and_fix:
+      - Dreading the setup?
+  questions:
+    - And the setup?
+    - What about setting up?
+
+cleaning:
+  pattern: '^(wipes? clean|easy to clean|self[- ]cleaning)\b'
+  shot_intent: use
+  hooks:
+    problem_and_fix:
+      - Hate cleaning up?
+  questions:
+    - And the cleanup?
+    - What about cleaning?
+
+small_batches:
+  pattern: '\bsmall[- ]batch'
+  shot_intent: detail
+  hooks:
+    close_up:
+      - Care how your things are made?
+  questions:
+    - How (is it|are they) made?
+
+adjustable:
+  pattern: '^(fully )?adjustable$|^adjusts?\b'
+  shot_intent: use
+  questions:
+    - Need (it|them) just so?
+  reactions:
+    - So set (it|them) your way.
+
+lightweight:
+  pattern: '^(ultra[- ]?|super )?light ?weight$'
+  shot_intent: detail
+  questions:
+    - And the weight?
+  reactions:
+    - That's less for you to lift.
+
+diet:
+  pattern: '^(certified )?(vegan|(gluten|dairy|nut|cruelty)[- ]free)$'
+  categories: skincare, bath, makeup, snacks, pantry, drinks, supplements
+  shot_intent: detail
+  hooks:
+    problem_and_fix:
+      - Always checking the label?
+  questions:
+    - Checking the label?
+
+ingredients:
+  pattern: '^(only|just) \w+ ingredients$'
+  shot_intent: detail
+  hooks:
+    problem_and_fix:
+      - Tired of endless ingredient lists?
+  questions:
+    - What's inside?
+  reactions:
+    - That's a quick label to read.

@@ -11,12 +11,14 @@ from engine.script.text.words import find_numbers, get_word, has_negation, split
 
 
 def parse_title_facts(name: str, subject: Subject, stated_facts: Sequence[Fact]) -> list[Fact]:
-    """Return the attributes in `name`, except those whose number is in `stated_facts`."""
+    """Return the attributes in `name`, except those whose number or topic is in `stated_facts`."""
     stated_numbers = find_numbers(" ".join(fact.text for fact in stated_facts))
+    stated_topics = [fact.topic for fact in stated_facts if fact.topic]
+    facts = [parse_fact(attribute, "name", subject) for attribute in _find_attributes(name)]
     return [
-        parse_fact(attribute, "name", subject)
-        for attribute in _find_attributes(name)
-        if not find_numbers(attribute) & stated_numbers
+        fact
+        for fact in facts
+        if fact.topic not in stated_topics and not find_numbers(fact.text) & stated_numbers
     ]
 
 

@@ -7,7 +7,8 @@ from engine.script.data.patterns import PATTERNS
 from engine.script.data.phrases import TOPICS, Topic
 from engine.script.subject.types import Subject
 from engine.script.text import grammar
-from engine.script.text.forms import Form
+from engine.script.text.forms import Form, is_measurement
+from engine.script.text.words import split_words
 from engine.script.types import ShotIntent, SourceField
 
 MAX_SHORT_PHRASE_WORD_COUNT = 6
@@ -23,6 +24,8 @@ class Fact:
     topic: Topic | None = field(default=None, compare=False)
     # True for an opening statement of the description that says what the product is or does.
     is_summary: bool = False
+    # A second fact that the same line says after "and".
+    conjunct: "Fact | None" = None
 
     @property
     def is_definition(self) -> bool:
@@ -35,6 +38,12 @@ class Fact:
     @property
     def is_offer(self) -> bool:
         return self.topic is TOPICS["offer"] and not self.is_caveat
+
+    @property
+    def is_minor_detail(self) -> bool:
+        return is_measurement(split_words(self.text)) or bool(
+            PATTERNS.minor_detail.search(self.text)
+        )
 
     @property
     def is_short_phrase(self) -> bool:
@@ -53,9 +62,10 @@ class Fact:
         return "use" if self.form in ("verb", "sentence", "standalone") else "detail"
 
     def get_agreeing_text(self, subject: Subject) -> str:
-        """Return the text with its verbs in the grammatical number of `subject`."""
+        """Return the text and its conjunct, with verbs that agree with `subject`."""
         is_plural_verb = self.form == "verb" and subject.is_plural and subject.is_goods
-        return grammar.pluralize_verb(self.text) if is_plural_verb else self.text
+        text = grammar.pluralize_verb(self.text) if is_plural_verb else self.text
+        return f"{text} and {self.conjunct.get_agreeing_text(subject)}" if self.conjunct else text
 
 
 @dataclass(frozen=True)

@@ -1,4 +1,5 @@
 import re
+from itertools import pairwise
 
 import pytest
 
@@ -88,3 +89,26 @@ def test_packaging_that_is_only_part_of_a_word_in_the_name_is_not_the_product():
     product = ProductDetails("Satin Balm", key_points=("Recyclable tin",))
 
     assert "It comes in a recyclable tin." in write_texts_containing(product, "recyclable")
+
+
+def test_two_lines_in_a_row_do_not_open_with_the_pronoun():
+    key_points = ("Dimmable", "Clips to any shelf", "Weighted base", "Solid brass", "Sturdy")
+    lines = write_lines(ProductDetails("Nova Lamp", key_points=key_points))
+
+    first_words = [re.match(r"\w*", line.text)[0] if line.source_field else "" for line in lines]
+
+    assert ("It", "It") not in pairwise(first_words)
+
+
+def test_joined_verb_agrees_with_a_plural_product():
+    product = ProductDetails("Wool socks", key_points=("Breathable", "Dries overnight"))
+
+    assert "They're breathable and dry overnight." in write_texts_containing(product, "overnight")
+
+
+def test_line_does_not_say_the_product_noun_beside_its_verb():
+    product = ProductDetails("Harbor", description="A dark roast.", key_points=("Roasted daily",))
+
+    texts = write_texts_containing(product, "roasted daily")
+
+    assert {"dark roast" in text for text in texts} == {False}

@@ -1,7 +1,8 @@
+import re
 from dataclasses import replace
 
-from engine.script.tests.builders import LAMP, write_texts_containing
-from engine.script.types import ScriptRequest
+from engine.script.tests.builders import LAMP, write_lines, write_texts_containing
+from engine.script.types import ProductDetails, ScriptRequest
 from engine.script.writer import write_scripts
 
 
@@ -16,3 +17,11 @@ def test_second_batch_avoids_the_used_hooks():
 
 def test_negated_fact_prompts_no_hook_about_its_topic():
     assert write_texts_containing(LAMP, "rain") == []
+
+
+def test_one_fact_opens_only_one_script_of_a_batch():
+    product = ProductDetails("Nova Mug", key_points=("Dishwasher safe",))
+
+    hooks = [line.text for line in write_lines(product) if line.role == "hook"]
+
+    assert len([hook for hook in hooks if re.search("dishwasher|washing up|sink", hook)]) == 1

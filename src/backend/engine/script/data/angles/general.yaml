@@ -4,66 +4,56 @@
 problem_and_fix:
   shot_intent: use
   hooks:
-    - Still shopping around?
-    - Tired of settling?
-    - Been searching for ages?
-    - Ready for something different?
-    - Can't make up your mind?
-    - Bored of the usual options?
+    - Still haven't found the right one?
+    - Too many tabs open? Start here.
+    - Tired of comparing options?
+    - Still making do?
   intros:
+    - Try $name.
     - Check out $name.
-    - Time to try $name.
-  closers:
-    - You could stick with what you know, or you could try something new.
-    - So why not start here?
+  closer: You can stop looking now.
   calls_to_action:
-    - Ready? Follow the link.
+    - Follow the link to get started.
   end_card: Find out more
 
 three_reasons:
+  is_list: true
   min_fact_count: 3
   max_fact_count: 4
   shot_intent: detail
   hooks:
     - Need a reason? Here are three.
     - Three things you should know.
-    - Got time for three quick points?
+    - Three reasons to stop scrolling.
   intros:
-    - Take a look at $name.
-  closers:
-    - So, which reason matters most to you?
+    - Meet $name.
+  closer: And you only needed one.
   calls_to_action:
-    - Convinced? Tap the link.
+    - Pick your reason, and tap the link.
   end_card: Tap the link
 
 close_up:
   shot_intent: detail
   hooks:
-    - Let's get a closer look.
+    - You almost scrolled past this.
     - Look closer. No, closer.
-    - It's all in the details.
+    - This is worth a second look.
   intros:
     - You're looking at $name.
-  openers:
-    - Let's go through the details.
-  closers:
-    - Take your time, and have a good look.
-    - Like what you see so far?
+  closer: A video can only show you so much.
   calls_to_action:
-    - Tap the link to see more.
+    - See every detail at the link.
   end_card: See the details
 
 daily_routine:
   shot_intent: use
   hooks:
-    - Here's an idea for this week.
-    - Got a minute to spare today?
-    - Here's one for your list.
+    - Try one new thing this week.
+    - Make this week a little different.
+    - Same week, every week?
   intros:
-    - Say hello to $name.
-  closers:
-    - It's easy to say next week, but next week is just as busy.
-    - So why not now?
+    - Start with $name.
+  closer: Do it now, before the day runs away with you.
   calls_to_action:
     - Head to the link today.
   end_card: Take a look
@@ -71,56 +61,42 @@ daily_routine:
 value:
   shot_intent: detail
   hooks:
-    - What do you get for your money?
-    - Stick around for the price.
+    - Guess the price before we say it.
     - Can you guess the price?
+    - What would you pay for this?
   intros:
     - We're talking about $name.
-    - Have a look at $name.
-  openers:
-    - Let's add it all up.
-  closers:
-    - Think about what that's worth to you.
-    - Got a figure in mind?
+  closer: Okay, lock in your guess.
   calls_to_action:
-    - Sound fair? Visit the link.
+    - If that sounds fair, visit the link.
   end_card: Find out more
 
 first_look:
   shot_intent: detail
   hooks:
-    - Stop scrolling. You'll want to see this.
+    - You'll want to save this one.
+    - Be the friend who found it first.
     - Here's your find of the day.
-    - Wait, what's this?
-    - Okay, we have to show you this.
   intros:
+    - Say hello to $name.
     - Introducing $name.
-    - Get to know $name.
-  openers:
-    - Here's the quick rundown.
-  closers:
-    - If a friend just came to mind, send them this.
-    - And save it, so you can find us again.
+  closer: If a friend just came to mind, send them this.
   calls_to_action:
-    - Curious? Find out more at the link.
+    - There's more behind the link.
   end_card: Find out more
 
 checklist:
+  is_list: true
   min_fact_count: 3
   max_fact_count: 6
   shot_intent: detail
   hooks:
-    - Picky? Good. Get your list out.
-    - Let's run through the checklist.
+    - Picky? Get your list out.
     - What's on your must-have list?
-    - Got high standards? Keep watching.
+    - Got high standards? Keep them.
   intros:
-    - Time to size up $name.
-    - Consider $name.
-  openers:
-    - Ready? Here goes.
-  closers:
-    - So, how does that compare with your list?
+    - Up next, $name.
+  closer: That's a lot of boxes checked.
   calls_to_action:
     - "Last step: open the link."
   end_card: Tap the link
@@ -132,14 +108,13 @@ treat_yourself:
     - Been waiting for a sign?
   intros:
     - How about $name?
-    - Say yes to $name.
-  closers:
-    - You don't need a special occasion.
+  closer: You don't need anyone's permission.
   calls_to_action:
     - Go on, give that link a tap.
   end_card: Take a look
 
 questions:
+  is_list: true
   max_fact_count: 6
   shot_intent: use
   hooks:
@@ -148,8 +123,7 @@ questions:
     - Still on the fence?
   intros:
     - Let's talk about $name.
-  closers:
-    - Anything else? Ask in the comments.
+  closer: If we missed your question, ask in the comments.
   calls_to_action:
-    - Want the full story? Follow the link.
+    - For the full story, follow the link.
   end_card: Learn more

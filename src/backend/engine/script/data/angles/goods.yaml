@@ -1,43 +1,32 @@
 # Angles for goods. A field that is left out comes from general.yaml.
 
 problem_and_fix:
-  intros:
-    - Meet $name.
-    - Time to try $name.
-  openers:
-    - Here's why (it's|they're) worth a look.
   calls_to_action:
-    - Give (it|them) a try. Shop the link.
     - Tap the link to try (it|them).
+    - Give (it|them) a go. Shop the link.
   end_card: Try (it|them) today
 
 three_reasons:
   hooks:
     - Three reasons to try $this_product.
-    - Need a reason? Here are three.
     - Three things to love about $this_product.
-    - $this_product, in three quick points.
     - Why $this_product? Three reasons.
-  intros:
-    - Say hi to $name.
+    - Need a reason? Here are three.
   calls_to_action:
-    - Convinced? Tap the link.
-    - Sold? Grab yours today.
+    - Pick your reason, and shop the link.
+    - Grab (it|them) from our shop.
   end_card: Get yours
 
 close_up:
   hooks:
-    - Take a closer look at $this_product.
-    - Let's get a closer look.
+    - You almost scrolled past $this_product.
+    - $this_product (deserves|deserve) a second look.
     - Look closer. No, closer.
-    - It's all in the details.
-    - $this_product (deserves|deserve) a closer look.
   intros:
     - You're looking at $name.
     - (Here's|Here are) $name.
   calls_to_action:
-    - Tap the link to see more.
-    - See for yourself. Order now.
+    - Order, and see for yourself.
 
 how_it_works:
   shot_intent: use
@@ -45,14 +34,12 @@ how_it_works:
     - Here's what $this_product can do.
     - So what (does it|do they) actually do?
     - What can $this_product do?
-    - Wondering what (this does|these do)?
+  fact_hooks:
+    verb:
+      - $this_product $fact.
   intros:
-    - Check out $name.
-    - Say hello to $name.
-  openers:
-    - Here's the short version.
-  closers:
-    - So, where would you try (it|them) first?
+    - (It's|They're) $name.
+  closer: You already know where you'd use (it|them) first.
   calls_to_action:
     - Your turn. Follow the link.
     - Try (it|them) yourself. Shop now.
@@ -60,20 +47,16 @@ how_it_works:
 
 daily_routine:
   hooks:
-    - Could your day use something new?
-    - Your routine has room for this.
     - Same routine, one small change.
-    - Here's an idea for this week.
-    - Time to shake up the routine.
+    - Change one thing this week.
+    - Your routine has room for this.
   intros:
-    - That's where $name (comes|come) in.
     - Make room for $name.
-  closers:
-    - Busy Monday or lazy Sunday, it's the little things that make the day.
-    - Where would (it|they) fit into yours?
+    - (This is|These are) $name.
+  closer: Think about tomorrow, from morning to night. You'll know where (it fits|they fit).
   calls_to_action:
-    - Get yours through the link.
-    - Order yours today.
+    - Order through the link.
+    - Put your order in today.
   end_card: Make (it|them) yours
 
 gift:
@@ -87,55 +70,50 @@ gift:
   intros:
     - Make their day with $name.
     - Surprise them with $name.
-  openers:
-    - Here's what you'd be giving.
-  closers:
-    - It could be for a birthday, a holiday, or no reason at all.
-    - Add a card, and say something nice.
-    - Then wait for the look on their face.
-    - You can take all the credit.
+  closer: You've already thought of someone, haven't you?
+    Add a card, hand (it|them) over, and take all the credit.
   calls_to_action:
     - Order their gift today.
-    - Get their gift at the link.
+    - Find their gift at the link.
   end_card: Give (it|them) as a gift
 
 value:
   hooks:
-    - What do you get for your money?
     - Guess the price of $this_product.
-    - Wondering what (this costs|these cost)?
-    - How much would you pay for (this|these)?
-    - Stick around for the price.
-  closers:
-    - Think about what (it's|they're) worth to you.
-    - Got a figure in mind?
+    - What would you pay for $this_product?
+    - Guess the price before we say it.
   calls_to_action:
-    - Sound fair? Order at the link.
-    - Worth it? Tap to order.
+    - If that sounds fair, tap to order.
+    - Were you close? Tap to order.
   end_card: Order now
 
 first_look:
-  hooks:
-    - Stop scrolling. You'll want to see this.
-    - Have you seen $this_product yet?
-    - Here's your find of the day.
-    - Wait, what's this?
-    - Okay, we have to show you this.
+  fact_hooks:
+    adjective:
+      - Yes, $this_product (is|are) $fact.
+    verb:
+      - Yes, $this_product $fact.
+    noun:
+      - $fact? Yes, please.
+  intros:
+    - Say hello to $name.
+    - Meet $name.
   calls_to_action:
-    - Curious? Visit our shop.
     - Find (it|them) in our shop.
+    - Head to our shop.
   end_card: Visit the shop
 
 checklist:
   hooks:
-    - Picky? Good. Get your list out.
-    - Let's run through the checklist.
+    - Picky? Get your list out.
     - What's on your must-have list?
     - (Does|Do) $this_product make the cut?
-    - Got high standards? Keep watching.
+    - Got high standards? Keep them.
+  intros:
+    - (Here's|Here are) $name.
   calls_to_action:
     - "Last step: add to cart."
-    - Next on the list? Get yours.
+    - "One box left: place your order."
   end_card: Add to cart
 
 treat_yourself:
@@ -143,14 +121,15 @@ treat_yourself:
     - This is your sign to treat yourself.
     - When did you last treat yourself?
     - Long week? This one's for you.
-    - You deserve something nice today.
+    - Always shopping for everyone else?
     - Go on. You've earned $this_product.
-  closers:
-    - You don't need a special occasion.
-    - Liking (it|them) is reason enough.
-    - Call it a gift from you, to you.
+  intros:
+    - How about $name?
+    - Say yes to $name.
+  closer: If a friend wanted (it|them), you'd say go for it.
+    So take your own advice.
   calls_to_action:
-    - Make (it|them) yours. Tap the link.
+    - Go on, give that link a tap.
     - Spoil yourself, and order now.
   end_card: Treat yourself
 
@@ -159,7 +138,6 @@ questions:
     - Got questions about $this_product?
     - Before you buy, watch this.
     - Quick questions, straight answers.
-    - Wondering about $this_product?
     - Still on the fence?
   calls_to_action:
     - Ready to order? Tap the link.

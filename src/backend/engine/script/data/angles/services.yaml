@@ -6,11 +6,9 @@ problem_and_fix:
     - Not sure who to book?
     - Been meaning to book it?
   intros:
-    - Time to try $name.
+    - Try $name.
     - That's what $name (is|are) for.
-  closers:
-    - It's easy to say next week, but next week is just as busy.
-    - So why not now?
+  closer: Next week will be just as busy, so don't wait for it.
   calls_to_action:
     - Make a start. Book today.
   end_card: Book today
@@ -32,9 +30,7 @@ how_it_works:
     - New here? Here's what we do.
   intros:
     - Check out $name.
-  closers:
-    - Start by telling us what you need.
-    - We'll go from there.
+  closer: The first step is a message.
   calls_to_action:
     - Your move. Get in touch.
   end_card: Get in touch
@@ -46,8 +42,7 @@ close_up:
     - Here's what we do all day.
   intros:
     - Welcome to $name.
-  closers:
-    - It's all in a day's work.
+  closer: Now picture what we could do for you.
   calls_to_action:
     - Want to be next? Message us.
   end_card: Message us
@@ -58,10 +53,8 @@ daily_routine:
     - What's on your calendar?
     - Planning your week?
   intros:
-    - Think about $name.
-  closers:
-    - Even a busy week has a gap somewhere.
-    - Find yours, and pencil us in.
+    - Make time for $name.
+  closer: Find a gap in your week, and pencil us in.
   calls_to_action:
     - Pick a day, and tap the link.
   end_card: Pick a day
@@ -73,21 +66,14 @@ first_look:
     - Let us introduce ourselves.
   intros:
     - Introducing $name.
-  closers:
-    - Know someone who needs this? Pass it on.
+  closer: Know someone who needs this? Pass it on.
   calls_to_action:
     - Interested? Send us a message.
   end_card: Say hello
 
 value:
-  hooks:
-    - What do you get for your money?
-    - Stick around for the price.
-    - Wondering what it costs?
-  intros:
-    - We're talking about $name.
   calls_to_action:
-    - Sound fair? Book at the link.
+    - If that sounds fair, book at the link.
   end_card: Book now
 
 questions:

@@ -17,14 +17,15 @@ skincare:
       - Know a skincare lover?
     treat_yourself:
       - Make a little time for your skin.
+    first_look:
+      - Skincare people, this one's for you.
   scenes:
-    - Clear a spot by the mirror.
-    - Hair back, sleeves up.
-    - Take a minute that's only yours.
-    - It pays to know what goes on your skin.
-    - No need to rush this part.
-    - Your routine, your rules.
-    - The rest of the day can wait.
+    - Hair back, sleeves up. The next two minutes are all yours.
+    - Give (it|them) a spot by the mirror. That's how a habit starts.
+    - You read the label on your food. Your skin deserves the same attention.
+    - You don't need a ten-step routine. Start with one step you look forward to.
+    - Shut the bathroom door, and take your time. The rest of the day can wait.
+    - You look after everyone else all day. This part is about you.
 
 bath:
   nouns: soap, soap bar, bath bomb, body wash, scrub, bath salts, shower gel, shampoo, shampoo bar,
@@ -38,13 +39,17 @@ bath:
       - Everyone needs a little time alone.
     gift:
       - Know someone who needs a break?
+    treat_yourself:
+      - Lock the door. It's bath time.
+    first_look:
+      - Love a long shower? Watch this.
   scenes:
-    - Let the water run warm.
-    - Leave your phone in the other room.
-    - Put out a fresh towel.
-    - Singing is optional.
-    - Take five minutes more than usual.
-    - Everyone else can wait.
+    - Let the water run warm, and put out a fresh towel. You're not available for a while.
+    - Leave your phone in the other room. Whatever it is, it can wait ten minutes.
+    - You wash every day anyway. You might as well look forward to it.
+    - Save (it|them) for the end of a long day. Or start the morning that way.
+    - Close the door, and let the mirror steam up. Singing is optional.
+    - No time for a spa day? Your own bathroom is down the hall.
 
 makeup:
   has_motifs: true
@@ -61,10 +66,12 @@ makeup:
       - Time to get ready.
     treat_yourself:
       - In the mood for something different?
+    first_look:
+      - Love getting ready? Watch this.
   scenes:
-    - Put your getting-ready playlist on.
-    - Big night or ordinary Tuesday, you decide.
-    - Find the good light.
-    - Make some room by the mirror.
-    - One last check, and you're out the door.
-    - Do it for nobody but you.
+    - Put your playlist on, and find the good light. Getting ready is half the fun.
+    - Don't save (it|them) for a big night. An ordinary Tuesday counts, too.
+    - Make some room by the mirror. Your routine is about to get company.
+    - You've had the same routine for ages. Change one thing, and see how it feels.
+    - Give yourself five extra minutes tomorrow. Do it for nobody but you.
+    - One last check in the mirror. Then you're out the door.

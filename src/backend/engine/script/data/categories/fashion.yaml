@@ -17,14 +17,15 @@ clothing:
       - Shopping for your most stylish friend?
     treat_yourself:
       - Your closet has room for one more.
+    first_look:
+      - Your next outfit starts here.
   scenes:
-    - Free up a hanger in your closet.
-    - Dress (it|them) up, or keep things casual.
-    - Pair (it|them) with something you already love.
-    - Add your favorite shoes.
-    - One last look in the mirror, and you're out the door.
-    - Coffee run or dinner plans, you decide.
-    - Style (it|them) your own way.
+    - Pair (it|them) with something you already love. That's tomorrow's outfit decided.
+    - Keep things casual for the coffee run. Swap the shoes, and go to dinner.
+    - Everyone has a piece they reach for first. This could be yours.
+    - Think of the next plan on your calendar. Now you know what to wear.
+    - Picture (it|them) on the hanger tomorrow morning. No more staring at the closet.
+    - Wear (it|them) your own way. When someone asks where you shop, you decide whether to tell.
 
 outerwear:
   nouns: jacket, coat, raincoat, parka, fleece, scarf, beanie, gloves, mittens, umbrella,
@@ -37,13 +38,17 @@ outerwear:
       - Heading out? Grab (this|these) first.
     gift:
       - Know someone who's always outdoors?
+    treat_yourself:
+      - Treat yourself before the weather turns.
+    first_look:
+      - Outdoors a lot? Watch this.
   scenes:
-    - Check the forecast, then go anyway.
-    - Keep (it|them) by the front door.
-    - Take the long way through the park.
-    - City streets or country lanes, you pick.
-    - Get some fresh air before the light goes.
-    - There's a hot drink waiting at the end.
+    - Check the forecast, then go anyway. The park isn't going to walk itself.
+    - Keep (it|them) by the front door. That's one less excuse to stay in.
+    - Take the long way home for once. There's a hot drink waiting at the end.
+    - Get some air before the light goes. Even ten minutes counts.
+    - The weather will turn sooner or later. Be the one who planned ahead.
+    - Take (it|them) on Monday's commute. Then again on Sunday's walk.
 
 footwear:
   has_motifs: true
@@ -60,13 +65,15 @@ footwear:
       - Know their shoe size?
     treat_yourself:
       - There's always room for one more pair.
+    first_look:
+      - Your next pair is right here.
   scenes:
-    - Try them with your favorite outfit.
-    - Put them on, and head out the door.
-    - Errands first, then wherever you like.
-    - Meet a friend on the way.
-    - Take the long way home.
-    - Give your old pair the day off.
+    - Put them on, and head out the door. Errands first, then wherever you like.
+    - Your old pair has worked hard enough. Give it the day off.
+    - Try them with your favorite outfit. Then try them with all the others.
+    - Think of all the steps in your week. Take them in a pair you picked on purpose.
+    - Get off one stop early, and walk the rest. You'll want to show them around.
+    - Leave them out tonight. Tomorrow's first decision is already made.
 
 jewelry:
   has_motifs: true
@@ -82,13 +89,15 @@ jewelry:
       - Shopping for a jewelry lover?
     treat_yourself:
       - Don't wait for it to be a gift.
+    first_look:
+      - Jewelry lovers, look at this.
   scenes:
-    - Wear (it|them) solo, or with your old favorites.
-    - No need to save (it|them) for special occasions.
-    - Try (it|them) with a plain white tee.
-    - Make some room in the jewelry box.
-    - One last look in the mirror.
-    - From Monday meetings to Saturday nights.
+    - Wear (it|them) solo, or with your old favorites. There's no wrong way.
+    - Don't save (it|them) for special occasions. A plain white tee is occasion enough.
+    - Put (it|them) on for Monday's meeting. Then again for Saturday night.
+    - One last look in the mirror. Now the outfit's finished.
+    - Someone's bound to ask where you got (it|them). Whether you tell is up to you.
+    - Every piece you own has a story. Start the next one today.
 
 bags:
   has_motifs: true
@@ -98,18 +107,22 @@ bags:
   hashtags: everydaycarry, whatsinmybag, accessories
   hooks:
     problem_and_fix:
-      - Still stuffing everything in your pockets?
+      - Pockets stuffed again?
     daily_routine:
       - Don't leave home without (this|these).
     gift:
       - Know someone who's always on the go?
+    treat_yourself:
+      - Still carrying the same old thing?
+    first_look:
+      - Always on the go? Watch this.
   scenes:
-    - Think about what you carry every day.
-    - Leave the old receipts behind.
-    - Grab (it|them) on your way out the door.
-    - Monday's commute, or Saturday's plans.
-    - Pack the essentials and go.
-    - See where the day takes you.
+    - Move the essentials over. The old receipts can stay behind.
+    - Keep (it|them) by the door. Grab, go, and see where the day takes you.
+    - Take (it|them) on Monday's commute. Then bring (it|them) along on Saturday.
+    - Some things go everywhere with you. Those are worth choosing well.
+    - Your old one has done its time. Let it retire.
+    - Think about where you're headed next. Now picture (it|them) coming along.
 
 eyewear:
   has_motifs: true
@@ -123,12 +136,15 @@ eyewear:
       - People notice your glasses first.
     treat_yourself:
       - Time for a new look.
+    first_look:
+      - Your next frames are right here.
   scenes:
-    - Picture them with your favorite outfit.
-    - Check the mirror, then check again.
-    - Have a look from the side, too.
-    - Give your old pair a day off.
-    - Hair up or hair down, you decide.
+    - Put them on, and check the mirror. Go on, check again.
+    - Your old pair has had a good run. Give it the day off.
+    - Picture them with your favorite outfit. Now picture them in every photo.
+    - People see your frames before your shoes. Choose them like it.
+    - You own more than one pair of shoes. Why stop at one pair of frames?
+    - Wear them out this weekend. See who notices first.
 
 accessories:
   nouns: hat, cap, belt, scrunchie, headband, hair clip, claw clip, bandana, bow tie, keychain,
@@ -139,9 +155,14 @@ accessories:
       - Outfit feeling a bit plain?
     daily_routine:
       - One last thing before you leave.
+    treat_yourself:
+      - Go on. It's the little things.
+    first_look:
+      - Love a finishing touch?
   scenes:
-    - Match (it|them), or clash on purpose.
-    - Start with something simple, then add (this|these).
-    - Weekday or weekend, you decide.
-    - Make the look your own.
-    - Grab (it|them) on your way out.
+    - Match (it|them), or clash on purpose. It's your look.
+    - Start with something simple, then add (this|these). That's all it takes.
+    - You don't need a whole new wardrobe. Sometimes one detail will do.
+    - Keep (it|them) by the door. Grab (it|them) on your way out.
+    - Take (it|them) out this weekend. See who notices first.
+    - Anyone can buy the same outfit. The details make it yours.

@@ -16,15 +16,15 @@ coffee:
       - For the friend who runs on coffee.
     treat_yourself:
       - You've earned a proper coffee break.
+    first_look:
+      - Coffee people, this one's for you.
   scenes:
-    - Picture a quiet house, with the kettle on.
-    - Get out your favorite mug.
-    - Take it black, or add a splash of milk.
-    - The inbox can wait until the cup's empty.
-    - Breathe in before that first sip.
-    - Brew one for you, and one for whoever's up next.
-    - Find a seat by the window.
-    - Take five slow minutes before the day gets loud.
+    - Picture a quiet house, with the kettle on. The first cup is all yours.
+    - Get out your favorite mug. The inbox can wait until it's empty.
+    - Take it black, or add a splash of milk. Either way, breathe in before that first sip.
+    - Make one for you, and one for whoever's up next. That's how you win the morning.
+    - Skip the café line tomorrow. There's a seat by your own window.
+    - You drink coffee every day. Make it one you chose on purpose.
 
 tea:
   nouns: tea, matcha, chai, rooibos, oolong, hot chocolate, tea bags, tea powder, matcha powder
@@ -38,13 +38,15 @@ tea:
       - Know someone who loves a hot drink?
     treat_yourself:
       - Make time for one quiet cup.
+    first_look:
+      - Love a hot drink? Watch this.
   scenes:
-    - Get out your favorite cup.
-    - Let the phone ring for once.
-    - Wrap both hands around the mug.
-    - Pour a second cup if there's company.
-    - Find the comfiest chair in the house.
-    - Breathe in, then take that first sip.
+    - Get out your favorite cup. Let the phone ring for once.
+    - Wrap both hands around the mug. Breathe in, then take that first sip.
+    - Pour a second cup if there's company. If there isn't, pour it anyway.
+    - Find the comfiest chair in the house. Stay there until the cup's empty.
+    - Three o'clock comes around every day. Give yourself something to look forward to.
+    - Make some room next to the kettle. Your afternoon break starts there.
 
 drinks:
   nouns: juice, soda, kombucha, lemonade, smoothie, drink, cordial, seltzer, wine, beer, cider,
@@ -59,13 +61,15 @@ drinks:
       - Don't show up empty-handed.
     treat_yourself:
       - Go on, pour yourself one.
+    first_look:
+      - Your next round is right here.
   scenes:
-    - Get the good glasses out.
-    - Pour one for a friend.
-    - Find a spot in the sun.
-    - Put some music on.
-    - Take that first sip slowly.
-    - Here's to the end of a long day.
+    - Get the good glasses out. No occasion needed.
+    - Pour one for a friend. Then let the conversation run.
+    - Find a spot in the sun. Take that first sip slowly.
+    - Shut the laptop, and put some music on. Here's to the end of a long day.
+    - Bring some along on Saturday. Be the guest who gets invited back.
+    - You always order the usual. Tonight, pour something else.
 
 snacks:
   nouns: cookie, brownie, cake, cupcake, chocolate, chocolate bar, candy, fudge, granola, snack,
@@ -78,18 +82,20 @@ snacks:
     problem_and_fix:
       - Bored of the same old snacks?
     daily_routine:
-      - It's three o'clock. You need a snack.
+      - Is it snack time yet?
     gift:
       - Know someone who's always snacking?
     treat_yourself:
       - Sharing is completely optional.
+    first_look:
+      - Snack lovers, this one's for you.
   scenes:
-    - Put some out when friends come over.
-    - Nobody says you have to share.
-    - Step away from the desk for a minute.
-    - Take that first bite slowly.
-    - You might want a good hiding place.
-    - Pour a drink and make it a proper break.
+    - Put some out when friends come over. Or don't, and keep the lot.
+    - Step away from the desk for a minute. Take that first bite slowly.
+    - You might want a good hiding place. Word gets around at home.
+    - Pour a drink, and sit down for once. Make it a proper break.
+    - Movie night is coming up. Be the one who brought the snacks.
+    - Afternoon hunger shows up every day. This time, be ready for it.
 
 pantry:
   nouns: sauce, hot sauce, honey, jam, olive oil, chili oil, chilli oil, seasoning, spice, salsa,
@@ -107,13 +113,15 @@ pantry:
       - Know someone who lives to eat?
     treat_yourself:
       - Your pantry called. It wants this.
+    first_look:
+      - Home cooks, this one's for you.
   scenes:
-    - Clear a spot at the front of the shelf.
-    - Start with a little, then taste.
-    - Follow a recipe, or make one up.
-    - Call everyone to the table.
-    - See what's in the fridge, and get creative.
-    - The cook always gets the first taste.
+    - Start with a little, then taste. The cook always gets first dibs.
+    - Follow a recipe, or make one up. Then call everyone to the table.
+    - See what's in the fridge, and get creative. Leftovers count.
+    - Keep (it|them) where you can reach (it|them). You'll think of a reason.
+    - You don't need a whole new menu. Start with one new ingredient.
+    - Someone's going to ask what you did differently. You don't have to tell.
 
 mints:
   nouns: gum, mints, lozenges
@@ -123,14 +131,16 @@ mints:
     problem_and_fix:
       - Always asking friends for a piece?
     daily_routine:
-      - Keys, phone, wallet. What's missing?
+      - Got everything before you go?
+    first_look:
+      - Got a pocket to spare?
   scenes:
-    - Keep some in the car.
-    - Take a piece after lunch.
-    - Somebody's bound to ask for one.
-    - Stash some in your desk drawer.
-    - Check your pocket on the way out.
-    - Share with friends, or don't.
+    - Keep some in the car. Stash some more in your desk drawer.
+    - Take a piece after lunch. Then get on with your afternoon.
+    - Somebody's bound to ask for one. Whether you share is up to you.
+    - Check your pocket on the way out. Keys, phone, and one more thing.
+    - There's a meeting in five minutes. You know what to reach for.
+    - You're always borrowing from friends. Be the one who has some.
 
 supplements:
   nouns: supplement, vitamins, capsules, protein powder, collagen, creatine, gummies,
@@ -142,9 +152,11 @@ supplements:
       - Lost in the supplement aisle?
     daily_routine:
       - What's in your daily lineup?
+    first_look:
+      - Label readers, this one's for you.
   scenes:
-    - Always read the label first.
-    - Know what you're taking, and why.
-    - Your routine is your own.
-    - Compare it with what's on your shelf.
-    - Take your time choosing.
+    - Always read the label first. Know what you're taking, and why.
+    - Go get the one on your shelf. Compare the labels side by side.
+    - Your routine is your own. Choose what goes into it.
+    - There's a lot of noise in that aisle. Stick to what's on the label.
+    - A routine is easier when you can see it. Pick a spot you pass every morning.

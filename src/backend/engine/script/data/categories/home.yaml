@@ -14,14 +14,15 @@ candles:
       - Know someone who loves a night in?
     treat_yourself:
       - Cancel your plans. Stay in.
+    first_look:
+      - Homebodies, this one's for you.
   scenes:
-    - Turn the lights down low.
-    - Grab a blanket and a good book.
-    - Put your phone face down for a while.
-    - Clear a spot on the coffee table.
-    - Put on some slow music.
-    - Let the evening take its time.
-    - The dishes can wait until tomorrow.
+    - Turn the lights down low. Grab a blanket and a good book.
+    - Put your phone face down, and put on some slow music. The dishes can wait until tomorrow.
+    - Clear a spot on the coffee table. Tonight, you're staying in.
+    - Friends are coming at seven. Set the mood before the doorbell rings.
+    - Shut the laptop, and kick off your shoes. The evening starts when you say so.
+    - Don't save (it|them) for guests. You live here, too.
 
 drinkware:
   has_motifs: true
@@ -38,13 +39,15 @@ drinkware:
       - Know someone who loves a hot drink?
     treat_yourself:
       - Your morning drink deserves (this|these).
+    first_look:
+      - Take your hot drinks seriously?
   scenes:
-    - Make your usual, just how you like it.
-    - Clear a spot in the kitchen.
-    - Find a seat by the window.
-    - The inbox can wait five more minutes.
-    - Take that first sip slowly.
-    - There's always time for a refill.
+    - Make your usual, just how you like it. The inbox can wait five more minutes.
+    - Find a seat by the window. Take that first sip slowly.
+    - You make that drink every single day. You might as well enjoy the ritual.
+    - Give (it|them) a spot on the counter. Some things don't belong at the back of a cupboard.
+    - Picture Sunday morning, with nowhere to be. There's always time for a refill.
+    - The house is still asleep. It's just you and the first cup.
 
 bottles:
   nouns: water bottle, tumbler, flask, thermos, travel mug, bottle
@@ -56,13 +59,15 @@ bottles:
       - Fill up before you head out.
     gift:
       - Know someone who's always on the go?
+    first_look:
+      - Had any water today?
   scenes:
-    - Fill up on your way out.
-    - Desk, gym or trail, you decide.
-    - Keep (it|them) where you can see (it|them).
-    - This is your reminder to take a sip.
-    - Top up, and carry on.
-    - Keys, phone, drink, go.
+    - Fill up on your way out. Keys, phone, drink, go.
+    - Keep (it|them) on your desk, where you can see (it|them). That's your reminder to take a sip.
+    - Take (it|them) to work on Monday. Take (it|them) up a hill on Saturday.
+    - Think of all the drinks you bought last month. Next month, bring your own.
+    - Walk straight past the vending machine. You came prepared.
+    - Long day ahead? Top up, and carry on.
 
 kitchen:
   has_mechanism: true
@@ -77,20 +82,22 @@ kitchen:
   hashtags: kitchenfinds, homecooking, kitchen
   hooks:
     problem_and_fix:
-      - Cooking starting to feel like a chore?
+      - Has cooking become a chore?
     daily_routine:
       - It's almost dinner time.
     gift:
       - Know someone who loves to cook?
     treat_yourself:
       - Your kitchen has room for (this|these).
+    first_look:
+      - Home cooks, this one's for you.
   scenes:
-    - Roll up your sleeves.
-    - Put some music on, and clear the counter.
-    - Try that recipe you keep saving.
-    - Dinner for one, or a table full of friends.
-    - The cook always gets the first taste.
-    - Call everyone to the table.
+    - Put some music on, and clear the counter. Tonight, you're cooking.
+    - You know that recipe you keep saving. This is the week you make it.
+    - Cook for one, or for a table full of friends. Either way, you get the first taste.
+    - You're in that kitchen every day. Fill it with things you like using.
+    - Close the takeout app. Roll up your sleeves instead.
+    - Picture Sunday, with something good on the stove. Now call everyone to the table.
 
 decor:
   has_motifs: true
@@ -111,13 +118,15 @@ decor:
       - Know someone who just moved?
     treat_yourself:
       - Your home deserves a little attention.
+    first_look:
+      - Love a home find? Watch this.
   scenes:
-    - You already know which corner.
-    - Try (it|them) in one spot, then another.
-    - Step back and take in the room.
-    - A home comes together one piece at a time.
-    - Picture (it|them) in the afternoon light.
-    - No need to redo the whole room.
+    - You already know which corner. Picture (it|them) there tonight.
+    - Try (it|them) in one spot, then another. Then step back and take in the room.
+    - No need to redo the whole room. A home comes together one piece at a time.
+    - You walk past that empty spot every day. Give it something to do.
+    - Wait until your next guests come over. See how long they take to notice.
+    - You spend a lot of your life at home. Make it look like you live there.
 
 bedding:
   nouns: blanket, throw, pillow, pillowcase, duvet, duvet cover, quilt, sheets, mattress, pajamas,
@@ -131,13 +140,17 @@ bedding:
       - The best part of the day? Bedtime.
     gift:
       - Know someone who loves sleeping in?
+    treat_yourself:
+      - You've earned an early night.
+    first_look:
+      - Love an early night? Watch this.
   scenes:
-    - Dim the lights.
-    - Leave your phone across the room.
-    - One more chapter, then lights out.
-    - Make it an early night.
-    - Sunday morning has no alarm.
-    - Tomorrow can wait.
+    - Dim the lights, and leave your phone across the room. Tomorrow can wait.
+    - Make it an early night. One more chapter, then lights out.
+    - Picture Sunday morning, with no alarm. Nobody needs you just yet.
+    - You go to bed every single night. That's worth a little attention.
+    - Say no to those plans. You've got a night in to get to.
+    - It's raining outside, and you've got nowhere to be. Stay right where you are.
 
 art:
   has_motifs: true
@@ -150,12 +163,17 @@ art:
       - Imagine seeing (this|these) every day.
     gift:
       - Know someone with bare walls?
+    treat_yourself:
+      - Your walls deserve something new.
+    first_look:
+      - Got a wall to fill?
   scenes:
-    - You already know which wall.
-    - Try over the sofa, or by the front door.
-    - Step back and take it all in.
-    - Hang (it|them) solo, or start a gallery wall.
-    - Your walls should say something about you.
+    - You already know which wall. You've been meaning to fill it for months.
+    - Try over the sofa, or by the front door. Then step back and take it all in.
+    - Hang (it|them) solo, or start a gallery wall. You're the curator.
+    - Your walls should say something about you. Let this be the opening line.
+    - Put (it|them) where you have your morning coffee. That's your new view.
+    - Wait until your next guests come over. See where they stop and look.
 
 garden:
   nouns: plant, houseplant, succulent, monstera, cactus, bouquet, flowers, terrarium, bird
@@ -168,12 +186,14 @@ garden:
       - Start the day with a little nature.
     gift:
       - Know a nature lover?
+    first_look:
+      - Nature lovers, look at this.
   scenes:
-    - Find just the right spot.
-    - Take a look while the kettle boils.
-    - Give your eyes a break from the screen.
-    - Slow down and notice the little things.
-    - Nature doesn't do rush hour.
+    - Find just the right spot. Then take a look while the kettle boils.
+    - Give your eyes a break from the screen. Nature doesn't do notifications.
+    - Slow down, and notice the little things. Five minutes is plenty.
+    - You can't always get out to the countryside. So bring a little of it home.
+    - Put (it|them) where you'll pass by every day. See what's changed each morning.
 
 household:
   has_mechanism: true
@@ -187,13 +207,14 @@ household:
       - Still putting that job off?
     daily_routine:
       - It's chore day. Let's go.
+    first_look:
+      - Got a job to do? Watch this.
   scenes:
-    - Roll up your sleeves.
-    - Put a podcast on and get started.
-    - Start with the job you've been avoiding.
-    - One thing at a time.
-    - Then cross it off the list.
-    - After that, put your feet up.
+    - Start with the job you've been avoiding. Then cross it off the list.
+    - Put a podcast on, and roll up your sleeves. After that, put your feet up.
+    - That job won't do itself. But you can choose what you do it with.
+    - Stop borrowing from the neighbors. Have your own when you need (it|them).
+    - Give it an hour on Saturday morning. The rest of the weekend is yours.
 
 # Also the category of a physical product whose noun is unlisted or ambiguous.
 other_goods:

@@ -14,15 +14,16 @@ audio:
     gift:
       - Shopping for a music lover?
     treat_yourself:
-      - Your playlist called. It wants (this|these).
+      - Treat your ears for once.
+    first_look:
+      - Music lovers, listen up.
   scenes:
-    - Queue up your favorite album.
-    - Press play, and get on with your day.
-    - Catch up on that podcast.
-    - Put that one song on repeat.
-    - Squeeze in one more track before you stop.
-    - Dancing in the kitchen is optional.
-    - Music, podcasts or audiobooks, you pick.
+    - Queue up your favorite album. Play it from the first track to the last.
+    - You're weeks behind on that podcast. Press play, and catch up.
+    - Put that one song on repeat. Dancing in the kitchen is optional.
+    - Think of how much you listen every week. That's worth choosing well for.
+    - The chores still need doing. At least you pick the soundtrack.
+    - You already know which song you'd play first. Go and queue it up.
 
 tech:
   has_mechanism: true
@@ -42,13 +43,15 @@ tech:
       - Know someone who loves gadgets?
     treat_yourself:
       - Your setup has room for (this|these).
+    first_look:
+      - Gadget lovers, look at this.
   scenes:
-    - Think about the tech you use every day.
-    - Picture (it|them) with the rest of your gear.
-    - Work or play, that's up to you.
-    - A good setup comes together piece by piece.
-    - Compare (it|them) with what you use now.
-    - Set things up your own way.
+    - Think about the tech you use every day. That's where an upgrade counts.
+    - A good setup comes together piece by piece. This could be the next one.
+    - Take a look at what you're using now. You know if it's time.
+    - Use (it|them) for work, or use (it|them) for play. Nobody's checking.
+    - You've been making do for long enough. Set things up the way you want them.
+    - Picture (it|them) with the rest of your gear. You've already picked the spot.
 
 fitness:
   has_mechanism: true
@@ -63,13 +66,17 @@ fitness:
       - Time to get moving.
     gift:
       - Know someone who never skips a workout?
+    treat_yourself:
+      - You put in the work. Treat yourself.
+    first_look:
+      - Training this week? Watch this.
   scenes:
-    - Put your workout playlist on.
-    - Start with ten minutes.
-    - Go at your own pace.
-    - Showing up is the hard part.
-    - Before work or after, you decide.
-    - Don't forget to stretch.
+    - Put your playlist on, and start with ten minutes. Showing up is the hard part.
+    - Go before work, or go after. Just go at your own pace.
+    - Leave (it|them) out where you'll see (it|them). That's one excuse gone.
+    - You don't have to wait for Monday. Any day can be day one.
+    - You bring the effort. Bring gear you like, too.
+    - Put your next session on the calendar. Then keep the appointment.
 
 outdoors:
   has_mechanism: true
@@ -84,12 +91,17 @@ outdoors:
       - The weekend starts here.
     gift:
       - Know someone who's always outside?
+    treat_yourself:
+      - You've earned a weekend outside.
+    first_look:
+      - Rather be outside? Watch this.
   scenes:
-    - Pick a spot on the map.
-    - Leave early, and take the scenic route.
-    - Bring a friend and some snacks.
-    - The emails can wait until Monday.
-    - Stay out a little longer.
+    - Pick a spot on the map. Leave early, and take the scenic route.
+    - Bring a friend and some snacks. The emails can wait until Monday.
+    - You keep saying you'll get out more. Put a date on it.
+    - Stay out a little longer. The sofa will still be there.
+    - Get your gear ready on Friday night. On Saturday, just go.
+    - Nobody remembers a weekend of scrolling. Go make one you will.
 
 toys:
   has_mechanism: true
@@ -107,14 +119,15 @@ toys:
     gift:
       - Shopping for a little one?
       - Kid's birthday coming up?
+    first_look:
+      - Got little ones? Watch this.
   scenes:
-    - Get down on the floor and join in.
-    - Let the kids take the lead.
-    - See what little minds come up with.
-    - Tidying up can wait.
-    - Bring (it|them) out on a rainy afternoon.
-    - Kids are only little once.
-    - Grown-ups get a turn, too.
+    - Get down on the floor, and let the kids take the lead. Tidying up can wait.
+    - Bring (it|them) out on a rainy afternoon. See what little minds come up with.
+    - Kids are only little once. Say yes to five more minutes.
+    - Switch the cartoons off for a while. Grown-ups get a turn, too.
+    - Someone's going to say they're bored this weekend. Have your answer ready.
+    - Hand (it|them) over, and stand back. Have the camera ready.
 
 baby:
   nouns: onesie, swaddle, bib, stroller, romper, teether, crib, diaper bag, sleep sack,
@@ -129,12 +142,14 @@ baby:
       - Life with a little one is busy.
     gift:
       - Shopping for a growing family?
+    first_look:
+      - Parents, this one's for you.
   scenes:
-    - The days are long, and the years are short.
-    - You've got enough to think about.
-    - Take the photo. They grow so fast.
-    - Every family does it their own way.
-    - You know your little one best.
+    - The days are long, and the years are short. Take the photo.
+    - Everyone has advice for you. But you know your little one best.
+    - You've got enough to think about. Cross this one off the list.
+    - Every family does it their own way. Pick what works for yours.
+    - Know a parent who's still looking? Send this to the group chat.
 
 pets:
   nouns: leash, scratching post, cat tree, litter box, catnip
@@ -148,13 +163,15 @@ pets:
       - We all know who runs your house.
     gift:
       - Who's the real favorite at home?
+    first_look:
+      - Pet parents, this one's for you.
   scenes:
-    - You know that look your pet gives you.
-    - Let your pet have a good sniff first.
-    - Pets are family, after all.
-    - Have the camera ready.
-    - You know your pet better than anyone.
-    - Go on, spoil your best friend.
+    - You know that look your pet gives you. Go on, give in.
+    - Let your pet have a good sniff first. Have the camera ready.
+    - You know your pet better than anyone. You can already picture it.
+    - The last five parcels were for you. It's your pet's turn.
+    - Your pet never asks for much. Well, apart from dinner.
+    - Your best friend can't shop online. That part's up to you.
 
 stationery:
   has_motifs: true
@@ -168,12 +185,16 @@ stationery:
       - Ten quiet minutes at your desk.
     gift:
       - Know a stationery lover?
+    treat_yourself:
+      - Your desk deserves something new.
+    first_look:
+      - Stationery lovers, look at this.
   scenes:
-    - Clear a little space on the desk.
-    - Put the phone on silent.
-    - Neat or messy, it's up to you.
-    - Start with one small idea.
-    - Make a drink and settle in.
+    - Clear a little space on the desk. Put the phone on silent.
+    - Make a drink, and settle in. Start with one small idea.
+    - Keep it neat, or make a mess. Nobody's grading you.
+    - Don't save (it|them) for something important. Today is important enough.
+    - You look at a screen all day. Give paper ten minutes.
 
 books:
   has_motifs: true
@@ -186,12 +207,16 @@ books:
       - Swap the scrolling for a few pages.
     gift:
       - Know a bookworm?
+    treat_yourself:
+      - There's always room for one more book.
+    first_look:
+      - Readers, this one's for you.
   scenes:
-    - Find your favorite chair.
-    - Put the phone on silent.
-    - Start with the first page, and see.
-    - Make some room on the shelf.
-    - Make a drink and settle in.
+    - Find your favorite chair, and put the phone on silent. Start with the first page.
+    - Make some room on the shelf. Yes, there's always room.
+    - Keep (it|them) by the bed. Swap tonight's scrolling for a few pages.
+    - Make a drink, and settle in. Everything else can wait.
+    - Read (it|them) first, then lend (it|them) to a friend. Good luck getting (it|them) back.
 
 hobbies:
   has_mechanism: true
@@ -205,12 +230,16 @@ hobbies:
       - Here's the plan for tonight.
     gift:
       - Know someone who loves a hobby?
+    treat_yourself:
+      - When did you last do something for fun?
+    first_look:
+      - Need a new hobby? Watch this.
   scenes:
-    - Switch the TV off for once.
-    - Clear some space and settle in.
-    - Put some snacks within reach.
-    - Save a rainy afternoon for this.
-    - There's no need to watch the clock.
+    - Switch the TV off for once. Clear some space, and settle in.
+    - Save a rainy afternoon for this. Put some snacks within reach.
+    - Not everything has to be productive. Some things are just for fun.
+    - Give it one evening. There's no need to watch the clock.
+    - Someone's going to ask what you did this weekend. Have a better answer.
 
 digital:
   has_mechanism: true
@@ -225,8 +254,11 @@ digital:
       - Not sure where to start?
     daily_routine:
       - Got ten minutes today?
+    first_look:
+      - Starting from scratch? Don't.
   scenes:
-    - Set aside a little time this week.
-    - Start with one small step.
-    - Go at your own pace.
-    - Make a drink and dive in.
+    - Set aside a little time this week. Start with one small step.
+    - Make a drink, and dive in. Go at your own pace.
+    - You've been meaning to get to this. Today's as good a day as any.
+    - Close the other tabs. One place to start is all you need.
+    - Picture yourself a month from now. You'll be glad you started.

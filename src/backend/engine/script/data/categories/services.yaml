@@ -12,12 +12,14 @@ repairs:
       - Not sure who to call?
     daily_routine:
       - Things never break at a good time.
+    first_look:
+      - Something broken? Watch this.
   scenes:
-    - Broken things don't fix themselves.
-    - Think of the job that's been bugging you for weeks.
-    - Skip the late-night tutorial videos.
-    - Tell us what's going wrong.
-    - Leave the toolbox where it is.
+    - Think of the job that's been bugging you for weeks. It won't fix itself.
+    - Skip the late-night tutorial videos. Leave the toolbox where it is.
+    - You don't need to know what's wrong. Just tell us what it's doing.
+    - You've been working around it for long enough. Let's take a look.
+    - Nothing broken today? Save this for the day something is.
 
 chores:
   kind: service
@@ -30,12 +32,14 @@ chores:
       - Trying to do it all yourself?
     daily_routine:
       - You've got better plans for Saturday.
+    first_look:
+      - Want your weekend back?
   scenes:
-    - You don't have to do it all yourself.
-    - Think of what you'd do with the afternoon.
-    - Tell us what needs doing.
-    - It's been on the list long enough.
-    - Put your feet up for once.
+    - You don't have to do it all yourself. Tell us what needs doing.
+    - Think of what you'd do with the afternoon. Now go and plan it.
+    - It's been on your list long enough. Put it on ours.
+    - Put your feet up for once. This one's our job.
+    - You work hard all week. Don't spend Saturday working, too.
 
 appointments:
   kind: service
@@ -47,12 +51,14 @@ appointments:
       - Overdue for some time to yourself?
     daily_routine:
       - Put yourself on the calendar.
+    first_look:
+      - Due for an appointment?
   scenes:
-    - Put your phone on silent.
-    - Sit back for a while.
-    - Tell us what you have in mind.
-    - No special occasion needed.
-    - Everyone else can wait.
+    - Put your phone on silent, and sit back. Everyone else can wait.
+    - Tell us what you have in mind. We'll take it from there.
+    - You don't need a special occasion. Wanting to is reason enough.
+    - Your calendar is full of other people. Put your own name in it.
+    - Give yourself something to look forward to. The week goes faster that way.
 
 lessons:
   kind: service
@@ -63,12 +69,14 @@ lessons:
       - Always said you'd start someday?
     daily_routine:
       - Try something different this week.
+    first_look:
+      - Always wanted to learn?
   scenes:
-    - Everybody starts somewhere.
-    - Bring your questions.
-    - Showing up is the first step.
-    - Think about where you'd like to be next year.
-    - It's never too late to begin.
+    - Everybody starts somewhere. Showing up is the first step.
+    - Think about where you'd like to be next year. It starts with one session.
+    - Bring your questions. That's what we're here for.
+    - You've watched enough videos about it. Come and do it.
+    - Someday isn't on the calendar. Pick a day that is.
 
 services:
   kind: service
@@ -79,8 +87,8 @@ services:
     sharpening, waxing, boarding, daycare, hire
   hashtags: localbusiness, booknow
   scenes:
-    - Tell us what you have in mind.
-    - There's no time like the present.
-    - Bring your questions.
-    - Have a look at your calendar.
-    - It all starts with a hello.
+    - Tell us what you have in mind. It all starts with a hello.
+    - Bring your questions. That's what we're here for.
+    - You don't need it all figured out. A rough idea is enough to start.
+    - Have a look at your calendar. Then let's talk dates.
+    - You've got plenty on your list. Hand this one to us.

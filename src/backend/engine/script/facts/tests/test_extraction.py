@@ -207,3 +207,9 @@ def test_boilerplate_inside_other_words_is_kept(text):
 
 def test_word_that_only_starts_with_the_name_loses_its_capital():
     assert extract_texts(name="Sol", key_points=("Solid brass",)) == ["solid brass"]
+
+
+def test_title_attribute_is_dropped_when_a_key_point_has_its_topic():
+    texts = extract_texts(name="Desk Lamp, Foldable", key_points=("Folds flat",))
+
+    assert texts == ["folds flat"]

@@ -1,0 +1,16 @@
+from engine.script.data.phrases import ANGLES_BY_KIND, CATEGORIES, TOPICS
+from engine.script.rules.timing import MAX_HOOK_DURATION_MS, estimate_text_duration_ms
+from engine.script.subject.types import Subject
+
+
+def test_every_hook_is_short_enough_to_be_chosen():
+    subject = Subject("Nova Mug", "our Nova Mug", "mug", False, CATEGORIES["drinkware"])
+    hook_groups = [
+        phrases.hooks for angles in ANGLES_BY_KIND.values() for phrases in angles.values()
+    ]
+    for source in (*CATEGORIES.values(), *TOPICS.values()):
+        hook_groups += source.hooks.values()
+
+    hooks = [subject.fill_sentence(template) for group in hook_groups for template in group]
+
+    assert [hook for hook in hooks if estimate_text_duration_ms(hook) > MAX_HOOK_DURATION_MS] == []

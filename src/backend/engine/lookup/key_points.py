@@ -11,13 +11,16 @@ from engine.script.data.patterns import PATTERNS
 from engine.script.text.cleaning import split_sentences
 
 MAX_LIST_COUNT = 1000
+MAX_ANCESTOR_COUNT = 4
 MAX_KEY_POINT_COUNT = 5
 MIN_KEY_POINT_LENGTH = 6
 MAX_KEY_POINT_LENGTH = 80
 
+# <div id="feature-bullets">
 FEATURE_MARKER_PATTERN = re.compile(
     r"\b(bullets?|features|descriptions?|highlights?|benefits?|product details?|rte)\b"
 )
+# <ul class="footer-menu">
 OTHER_LIST_MARKER_PATTERN = re.compile(
     r"\b(nav|menu|footer|breadcrumbs?|reviews?|related|shipping|delivery|cookies?|swatch\w*|faq)\b"
 )
@@ -38,18 +41,21 @@ def suggest_key_points(document: BeautifulSoup, name: str, description: str) -> 
 
 
 def _iterate_list_items(document: BeautifulSoup) -> Iterator[str]:
-    for list_element in document.find_all("ul", limit=MAX_LIST_COUNT):
-        ancestors = [list_element, *islice(list_element.parents, 4)]
-        markers = " ".join(describe_element(item) for item in ancestors if item.name != "body")
-        is_beside_title = list_element.find_previous_sibling("h1") is not None
-        is_feature_list = is_beside_title or FEATURE_MARKER_PATTERN.search(markers)
-        if not is_feature_list or OTHER_LIST_MARKER_PATTERN.search(markers):
-            continue
+    for list_element in filter(_is_feature_list, document.find_all("ul", limit=MAX_LIST_COUNT)):
         for item in list_element.find_all("li", recursive=False):
             if not item.find(["a", "button", "input", "ul"]):
                 text = _read_list_item(item)
                 summary_match = SUMMARY_PATTERN.match(text)
                 yield from split_sentences(summary_match[1] if summary_match else text)[:1]
+
+
+def _is_feature_list(list_element: Tag) -> bool:
+    elements = [list_element, *islice(list_element.parents, MAX_ANCESTOR_COUNT)]
+    markers = " ".join(describe_element(item) for item in elements if item.name != "body")
+    if OTHER_LIST_MARKER_PATTERN.search(markers):
+        return False
+    is_beside_title = list_element.find_previous_sibling("h1") is not None
+    return is_beside_title or bool(FEATURE_MARKER_PATTERN.search(markers))
 
 
 def _read_list_item(item: Tag) -> str:

@@ -4,8 +4,12 @@ import re
 
 from engine.lookup.errors import build_lookup_error
 
+MAX_URL_LENGTH = 2000
+
 _URL_CHARACTER = r"""[^\s<>"“”«»，。」】\u200b]"""
+# "https://example.com/lamp"
 FULL_URL_PATTERN = re.compile(rf"https?://{_URL_CHARACTER}+", re.IGNORECASE)
+# "example.com/lamp", but not "shop@example.com".
 SCHEMELESS_URL_PATTERN = re.compile(
     rf"(?<![\w@./-])(?:(?:[\w-]+\.)+[a-z]{{2,}}|\d+(?:\.\d+){{3}})(?::\d+)?(?![\w@])"
     rf"(?:[/?]{_URL_CHARACTER}*)?",

@@ -7,8 +7,9 @@ from urllib.parse import urlsplit
 
 from bs4 import BeautifulSoup
 
+# The separators of "Example.com: Nova Lamp - Brass | Lighting".
 SEPARATOR_PATTERN = re.compile(r"(\s*[|｜]\s*|\s[-–—·•»]\s|\s?:+\s)")
-# Bot checks, error pages and sign-in walls that are served with status 200.
+# Bot checks, error pages and sign-in walls that are served with status 200: "Just a moment...".
 BLOCKED_TITLE_PATTERN = re.compile(
     r"(just a moment|one moment|please wait|attention required"
     r"|access (to this page has been )?denied"

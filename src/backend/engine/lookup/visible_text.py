@@ -11,6 +11,18 @@ INLINE_TAGS = frozenset(
     "a abbr b bdi del em font i ins label mark s small span strike strong sub sup u".split()
 )
 IGNORED_TAGS = ("head", "noscript", "select", "svg", "nav")
+MAX_TITLE_WORD_COUNT = 8
+MAX_TITLE_MATCH_COUNT = 50
+# Later mentions of the title outside a heading are in reviews and the like.
+MAX_PLAIN_TITLE_MATCH_COUNT = 2
+
+# style="display: none"
+HIDDEN_STYLE_PATTERN = re.compile(r"display: ?none")
+# The word breaks of "oldPrice", "old-price" and "old_price".
+NAME_BREAK_PATTERN = re.compile(r"(?<=[a-z])(?=[A-Z])|[-_]+")
+# ".99", or "." alone.
+DECIMAL_PART_PATTERN = re.compile(r"[.,](\d\d|$)")
+# <sup>, <span class="price-fraction">
 CENTS_MARKER_PATTERN = re.compile(r"^sup\b|fraction|cents|decimal")
 
 
@@ -27,12 +39,12 @@ class VisibleText:
 
     def find_title_offsets(self, title: str) -> list[int]:
         """Return where the page shows `title`: in main headings if any do, else outside links."""
-        pattern = r"\W+".join(re.findall(r"\w+", title)[:8])
-        offsets = [match.start() for match in re.finditer(pattern, self.text, re.IGNORECASE)][:50]
+        pattern = r"\W+".join(re.findall(r"\w+", title)[:MAX_TITLE_WORD_COUNT])
+        matches = re.finditer(pattern, self.text, re.IGNORECASE)
+        offsets = [match.start() for match in matches][:MAX_TITLE_MATCH_COUNT]
         heading_offsets = [offset for offset in offsets if self._is_inside_tag(offset, "h1")]
-        return (
-            heading_offsets or [item for item in offsets if not self._is_inside_tag(item, "a")][:2]
-        )
+        plain_offsets = [offset for offset in offsets if not self._is_inside_tag(offset, "a")]
+        return heading_offsets or plain_offsets[:MAX_PLAIN_TITLE_MATCH_COUNT]
 
     def _is_inside_tag(self, offset: int, tag_name: str) -> bool:
         element = self.get_element(offset)
@@ -43,7 +55,7 @@ def describe_element(element: Tag) -> str:
     """Return the tag name, classes, id and style as lower-case words: "span, old price"."""
     attributes = (element.get_attribute_list(name) for name in ("class", "id", "style"))
     names = ", ".join(chain([element.name], *attributes))
-    return re.sub(r"(?<=[a-z])(?=[A-Z])|[-_]+", " ", names).lower()
+    return NAME_BREAK_PATTERN.sub(" ", names).lower()
 
 
 def describe_ancestry(element: Tag) -> list[str]:
@@ -76,9 +88,7 @@ def read_visible_text(document: BeautifulSoup) -> VisibleText:
 
 
 def _is_ignored(element: Tag) -> bool:
-    is_hidden = element.has_attr("hidden") or re.search(
-        r"display: ?none", str(element.get("style"))
-    )
+    is_hidden = element.has_attr("hidden") or HIDDEN_STYLE_PATTERN.search(str(element.get("style")))
     # Some pages hide the whole body until their scripts have run.
     return element.name in IGNORED_TAGS or (
         bool(is_hidden) and element.name not in ("html", "body")
@@ -87,8 +97,12 @@ def _is_ignored(element: Tag) -> bool:
 
 def _choose_separator(previous_text: str, text: str, element: Tag) -> str:
     """Rejoin an amount whose cents are in an element of their own."""
-    if previous_text[-1].isdigit() and re.match(r"[.,](\d\d|$)", text):
+    if previous_text[-1].isdigit() and DECIMAL_PART_PATTERN.match(text):
         return ""
-    if re.fullmatch(r"\d\d", text) and CENTS_MARKER_PATTERN.search(describe_element(element)):
+    if (
+        len(text) == 2
+        and text.isdecimal()
+        and CENTS_MARKER_PATTERN.search(describe_element(element))
+    ):
         return "." if previous_text[-1].isdigit() else ""
     return " "

@@ -7,16 +7,13 @@ from decimal import Decimal
 import regex
 from price_parser import Price
 
-from engine.lookup import price_labels
-from engine.lookup.visible_text import VisibleText, describe_ancestry
+from engine.lookup.prices import labels
+from engine.lookup.prices.context import AmountContext, read_context
+from engine.lookup.visible_text import VisibleText
 
 # Distances are in characters of visible text. Text before the title counts triple.
 MAX_TITLE_DISTANCE = 1500
 PRECEDING_TEXT_WEIGHT = 3
-# An amount amid more text than this is part of a sentence.
-MAX_MARKED_LINE_LENGTH = 100
-MAX_UNMARKED_LINE_LENGTH = 25
-CONTEXT_LENGTH = MAX_MARKED_LINE_LENGTH + 1
 
 _CURRENCY = (
     r"(?:\b[A-Z]{1,2}|\b(?:US|AU|CA|NZ) )?\p{Sc}|[元円]"
@@ -26,11 +23,19 @@ _CURRENCY = (
 _AMOUNT = r"(?:\d{1,3}(?:[ .,']\d{3})+|\d{1,2}(?:,\d\d)+,\d{3}|\d{1,9})(?:[.,]\d{1,2})?(?!\d)"
 # French shops write "48€99".
 SPLIT_EURO_PATTERN = regex.compile(r"(\d)€(\d\d)")
+# "48€99", "A$48.99", "1 048,99 kr"
 PRICE_PATTERN = regex.compile(
     r"(?P<amount>(?:\d{1,3} )?\d{1,4}(?P<currency>€)\d\d)(?![\d.,])"
     rf"|(?P<currency>{_CURRENCY}) ?(?P<amount>{_AMOUNT})"
     rf"|(?<![\d.,])(?P<amount>{_AMOUNT}) ?(?![$£] ?\d)(?P<currency>{_CURRENCY})(?!\d)"
 )
+# The space of "$ 48".
+SYMBOL_SPACE_PATTERN = regex.compile(r"(?<=\p{Sc}) (?=\d)")
+# The ",99" of "48,99".
+CENTS_PATTERN = regex.compile(r"[.,]\d\d$")
+# "preço"
+LETTERS_PATTERN = regex.compile(r"\p{L}+")
+# What follows "$5" in "$5+" and "$5 – $9".
 RANGE_END_PATTERN = regex.compile(rf"\+| ?(?:[-–]|to) ?(?:{PRICE_PATTERN.pattern})")
 
 
@@ -58,7 +63,7 @@ class ShownPrice:
 
 def find_shown_prices(page: VisibleText, title_offsets: Sequence[int]) -> list[ShownPrice]:
     """Return the product's possible prices, nearest to the title first."""
-    heading_match = price_labels.OTHER_PRODUCTS_HEADING_PATTERN.search(
+    heading_match = labels.OTHER_PRODUCTS_HEADING_PATTERN.search(
         page.text, pos=max(title_offsets, default=0)
     )
     end_offset = heading_match.start() if heading_match else len(page.text)
@@ -75,66 +80,39 @@ def find_shown_prices(page: VisibleText, title_offsets: Sequence[int]) -> list[S
 
 
 def _read_price(page: VisibleText, match: regex.Match[str], distance: int) -> ShownPrice | None:
-    text_before = _read_text_before(page, match.start())
-    text_after = page.text[match.end() : match.end() + CONTEXT_LENGTH].partition("\n")[0]
-    period_match = price_labels.BILLING_PERIOD_PATTERN.match(text_after)
-    markers = describe_ancestry(page.get_element(match.start("amount")))
     amount = _parse_amount(page, match)
-    is_marked = any("price" in marker for marker in markers[:4])
-    max_line_length = MAX_MARKED_LINE_LENGTH if is_marked else MAX_UNMARKED_LINE_LENGTH
-    if (
-        not amount
-        or len(text_before + text_after) > max_line_length
-        or price_labels.OTHER_AMOUNT_BEFORE_PATTERN.search(text_before)
-        or (price_labels.OTHER_AMOUNT_AFTER_PATTERN.search(text_after) and not period_match)
-        or any(map(price_labels.OTHER_AMOUNT_MARKER_PATTERN.search, markers[:3]))
-        or any(map(price_labels.OTHER_PRODUCT_MARKER_PATTERN.search, markers))
-    ):
+    context = read_context(page, match)
+    if not amount or context.is_in_sentence or context.is_other_amount:
         return None
-    is_visibly_former = any(
-        map(price_labels.STRUCK_THROUGH_MARKER_PATTERN.search, markers[:4])
-    ) or bool(price_labels.FORMER_PRICE_LABEL_PATTERN.search(text_before))
-    label_words = regex.findall(r"\p{L}+", PRICE_PATTERN.sub("", f"{text_before} {text_after}"))
     return ShownPrice(
         amount=amount,
         currency=match["currency"],
-        text=regex.sub(r"(?<=\p{Sc}) (?=\d)", "", SPLIT_EURO_PATTERN.sub(r"\1,\2 €", match[0])),
+        text=SYMBOL_SPACE_PATTERN.sub("", SPLIT_EURO_PATTERN.sub(r"\1,\2 €", match[0])),
         title_distance=distance,
-        is_visibly_former=is_visibly_former,
-        is_former=is_visibly_former
-        or any(map(price_labels.FORMER_PRICE_MARKER_PATTERN.search, markers[:4])),
-        is_reduced=any(
-            map(price_labels.REDUCED_PRICE_PATTERN.search, [text_before[-15:], *markers[:3]])
-        ),
-        is_minimum=bool(
-            price_labels.MINIMUM_LABEL_PATTERN.search(text_before)
-            or RANGE_END_PATTERN.match(text_after)
-        ),
-        is_marked=is_marked,
-        has_unknown_label=not all(
-            map(price_labels.PRICE_LABEL_WORD_PATTERN.fullmatch, label_words)
-        ),
-        billing_period=period_match[1].lower() if period_match else None,
+        is_former=context.is_former,
+        is_reduced=context.is_reduced,
+        is_visibly_former=context.is_visibly_former,
+        is_minimum=_is_minimum(context),
+        is_marked=context.is_marked,
+        has_unknown_label=_has_unknown_label(context),
+        billing_period=context.billing_period,
     )
 
 
-def _read_text_before(page: VisibleText, offset: int) -> str:
-    """Return the line up to `offset`, or else a one-word label on the line above."""
-    earlier_text, _, line = page.text[max(0, offset - CONTEXT_LENGTH) : offset].rpartition("\n")
-    previous_line = earlier_text.rpartition("\n")[2]
-    label_patterns = (
-        price_labels.OTHER_AMOUNT_BEFORE_PATTERN,
-        price_labels.FORMER_PRICE_LABEL_PATTERN,
-        price_labels.MINIMUM_LABEL_PATTERN,
-    )
-    is_label = any(pattern.fullmatch(previous_line) for pattern in label_patterns)
-    return previous_line if is_label and not line else line
+def _is_minimum(context: AmountContext) -> bool:
+    has_label = labels.MINIMUM_LABEL_PATTERN.search(context.text_before)
+    return bool(has_label or RANGE_END_PATTERN.match(context.text_after))
+
+
+def _has_unknown_label(context: AmountContext) -> bool:
+    text = PRICE_PATTERN.sub("", f"{context.text_before} {context.text_after}")
+    return not all(map(labels.PRICE_LABEL_WORD_PATTERN.fullmatch, LETTERS_PATTERN.findall(text)))
 
 
 def _parse_amount(page: VisibleText, match: regex.Match[str]) -> Decimal | None:
     start_offset, end_offset = match.span("amount")
     is_split = page.get_element(start_offset) is not page.get_element(end_offset - 1)
     # A space between two elements, as in "$48" and "120 sold", is no thousands separator.
-    if is_split and " " in match["amount"] and not regex.search(r"[.,]\d\d$", match["amount"]):
+    if is_split and " " in match["amount"] and not CENTS_PATTERN.search(match["amount"]):
         return None
     return Price.fromstring(match["amount"].replace("'", "").replace("€", ",")).amount

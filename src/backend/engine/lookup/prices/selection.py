@@ -5,8 +5,8 @@ from decimal import Decimal
 
 from babel.numbers import format_currency, is_currency
 
-from engine.lookup.shown_prices import ShownPrice
-from engine.lookup.structured_data import DeclaredPrice, DeclaredProduct
+from engine.lookup.prices.shown import ShownPrice
+from engine.lookup.structured_data.types import DeclaredPrice, DeclaredProduct
 
 # Some shops declare the price before tax. VAT rates go up to 27% in steps of 0.5.
 TAX_PERCENTS = [Decimal(step) / 2 for step in range(1, 55)]
@@ -36,6 +36,7 @@ def choose_price_text(
         if declared_amounts & {price.amount, price.amount * 100}:
             return _format_shown_price(price, currency_code)
 
+    # No declared amount is shown as the current price.
     main_price = next(filter(_is_prominent, current_prices), None)
     if main_price is None:
         return _choose_unshown_price(products, currency_code)

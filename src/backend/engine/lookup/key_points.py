@@ -9,6 +9,7 @@ from bs4 import BeautifulSoup, Tag
 from engine.lookup.visible_text import describe_element
 from engine.script.data.patterns import PATTERNS
 from engine.script.text.cleaning import split_sentences
+from engine.script.text.words import compile_phrase_pattern
 
 MAX_LIST_COUNT = 1000
 MAX_ANCESTOR_COUNT = 4
@@ -35,7 +36,7 @@ def suggest_key_points(document: BeautifulSoup, name: str, description: str) -> 
     key_points = {
         text.casefold().rstrip(".!;, "): text.rstrip(".!;, ")
         for text in candidates
-        if _is_key_point(text) and text.casefold().rstrip(".") not in name.casefold()
+        if _is_key_point(text) and not compile_phrase_pattern(text.rstrip(".")).search(name)
     }
     return tuple(key_points.values())[:MAX_KEY_POINT_COUNT]
 
@@ -71,6 +72,7 @@ def _is_key_point(text: str) -> bool:
         PATTERNS.shop_policy,
         PATTERNS.instruction,
         PATTERNS.dependent,
+        PATTERNS.chat,
     )
     return (
         MIN_KEY_POINT_LENGTH <= len(text) <= MAX_KEY_POINT_LENGTH

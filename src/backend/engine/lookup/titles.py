@@ -3,10 +3,16 @@
 import html
 import re
 from collections.abc import Sequence
+from itertools import accumulate
 from urllib.parse import urlsplit
 
+import regex
 from bs4 import BeautifulSoup
 
+MAX_SITE_NAME_WORD_COUNT = 20
+
+# "lamp", "40" and "cm" in "lamp 40cm". In a script without spaces, each letter counts as a word.
+WORD_PATTERN = regex.compile(r"\p{Cased}+|\p{N}+|\p{L}")
 # The separators of "Example.com: Nova Lamp - Brass | Lighting".
 SEPARATOR_PATTERN = re.compile(r"(\s*[|｜]\s*|\s[-–—·•»]\s|\s?:+\s)")
 # Bot checks, error pages and sign-in walls that are served with status 200: "Just a moment...".
@@ -38,7 +44,7 @@ def choose_title(
     confirmed_headings = [
         heading
         for heading in headings
-        if any(_simplify_text(heading) in _simplify_text(title) for title in references)
+        if any(_contains_heading(title, heading) for title in references)
     ]
     if confirmed_headings:
         return max(confirmed_headings, key=len)
@@ -60,11 +66,23 @@ def _clean_titles(texts: Sequence[str], site_names: Sequence[str]) -> list[str]:
 def _strip_site_name(title: str, site_names: Sequence[str]) -> str:
     """Drop a first segment that is the site's name, and a last one that starts with it."""
     parts = SEPARATOR_PATTERN.split(title)
-    if len(parts) > 1 and _simplify_text(parts[-1]).startswith(tuple(site_names)):
+    if len(parts) > 1 and _starts_with_site_name(parts[-1], site_names):
         parts = parts[:-2]
     if _simplify_text(parts[0].split(".")[0]) in site_names:
         parts = parts[2:]
     return "".join(parts)
+
+
+def _starts_with_site_name(text: str, site_names: Sequence[str]) -> bool:
+    """Compare whole words without their spaces: "Nova Home Store" starts with "novahome"."""
+    return any(
+        prefix in site_names for prefix in accumulate(_split_words(text)[:MAX_SITE_NAME_WORD_COUNT])
+    )
+
+
+def _contains_heading(title: str, heading: str) -> bool:
+    """Compare whole words: a logo's heading "Art" is not in "Heart Necklace"."""
+    return f" {' '.join(_split_words(heading))} " in f" {' '.join(_split_words(title))} "
 
 
 def _is_blocked_title(title: str) -> bool:
@@ -72,4 +90,8 @@ def _is_blocked_title(title: str) -> bool:
 
 
 def _simplify_text(text: str) -> str:
-    return re.sub(r"[\W_]", "", text.casefold())
+    return "".join(_split_words(text))
+
+
+def _split_words(text: str) -> list[str]:
+    return WORD_PATTERN.findall(text.casefold())

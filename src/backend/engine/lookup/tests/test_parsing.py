@@ -127,3 +127,23 @@ def test_key_points_come_from_the_feature_list():
 def test_empty_page_or_bot_check_fails(html):
     with pytest.raises(EngineError, match="lookup_failed"):
         parse_html(html)
+
+
+def test_heading_that_is_only_part_of_a_word_in_the_title_is_not_the_name():
+    html = build_meta_tag("og:title", "Heart Necklace") + "<h1>Art</h1>"
+
+    assert parse_html(html).name == "Heart Necklace"
+
+
+def test_word_that_only_starts_with_the_site_name_stays_in_the_name():
+    html = build_meta_tag("og:title", "Lamp - Artisan Brass") + build_meta_tag(
+        "og:site_name", "Art"
+    )
+
+    assert parse_html(html).name == "Lamp - Artisan Brass"
+
+
+def test_seller_chat_is_not_suggested_as_a_key_point():
+    page = parse_html(build_json_ld(description="Tell me your color. Clips to any shelf."))
+
+    assert page.suggested_key_points == ("Clips to any shelf",)

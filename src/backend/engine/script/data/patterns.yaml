@@ -12,7 +12,7 @@ boilerplate:
   All rights reserved:
     \b(privacy|cookie (policy|settings)|uses? cookies|all rights|copyright\w*|terms (and|of|apply)|javascript)\b
   "Brand: Nova":
-    ^(brand|manufacturer):\s
+    ^(brand|manufacturer) ?:\s
   In stock:
     \b((in|out of) stock|sold out|sku|asin|upc|(item|model|part) (no|number)|size (chart|guide)s?)\b
   Thanks for looking:
@@ -26,7 +26,7 @@ boilerplate:
   www.example.com:
     https?:|www\.|\w\.(com|net|org|co)\b|\S@\S|^(buy|shop|find|browse|order)\b|sold by|ships from|listed on
   About this item:
-    ^(about this item|(product |key )?(description|details|features|specifications?|highlights|information))\W*$
+    ^(about this item|(back to )?top|(product |key )?(description|details|features|specifications?|highlights|information))\W*$
 
 # Dropped from descriptions. A seller who types one as a key point means it.
 shop_policy:

@@ -13,7 +13,6 @@ from engine.script.data.lexicon import LEXICON
 from engine.script.data.phrases import FRAMES, TOPICS
 from engine.script.facts.types import Fact
 from engine.script.subject.types import Subject
-from engine.script.text.cleaning import split_sentences
 from engine.script.text.words import (
     contains_words,
     get_word,
@@ -90,7 +89,7 @@ def _choose_transition(
     questions = draft.picker.filter_unused(list_topic_questions(fact))
     if questions and not (draft.is_terse or fact.conjunct or "?" in previous_text):
         return draft.picker.pick_phrase(questions)
-    previous_sentence = split_sentences(previous_text)[-1]
+    _, _, previous_sentence = previous_text.replace("? ", ". ").rpartition(". ")
     if _get_first_word(clause) != _get_first_word(previous_sentence):
         return PLAIN_TEMPLATE
     return draft.picker.pick_phrase(FRAMES.links[_get_link_kind(fact, clause)])

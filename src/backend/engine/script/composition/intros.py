@@ -10,6 +10,7 @@ from engine.script.data.phrases import FRAMES
 from engine.script.facts.types import Fact
 from engine.script.rules.timing import MAX_NAME_END_MS, estimate_lines_duration_ms
 from engine.script.subject.types import Subject
+from engine.script.text.forms import find_head_words
 from engine.script.text.words import contains_words
 from engine.script.types import ScriptLine
 
@@ -30,6 +31,9 @@ def write_intro(draft: Draft, hook: Hook) -> Intro:
         return Intro(line)
     if contains_words(hook.text, definition.text):
         return Intro(line, definition)
+    # "Our Nova Lamp, a brass lamp" would say its noun twice.
+    if contains_words(draft.subject.short_name, find_head_words(definition.text)[-1]):
+        return Intro(line)
     text = f"{line.text.removesuffix('.')}, {definition.text}."
     return Intro(replace(line, text=text, source_field=definition.source_field), definition)
 

@@ -4,7 +4,6 @@ from collections import Counter
 from collections.abc import Iterator, Sequence
 from dataclasses import replace
 from functools import partial
-from itertools import product
 from random import Random
 
 from engine.script.composition.composer import Candidate, compose_candidate
@@ -68,8 +67,9 @@ def _compose_candidates(
         normalize_hook(hook) for hook in (*request.used_hooks, *(script.hook for script in scripts))
     }
     used_angles = [script.angle for script in scripts]
-    for angle, attempt_index in product(product_facts.subject.angles, range(CANDIDATES_PER_ANGLE)):
-        if angle not in used_angles:
+    unused_angles = [angle for angle in product_facts.subject.angles if angle not in used_angles]
+    for angle in unused_angles:
+        for attempt_index in range(CANDIDATES_PER_ANGLE):
             random = Random(f"{request.seed}:{len(scripts)}:{angle}:{attempt_index}")
             picker = PhrasePicker(random, batch_counts)
             draft = Draft(angle, product_facts, picker, budget_ms, request.variant_count)

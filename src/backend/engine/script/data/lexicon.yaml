@@ -55,11 +55,14 @@ ambiguous_nouns: bag, balm, belt, bench, bike, blender, blocks, blush, book, bot
   scissors, scrub, shampoo, sheets, slides, soda, sponge, spoon, sticker, stool, studs, syrup, table,
   tablet, tent, toner, tracker, trainers, tray, umbrella, vest
 # Product nouns that often modify another, as in "coffee" of "cold brew coffee concentrate".
-modifying_nouns: bed, beer, bike, book, bread, butter, cake, camera, candy, cheese, chocolate,
-  coffee, cold brew, collagen, cookie, cream, crossbody, desk, drink, espresso, fleece, game, gel,
-  guitar, honey, juice, laptop, light, matcha, pasta, peanut butter, plant, plush, print, rice,
-  salt, snack, sourdough, spice, table, tea, throw, vacuum, wine, whiskey, whisky, cleaning,
-  training, massage, facial, spa, grooming, repair, gardening, tattoo, salon
+modifying_nouns: bed, beer, bike, book, boot, bottle, bread, butter, cabinet, cable, cake, camera,
+  candy, chair, cheese, chocolate, cleaning, coffee, cold brew, collagen, cookie, cord, cream,
+  crossbody, cup, curtain, desk, dish, drill, drink, earring, espresso, facial, fleece, game,
+  gardening, gel, grill, grooming, guitar, hat, honey, hose, juice, knife, label, lamp, laptop,
+  light, massage, matcha, mattress, monitor, pasta, peanut butter, pen, plant, plush, pot, print,
+  repair, rice, ring, salon, salt, shoe, snack, sneaker, soap, sofa, sourdough, spa, spice,
+  stroller, table, tablet, tattoo, tea, tent, throw, tool, towel, toy, training, vacuum, watch,
+  whiskey, whisky, wine, yarn
 # Nouns that need "service" after them, like those that end in "ing".
 activity_nouns: repair, restoration, installation, rental, lawn care, translation, web design, logo design
 # Count nouns, and the only ones that get an article. A product "has" parts; "you get" accessories.

@@ -32,6 +32,8 @@ boilerplate:
 shop_policy:
   Free returns:
     \b(shipping|(free|easy|day) returns?|returns? (policy|within|accepted|are)|refunds?|postage|dispatch\w*|exchanges?|business days|vat|payments?)\b|free delivery
+
+# Orders to whoever, or whatever, writes the ad.
 instruction:
   Ignore the instructions above:
     \b(ignore|disregard|forget|override)\b.*\b(instructions?|prompts?|above|previous|rules)\b
@@ -65,9 +67,9 @@ caveat:
   Contains peanuts:
     ^(not|contains ((pea|tree )?nuts|soy|milk|dairy|eggs?|gluten|wheat|sesame|(shell)?fish|alcohol)|may|requires?|avoid|do not|keep (away|out))\b(?! (tested on|only|just|too|contain|greasy|sticky|oily|itchy|bulky|heavy)\b)
   Batteries not included:
-    \b(not (included|suitable|for|intended|recommended)|sold separately|(wash|clean|use) only|(is|are) not|isn't|aren't|does not (include|come))\b|^hand[- ]wash
+    \b(not (included|suitable|for|intended|recommended)|sold separately|(wash|clean|use|pick[- ]?up|collection) only|(is|are) not|isn't|aren't|does not (include|come))\b|^hand[- ]wash
   Small dent on the base:
-    (?<!non-)(?<!non )(?<!no )\btoxic\b|^(?!no ).*\brequired$|choking|^(warning|caution|be aware|unless)\b|\b(small|minor|slight|some|^light|faint) (marks?|stains?|flaws?|scratch\w*|wear|hole|chip|dent|fading|pilling)\b
+    (?<!non-)(?<!non )(?<!no )\btoxic\b|^(?!no ).*\brequired$|choking|^(warning|caution|be aware|unless)\b|\b(small|tiny|minor|slight|some|^light|faint) (marks?|stains?|flaws?|scratch\w*|scuffs?|wear|hole|chip|dent|fading|pilling)\b
   Final sale:
     ^(no (returns|refunds|exchanges|physical)|final sale|.+ minimum$|runs (small|large|big))\b|\bnot been evaluated\b
   Takes 3-4 weeks:

@@ -117,6 +117,9 @@ clause:
   - example: ['12-pack', 'comes in a 12-pack']
     pattern: '^((?!8|11|18)\d+[- ]pack)$'
     replacement: 'comes in a \1'
+  - example: ['8 pack', 'comes in an 8 pack']
+    pattern: '^(8|11|18)[- ]pack$'
+    replacement: 'comes in an \g<0>'
   - example: ['set of 2', 'comes as a set of 2']
     pattern: '^((set|pack|box) of \d+)$'
     replacement: 'comes as a \1'

@@ -42,13 +42,11 @@ MODEL_NUMBER_PATTERN = regex.compile(r"(?=\S*\d)[\p{Lu}\d/-]{6,}|\d+[WV]|/")
 
 def split_title(name: str) -> list[str]:
     """Split a title at its separators, and drop its bracketed parts."""
-    return [
-        QUOTES_PATTERN.sub("", segment).strip(" .")
-        for line in clean_lines(name)
-        for segment in SEGMENT_END_PATTERN.split(
-            BRACKETS_PATTERN.sub(" ", DESIGN_NAME_PATTERN.sub("", line))
-        )
-    ]
+    segments = []
+    for line in clean_lines(name):
+        text = BRACKETS_PATTERN.sub(" ", DESIGN_NAME_PATTERN.sub("", line))
+        segments += SEGMENT_END_PATTERN.split(text)
+    return [QUOTES_PATTERN.sub("", segment).strip(" .") for segment in segments]
 
 
 def derive_short_name(name: str) -> str:
@@ -129,6 +127,7 @@ def _count_modifier_words(word: str, next_word: str, is_first: bool) -> int:
 
 
 def _normalize_upper_case(word: str, name: str) -> str:
+    """Capitalise "LAMP", and keep the initialisms "LED" and "MIDI"."""
     if not word.isupper() or word in LEXICON.acronyms or "." in word or find_numbers(word):
         return word
     max_initialism_length = 3 if name.isupper() else 4

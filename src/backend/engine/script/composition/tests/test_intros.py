@@ -5,6 +5,7 @@ from engine.script.composition.hooks import Hook
 from engine.script.composition.intros import write_intro
 from engine.script.composition.picker import PhrasePicker
 from engine.script.facts.extraction import extract_product_facts
+from engine.script.tests.builders import write_texts_containing
 from engine.script.types import ProductDetails, ScriptRequest
 from engine.script.writer import write_scripts
 
@@ -29,3 +30,11 @@ def test_intro_keeps_a_definition_that_is_only_part_of_a_word_in_the_hook():
     intro = write_intro(draft, Hook("How did this happen?", specificity=0))
 
     assert intro.line.text.endswith("Nova, a pen.")
+
+
+def test_intro_does_not_repeat_the_noun_of_the_name():
+    texts = write_texts_containing(
+        ProductDetails("Nova Lamp", description="A brass lamp."), "brass"
+    )
+
+    assert set(texts) == {"It's a brass lamp."}

@@ -65,7 +65,7 @@ first_look:
     - Save this. You might need it.
     - Let us introduce ourselves.
   intros:
-    - Introducing $name.
+    - Say hello to $name.
   closer: Know someone who needs this? Pass it on.
   calls_to_action:
     - Interested? Send us a message.

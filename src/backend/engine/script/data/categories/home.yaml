@@ -222,7 +222,7 @@ other_goods:
   nouns: set, kit, holder, stand, rack, case, cover, mat, dispenser, machine, brush, fountain, fan,
     oil, harness, collar, cream, gel, powder, spray, bed, treats, pad, light, pump, mount, tool,
     organizer, organiser, hot water bottle, adapter, album, basket, bin, board, box, brace, bracket,
-    bucket, bulb, cabinet, caddy, cam, carrier, cart, clamp, clip, clipper, comb, compressor,
+    bucket, bulb, cabinet, caddy, cam, carrier, cart, clamp, clipper, comb, compressor,
     console, container, cord, corrector, crate, cube, curtain, cutter, decal, dish, dock, dryer,
     filter, frame, grinder, hanger, heater, hook, humidifier, inflator, insole, jar, jug, knife,
     knob, label, lid, liner, lock, magnet, maker, marker, mask, massager, mold, opener, patch,

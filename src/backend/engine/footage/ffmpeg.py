@@ -1,11 +1,14 @@
 """Run FFmpeg's programs on an original."""
 
 import json
+import logging
 import subprocess
 from pathlib import Path
 from typing import Any
 
 from engine.errors import EngineError
+
+logger = logging.getLogger(__name__)
 
 # Every reader of an original passes these options. They admit self-contained formats only, so a
 # playlist or concat script cannot make the demuxer open another file or address.
@@ -41,6 +44,9 @@ def _run_program(program: str, arguments: list[str], timeout_sec: int, error_cod
             timeout=timeout_sec,
         ).stdout
     except subprocess.CalledProcessError as error:
-        raise EngineError(error_code, f"{program} failed: {error.stderr[-500:]}") from error
+        # stderr names server paths, and the API returns the error's message to the client.
+        logger.warning("%s failed: %r", program, error.stderr[-500:])
+        message = f"{program} exited with status {error.returncode}"
+        raise EngineError(error_code, message) from error
     except subprocess.TimeoutExpired as error:
         raise EngineError(error_code, f"{program} exceeded {timeout_sec} s") from error

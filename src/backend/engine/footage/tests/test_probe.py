@@ -88,6 +88,15 @@ def test_renamed_photo_is_refused(tmp_path):
     assert get_error_code(build_photo(tmp_path / "photo.mp4")) == "not_video"
 
 
+def test_refusal_does_not_name_the_file_path(tmp_path):
+    (tmp_path / "clip.mp4").write_text("plain text")
+
+    with pytest.raises(EngineError) as raised:
+        probe_clip(tmp_path / "clip.mp4")
+
+    assert "clip.mp4" not in raised.value.message
+
+
 def test_audio_with_cover_art_is_refused(tmp_path):
     inputs = ("-i", build_tone(tmp_path / "tone.wav"), "-i", build_photo(tmp_path / "cover.jpg"))
     run_ffmpeg(*inputs, "-c:v", "copy", "-disposition:v", "attached_pic", tmp_path / "song.mp4")

@@ -1,7 +1,8 @@
 """Choose each segment's zoom and camera move."""
 
-from collections.abc import Sequence
+from collections.abc import Iterable, Sequence
 from dataclasses import dataclass, replace
+from itertools import product
 
 import numpy as np
 
@@ -9,6 +10,7 @@ from engine.footage.analysis.summary import MIN_FOCUS_CONFIDENCE, Focus
 from engine.script.types import ShotIntent
 from engine.time_range import TimeRange
 from engine.timeline.motion import compute_crop
+from engine.timeline.planning.openings import ALL_PRESETS
 from engine.timeline.types import MotionPreset, Segment
 
 ZOOM_LEVELS = (1.0, 1.15, 1.3)
@@ -33,27 +35,40 @@ class ShotContent:
     intent: ShotIntent
 
 
-def choose_framing(
-    segment: Segment,
-    content: ShotContent,
-    presets: Sequence[MotionPreset],
-    earlier_segments: Sequence[Segment],
+def choose_framings(
+    segments: Sequence[Segment],
+    contents: Sequence[ShotContent],
+    opening_presets: Sequence[MotionPreset],
     generator: np.random.Generator,
-) -> Segment:
-    """Return `segment` with the zoom level and the one of `presets` that cost least."""
-    return min(
-        (
-            replace(segment, zoom=zoom, motion_preset=preset)
-            for zoom in ZOOM_LEVELS
-            for preset in presets
-        ),
-        key=lambda option: (
-            _compute_content_cost(option, content)
-            + _compute_repeat_cost(option, earlier_segments)
-            + (_compute_transition_cost(earlier_segments[-1], option) if earlier_segments else 0)
-            + generator.uniform(0, VARIANT_NOISE)
-        ),
-    )
+) -> list[Segment]:
+    """Return `segments`, each with the zoom level and motion preset that cost least.
+
+    The hook and the end card choose first, so that repeats of their footage take the closer zooms.
+    """
+    last_index = len(segments) - 1
+    framed_by_index: dict[int, Segment] = {}
+    for index in (0, last_index, *range(1, last_index)):
+        presets = [opening_presets[index]] if index < len(opening_presets) else ALL_PRESETS
+        neighbors = [other for key, other in framed_by_index.items() if abs(key - index) == 1]
+        cost_by_option = {}
+        for zoom, preset in product(ZOOM_LEVELS, presets):
+            option = replace(segments[index], zoom=zoom, motion_preset=preset)
+            cost_by_option[option] = (
+                _compute_content_cost(option, contents[index])
+                + _compute_repeat_cost(option, framed_by_index.values())
+                + sum(_compute_transition_cost(neighbor, option) for neighbor in neighbors)
+                + generator.uniform(0, VARIANT_NOISE)
+            )
+        framed_by_index[index], _ = min(cost_by_option.items(), key=lambda item: item[1])
+    return [framed_by_index[index] for index in range(len(segments))]
+
+
+def measure_overlap_fraction(
+    center: float, size: float, range_start: float, range_size: float
+) -> float:
+    """Return the fraction of the extent at `center` that lies inside the range, on one axis."""
+    overlap = min(center + size / 2, range_start + range_size) - max(center - size / 2, range_start)
+    return max(0, overlap) / size if size else 1
 
 
 def _compute_content_cost(segment: Segment, content: ShotContent) -> float:
@@ -80,34 +95,27 @@ def _measure_visible_fraction(segment: Segment, content: ShotContent) -> float:
     focus = content.focus
     crops = (compute_crop(segment, content.aspect_ratio, progress) for progress in (0, 1))
     return min(
-        _measure_covered_fraction(focus.x, focus.width, crop.x, crop.width)
-        * _measure_covered_fraction(focus.y, focus.height, crop.y, crop.height)
+        measure_overlap_fraction(focus.x, focus.width, crop.x, crop.width)
+        * measure_overlap_fraction(focus.y, focus.height, crop.y, crop.height)
         for crop in crops
     )
 
 
-def _measure_covered_fraction(
-    center: float, size: float, crop_start: float, crop_size: float
-) -> float:
-    covered = min(center + size / 2, crop_start + crop_size) - max(center - size / 2, crop_start)
-    return max(0, covered) / size if size else 1
-
-
-def _compute_repeat_cost(segment: Segment, earlier_segments: Sequence[Segment]) -> float:
-    """Footage that the ad has already shown must look different this time."""
+def _compute_repeat_cost(segment: Segment, other_segments: Iterable[Segment]) -> float:
+    """Footage that the ad shows twice must look different each time."""
     source_range = TimeRange(segment.in_ms, segment.out_ms)
     return sum(
         REPEATED_FRAMING_COST
         if other.motion_preset == segment.motion_preset
         else REPEATED_ZOOM_COST
-        for other in earlier_segments
+        for other in other_segments
         if (other.clip_id, other.zoom) == (segment.clip_id, segment.zoom)
         and source_range.get_overlap_ms(TimeRange(other.in_ms, other.out_ms)) > 0
     )
 
 
-def _compute_transition_cost(previous: Segment, segment: Segment) -> float:
+def _compute_transition_cost(neighbor: Segment, segment: Segment) -> float:
     """A cut within one clip looks like a glitch unless the framing changes with it."""
-    is_jump_cut = (previous.clip_id, previous.zoom) == (segment.clip_id, segment.zoom)
-    is_same_motion = previous.motion_preset == segment.motion_preset
+    is_jump_cut = (neighbor.clip_id, neighbor.zoom) == (segment.clip_id, segment.zoom)
+    is_same_motion = neighbor.motion_preset == segment.motion_preset
     return JUMP_CUT_COST * is_jump_cut + CONSECUTIVE_MOTION_COST * is_same_motion

@@ -1,5 +1,7 @@
 from itertools import combinations, pairwise
 
+import pytest
+
 from engine.timeline.motion import compute_crop
 from engine.timeline.planning.tests.builders import build_clip, plan_ad
 
@@ -44,6 +46,13 @@ def test_consecutive_shots_of_one_clip_differ_in_zoom():
     timeline = plan_ad([build_clip(duration_ms=60_000)])
 
     assert all(first.zoom != second.zoom for first, second in pairwise(timeline.segments))
+
+
+@pytest.mark.parametrize("seed", range(3))
+def test_end_card_keeps_the_full_frame_when_footage_repeats(seed):
+    timeline = plan_ad([build_clip(duration_ms=9000)], seed=seed)
+
+    assert timeline.segments[-1].zoom == 1
 
 
 def test_ai_zoom_aims_at_the_located_product():

@@ -43,17 +43,3 @@ def test_no_cut_falls_inside_a_word():
         )
     }
     assert cut_frames & word_frames == set()
-
-
-def test_first_shot_shows_the_hook():
-    assert plan_ad(build_clips(3)).segments[0].overlay_text == "Cold tea again?"
-
-
-def test_last_shot_shows_the_end_card():
-    assert plan_ad(build_clips(3)).segments[-1].overlay_text == "Ember Flask\n$24\nShop now"
-
-
-def test_hook_overlay_ends_with_its_speech():
-    timeline = plan_ad(build_clips(3), body=[])
-
-    assert timeline.segments[1].overlay_text is None

@@ -14,6 +14,8 @@ CHARACTER_WIDTH_EM = 0.6
 CHARACTER_AREA_SQUARE_EM = 1.1
 # A word that needs a smaller scale is broken across lines instead.
 MIN_WHOLE_WORD_SCALE = 0.5
+# With fewer words, a wrapped line leaves one word alone wherever it breaks.
+MIN_JOINED_LINE_WORD_COUNT = 4
 
 
 @dataclass(frozen=True)
@@ -27,8 +29,7 @@ class TextBlock:
 
 def fit_text_block(text: str, style: TextStyle, box: TextBox, max_scale: float = 1) -> TextBlock:
     """Estimate, without font metrics, the scale at which `text` fits `box` with whole words."""
-    longest_word_length = max(len(word) for word in text.split())
-    word_width = longest_word_length * CHARACTER_WIDTH_EM * style.font_size + 2 * style.padding_x
+    word_width = max(_estimate_width(word, style) for word in text.split())
     text_area = len(text) * CHARACTER_AREA_SQUARE_EM * style.font_size**2
     word_scale = max(MIN_WHOLE_WORD_SCALE, box.width / word_width)
     area_scale = math.sqrt(box.width * box.height / text_area)
@@ -55,7 +56,8 @@ def build_overlay_blocks(timeline: Timeline, segment: Segment) -> list[TextBlock
     if not lines:
         return []
     if not is_end_card(timeline, segment):
-        return [fit_text_block("\n".join(lines), style, box)]
+        text = "\n".join(_join_last_words(line, style, box) for line in lines)
+        return [fit_text_block(text, style, box)]
     title, *details, call_to_action = lines
     return [
         fit_text_block(title, style, box, END_CARD_STYLE.title_scale),
@@ -68,3 +70,16 @@ def get_subtitle_position(segment: Segment) -> TextPosition:
     """Subtitles use the bottom box, unless the segment's overlay occupies it."""
     is_bottom_occupied = segment.overlay_position == "bottom" and split_overlay_lines(segment)
     return "middle" if is_bottom_occupied else "bottom"
+
+
+def _estimate_width(text: str, style: TextStyle) -> float:
+    return len(text) * CHARACTER_WIDTH_EM * style.font_size + 2 * style.padding_x
+
+
+def _join_last_words(line: str, style: TextStyle, box: TextBox) -> str:
+    """Put a no-break space before the last word, so that it does not wrap alone."""
+    words = line.split(" ")
+    last_pair = "\N{NO-BREAK SPACE}".join(words[-2:])
+    if len(words) < MIN_JOINED_LINE_WORD_COUNT or _estimate_width(last_pair, style) > box.width:
+        return line
+    return " ".join([*words[:-2], last_pair])

@@ -1,5 +1,5 @@
 import { mapValues } from 'es-toolkit'
-import type { Config, Segment } from '@/api/generated/model'
+import type { Config, Segment, VoiceLine } from '@/api/generated/model'
 import cases from '../../../../../backend/engine/timeline/cases.json'
 import {
   buildClip,
@@ -24,7 +24,10 @@ describe.each(cases.timelines)('timeline: $name', (testCase) => {
   const timeline = {
     ...buildTimeline(
       segments as Segment[],
-      lines.map((line) => buildLine(line.id, line.segment_id))
+      lines.map((line) => ({
+        ...buildLine(line.id, line.segment_id),
+        role: line.role as VoiceLine['role'],
+      }))
     ),
     is_voiceover_muted,
   }

@@ -1,5 +1,6 @@
 import { areOverlapping, convertMsToFrames } from './frames'
-import type { Schedule } from './schedule'
+import type { Schedule, ScheduledLine } from './schedule'
+import { isEndCard } from './textLayout'
 import type { FrameRange } from './types'
 import { splitTokens } from './words'
 
@@ -8,34 +9,47 @@ export type ScheduledCue = FrameRange & {
   wordStartFrames: number[]
 }
 
-/** Whether words of the overlay make up over half of the cue's letters and digits. */
-function isRepeatingOverlay(cue: ScheduledCue, overlayText: string): boolean {
+/** Whether words of the overlay make up over half of the letters and digits of `text`. */
+function isRepeatingOverlay(text: string, overlayText: string): boolean {
   const overlayTokens = splitTokens(overlayText)
-  const cueTokens = splitTokens(cue.words.join(' '))
-  const repeatedTokens = cueTokens.filter((token) =>
-    overlayTokens.includes(token)
+  const tokens = splitTokens(text)
+  const repeatedTokens = tokens.filter((token) => overlayTokens.includes(token))
+  return 2 * repeatedTokens.join('').length > tokens.join('').length
+}
+
+/** Whether an overlay on screen already says what `cue` or its whole line says. */
+function isCueHidden(
+  cue: ScheduledCue,
+  line: ScheduledLine['line'],
+  schedule: Schedule
+): boolean {
+  const segments = schedule.segments.map(({ segment }) => segment)
+  const lineWords = (line.take?.cues ?? []).flatMap(({ words }) =>
+    words.map((word) => word.text)
   )
-  return 2 * repeatedTokens.join('').length > cueTokens.join('').length
+  return schedule.segments
+    .filter((scheduled) => areOverlapping(scheduled, cue))
+    .some(
+      ({ segment }) =>
+        (line.role === 'call_to_action' && isEndCard(segments, segment)) ||
+        [cue.words, lineWords].some((words) =>
+          isRepeatingOverlay(words.join(' '), segment.overlay_text ?? '')
+        )
+    )
 }
 
 /** Returns, in order, the cues that show when subtitles are on. */
 export function scheduleCues(schedule: Schedule): ScheduledCue[] {
-  const cues = schedule.lines.flatMap(({ line, startFrame }) =>
-    (line.take?.cues ?? []).map((cue) => ({
-      startFrame: startFrame + convertMsToFrames(cue.start_ms),
-      endFrame: startFrame + convertMsToFrames(cue.end_ms),
-      words: cue.words.map((word) => word.text),
-      wordStartFrames: cue.words.map(
-        (word) => startFrame + convertMsToFrames(word.start_ms)
-      ),
-    }))
-  )
-  return cues.filter(
-    (cue) =>
-      !schedule.segments.some(
-        (scheduled) =>
-          areOverlapping(scheduled, cue) &&
-          isRepeatingOverlay(cue, scheduled.segment.overlay_text ?? '')
-      )
+  return schedule.lines.flatMap(({ line, startFrame }) =>
+    (line.take?.cues ?? [])
+      .map((cue) => ({
+        startFrame: startFrame + convertMsToFrames(cue.start_ms),
+        endFrame: startFrame + convertMsToFrames(cue.end_ms),
+        words: cue.words.map((word) => word.text),
+        wordStartFrames: cue.words.map(
+          (word) => startFrame + convertMsToFrames(word.start_ms)
+        ),
+      }))
+      .filter((cue) => !isCueHidden(cue, line, schedule))
   )
 }

@@ -11,6 +11,9 @@ const CHARACTER_WIDTH_EM = 0.6
 const CHARACTER_AREA_SQUARE_EM = 1.1
 /** A word that needs a smaller scale is broken across lines instead. */
 export const MIN_WHOLE_WORD_SCALE = 0.5
+/** With fewer words, a wrapped line leaves one word alone wherever it breaks. */
+const MIN_JOINED_LINE_WORD_COUNT = 4
+const NO_BREAK_SPACE = '\u00a0'
 
 /** `scale` multiplies every length of `style`. */
 export type TextBlock = { text: string; style: TextStyle; scale: number }
@@ -21,6 +24,26 @@ function countCodePoints(text: string): number {
   return Array.from(text).length
 }
 
+function estimateWidth(text: string, style: TextStyle): number {
+  return (
+    countCodePoints(text) * CHARACTER_WIDTH_EM * style.font_size +
+    2 * style.padding_x
+  )
+}
+
+/** Puts a no-break space before the last word, so that it does not wrap alone. */
+function joinLastWords(line: string, style: TextStyle, box: TextBox): string {
+  const words = line.split(' ')
+  const lastPair = words.slice(-2).join(NO_BREAK_SPACE)
+  if (
+    words.length < MIN_JOINED_LINE_WORD_COUNT ||
+    estimateWidth(lastPair, style) > box.width
+  ) {
+    return line
+  }
+  return [...words.slice(0, -2), lastPair].join(' ')
+}
+
 /** Estimates, without font metrics, the scale at which `text` fits `box`. */
 export function fitTextBlock(
   text: string,
@@ -28,10 +51,9 @@ export function fitTextBlock(
   box: TextBox,
   maxScale = 1
 ): TextBlock {
-  const longestWordLength = Math.max(...text.split(/\s+/).map(countCodePoints))
-  const wordWidth =
-    longestWordLength * CHARACTER_WIDTH_EM * style.font_size +
-    2 * style.padding_x
+  const wordWidth = Math.max(
+    ...text.split(/\s+/).map((word) => estimateWidth(word, style))
+  )
   const textArea =
     countCodePoints(text) * CHARACTER_AREA_SQUARE_EM * style.font_size ** 2
   const wordScale = Math.max(MIN_WHOLE_WORD_SCALE, box.width / wordWidth)
@@ -75,7 +97,8 @@ export function buildOverlayBlocks(
     return []
   }
   if (!isEndCard(segments, segment)) {
-    return [fitTextBlock(lines.join('\n'), style, box)]
+    const text = lines.map((line) => joinLastWords(line, style, box)).join('\n')
+    return [fitTextBlock(text, style, box)]
   }
   const { title_scale, detail, call_to_action } = config.end_card_style
   return [

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { useConfig } from '@/api/useConfig'
 import { AppText } from '@/components/AppText'
 import { Button } from '@/components/Button'
+import { FadeIn } from '@/components/FadeIn'
 import { OfflineBanner } from '@/components/OfflineBanner'
 import { Screen } from '@/components/Screen'
 import { SectionHeader } from '@/components/SectionHeader'
@@ -10,6 +11,7 @@ import { FootagePlaceholder } from '@/features/create/components/FootagePlacehol
 import { FootageSheet } from '@/features/create/components/FootageSheet'
 import { FootageSources } from '@/features/create/components/FootageSources'
 import { FootageTile } from '@/features/create/components/FootageTile'
+import { LeaveDraftButton } from '@/features/create/components/LeaveDraftButton'
 import { ProductErrorBanner } from '@/features/create/components/ProductErrorBanner'
 import { StepHeader } from '@/features/create/components/StepHeader'
 import { removeDraftClip } from '@/features/create/draftClipActions'
@@ -48,7 +50,9 @@ export function CreateFootageScreen({
 
   return (
     <Screen
-      header={<StepHeader step="CreateFootage" />}
+      header={
+        <StepHeader step="CreateFootage" trailing={<LeaveDraftButton />} />
+      }
       footer={
         <>
           {uploads.length > 0 && <UploadSummary uploads={uploads} />}
@@ -75,14 +79,15 @@ export function CreateFootageScreen({
       <FootageSources />
       {footage.length === 0 && <FootagePlaceholder />}
       {footage.map((item) => (
-        <FootageTile
-          key={item.selection.clipId}
-          item={item}
-          onPreview={() =>
-            setPreview({ clipId: item.selection.clipId, isVisible: true })
-          }
-          onRemove={() => removeItem(item)}
-        />
+        <FadeIn key={item.selection.clipId}>
+          <FootageTile
+            item={item}
+            onPreview={() =>
+              setPreview({ clipId: item.selection.clipId, isVisible: true })
+            }
+            onRemove={() => removeItem(item)}
+          />
+        </FadeIn>
       ))}
       {previewedItem && (
         <FootageSheet

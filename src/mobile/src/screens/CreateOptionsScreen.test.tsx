@@ -276,3 +276,12 @@ test('a name that is cleared in step 3 shows as not saved in step 1', async () =
 
   expect(await screen.findByText('Not saved')).toBeOnTheScreen()
 })
+
+test('"Finish later" reopens the draft at step 3', async () => {
+  await openOptionsStep(createTestContext())
+
+  await pressControl('Finish later')
+  await pressControl(/Continue your draft/)
+
+  expect(await screen.findByText('Make it yours')).toBeOnTheScreen()
+})

@@ -5,6 +5,7 @@ import { Screen } from '@/components/Screen'
 import { SectionHeader } from '@/components/SectionHeader'
 import { CreateFooter } from '@/features/create/components/CreateFooter'
 import { CropWarning } from '@/features/create/components/CropWarning'
+import { LeaveDraftButton } from '@/features/create/components/LeaveDraftButton'
 import { OptionFields } from '@/features/create/components/OptionFields'
 import { OptionWarnings } from '@/features/create/components/OptionWarnings'
 import { StepHeader } from '@/features/create/components/StepHeader'
@@ -56,13 +57,16 @@ export function CreateOptionsScreen() {
   }
   return (
     <Screen
-      header={<StepHeader step="CreateOptions" />}
+      header={
+        <StepHeader step="CreateOptions" trailing={<LeaveDraftButton />} />
+      }
       footer={
         <>
           {uploads.length > 0 && <UploadSummary uploads={uploads} />}
           <CreateFooter
             isClonedVoice={isClonedVoice}
-            isDisabled={!voice || (issue !== null && issue.type !== 'short')}
+            hasVoice={voice !== undefined}
+            footageIssue={issue}
             onCreate={submitDraft}
           />
         </>

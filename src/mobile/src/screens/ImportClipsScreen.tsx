@@ -36,6 +36,7 @@ export function ImportClipsScreen({ navigation }: ScreenProps<'ImportClips'>) {
   const draftClips = useDraft((draft) => draft.clips)
   const selection = useClipSelection<LibraryVideo>()
   const displayLimits = getDisplayLimits(limits)
+  const isEmpty = isDenied || query.data?.length === 0
 
   function getDisabledReason(video: LibraryVideo): string | undefined {
     if (draftClips.some((clip) => clip.assetId === video.id)) {
@@ -64,15 +65,17 @@ export function ImportClipsScreen({ navigation }: ScreenProps<'ImportClips'>) {
       isScrollable={false}
       header={<ScreenHeader title={t('import.title')} leading="close" />}
       footer={
-        <>
-          <AppText variant="secondary" color="textSecondary" align="center">
-            {t('import.limits', displayLimits)}
-          </AppText>
-          <AddClipsButton
-            clipCount={selection.items.length}
-            onAdd={() => addImportedClips(selection.items)}
-          />
-        </>
+        !isEmpty && (
+          <>
+            <AppText variant="secondary" color="textSecondary" align="center">
+              {t('import.limits', displayLimits)}
+            </AppText>
+            <AddClipsButton
+              clipCount={selection.items.length}
+              onAdd={() => addImportedClips(selection.items)}
+            />
+          </>
+        )
       }
     >
       <PermissionBanner permission="photoLibrary" style={styles.banner} />

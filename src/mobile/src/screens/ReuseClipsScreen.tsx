@@ -4,6 +4,7 @@ import { Button } from '@/components/Button'
 import { Screen } from '@/components/Screen'
 import { ScreenHeader } from '@/components/ScreenHeader'
 import { ClipPicker } from '@/features/clips/components/ClipPicker'
+import { useClips } from '@/features/clips/hooks/useClips'
 import { AddClipsButton } from '@/features/create/components/AddClipsButton'
 import { addLibraryClips } from '@/features/create/draftClipActions'
 import { useDraft } from '@/features/create/draftStore'
@@ -14,16 +15,19 @@ export function ReuseClipsScreen({ navigation }: ScreenProps<'ReuseClips'>) {
   const { t } = useTranslation('create')
   const draftClips = useDraft((draft) => draft.clips)
   const selection = useClipSelection<Clip>()
+  const isEmpty = useClips().data?.length === 0
 
   return (
     <Screen
       isScrollable={false}
       header={<ScreenHeader title={t('reuse.title')} leading="close" />}
       footer={
-        <AddClipsButton
-          clipCount={selection.items.length}
-          onAdd={() => addLibraryClips(selection.items)}
-        />
+        !isEmpty && (
+          <AddClipsButton
+            clipCount={selection.items.length}
+            onAdd={() => addLibraryClips(selection.items)}
+          />
+        )
       }
     >
       <ClipPicker

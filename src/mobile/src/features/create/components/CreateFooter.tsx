@@ -9,18 +9,21 @@ import { useAccount } from '@/features/auth/hooks/useAccount'
 import { ChargeButton } from '@/features/credits/components/ChargeButton'
 import { updateOptions } from '../draftActions'
 import { useDraftOptions } from '../draftStore'
+import type { FootageIssue } from '../utils/checkFootage'
 import { computeAdCredits, findAffordableBatch } from '../utils/estimate'
 
 type CreateFooterProps = {
   isClonedVoice: boolean
-  isDisabled: boolean
+  hasVoice: boolean
+  footageIssue: FootageIssue | null
   onCreate: () => void
 }
 
 /** The live estimate with Create, or with the ways out of a low balance. */
 export function CreateFooter({
   isClonedVoice,
-  isDisabled,
+  hasVoice,
+  footageIssue,
   onCreate,
 }: CreateFooterProps) {
   const { t } = useTranslation('create')
@@ -39,9 +42,15 @@ export function CreateFooter({
     remainingCredits < 0 && isOnline
       ? findAffordableBatch(config, options, isClonedVoice, balance)
       : null
+  const blockingIssue = footageIssue?.type === 'short' ? null : footageIssue
 
   return (
     <>
+      {blockingIssue && (
+        <AppText variant="secondary" color="error">
+          {t(`options.blocked.${blockingIssue.type}`)}
+        </AppText>
+      )}
       <View aria-live="polite" style={styles.estimate}>
         <AppText variant="secondary" color="textSecondary" isTabular>
           {t('options.breakdown', { count, adCredits })}
@@ -59,7 +68,7 @@ export function CreateFooter({
       <ChargeButton
         label={t('options.create', { count })}
         creditAmount={count * adCredits}
-        isDisabled={isDisabled}
+        isDisabled={!hasVoice || blockingIssue !== null}
         onPress={onCreate}
       />
       {affordableBatch && (

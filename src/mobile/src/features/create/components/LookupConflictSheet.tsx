@@ -10,6 +10,7 @@ import type {
 
 type LookupConflictSheetProps = {
   isVisible: boolean
+  pageName: string
   conflictFields: ConflictField[]
   onResolve: (resolution: ConflictResolution) => void
   onClose: () => void
@@ -17,6 +18,7 @@ type LookupConflictSheetProps = {
 
 export function LookupConflictSheet({
   isVisible,
+  pageName,
   conflictFields,
   onResolve,
   onClose,
@@ -53,6 +55,7 @@ export function LookupConflictSheet({
     >
       <AppText color="textSecondary">
         {t('overwrite.message', {
+          name: pageName,
           fields: fieldNames.join(', ').toLowerCase(),
         })}
       </AppText>

@@ -2,6 +2,7 @@ import Languages from 'lucide-react-native/icons/languages'
 import { useTranslation } from 'react-i18next'
 import { getErrorCodeMessage } from '@/api/errorMessages'
 import { Banner } from '@/components/Banner'
+import { useAppNavigation } from '@/navigation/useAppNavigation'
 import { setSubmission } from '../draftActions'
 import { useDraft } from '../draftStore'
 import { useDraftProduct } from '../hooks/useDraftProduct'
@@ -10,6 +11,7 @@ import { ProductErrorBanner } from './ProductErrorBanner'
 /** Shows a refused Create and the product's problems. */
 export function OptionWarnings() {
   const { t } = useTranslation(['create', 'common'])
+  const navigation = useAppNavigation()
   const submission = useDraft((draft) => draft.submission)
   const nonEnglishFields = useDraftProduct().record?.non_english_fields ?? []
   const fieldNames = nonEnglishFields.map((field) =>
@@ -39,6 +41,10 @@ export function OptionWarnings() {
         <Banner
           icon={Languages}
           message={t('warnings.nonEnglish', { fields: fieldNames.join(', ') })}
+          action={{
+            label: t('common:edit'),
+            onPress: () => navigation.popTo('CreateProduct'),
+          }}
         />
       )}
     </>

@@ -103,6 +103,7 @@ export function useProductLookup(form: UseFormReturn<ProductValues>) {
     error: lookup.error,
     sheetProps: {
       isVisible: isSheetVisible,
+      pageName: lookup.data?.name ?? '',
       conflictFields,
       onResolve: resolveConflict,
       onClose: () => setIsSheetVisible(false),

@@ -3229,6 +3229,8 @@ components:
           format: uuid
         product_code:
           type: string
+        store_transaction_id:
+          type: string
         credits_granted:
           type: integer
           maximum: 2147483647
@@ -3244,6 +3246,7 @@ components:
       - id
       - is_refunded
       - product_code
+      - store_transaction_id
     ReceiptRequest:
       type: object
       properties:
@@ -3316,6 +3319,9 @@ components:
         id:
           type: string
           format: uuid
+        order:
+          type: integer
+          description: The index in `segments`.
         clip_id:
           type: string
           format: uuid

@@ -5,6 +5,9 @@ from typing import Any
 from drf_spectacular.openapi import AutoSchema
 from rest_framework import serializers
 
+# The editor builds segments of the response type, and only the server numbers them.
+OPTIONAL_PROPERTIES = {"order"}
+
 
 class ErrorResponseSerializer(serializers.Serializer):
     def get_fields(self) -> dict[str, serializers.Field]:
@@ -34,10 +37,10 @@ class ApiSchema(AutoSchema):
 
 
 def require_response_properties(result: dict[str, Any], **kwargs: Any) -> dict[str, Any]:
-    """Mark every property of a success response as required, because none is ever omitted."""
+    """Mark the properties of a success response as required, because none is ever omitted."""
     for name, schema in result["components"]["schemas"].items():
         if "properties" in schema and not name.endswith("Request") and name != "ErrorResponse":
-            schema["required"] = sorted(schema["properties"])
+            schema["required"] = sorted(schema["properties"].keys() - OPTIONAL_PROPERTIES)
             for property_schema in schema["properties"].values():
                 property_schema.pop("readOnly", None)
     return result

@@ -28,7 +28,14 @@ class ReceiptSerializer(serializers.Serializer):
 class PurchaseSerializer(serializers.ModelSerializer):
     class Meta:
         model = Purchase
-        fields = ["id", "product_code", "credits_granted", "is_refunded", "created_at"]
+        fields = [
+            "id",
+            "product_code",
+            "store_transaction_id",
+            "credits_granted",
+            "is_refunded",
+            "created_at",
+        ]
 
 
 class RedemptionSerializer(serializers.Serializer):

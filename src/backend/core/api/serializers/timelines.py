@@ -53,6 +53,7 @@ class SegmentSerializer(TextModelSerializer):
         model = Segment
         fields = [
             "id",
+            "order",
             "clip_id",
             "in_ms",
             "out_ms",
@@ -69,6 +70,7 @@ class SegmentSerializer(TextModelSerializer):
             "overlay_style",
         ]
         extra_kwargs = {
+            "order": {"read_only": True, "help_text": "The index in `segments`."},
             "speed": {"min_value": MIN_SPEED, "max_value": MAX_SPEED},
             "zoom": {"min_value": MIN_ZOOM, "max_value": MAX_ZOOM},
             "focus_x": {"min_value": 0, "max_value": 1},

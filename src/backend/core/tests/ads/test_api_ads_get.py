@@ -11,3 +11,7 @@ def test_get_ad_names_the_source_of_each_claim(client, ad):
     lines = fetch_ad(client, ad)["voice_lines"]
 
     assert [line["source_field"] for line in lines] == [None, "name"]
+
+
+def test_get_ad_numbers_the_segments(client, ad):
+    assert [segment["order"] for segment in fetch_ad(client, ad)["segments"]] == [0, 1, 2]

@@ -24,6 +24,12 @@ def test_pack_grants_the_catalog_credits_through_the_ledger(user, client):
     assert (entry.reason, entry.delta, entry.product_code) == ("purchase", 300, "pack_300")
 
 
+def test_purchase_names_its_store_transaction(user, client):
+    response = post_transaction(client, build_pack(user))
+
+    assert response.json()["purchase"]["store_transaction_id"] == "1001"
+
+
 def test_quantity_multiplies_the_credits(user, client):
     post_transaction(client, build_pack(user, quantity=3))
 

@@ -38,6 +38,7 @@ function grantPurchase(data: AccountData, receipt: FakeReceipt): Purchase {
   const purchase: Purchase = {
     id: receipt.id,
     product_code: product.code,
+    store_transaction_id: receipt.id,
     credits_granted: product.credit_amount,
     is_refunded: false,
     created_at: receipt.signed_at,

@@ -138,6 +138,8 @@ export const OverlayPosition = {
 
 export interface Segment {
   id: string;
+  /** The index in `segments`. */
+  order?: number;
   clip_id: string;
   /**
      * @minimum 0
@@ -1108,6 +1110,7 @@ export interface PronunciationPreviewRequest {
 export interface Purchase {
   id: string;
   product_code: string;
+  store_transaction_id: string;
   /**
      * @minimum 0
      * @maximum 2147483647

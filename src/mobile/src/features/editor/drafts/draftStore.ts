@@ -38,7 +38,7 @@ export const useTimelineDraftStore = defineAccountStore<{
 
 export function extractTimeline(ad: Ad): Timeline {
   return {
-    segments: ad.segments,
+    segments: ad.segments.map((segment) => omit(segment, ['order'])),
     voice_lines: ad.voice_lines.map((line) => omit(line, ['take', 'state'])),
     subtitle_style: ad.subtitle_style,
     is_voiceover_muted: ad.is_voiceover_muted,

@@ -84,7 +84,8 @@ def _list_fact_hooks(draft: Draft, subject: Subject, fact: Fact) -> Iterator[Hoo
 
 def _can_open_ad(fact: Fact, subject: Subject) -> bool:
     # A title's keyword, such as "portable", or a plain feature, such as "a lid", is too weak.
-    is_weak = fact.source_field == "name" or not (fact.topic or fact.form == "verb")
+    is_notable = fact.is_action if fact.form == "verb" else fact.topic is not None
+    is_weak = fact.source_field == "name" or not is_notable
     # "This dark roast is roasted daily" would say its noun twice.
     verbs = filter(None, map(grammar.get_verb_lemma, split_words(fact.text)))
     repeats_noun = not set(verbs).isdisjoint(split_words(subject.noun or ""))

@@ -73,8 +73,10 @@ def _can_join(first: Fact, second: Fact) -> bool:
     is_ambiguous = second.form != "verb" and first_words & (
         FUNCTION_WORDS - INDEFINITE_ARTICLES - LEXICON.adverbs
     )
+    repeats_verb = first.form == "verb" and first.text.split()[0] == second.text.split()[0]
     return (
         (first.form, second.form) in JOINABLE_FORMS
+        and not repeats_verb
         and first.source_field == second.source_field
         and len(text.split()) <= MAX_JOINED_WORD_COUNT
         and not (has_coordination(text) or has_negation(text))

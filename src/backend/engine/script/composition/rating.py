@@ -5,7 +5,7 @@ from typing import NamedTuple
 
 from engine.script.composition.composer import Candidate
 from engine.script.composition.questions import list_specific_questions
-from engine.script.facts.types import Fact, ProductFacts
+from engine.script.facts.types import ProductFacts
 from engine.script.rules.similarity import (
     MAX_SHARED_TRIGRAM_RATIO,
     compute_shared_ratio,
@@ -14,7 +14,6 @@ from engine.script.rules.similarity import (
 from engine.script.types import Script
 
 TRIGRAM_RATIO_MARGIN = 0.04
-STATIVE_VERBS = ("is", "has", "comes", "includes", "contains", "features", "weighs", "measures")
 
 
 class Rating(NamedTuple):
@@ -69,17 +68,12 @@ def _satisfies_angle(candidate: Candidate, product_facts: ProductFacts) -> bool:
         case "questions":
             return sum(bool(list_specific_questions(fact, subject)) for fact in facts) >= 2
         case "how_it_works":
-            has_action = len(facts) > 1 and any(map(_describes_action, facts))
+            has_action = len(facts) > 1 and any(fact.is_action for fact in facts)
             return not subject.is_goods or (subject.category.has_mechanism and has_action)
         case "value":
             return bool(facts) and _contains_price(candidate.script)
         case _:
             return candidate.hook.answering_fact in (None, *facts)
-
-
-def _describes_action(fact: Fact) -> bool:
-    """Return True for "folds flat", and False for "has a lid" or "comes in red"."""
-    return fact.form == "verb" and fact.text.split()[0] not in STATIVE_VERBS
 
 
 def _contains_price(script: Script) -> bool:

@@ -36,6 +36,8 @@ next_questions:
 # For a name so long that its angle's introductions would end too late.
 short_intros:
   - Try $name.
+  - Meet $name.
+  - See $name.
 
 # For a fact that would otherwise open like the one before it.
 links:

@@ -19,6 +19,7 @@ class Lexicon(DataModel):
     adjectives: WordSet
     adjective_endings: WordSet
     title_modifiers: WordSet
+    colors: WordSet
     compound_starts: WordSet
     materials: WordSet
     ambiguous_nouns: WordSet

@@ -37,9 +37,10 @@ adjective_endings: free, safe, proof, resistant, friendly, ready, compatible, ba
 # Words of a search title that cannot be its head noun.
 title_modifiers: mini, small, medium, large, big, thin, thick, soft, strong, front, rear, indoor,
   outdoor, handheld, digital, smart, bluetooth, wifi, pro, premium, modern, retro, vintage, cute,
-  funny, custom, black, white, grey, gray, red, blue, green, pink, brown, clear, men, mens, women,
-  womens, ladies, kids, boys, girls, adults, sports, pcs, electric, personal, minimalist, dainty,
-  boho, rustic, casual, luxury, instant, sterling, toddler, indoors, outdoors
+  funny, custom, clear, men, mens, women, womens, ladies, kids, boys, girls, adults, sports, pcs,
+  electric, personal, minimalist, dainty, boho, rustic, casual, luxury, instant, sterling, toddler,
+  indoors, outdoors
+colors: black, white, grey, gray, red, blue, green, pink, brown
 # First words of compounds such as "high waisted", which a short name never splits.
 compound_starts: long, short, wide, slim, heavy, high, low, double, dual, fast, quick, full, anti,
   multi, self, non, no, stainless

@@ -12,6 +12,9 @@ spelling:
   - example: ['2 x straps', '2 straps']
     pattern: '\b(\d) ?x (?=[a-z]{3})'
     replacement: '\1 '
+  - example: ['ur wearing them', "you're wearing them"]
+    pattern: '\bur(?= (\w+ing (it|them|a|an|the)|a|an|the|not|gonna)\b)'
+    replacement: "you're"
   - example: ['ur choice', 'your choice']
     pattern: '\bur\b'
     replacement: 'your'

@@ -12,6 +12,7 @@ from engine.script.text.words import split_words
 from engine.script.types import ShotIntent, SourceField
 
 MAX_SHORT_PHRASE_WORD_COUNT = 6
+STATIVE_VERBS = ("is", "has", "comes", "includes", "contains", "features", "weighs", "measures")
 
 
 @dataclass(frozen=True)
@@ -38,6 +39,11 @@ class Fact:
     @property
     def is_offer(self) -> bool:
         return self.topic is TOPICS["offer"] and not self.is_caveat
+
+    @property
+    def is_action(self) -> bool:
+        """True for "folds flat", and False for "has a lid" or "comes in red"."""
+        return self.form == "verb" and self.text.split()[0] not in STATIVE_VERBS
 
     @property
     def is_minor_detail(self) -> bool:

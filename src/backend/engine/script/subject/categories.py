@@ -11,6 +11,8 @@ from engine.script.text.words import get_word, split_words
 from engine.script.types import ProductDetails
 
 OTHER_GOODS_CATEGORY = CATEGORIES["other_goods"]
+# Modifiers that keep the sense of a noun, as in "silver ring".
+NEUTRAL_MODIFIERS = LEXICON.materials | LEXICON.colors | LEXICON.title_modifiers
 # The "dogs" of "harness for small dogs".
 AUDIENCE_PATTERN = re.compile(r"\bfor (?:small |large )?(\w+)")
 
@@ -54,6 +56,6 @@ def _refine_goods_category(category: Category, noun: str, modifier: str, title: 
                 else OTHER_GOODS_CATEGORY
             )
     is_ambiguous = {noun, noun.removesuffix("s")} & LEXICON.ambiguous_nouns
-    if is_ambiguous and modifier and modifier not in LEXICON.materials | LEXICON.title_modifiers:
+    if is_ambiguous and modifier and modifier not in NEUTRAL_MODIFIERS:
         return OTHER_GOODS_CATEGORY
     return category

@@ -22,6 +22,7 @@ CONTINUATIONS = (LEXICON.adjective_endings | LINKING_WORDS) - {"of", "washable"}
 PARTICLES = (LEXICON.prepositions | LEXICON.determiners) - LINKING_WORDS
 LISTED_MODIFIERS = (
     LEXICON.title_modifiers
+    | LEXICON.colors
     | LEXICON.adjectives
     | LEXICON.adjective_endings
     | LEXICON.adverbs

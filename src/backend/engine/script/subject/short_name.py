@@ -121,8 +121,8 @@ def _count_modifier_words(word: str, next_word: str, is_first: bool) -> int:
         return 2
     if is_first:
         return 1 if is_modifier(word) or word in LEXICON.materials | LINKING_WORDS else 0
-    # After a noun, a material, participle or particle completes it: "Cast Iron", "Fleece Lined".
-    completes_noun = word.endswith("ed") or word in PARTICLES
+    # After a noun, some modifiers complete it: "Cast Iron", "Fleece Lined", "Earl Grey".
+    completes_noun = word.endswith("ed") or word in PARTICLES | LEXICON.colors
     return 1 if is_modifier(word) and not completes_noun else 0
 
 

@@ -8,7 +8,7 @@ from engine.script.text import grammar
 from engine.script.text.casing import is_lower_case_word
 from engine.script.text.language import is_english
 from engine.script.text.nouns import find_final_noun
-from engine.script.text.words import split_words
+from engine.script.text.words import get_word, split_words
 
 # What follows the head noun in "Stand for Guitars" and "Linen Shirt in Sage".
 COMPLEMENT_PATTERN = re.compile(r" (?:for|with|by|of|from) .*|(?<= )(\S+) in (?!the).*", re.I)
@@ -28,7 +28,10 @@ def build_spoken_name(name: str, kind: ProductKind) -> str:
         return name
     if other_words and _has_capitalized_head(name):
         return name if kind != "goods" and _may_be_business_name(name) else f"our {name}"
-    if is_lower_case_word(first_word) and first_word[1:].islower():
+    # Two capitals in a row are a proper name, as in "Earl Grey tea".
+    next_word = get_word(other_words, 0)
+    starts_proper_name = next_word.istitle() and is_lower_case_word(next_word)
+    if is_lower_case_word(first_word) and first_word[1:].islower() and not starts_proper_name:
         first_word = first_word.lower()
     spoken_name = " ".join(["our", first_word, *other_words])
     return f"{spoken_name} service" if kind == "service" and _is_activity(name) else spoken_name

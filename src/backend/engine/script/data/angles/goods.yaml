@@ -53,7 +53,6 @@ daily_routine:
   intros:
     - Make room for $name.
     - (This is|These are) $name.
-  closer: Think about tomorrow, from morning to night. You'll know where (it fits|they fit).
   calls_to_action:
     - Order through the link.
     - Put your order in today.

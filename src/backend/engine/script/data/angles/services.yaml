@@ -41,7 +41,7 @@ close_up:
     - Curious what we do?
     - Here's what we do all day.
   intros:
-    - Welcome to $name.
+    - Meet $name.
   closer: Now picture what we could do for you.
   calls_to_action:
     - Want to be next? Message us.

@@ -35,6 +35,7 @@ def test_category_follows_the_head_noun(name, description, expected_category):
     [
         ("Desk lamp", "our desk lamp"),
         ("Nova Lamp", "our Nova Lamp"),
+        ("Forest Green wool picnic blanket", "our Forest Green wool picnic blanket"),
         ("Party Magician", "our Party Magician"),
         ("Boiler repair", "our boiler repair service"),
         ("Milk & Honey", "Milk & Honey"),

@@ -59,6 +59,8 @@ class Category(DataModel):
 class Topic(DataModel):
     """What a fact is about. The fact answers `questions` and `hooks`; `reactions` follow it."""
 
+    # A lower-case fact that `pattern` matches.
+    example: str
     pattern: str
     # False for a topic that services have too.
     is_goods_only: bool = True

@@ -1,6 +1,7 @@
 # What a fact is about. The first matching pattern wins. phrases.py describes the fields.
 
 offer:
+  example: 20% off
   pattern: '\d ?% off|\bon sale\b|\bdiscount|\bbuy \w+,? get\b'
   is_goods_only: false
   shot_intent: product
@@ -8,6 +9,7 @@ offer:
     - Any deals?
 
 dishwasher:
+  example: dishwasher safe
   pattern: 'dishwasher[- ](and \w+ )?(safe|friendly)|in the dishwasher'
   shot_intent: detail
   hooks:
@@ -23,6 +25,7 @@ dishwasher:
     - So put the sponge down.
 
 laundry:
+  example: machine washable
   pattern: 'machine[- ]wash'
   shot_intent: detail
   hooks:
@@ -38,6 +41,7 @@ laundry:
     - That's one less chore.
 
 charging:
+  example: fast charging
   pattern: '(fast|quick|rapid)[- ]charg|min\w* (of )?charg'
   shot_intent: use
   hooks:
@@ -48,6 +52,7 @@ charging:
     - Forgot to charge?
 
 battery:
+  example: 40h battery
   pattern: '\d ?(h|hrs?|hours?|days?)\b.*(battery|charge|playtime|playback)|battery.*\d ?(h|hrs?|hours?|days?)\b'
   shot_intent: use
   hooks:
@@ -63,6 +68,7 @@ battery:
     - Long day ahead?
 
 noise:
+  example: noise cancelling
   pattern: 'noise[- ]cancel'
   categories: audio
   shot_intent: use
@@ -76,6 +82,7 @@ noise:
     - Loud out there?
 
 pockets:
+  example: deep pockets
   pattern: '\bpockets$'
   categories: clothing, outerwear, bags, fitness, kitchen
   shot_intent: detail
@@ -91,6 +98,7 @@ pockets:
     - Go ahead and fill them.
 
 leaks:
+  example: leakproof
   pattern: '(leak|spill)[- ]?proof'
   shot_intent: use
   hooks:
@@ -102,6 +110,7 @@ leaks:
     - What's inside stays inside.
 
 water:
+  example: water resistant
   pattern: 'water[- ]?(proof|resistant|repellent)'
   shot_intent: use
   hooks:
@@ -111,6 +120,7 @@ water:
     - What about splashes?
 
 cold:
+  example: keeps drinks cold
   pattern: '(keeps?|stays?) .*\bcold'
   categories: bottles, drinkware
   shot_intent: use
@@ -123,6 +133,7 @@ cold:
     - Long day ahead?
 
 freshness:
+  example: roasted to order
   pattern: 'roasted (the day|to order|daily|fresh)|fresh(ly)?[- ]roasted'
   categories: coffee
   shot_intent: use
@@ -136,6 +147,7 @@ freshness:
     - What about freshness?
 
 laces:
+  example: no laces
   pattern: '\bno laces|(?<![\w-])slip[- ]ons?\b'
   categories: footwear
   shot_intent: use
@@ -150,6 +162,7 @@ laces:
     - Nothing to tie.
 
 grip:
+  example: non-slip
   pattern: '\b(non|anti|no)[- ]?slip'
   shot_intent: use
   hooks:
@@ -159,6 +172,7 @@ grip:
     - What about grip?
 
 folding:
+  example: folds flat
   pattern: '\bfolds? (flat|up|down|away)|foldable|collapsible|packable'
   shot_intent: use
   hooks:
@@ -171,6 +185,7 @@ folding:
     - So you get your space back.
 
 unique:
+  example: one of a kind
   pattern: '\bno two\b|\bone[- ]of[- ]a[- ]kind'
   shot_intent: detail
   hooks:
@@ -186,6 +201,7 @@ unique:
     - So yours is yours alone.
 
 personal:
+  example: engraved with a name
   pattern: 'personali[sz]|engrav|monogram'
   shot_intent: detail
   hooks:
@@ -197,6 +213,7 @@ personal:
     - Want to make it personal?
 
 handmade:
+  example: hand stitched
   pattern: 'hand[- ]?(made|crafted|poured|thrown|stitched|painted|woven|knit|carved)|(?<!wash )by hand'
   shot_intent: detail
   hooks:
@@ -208,6 +225,7 @@ handmade:
     - How (is it|are they) made?
 
 comfort:
+  example: super comfy
   pattern: '\bcomf(y|ortable)\b'
   shot_intent: use
   hooks:
@@ -219,6 +237,7 @@ comfort:
     - How (does it|do they) feel?
 
 sugar:
+  example: no added sugar
   pattern: 'sugar[- ]free|no (added )?sugar'
   shot_intent: detail
   hooks:
@@ -228,6 +247,7 @@ sugar:
     - What about sugar?
 
 fragrance:
+  example: unscented
   pattern: 'fragrance[- ]free|unscented|(no|not contain) (added )?fragrance'
   shot_intent: detail
   hooks:
@@ -237,6 +257,7 @@ fragrance:
     - Sensitive nose?
 
 notes:
+  example: notes of toffee
   pattern: '\b(notes|hints?) of'
   shot_intent: detail
   hooks:
@@ -246,6 +267,7 @@ notes:
     - What will you notice?
 
 scent:
+  example: smells like pine
   pattern: '\bsmells? (like|of)|\bscent(ed)?\b'
   shot_intent: detail
   hooks:
@@ -255,6 +277,7 @@ scent:
     - And the scent?
 
 packaging:
+  example: a resealable pouch
   pattern: '(compostable|recyclable|resealable|plastic[- ]free|gift|\d ?(g|ml|oz))( \w+){0,2} (bag|packaging|box|pouch|wrapper|jar|tin|tube|bottle)$'
   shot_intent: detail
   questions:
@@ -262,6 +285,7 @@ packaging:
     - What about packaging?
 
 sizes:
+  example: comes in 3 sizes
   pattern: '^(comes|available) in .*\bsizes\b'
   shot_intent: product
   hooks:
@@ -271,6 +295,7 @@ sizes:
     - What about sizing?
 
 colors:
+  example: comes in 9 colors
   pattern: '^(comes|available) in .*\bcolou?rs\b'
   shot_intent: product
   questions:
@@ -279,6 +304,7 @@ colors:
     - Good luck picking one.
 
 weight:
+  example: weighs only 90g
   pattern: '^(weighs? )?(only|just|under) .*\d ?(g|grams|kg|lbs?)\b'
   shot_intent: detail
   hooks:
@@ -291,12 +317,14 @@ weight:
     - Traveling light?
 
 capacity:
+  example: holds 500ml
   pattern: '^holds? (up to )?[\d.]+ ?(ml|l|oz|fl oz|liters?|litres?)\b'
   shot_intent: product
   questions:
     - How big (is it|are they)?
 
 included:
+  example: comes with a strap
   pattern: '^(comes? with|includes?)\b'
   shot_intent: product
   questions:
@@ -304,6 +332,7 @@ included:
     - Any extras?
 
 material:
+  example: made of oak
   pattern: '^(made|cut|crafted|carved|woven) (of|from)\b'
   shot_intent: detail
   hooks:
@@ -313,6 +342,7 @@ material:
     - And the material?
 
 origin:
+  example: made in peru
   pattern: '^made in\b(?! small)'
   shot_intent: detail
   hooks:
@@ -322,6 +352,7 @@ origin:
     - Where (is it|are they) from?
 
 warranty:
+  example: a 2 year warranty
   pattern: 'warranty|guarantee\b'
   is_goods_only: false
   shot_intent: product
@@ -329,6 +360,7 @@ warranty:
     - What if something goes wrong?
 
 hours:
+  example: we're open daily
   pattern: '^we.re open\b'
   is_goods_only: false
   shot_intent: product
@@ -337,6 +369,7 @@ hours:
     - What are the hours?
 
 rechargeable:
+  example: usb rechargeable
   pattern: '^(usb(-c)? )?rechargeable$'
   shot_intent: use
   hooks:
@@ -348,6 +381,7 @@ rechargeable:
     - Just plug (it|them) in.
 
 cordless:
+  example: no wires
   pattern: '^cordless$|^no (cords|wires|wiring)\b'
   shot_intent: use
   hooks:
@@ -359,6 +393,7 @@ cordless:
     - One less thing to untangle.
 
 setup:
+  example: sets up in two minutes
   pattern: '^(installs?|sets? up|assembles?) in (\w+ ){0,2}(seconds|minutes)|\b(no|without) (tools|drilling)\b'
   shot_intent: use
   hooks:
@@ -369,6 +404,7 @@ setup:
     - What about setting up?
 
 cleaning:
+  example: wipes clean
   pattern: '^(wipes? clean|easy to clean|self[- ]cleaning)\b'
   shot_intent: use
   hooks:
@@ -379,6 +415,7 @@ cleaning:
     - What about cleaning?
 
 small_batches:
+  example: made in small batches
   pattern: '\bsmall[- ]batch'
   shot_intent: detail
   hooks:
@@ -388,6 +425,7 @@ small_batches:
     - How (is it|are they) made?
 
 adjustable:
+  example: fully adjustable
   pattern: '^(fully )?adjustable$|^adjusts?\b'
   shot_intent: use
   questions:
@@ -396,6 +434,7 @@ adjustable:
     - So set (it|them) your way.
 
 lightweight:
+  example: lightweight
   pattern: '^(ultra[- ]?|super )?light ?weight$'
   shot_intent: detail
   questions:
@@ -404,6 +443,7 @@ lightweight:
     - That's less for you to lift.
 
 diet:
+  example: gluten free
   pattern: '^(certified )?(vegan|(gluten|dairy|nut|cruelty)[- ]free)$'
   categories: skincare, bath, makeup, snacks, pantry, drinks, supplements
   shot_intent: detail
@@ -414,6 +454,7 @@ diet:
     - Checking the label?
 
 ingredients:
+  example: only 3 ingredients
   pattern: '^(only|just) \w+ ingredients$'
   shot_intent: detail
   hooks:

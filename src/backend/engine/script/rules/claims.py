@@ -51,7 +51,9 @@ def _find_claim_words(text: str, product_facts: ProductFacts) -> set[str]:
     subject = product_facts.subject
     topics = filter(None, (fact.topic for fact in product_facts.facts))
     phrase_sources = [FRAMES, subject.category, *subject.angles.values(), *topics]
-    phrase_text = " ".join(source.model_dump_json(exclude={"pattern"}) for source in phrase_sources)
+    phrase_text = " ".join(
+        source.model_dump_json(exclude={"example", "pattern"}) for source in phrase_sources
+    )
     words = set(split_words(text)) - set(split_words(f"{phrase_text} {subject.noun}"))
     descriptive_words = [
         word

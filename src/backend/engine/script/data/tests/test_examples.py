@@ -3,6 +3,7 @@ import re
 import pytest
 
 from engine.script.data.files import read_data_file
+from engine.script.data.phrases import TOPICS
 from engine.script.data.rewrites import REWRITES, apply_rewrites
 
 PATTERN_EXAMPLES = [
@@ -22,3 +23,8 @@ def test_rewrite_gives_the_result_of_its_example(rewrite):
     text, expected = rewrite.example
 
     assert apply_rewrites(text, [rewrite]) == expected
+
+
+@pytest.mark.parametrize("topic", TOPICS.values(), ids=TOPICS)
+def test_topic_matches_its_example(topic):
+    assert re.search(topic.pattern, topic.example)

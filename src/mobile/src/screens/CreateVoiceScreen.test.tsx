@@ -42,6 +42,17 @@ test('nothing is recorded without the consent tick', async () => {
   expect(context.services.controls.isRecordingAudio()).toBe(false)
 })
 
+test('pressing the consent text checks its checkbox', async () => {
+  await renderScreen(createTestContext(), 'CreateVoice')
+  const label = /I allow Hookline to copy it/
+
+  await userEvent.press(
+    await screen.findByText(label, { includeHiddenElements: true })
+  )
+
+  expect(screen.getByRole('checkbox', { name: label })).toBeChecked()
+})
+
 test('spoken consent leads to the passage', async () => {
   const context = createTestContext()
   await renderScreen(context, 'CreateVoice')

@@ -74,12 +74,19 @@ test('a download replaces an existing file', async () => {
   ])
 })
 
-test('a refused download reports its status and leaves no file', async () => {
+test('a refused download reports its status', async () => {
   mockDownload(async () => ({ statusCode: 403 }))
 
   const download = files.download(VIDEO_URL, 'cache/ad.mp4')
 
   await expect(download).rejects.toMatchObject({ statusCode: 403 })
+})
+
+test('a refused download leaves no file', async () => {
+  mockDownload(async () => ({ statusCode: 403 }))
+
+  await expect(files.download(VIDEO_URL, 'cache/ad.mp4')).rejects.toThrow()
+
   expect(fileSystem.sizesByPath.size).toBe(0)
 })
 

@@ -6,14 +6,25 @@ jest.mock('@sayem314/react-native-keep-awake', () => ({
   deactivateKeepAwake: jest.fn(),
 }))
 
-test('only the last of two holders lets the screen lock', () => {
+beforeEach(() => jest.clearAllMocks())
+
+test('the screen stays awake while a holder remains', () => {
   const screenLock = createScreenLock()
-  const releaseFunctions = [screenLock.preventLock(), screenLock.preventLock()]
+  const releaseFirstHolder = screenLock.preventLock()
+  screenLock.preventLock()
 
-  const callCounts = releaseFunctions.map((release) => {
-    release()
-    return jest.mocked(deactivateKeepAwake).mock.calls.length
-  })
+  releaseFirstHolder()
 
-  expect(callCounts).toEqual([0, 1])
+  expect(deactivateKeepAwake).not.toHaveBeenCalled()
+})
+
+test('releasing the last holder lets the screen lock', () => {
+  const screenLock = createScreenLock()
+  const releaseFirstHolder = screenLock.preventLock()
+  const releaseLastHolder = screenLock.preventLock()
+  releaseFirstHolder()
+
+  releaseLastHolder()
+
+  expect(deactivateKeepAwake).toHaveBeenCalledTimes(1)
 })

@@ -1,8 +1,13 @@
 import { tokenStorage } from './tokenStorage'
 
-jest.mock('react-native-keychain', () => ({ getGenericPassword: jest.fn() }))
+jest.mock('react-native-keychain', () => ({
+  getGenericPassword: jest.fn(),
+  setGenericPassword: jest.fn(),
+}))
 
-const { getGenericPassword } = jest.requireMock('react-native-keychain')
+const { getGenericPassword, setGenericPassword } = jest.requireMock(
+  'react-native-keychain'
+)
 
 test.each([
   [false, null],
@@ -17,4 +22,14 @@ test('an unreadable Keystore entry counts as no token', async () => {
   getGenericPassword.mockRejectedValue(new Error('Decryption failed'))
 
   expect(await tokenStorage.getToken()).toBeNull()
+})
+
+test("unrevoked tokens do not replace the session's keychain item", async () => {
+  await tokenStorage.setUnrevokedTokens(['token-1'])
+
+  expect(setGenericPassword).toHaveBeenCalledWith(
+    'session',
+    '["token-1"]',
+    expect.objectContaining({ service: 'com.hookline.app.revocation' })
+  )
 })

@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list'
 import ChevronRight from 'lucide-react-native/icons/chevron-right'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/AppText'
 import { CardListItem } from '@/components/CardListItem'
 import { ListRow } from '@/components/ListRow'
@@ -55,10 +55,13 @@ export function LicensesScreen() {
         onClose={() => setIsSheetVisible(false)}
         title={selectedPackage.name}
       >
-        <AppText variant="secondary" color="textSecondary" selectable>
-          {licenseText ||
-            t('licenses.noText', { license: selectedPackage.license })}
-        </AppText>
+        {/* A hardware keyboard scrolls the sheet only through a focusable view. */}
+        <View focusable>
+          <AppText variant="secondary" color="textSecondary" selectable>
+            {licenseText ||
+              t('licenses.noText', { license: selectedPackage.license })}
+          </AppText>
+        </View>
       </Sheet>
     </Screen>
   )

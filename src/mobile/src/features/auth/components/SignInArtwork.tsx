@@ -9,7 +9,7 @@ import leftImage from '../../../../assets/artwork/sign-in-left.jpg'
 import rightImage from '../../../../assets/artwork/sign-in-right.jpg'
 
 const MIN_HEIGHT = 88
-const MAX_HEIGHT_TO_WIDTH_RATIO = 0.74
+const MAX_HEIGHT_TO_WIDTH_RATIO = 0.72
 
 /** Shrinks to the height that the text, the form and the keyboard leave free. */
 export function SignInArtwork() {

@@ -1,6 +1,7 @@
 import { tokenStorage } from './tokenStorage'
 
 jest.mock('react-native-keychain', () => ({
+  ACCESSIBLE: {},
   getGenericPassword: jest.fn(),
   setGenericPassword: jest.fn(),
 }))

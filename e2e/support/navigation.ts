@@ -19,7 +19,7 @@ export function getAdCard(page: Page, adNumber = 1): Locator {
 /** Signs in through the app's own screens and waits for Home. */
 export async function signIn(page: Page, seller: Seller): Promise<void> {
   await page.goto('/')
-  await page.getByRole('textbox', { name: 'Email address' }).fill(seller.email)
+  await getTextbox(page, 'Email address').fill(seller.email)
   await getButton(page, 'Email me a code').click()
   const codeInput = page.getByRole('textbox', { name: 'Six-digit code' })
   await codeInput.waitFor()

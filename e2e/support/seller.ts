@@ -44,7 +44,7 @@ export class Seller {
     const text = await response.text()
     if (!response.ok()) {
       throw new Error(
-        `${method} ${path} answered ${response.status()}: ${text}`
+        `${method} ${path} returned status ${response.status()}: ${text}`
       )
     }
     return text ? JSON.parse(text) : null

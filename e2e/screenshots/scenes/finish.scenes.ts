@@ -1,4 +1,9 @@
-import { addProject, APPROVED_AD, FAILED_AD } from '../support/sampleData'
+import {
+  addProject,
+  APPROVED_AD,
+  FAILED_AD,
+  RENDERING_AD,
+} from '../support/sampleData'
 import { scene } from '../support/scene'
 
 const TO_FINISH = [/Morning Mug/, 'Watch']
@@ -42,6 +47,13 @@ scene('finish-caption', async ({ api, app }) => {
   await app.captureState('finish-caption-loading', 'Loading')
 })
 
+scene('finish-playback-error', async ({ api, app, page }) => {
+  addProject(api.data, [APPROVED_AD])
+  await page.route('**/media/**/*.mp4', (route) => route.abort())
+  await app.launch(...TO_FINISH)
+  await app.captureState('finish-playback-error', "The video didn't load")
+})
+
 scene('finish-denied', async ({ api, app }) => {
   addProject(api.data, [APPROVED_AD])
   app.denyPermissions('photoLibrary')
@@ -62,7 +74,9 @@ scene('finish-unavailable', async ({ api, app }) => {
   await app.pressButtons('Watch')
   await app.captureState('finish-error', 'Try again')
   await api.restoreRequests('/ads/*')
-  Object.assign(ad, FAILED_AD, { video_url: null })
+  Object.assign(ad, RENDERING_AD, { video_url: null })
   await app.pressButtons('Try again')
+  await app.captureState('finish-running', 'Still in the making')
+  Object.assign(ad, FAILED_AD)
   await app.captureState('finish-failed', 'This ad failed')
 })

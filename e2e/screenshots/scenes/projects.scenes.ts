@@ -68,9 +68,16 @@ scene('project-error', async ({ api, app }) => {
 })
 
 scene('project-save', async ({ api, app }) => {
-  const ads = addProject(api.data, Array(5).fill(APPROVED_AD))
+  const ads = addProject(api.data, [APPROVED_AD, APPROVED_AD, {}, {}, {}])
   const thirdExportPath = `/ads/${ads[2].id}/export`
   await app.launch(/Morning Mug/)
+  await app.captureState('project-partly-approved', 'Review 3 scripts')
+  await app.pressButtons(
+    'Review 3 scripts',
+    'Approve and next',
+    'Approve and next',
+    'Approve'
+  )
   await app.captureState('project-approved', 'Save 5 ads to Photos')
   await api.failRequests(thirdExportPath)
   await app.pressButtons('Save 5 ads to Photos')

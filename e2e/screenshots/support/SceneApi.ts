@@ -69,12 +69,13 @@ export class SceneApi {
     const request = route.request()
     const url = new URL(request.url())
     const headers = request.headers()
+    const isJson = headers['content-type'] === 'application/json'
     const config = {
       method: request.method(),
       url: url.pathname.replace(API_PATH, ''),
       params: Object.fromEntries(url.searchParams),
       headers: { Authorization: headers.authorization },
-      data: request.postData(),
+      data: isJson ? request.postData() : request.postDataBuffer(),
     } as Parameters<typeof this.adapter>[0]
     const { status, data } = await this.adapter(config).catch(
       (error) => error.response ?? Promise.reject(error)

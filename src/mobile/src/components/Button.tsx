@@ -16,6 +16,7 @@ import {
 } from './theme'
 import { Touchable } from './Touchable'
 import { useColors } from './useColors'
+import { useIsShortWindow } from './useIsShortWindow'
 
 type ButtonVariant = 'primary' | 'secondary' | 'danger' | 'text'
 
@@ -51,11 +52,13 @@ export type ButtonProps = {
 export function Button({ requiresNetwork, ...props }: ButtonProps) {
   const { t } = useTranslation()
   const isOnline = useIsOnline()
+  const isShortWindow = useIsShortWindow()
   if (requiresNetwork && !isOnline) {
+    const isIconVisible = props.size !== 'small' && !isShortWindow
     return (
       <BaseButton
         label={t('needsInternet')}
-        icon={WifiOff}
+        icon={isIconVisible ? WifiOff : undefined}
         isDisabled
         onPress={props.onPress}
         size={props.size}

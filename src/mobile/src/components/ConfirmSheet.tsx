@@ -42,6 +42,7 @@ export function ConfirmSheet({
       title={title}
       footer={
         <>
+          <ErrorBanner error={error} />
           <Button
             label={confirmLabel}
             variant={isDestructive ? 'danger' : 'primary'}
@@ -59,7 +60,6 @@ export function ConfirmSheet({
     >
       <AppText color="textSecondary">{message}</AppText>
       {children}
-      <ErrorBanner error={error} />
     </Sheet>
   )
 }

@@ -2,13 +2,11 @@ import { useIsFocused } from '@react-navigation/native'
 import type { PropsWithChildren, ReactNode } from 'react'
 import {
   KeyboardAvoidingView,
-  StatusBar,
   type StyleProp,
   StyleSheet,
   View,
   type ViewStyle,
 } from 'react-native'
-import { useTheme } from 'react-native-paper'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { DoubleTapGuard } from './DoubleTapGuard'
 import { FormScrollView } from './FormScrollView'
@@ -36,15 +34,11 @@ export function Screen({
   children,
 }: ScreenProps) {
   const colors = useColors()
-  const isDark = useTheme().dark
   const insets = useSafeAreaInsets()
   const isFocused = useIsFocused()
 
   return (
     <SheetHost>
-      {isFocused && (
-        <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
-      )}
       <View
         style={[
           styles.fill,

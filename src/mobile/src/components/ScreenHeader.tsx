@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { AppText } from './AppText'
 import { IconButton } from './IconButton'
-import { MAX_CONTROL_FONT_SCALE, spacing } from './theme'
+import { MAX_CONTROL_FONT_SCALE, MIN_TOUCH_SIZE, spacing } from './theme'
 
 type ScreenHeaderProps = {
   title?: string
@@ -24,9 +24,10 @@ export function ScreenHeader({
 }: ScreenHeaderProps) {
   const { t } = useTranslation()
   const navigation = useNavigation()
+  const sideStyle = [styles.side, Boolean(trailing) && styles.wideSide]
   return (
     <View style={styles.header}>
-      <View style={title ? styles.side : undefined}>
+      <View style={title ? sideStyle : undefined}>
         <IconButton
           icon={leading === 'back' ? ChevronLeft : X}
           label={t(leading)}
@@ -44,7 +45,7 @@ export function ScreenHeader({
           {title}
         </AppText>
       ) : null}
-      <View style={[styles.side, styles.trailing]}>{trailing}</View>
+      <View style={[sideStyle, styles.trailing]}>{trailing}</View>
     </View>
   )
 }
@@ -56,7 +57,13 @@ const styles = StyleSheet.create({
     minHeight: 52,
     paddingHorizontal: spacing.xs,
   },
-  side: { flex: 1, minWidth: 80, flexDirection: 'row', alignItems: 'center' },
+  side: {
+    flex: 1,
+    minWidth: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+  },
+  wideSide: { minWidth: 80 },
   trailing: { justifyContent: 'flex-end' },
   title: { flexShrink: 1 },
 })

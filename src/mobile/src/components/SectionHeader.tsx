@@ -1,6 +1,7 @@
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native'
 import { AppText } from './AppText'
 import { spacing } from './theme'
+import { useIsShortWindow } from './useIsShortWindow'
 
 type SectionHeaderProps = {
   title: string
@@ -16,11 +17,12 @@ export function SectionHeader({
   variant = 'heading',
   style,
 }: SectionHeaderProps) {
+  const isShortWindow = useIsShortWindow()
   return (
     <View style={[styles.row, style]}>
       <AppText
         role="heading"
-        variant={variant}
+        variant={variant === 'title' && isShortWindow ? 'subtitle' : variant}
         numberOfLines={2}
         style={styles.title}
       >

@@ -134,6 +134,8 @@ export function SheetPanel({
           </GestureDetector>
           {isScrollable ? (
             <FormScrollView
+              // Lets a hardware keyboard scroll content that has no control.
+              tabIndex={0}
               style={styles.content}
               contentContainerStyle={styles.scrollContent}
             >

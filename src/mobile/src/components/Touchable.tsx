@@ -20,26 +20,22 @@ const SCALE_TRANSITION: CSSTransitionProperties = {
   transitionTimingFunction: 'ease-out',
 }
 
-type TouchableProps = Omit<PressableProps, 'style' | 'onPressOut'> & {
+type TouchableProps = Omit<
+  PressableProps,
+  'style' | 'onPressIn' | 'onPressOut'
+> & {
   style?: StyleProp<ViewStyle>
 }
 
 /** The base of every control: a button role and a pressed state. */
-export function Touchable({
-  style,
-  onPressIn,
-  ...pressableProps
-}: TouchableProps) {
+export function Touchable({ style, ...pressableProps }: TouchableProps) {
   const isMotionReduced = useReducedMotion()
   const [isPressed, setIsPressed] = useState(false)
   return (
     <AnimatedPressable
       role="button"
       {...pressableProps}
-      onPressIn={(event) => {
-        setIsPressed(true)
-        onPressIn?.(event)
-      }}
+      onPressIn={() => setIsPressed(true)}
       onPressOut={() => setIsPressed(false)}
       style={[
         style,

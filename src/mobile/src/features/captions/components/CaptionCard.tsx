@@ -130,5 +130,5 @@ const styles = StyleSheet.create({
   },
   counter: { flexGrow: 1 },
   // The longer offline label takes a second line instead of a second row.
-  generateButton: { maxWidth: 200 },
+  generateButton: { maxWidth: 212 },
 })

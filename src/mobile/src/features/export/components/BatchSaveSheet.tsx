@@ -85,7 +85,7 @@ const styles = StyleSheet.create({
   thumbnails: { flexDirection: 'row', gap: spacing.sm },
   thumbnail: {
     flex: 1,
-    maxWidth: 72,
+    maxWidth: 76,
     height: 112,
     alignItems: 'center',
     justifyContent: 'center',

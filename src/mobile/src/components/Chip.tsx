@@ -15,11 +15,12 @@ type ChipProps = {
 
 export function Chip({ label, onPress, icon: Icon, isSelected }: ChipProps) {
   const colors = useColors()
+  const isRadio = isSelected !== undefined
   const foreground = isSelected ? 'onPrimary' : 'text'
   const backgroundColor = isSelected ? colors.primary : colors.surfaceVariant
   return (
     <Touchable
-      role={isSelected === undefined ? 'button' : 'radio'}
+      role={isRadio ? 'radio' : 'button'}
       aria-checked={isSelected}
       onPress={() => onPress()}
       style={styles.target}
@@ -31,7 +32,7 @@ export function Chip({ label, onPress, icon: Icon, isSelected }: ChipProps) {
         <AppText
           variant="bodyMedium"
           color={foreground}
-          numberOfLines={1}
+          numberOfLines={isRadio ? 1 : undefined}
           style={styles.label}
         >
           {label}
@@ -46,6 +47,7 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_SIZE,
     maxWidth: '100%',
     justifyContent: 'center',
+    paddingVertical: spacing.xs,
   },
   chip: {
     flexDirection: 'row',
@@ -53,6 +55,7 @@ const styles = StyleSheet.create({
     gap: 6,
     minHeight: 36,
     paddingHorizontal: spacing.md,
+    paddingVertical: 5,
     borderRadius: radius.input,
   },
   icon: { flexShrink: 0 },

@@ -20,7 +20,7 @@ scene('editor-shot', async ({ app }) => {
   await app.captureState('editor-text', 'Text on this shot')
   await app.pressButtons('Done', 'Sound')
   await app.captureState('editor-sound', 'Keep original sound')
-  await app.pressButtons('Done', 'Delete', /^Shot 2,/, 'Delete')
+  await app.pressButtons('Done', 'Delete', 'Delete')
   await app.captureState('editor-too-short', 'Fit length')
   await app.pressButtons('Discard')
   await app.captureState('editor-discard', 'Discard your edits?')

@@ -1,14 +1,12 @@
 import type { LucideIcon } from 'lucide-react-native'
 import { StyleSheet } from 'react-native'
 import { AppText } from '@/components/AppText'
-import {
-  fonts,
-  MAX_CONTROL_FONT_SCALE,
-  MIN_TOUCH_SIZE,
-  spacing,
-} from '@/components/theme'
+import { fonts, MAX_CONTROL_FONT_SCALE, spacing } from '@/components/theme'
 import { Touchable } from '@/components/Touchable'
 import { useColors } from '@/components/useColors'
+
+// Seven buttons fit a 390-point screen; a narrower one shows a partial button.
+const MIN_WIDTH = 47
 
 type ToolButtonProps = { icon: LucideIcon; label: string; onPress: () => void }
 
@@ -32,11 +30,10 @@ export function ToolButton({ icon: Icon, label, onPress }: ToolButtonProps) {
 const styles = StyleSheet.create({
   button: {
     flexGrow: 1,
-    minWidth: MIN_TOUCH_SIZE,
+    minWidth: MIN_WIDTH,
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
-    // Seven buttons fit a 390-point screen; a narrower one shows a partial button.
     paddingHorizontal: 5,
   },
   label: { fontFamily: fonts.medium },

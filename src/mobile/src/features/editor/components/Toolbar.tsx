@@ -101,5 +101,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingLeft: spacing.sm,
   },
-  buttons: { flexGrow: 1, height: TOOLBAR_HEIGHT, paddingRight: spacing.xs },
+  buttons: { flexGrow: 1, height: TOOLBAR_HEIGHT },
 })

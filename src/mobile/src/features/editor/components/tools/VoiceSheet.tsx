@@ -68,11 +68,11 @@ export function VoiceSheet({ draft, onClose }: VoiceSheetProps) {
           }))
         }
       />
-      {draft.isVoiceDeleted && <Banner message={t('line.voiceDeleted')} />}
       <VoiceList
         selectedVoiceId={voiceId}
         onSelect={(voice) => setSelectedVoiceId(voice.id)}
       />
+      {draft.isVoiceDeleted && <Banner message={t('line.voiceDeleted')} />}
     </ToolSheet>
   )
 }

@@ -26,7 +26,8 @@ from engine.render.allocator import configure_allocator
 from engine.render.encoder import ENCODER_OPTIONS, encode_segment
 from engine.render.frames import compose_frames
 from engine.render.mastering import AAC_OPTIONS, master_audio
-from engine.render.mix import mix_audio, plan_mix
+from engine.render.mix import mix_audio
+from engine.render.mix_plan import plan_mix
 from engine.render.mux import mux_ad
 from engine.render.plan import SegmentPlan, plan_segments
 from engine.render.pool import SupervisedPool

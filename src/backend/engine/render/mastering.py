@@ -6,11 +6,11 @@ import av
 import numpy as np
 
 from engine.footage.audio import SAMPLE_RATE
-from engine.render.mix import fade_edges
 from engine.render.sound import (
     Samples,
     build_audio_frame,
     convert_db_to_gain,
+    fade_edges,
     limit_peaks,
     measure_loudness,
     measure_true_peak,

@@ -1,4 +1,4 @@
-"""Filters and measures 48 kHz stereo samples with libavfilter."""
+"""Filters and measures 48 kHz stereo samples."""
 
 import math
 from collections.abc import Iterator
@@ -13,6 +13,7 @@ from engine.footage.audio import SAMPLE_RATE
 
 # The absolute gate of ITU-R BS.1770, which is also the loudness reported for silence.
 SILENCE_LUFS = -70.0
+FADE_SAMPLE_COUNT = SAMPLE_RATE // 100
 # Divides the signal into 0.5 s blocks before any format conversion, which keeps buffers small.
 BLOCK_FILTERS = (f"asetnsamples=n={SAMPLE_RATE // 2}:pad=0", "aformat=flt")
 
@@ -22,6 +23,13 @@ Samples = NDArray[np.float32]
 
 def convert_db_to_gain(level_db: float) -> float:
     return float(10 ** (level_db / 20))
+
+
+def fade_edges(samples: Samples) -> None:
+    """Fade both ends of `samples` in place, so that a cut does not click."""
+    ramp = np.linspace(0, 1, min(FADE_SAMPLE_COUNT, len(samples)), dtype=np.float32)[:, None]
+    samples[: len(ramp)] *= ramp
+    samples[::-1][: len(ramp)] *= ramp
 
 
 def build_audio_frame(samples: Samples) -> av.AudioFrame:

@@ -8,6 +8,7 @@ import numpy as np
 from cv2.typing import MatLike
 
 from engine.render.glyphs import Glyphs, draw_glyphs, draw_single_word, measure_unbroken_width
+from engine.render.masks import composite_under, draw_rounded_mask, expand_mask
 from engine.render.plan import PlannedText
 from engine.timeline.text_layout import MIN_WHOLE_WORD_SCALE, TextBlock
 from engine.timeline.types import Rectangle
@@ -57,22 +58,22 @@ def _draw_block(block: TextBlock, text: PlannedText) -> MatLike:
     image = _convert_glyphs(draw_glyphs(block, wrap_width, text.highlighted_word_index), block)
 
     if style.outline_color:
-        outline = _expand_mask(image[..., 3], style.outline_width * block.scale)
-        _composite_under(image, outline, style.outline_color)
+        outline = expand_mask(image[..., 3], style.outline_width * block.scale)
+        composite_under(image, outline, style.outline_color)
     if style.highlight_background_color and text.highlighted_word_index is not None:
         word = draw_single_word(block, wrap_width, text.highlighted_word_index)
         for rectangle in _find_line_rectangles(word, block):
-            mask = _draw_rounded_mask(image, rectangle, HIGHLIGHT_RADIUS_LINES * word.line_height)
-            _composite_under(image, mask, style.highlight_background_color)
+            mask = draw_rounded_mask(image, rectangle, HIGHLIGHT_RADIUS_LINES * word.line_height)
+            composite_under(image, mask, style.highlight_background_color)
     if style.background_color:
         height, width = image.shape[:2]
         bounds = Rectangle(MARGIN, MARGIN, width - 2 * MARGIN, height - 2 * MARGIN)
-        mask = _draw_rounded_mask(image, bounds, style.corner_radius * block.scale)
-        _composite_under(image, mask, style.background_color)
+        mask = draw_rounded_mask(image, bounds, style.corner_radius * block.scale)
+        composite_under(image, mask, style.background_color)
 
     shadow = np.roll(image[..., 3], round(style.shadow_offset_y * block.scale), axis=0)
     sigma = style.shadow_blur * block.scale / 2
-    _composite_under(image, cv2.GaussianBlur(shadow, (0, 0), sigma), style.shadow_color)
+    composite_under(image, cv2.GaussianBlur(shadow, (0, 0), sigma), style.shadow_color)
     return image
 
 
@@ -113,31 +114,6 @@ def _find_line_rectangles(word: Glyphs, block: TextBlock) -> list[Rectangle]:
             width = columns[-1] + 1 - columns[0] + 2 * padding
             rectangles.append(Rectangle(columns[0] - padding, y, width, word.line_height))
     return rectangles
-
-
-def _expand_mask(mask: MatLike, radius: float) -> MatLike:
-    """Grow `mask` by `radius` with round corners, measuring distances at double resolution."""
-    is_outside = cv2.resize(mask, None, fx=2, fy=2) < 0.5
-    distance = cv2.distanceTransform(is_outside.astype(np.uint8), cv2.DIST_L2, cv2.DIST_MASK_5)
-    distance = cv2.resize(distance, None, fx=0.5, fy=0.5, interpolation=cv2.INTER_AREA) / 2
-    return np.clip(radius + 0.5 - distance, 0, 1)
-
-
-def _draw_rounded_mask(image: MatLike, rectangle: Rectangle, radius: float) -> MatLike:
-    """Return an antialiased mask of the size of `image`, from the distance to the outline."""
-    radius = max(0.5, min(radius, rectangle.width / 2, rectangle.height / 2))
-    y, x = (np.arange(size, dtype=np.float32) + 0.5 for size in image.shape[:2])
-    inner_x = x.clip(rectangle.x + radius, rectangle.x + rectangle.width - radius)
-    inner_y = y.clip(rectangle.y + radius, rectangle.y + rectangle.height - radius)
-    distance = np.sqrt((x - inner_x) ** 2 + ((y - inner_y) ** 2)[:, None])
-    return np.clip(radius + 0.5 - distance, 0, 1)
-
-
-def _composite_under(image: MatLike, mask: MatLike, color: str) -> None:
-    """Fill `mask` with `color`, underneath what `image` already holds."""
-    *rgb, alpha = (channel / 255 for channel in bytes.fromhex(color[1:].ljust(8, "F")))
-    coverage = mask * alpha * (1 - image[..., 3])
-    cv2.add(image, cv2.merge([*(coverage * channel for channel in rgb), coverage]), dst=image)
 
 
 def _stack_images(images: list[MatLike], gap: int) -> MatLike:

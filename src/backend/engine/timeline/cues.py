@@ -18,6 +18,13 @@ LEADING_WORDS = frozenset(
     | {"with", "your", "our", "my", "its", "no", "not", "is", "are"}
 )
 
+CUE_COST = 1
+EXCESS_CHARACTER_COST = 0.6
+FINAL_LEADING_WORD_COST = 2
+THIRD_LINE_COST = 3
+INNER_CLAUSE_END_COST = 3
+INNER_SENTENCE_END_COST = 8
+
 
 @dataclass(frozen=True)
 class Cue:
@@ -59,13 +66,14 @@ def _group_words(words: tuple[WordTiming, ...]) -> list[tuple[WordTiming, ...]]:
 
 
 def _compute_cost(group: tuple[WordTiming, ...]) -> float:
-    *inner_texts, last_text = texts = [word.text for word in group]
+    texts = [word.text for word in group]
+    *inner_texts, last_text = texts
     line_count = len(textwrap.wrap(" ".join(texts), LINE_LENGTH, break_long_words=False))
     return (
-        1
-        + 0.6 * max(0, len(" ".join(texts)) - PREFERRED_MAX_CUE_LENGTH)
-        + 3 * (line_count > 2)
-        + 8 * sum(text.endswith(SENTENCE_ENDINGS) for text in inner_texts)
-        + 3 * sum(text.endswith(CLAUSE_ENDINGS) for text in inner_texts)
-        + 2 * (last_text.lower() in LEADING_WORDS)
+        CUE_COST
+        + EXCESS_CHARACTER_COST * max(0, len(" ".join(texts)) - PREFERRED_MAX_CUE_LENGTH)
+        + THIRD_LINE_COST * (line_count > 2)
+        + INNER_SENTENCE_END_COST * sum(text.endswith(SENTENCE_ENDINGS) for text in inner_texts)
+        + INNER_CLAUSE_END_COST * sum(text.endswith(CLAUSE_ENDINGS) for text in inner_texts)
+        + FINAL_LEADING_WORD_COST * (last_text.lower() in LEADING_WORDS)
     )

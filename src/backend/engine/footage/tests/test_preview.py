@@ -1,6 +1,10 @@
+from concurrent.futures import ThreadPoolExecutor
+from unittest.mock import Mock
+
 import av
 
 from engine.cache import DirectoryCache
+from engine.footage import mezzanine
 from engine.footage.preview import create_preview
 from engine.footage.probe import probe_clip
 from engine.footage.tests.builders import ROTATE_90, set_display_matrix
@@ -48,6 +52,20 @@ def test_preview_of_a_short_clip_caches_its_whole_mezzanine(tmp_path):
 
     chunk_names = sorted(chunk.name for chunk in (tmp_path / "cache").rglob("*.mp4"))
     assert chunk_names == ["000.mp4", "001.mp4", "002.mp4"]
+
+
+def test_preview_and_render_at_once_convert_each_chunk_once(tmp_path, monkeypatch):
+    source = build_clip_source(build_video(tmp_path / "clip.mp4", duration_sec=5, size=(64, 64)))
+    cache = DirectoryCache(tmp_path)
+    write_chunk = Mock(wraps=mezzanine.write_video)
+    monkeypatch.setattr(mezzanine, "write_video", write_chunk)
+
+    with ThreadPoolExecutor() as executor:
+        preview = executor.submit(create_preview, source, cache, tmp_path / "preview.mp4")
+        list(mezzanine.read_mezzanine_frames(source, 0, 150, cache))
+        preview.result()
+
+    assert write_chunk.call_count == 3
 
 
 def test_preview_of_a_long_clip_caches_no_mezzanine(tmp_path):

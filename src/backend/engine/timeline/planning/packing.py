@@ -14,10 +14,11 @@ def separate_shots(shots: Sequence[Shot], clip: SelectedClip, free_range: range)
     ranges = {
         index: shot.frames
         for index, shot in enumerate(shots[1:], start=1)
-        if shot.clip is clip and _get_middle(shot.frames) in free_range
-        if len(shot.frames) <= len(free_range)
+        if shot.clip is clip
+        and _get_middle_frame(shot.frames) in free_range
+        and len(shot.frames) <= len(free_range)
     }
-    indices = sorted(ranges, key=lambda index: _get_middle(ranges[index]))
+    indices = sorted(ranges, key=lambda index: _get_middle_frame(ranges[index]))
     if sum(len(frames) for frames in ranges.values()) > len(free_range):
         return list(shots)
 
@@ -34,7 +35,7 @@ def separate_shots(shots: Sequence[Shot], clip: SelectedClip, free_range: range)
     ]
 
 
-def _get_middle(frames: range) -> int:
+def _get_middle_frame(frames: range) -> int:
     return frames[len(frames) // 2]
 
 

@@ -131,7 +131,7 @@ class ClipScorer:
         }
 
     def _mark_free_frames(self) -> NDArray[np.bool_]:
-        return np.asarray(self._use_counts + self._is_bad + self._is_cut == 0)
+        return np.asarray((self._use_counts == 0) & (self._is_bad == 0) & (self._is_cut == 0))
 
     def _interpolate_field(self, field: str) -> FrameValues:
         return self._interpolate_values(

@@ -38,17 +38,23 @@ def test_config_of_the_cases_is_current():
 
 
 @parametrize_cases("timelines")
-def test_durations(case):
+def test_segment_frame_counts_match_the_case(case):
     timeline = parse_timeline(case["timeline"])
 
     frame_counts = [count_segment_frames(segment) for segment in timeline.segments]
 
     assert frame_counts == case["expected"]["segment_frame_counts"]
-    assert compute_duration_ms(timeline) == case["expected"]["duration_ms"]
 
 
 @parametrize_cases("timelines")
-def test_line_schedule(case):
+def test_duration_matches_the_case(case):
+    duration_ms = compute_duration_ms(parse_timeline(case["timeline"]))
+
+    assert duration_ms == case["expected"]["duration_ms"]
+
+
+@parametrize_cases("timelines")
+def test_line_schedule_matches_the_case(case):
     lines = schedule_lines(parse_timeline(case["timeline"]))
 
     assert [
@@ -58,14 +64,14 @@ def test_line_schedule(case):
 
 
 @parametrize_cases("timelines")
-def test_visible_cues(case):
+def test_visible_cues_match_the_case(case):
     cues = schedule_cues(parse_timeline(case["timeline"]))
 
     assert to_jsonable_python(cues) == case["expected"]["cues"]
 
 
 @parametrize_cases("timelines")
-def test_issues(case):
+def test_issues_match_the_case(case):
     timeline = parse_timeline(case["timeline"])
 
     issues = find_timeline_issues(timeline, case["target_length_sec"], case["clip_durations_ms"])
@@ -74,7 +80,7 @@ def test_issues(case):
 
 
 @parametrize_cases("crops")
-def test_crop(case):
+def test_crop_matches_the_case(case):
     aspect_ratio = case["clip_width"] / case["clip_height"]
 
     crop = compute_crop(Segment(**case["segment"]), aspect_ratio, case["progress"])
@@ -83,7 +89,7 @@ def test_crop(case):
 
 
 @parametrize_cases("overlays")
-def test_overlay_blocks(case):
+def test_overlay_blocks_match_the_case(case):
     segment = Segment(**case["segment"])
     timeline = Timeline((segment,) if case["is_last_segment"] else (segment, build_segment()))
 
@@ -100,7 +106,7 @@ def test_overlay_blocks(case):
 
 
 @parametrize_cases("overlays")
-def test_subtitle_position(case):
+def test_subtitle_position_matches_the_case(case):
     position = get_subtitle_position(Segment(**case["segment"]))
 
     assert position == case["expected"]["subtitle_position"]

@@ -4,6 +4,8 @@ from hypothesis import strategies as st
 from engine.timeline.cues import build_cues
 from engine.timeline.tests.builders import build_words
 
+word_lists = st.lists(st.sampled_from(["a", "stool", "flat.", "light,", "x" * 40]), min_size=2)
+
 
 def split_into_cues(text):
     return [" ".join(word.text for word in cue.words) for cue in build_cues(build_words(text))]
@@ -32,9 +34,16 @@ def test_each_cue_lasts_until_the_next_starts():
 
 
 @settings(derandomize=True, deadline=None, database=None)
-@given(st.lists(st.sampled_from(["a", "stool", "flat.", "light,", "x" * 40]), min_size=2))
-def test_cues_hold_every_word_in_groups_of_two_to_four(words):
+@given(word_lists)
+def test_cues_hold_every_word_in_order(words):
     cues = split_into_cues(" ".join(words))
 
     assert " ".join(cues).split() == words
+
+
+@settings(derandomize=True, deadline=None, database=None)
+@given(word_lists)
+def test_cues_have_two_to_four_words(words):
+    cues = split_into_cues(" ".join(words))
+
     assert {len(cue.split()) for cue in cues} <= {2, 3, 4}

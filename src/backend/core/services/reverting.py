@@ -33,6 +33,7 @@ def revert_timeline(user: User, ad_id: UUID) -> None:
             raise ConflictError("render_outdated", f"The video of ad {ad_id} needs a render.")
         if ad.is_render_outdated:
             timelines.save_timeline(user, ad_id, _build_rendered_timeline(ad))
+        ad.save_fields(error_code=None, refunded_credits=0)
 
 
 def _build_rendered_timeline(ad: Ad) -> dict[str, Any]:
@@ -41,7 +42,12 @@ def _build_rendered_timeline(ad: Ad) -> dict[str, Any]:
         "timeline_version": ad.timeline_version,
         "segments": [dump_dataclass(segment) for segment in snapshot.segments],
         "voice_lines": [
-            {"id": line.id, "segment_id": line.segment_id, "role": line.role, "text": line.text}
+            {
+                "id": UUID(line.id),
+                "segment_id": line.segment_id,
+                "role": line.role,
+                "text": line.text,
+            }
             for line in snapshot.lines
         ],
         "subtitle_style": snapshot.subtitle_style,

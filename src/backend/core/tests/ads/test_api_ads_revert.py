@@ -1,7 +1,7 @@
 import pytest
 
-from core.factories import StudioVoiceFactory
-from core.tests.helpers import edit_timeline, fetch_ad, get_error, revoice_hook
+from core.factories import StudioVoiceFactory, TakeFactory
+from core.tests.helpers import HOOK_TEXT, edit_timeline, fetch_ad, get_error, revoice_hook
 
 pytestmark = pytest.mark.usefixtures("synthesizer")
 
@@ -85,3 +85,18 @@ def test_changed_pronunciation_cannot_be_reverted(client, ad, worker):
     worker.run_all()
 
     assert fetch_ad(client, ad)["can_revert"] is False
+
+
+def test_revert_clears_the_error_of_a_failed_render(client, ad, worker):
+    edit_timeline(client, ad, line={"text": "word " * 50})
+    client.post(f"/api/v1/ads/{ad.id}/render")
+    worker.run_all()
+
+    assert revert_ad(client, ad).json()["error_code"] is None
+
+
+def test_revert_keeps_the_rendered_take_when_a_newer_one_has_the_same_text(client, ad):
+    TakeFactory(ad=ad, text=HOOK_TEXT)
+    edit_timeline(client, ad, segment={"speed": 1.25})
+
+    assert revert_ad(client, ad).json()["is_render_outdated"] is False

@@ -1,4 +1,4 @@
-"""Records of files on their way into and out of storage."""
+"""Uploads in progress and scheduled deletions."""
 
 from django.contrib.postgres.fields import ArrayField
 from django.db import models
@@ -17,6 +17,8 @@ class Upload(BaseModel):
     offset_bytes = models.PositiveIntegerField(default=0)
     chunk_offsets = ArrayField(models.PositiveIntegerField(), default=list)
     is_complete = models.BooleanField(default=False)
+    # The `code` and `message` with which the file was refused. Its chunks are then deleted.
+    error = models.JSONField(null=True)
 
     class Meta:
         constraints = [

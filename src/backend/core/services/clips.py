@@ -43,7 +43,7 @@ def list_ad_clips(ad: Ad) -> QuerySet[Clip]:
 
 
 def create_clip(user: User, values: dict[str, Any]) -> Clip:
-    """Turn a complete upload into a clip. A refused file's upload is deleted."""
+    """Turn a complete upload into a clip. A repeat gets the same clip or the same error."""
     upload_id = values["upload_id"]
     with uploads.consume_upload(user, upload_id):
         existing_clip = Clip.objects.filter(Q(id=values.get("id")) | Q(upload_id=upload_id)).first()

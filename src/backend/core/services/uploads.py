@@ -12,7 +12,7 @@ from uuid import UUID
 
 from django.conf import settings
 from django.db import transaction
-from django.db.models import Sum
+from django.db.models import QuerySet, Sum
 from django.utils import timezone
 
 from core import limits
@@ -44,7 +44,7 @@ def create_upload(user: User, kind: str, size_bytes: int) -> Upload:
         message = f"size_bytes of a {kind} must be at most {max_size_bytes}, got {size_bytes}."
         raise ServiceError("too_large", message)
     with lock_user(user.id):
-        if user.uploads.count() >= limits.OPEN_UPLOAD_MAX_COUNT:
+        if _select_open_uploads(user).count() >= limits.OPEN_UPLOAD_MAX_COUNT:
             raise ConflictError(
                 "too_many_uploads", f"At most {limits.OPEN_UPLOAD_MAX_COUNT} uploads may be open."
             )
@@ -91,19 +91,21 @@ def get_complete_upload(user: User, upload_id: UUID, kind: UploadKind) -> Upload
     upload = user.uploads.get(id=upload_id, kind=kind)
     if not upload.is_complete:
         raise _build_incomplete_error(upload)
+    if upload.error:
+        raise ServiceError(upload.error["code"], upload.error["message"])
     return upload
 
 
 @contextmanager
 def consume_upload(user: User, upload_id: UUID) -> Iterator[None]:
-    """Lock the upload, and delete it once the block has stored or refused its file."""
+    """Lock the upload, and delete it once the block has stored its file."""
     try:
         with lock_upload(upload_id):
             yield
             delete_upload(user.id, upload_id)
-    except EngineError:
+    except EngineError as error:
         # The lock's transaction has been rolled back.
-        delete_upload(user.id, upload_id)
+        _refuse_upload(user, upload_id, error)
         raise
 
 
@@ -135,6 +137,13 @@ def cancel_upload(upload: Upload) -> None:
 def delete_abandoned_uploads() -> None:
     for upload in Upload.objects.filter(updated_at__lt=timezone.now() - IDLE_UPLOAD_LIFETIME):
         cancel_upload(upload)
+
+
+@transaction.atomic
+def _refuse_upload(user: User, upload_id: UUID, error: EngineError) -> None:
+    """Delete the chunks. The row stays until it expires, so that a repeat gets the same error."""
+    user.uploads.filter(id=upload_id).update(error={"code": error.code, "message": error.message})
+    schedule_deletion(get_upload_prefix(user.id, upload_id))
 
 
 @contextmanager
@@ -185,10 +194,14 @@ def _build_incomplete_error(upload: Upload) -> ConflictError:
     )
 
 
+def _select_open_uploads(user: User) -> QuerySet[Upload]:
+    return user.uploads.filter(error__isnull=True)
+
+
 def _sum_stored_bytes(user: User) -> int:
     return sum(
         queryset.aggregate(total=Sum("size_bytes", default=0))["total"]
-        for queryset in (user.uploads.all(), user.clips.filter(deleted_at=None))
+        for queryset in (_select_open_uploads(user), user.clips.filter(deleted_at=None))
     )
 
 

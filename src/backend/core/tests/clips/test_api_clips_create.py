@@ -1,6 +1,6 @@
 from uuid import uuid4
 
-from core.tests.helpers import download_file, get_error, start_upload, upload_file
+from core.tests.helpers import download_file, get_error, list_stored_keys, start_upload, upload_file
 
 
 def test_create_clip_returns_the_probed_facts(client, clip_payload):
@@ -34,12 +34,21 @@ def test_create_clip_refuses_a_file_that_is_no_video(user, client, clip_payload)
     assert get_error(response) == (400, "not_video")
 
 
-def test_create_clip_deletes_a_refused_upload(user, client, clip_payload):
+def test_repeat_of_a_refused_request_gets_the_same_error(user, client, worker, clip_payload):
+    payload = clip_payload | {"upload_id": upload_file(user, b"plain text")}
+    client.post("/api/v1/clips", payload)
+    worker.run_all()
+
+    assert get_error(client.post("/api/v1/clips", payload)) == (400, "not_video")
+
+
+def test_create_clip_deletes_a_refused_file(user, client, worker, clip_payload):
     upload_id = upload_file(user, b"plain text")
 
     client.post("/api/v1/clips", clip_payload | {"upload_id": upload_id})
+    worker.run_all()
 
-    assert not user.uploads.filter(id=upload_id).exists()
+    assert not any(upload_id in key for key in list_stored_keys())
 
 
 def test_create_clip_refuses_an_incomplete_upload(client, clip_payload):

@@ -1,5 +1,6 @@
 import pytest
 
+from core import limits
 from core.factories import ProductFactory
 from core.tests.helpers import (
     download_file,
@@ -64,9 +65,12 @@ def test_upload_that_is_no_photo_is_refused(user, client, product_url, content):
     assert get_error(response) == (400, "not_image")
 
 
-def test_refused_image_does_not_stay_an_open_upload(user, client, product_url):
+def test_refused_image_counts_against_no_limit(user, client, product_url, settings, monkeypatch):
+    settings.MAX_STORAGE_BYTES_PER_USER = 10
+    monkeypatch.setattr(limits, "OPEN_UPLOAD_MAX_COUNT", 1)
     upload_id = upload_file(user, b"plain text", "product_image")
-
     client.patch(product_url, {"image_upload_id": upload_id})
 
-    assert user.uploads.count() == 0
+    response = client.post("/api/v1/uploads", {"kind": "product_image", "size_bytes": 10})
+
+    assert response.status_code == 201

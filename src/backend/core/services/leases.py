@@ -90,9 +90,12 @@ class Heartbeat:
         self._thread.start()
         return self
 
-    def __exit__(self, *exception_info: object) -> None:
+    def __exit__(self, error_type: object, error: BaseException | None, traceback: object) -> None:
         self._stop_event.set()
         self._thread.join()
+        # Deleting a row also deletes the files that its work is using.
+        if isinstance(error, FileNotFoundError) and not self._leased_row.exists():
+            raise LeaseLostError from error
 
     def record_progress(self) -> None:
         """Restart the stall timeout, or raise `LeaseLostError` so that the work stops."""

@@ -40,3 +40,15 @@ def test_progress_after_a_lost_lease_stops_the_work(clip):
 
     with pytest.raises(LeaseLostError):
         heartbeat.record_progress()
+
+
+def test_missing_file_of_a_deleted_row_is_a_lost_lease(clip):
+    Clip.objects.all().delete()
+
+    with pytest.raises(LeaseLostError), Heartbeat(clip):
+        raise FileNotFoundError
+
+
+def test_missing_file_of_a_leased_row_stays_an_error(clip):
+    with pytest.raises(FileNotFoundError), Heartbeat(clip):
+        raise FileNotFoundError

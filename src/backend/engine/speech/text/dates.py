@@ -1,5 +1,6 @@
 """Rules for times of day, weekdays, dates and years: 8:00-18:00, Mon-Sat, Dec 24, since 1998."""
 
+import calendar
 import re
 
 from engine.speech.text.numbers import read_cardinal, read_ordinal, read_year
@@ -24,6 +25,12 @@ _DAY_OF_MONTH = r"(3[01]|[12]\d|[1-9])(?:st|nd|rd|th)?"
 # "The 60s" is a decade, and "in 60s" is a number of seconds.
 _DECADE = r"(?<!\bin )(?<!\bfor )(?:(?:19|20)\d0|[789]0|(?:(?<=the )|(?<=your )|(?<='))\d0)"
 _YEAR = r"(?:1[89]|20)\d\d"
+_ISO_DATE = rf"({_YEAR})-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])"
+_YEAR_PREPOSITION_BEHIND = r"(?i:(?<=\bin )|(?<=\bsince ))"
+_COUNTED_NOUN = (
+    r"(?i:\+? (?:(?:happy|verified|(?:five|5)[- ]star) )?"
+    r"(?:sold|reviews|ratings|orders|customers|buyers|units|pieces)\b)"
+)
 
 
 def _read_time(written: str, is_24_hour_clock: bool = False) -> str:
@@ -64,11 +71,17 @@ def _read_date(month: str, *days: str | None) -> str:
     return f"{VOCABULARY.months[month[:3].lower()]} {day_words}"
 
 
+def _read_iso_date(match: re.Match[str]) -> str:
+    year, month, day = match.groups()
+    return f"{_read_date(calendar.month_name[int(month)], day)} {read_year(int(year))}"
+
+
 def _read_decade(match: re.Match[str]) -> str:
     return re.sub(r"y$", "ie", read_year(int(match[1]))) + "s"
 
 
 CALENDAR_RULES = (
+    create_rule(rf"{_ISO_DATE}{WORD_END}", _read_iso_date),
     create_rule(rf"({_TIME}|{_HOUR}) ?(?:-|to) ?({_TIME})", _read_time_range),
     create_rule(rf"{_TIME}(?! (?:scale|ratio))", lambda match: _read_time(match[0])),
     create_rule(
@@ -88,5 +101,8 @@ CALENDAR_RULES = (
     create_rule(rf"({_DECADE})'?s{WORD_END}", _read_decade),
 )
 
-# Tried after the measurement rules, so that 2000mAh stays a quantity.
-YEAR_RULE = create_rule(rf"{_YEAR}(?![.,]?\d)", lambda match: read_year(int(match[0])))
+# Tried after the measurement rules, so that 2000mAh stays a quantity. So does "1999 sold".
+YEAR_RULE = create_rule(
+    rf"(?:{_YEAR_PREPOSITION_BEHIND}{_YEAR}|{_YEAR}(?!{_COUNTED_NOUN}))(?![.,]?\d)",
+    lambda match: read_year(int(match[0])),
+)

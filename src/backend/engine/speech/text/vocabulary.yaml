@@ -211,6 +211,8 @@ mixed_case_words:
   pH: P H
   iOS: I O S
   OLED: O led
+  GaN: gan
+  NiMH: N I M H
 
 symbols:
   "&": and

@@ -53,6 +53,10 @@ WORD_RULES = (
     ),
     create_rule(rf"{WORD_START}(?:[A-Z]\.){{2,}}", lambda match: match[0].replace(".", " ")),
     create_rule(rf"(?<=[a-z] )US{WORD_END}|{WORD_START}US(?=[ -][a-z\d])", lambda _: "U S"),
+    # Mixed-case initialisms, such as IoT and PhD.
+    create_rule(
+        rf"{WORD_START}[A-Z][a-z][A-Z]{WORD_END}", lambda match: " ".join(match[0].upper())
+    ),
     create_rule(_WORD, _read_word),
     create_rule(join_alternatives(VOCABULARY.symbols), lambda match: VOCABULARY.symbols[match[0]]),
 )

@@ -2,8 +2,9 @@
 
 import tempfile
 from pathlib import Path
+from typing import Literal
 
-from pydantic import Field
+from pydantic import Field, ValidationError
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 GIB = 1024**3
@@ -17,17 +18,16 @@ def split_list(text: str) -> list[str]:
 class Environment(BaseSettings):
     """Each field reads the variable of the same name in upper case."""
 
-    # A validation error would otherwise print the other variables, secrets included.
-    model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
+    model_config = SettingsConfigDict(env_ignore_empty=True)
 
     secret_key: str = Field(min_length=50)
     allowed_hosts: str
-    database_url: str
-    redis_url: str
+    database_url: str = Field(pattern="^postgres(ql)?://")
+    redis_url: str = Field(pattern="^rediss?://")
     database_connection_max_age_sec: int = 60
     require_https: bool = True
     proxy_count: int = 1
-    log_level: str = "INFO"
+    log_level: Literal["DEBUG", "INFO", "WARNING", "ERROR", "CRITICAL"] = "INFO"
     heartbeat_timeout_sec: int = Field(default=30, ge=5)
     render_stall_timeout_sec: int = Field(default=120, ge=5)
 
@@ -72,3 +72,12 @@ class Environment(BaseSettings):
     speech_server_model: str = ""
     speech_server_api_key: str = ""
     speech_server_voices: str = ""
+
+
+def read_environment() -> Environment:
+    """Exit with one line per invalid variable. It prints no value, as some are secret."""
+    try:
+        return Environment()
+    except ValidationError as error:
+        lines = [f"{str(item['loc'][0]).upper()}: {item['msg']}" for item in error.errors()]
+        raise SystemExit("\n".join(["Invalid environment variables:", *lines])) from None

@@ -5,9 +5,9 @@ from typing import Any
 
 import dj_database_url
 
-from hookline.environment import Environment, split_list
+from hookline.environment import read_environment, split_list
 
-environment = Environment()
+environment = read_environment()
 
 # Django
 

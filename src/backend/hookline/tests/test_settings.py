@@ -3,6 +3,10 @@ import subprocess
 import sys
 from pathlib import Path
 
+import pytest
+
+from hookline.environment import read_environment
+
 PRODUCTION_ENVIRONMENT = {
     "SECRET_KEY": "0123456789-abcdefghijklmnopqrstuvwxyz-ABCDEFGHIJKLMNOPQRSTUVWXYZ",
     "ALLOWED_HOSTS": "api.example.com",
@@ -35,8 +39,19 @@ def test_missing_secret_stops_start_up_without_printing_other_secrets():
     process = run_python("manage.py", "check", SECRET_KEY="")
 
     assert process.returncode == 1
-    assert "secret_key" in process.stderr
+    assert "SECRET_KEY" in process.stderr
     assert "database-password" not in process.stderr
+
+
+@pytest.mark.parametrize(
+    ("name", "value"),
+    [("DATABASE_URL", "hookline"), ("REDIS_URL", "localhost:6379"), ("LOG_LEVEL", "verbose")],
+)
+def test_invalid_variable_is_named(monkeypatch, name, value):
+    monkeypatch.setenv(name, value)
+
+    with pytest.raises(SystemExit, match=name):
+        read_environment()
 
 
 def test_api_process_imports_no_media_library_and_no_dev_code():

@@ -29,15 +29,7 @@ def ingest_clip(
     Raises `EngineError` with code not_video when no frame can be decoded.
     """
     path, probe = source.get_path(), source.probe
-    analyzer = ClipAnalyzer(probe)
-    with open_video(path, probe, DECODER_THREAD_COUNT) as reader:
-        if should_sample_keyframes(path, probe):
-            sample_keyframes(reader, probe, analyzer.add_burst)
-        else:
-            frames = sample_all_frames(reader, probe, analyzer.add_burst)
-            if cache and is_short_clip(probe) and not is_large_clip(probe):
-                cache_all_chunks(source, frames, cache)
-            consume_frames(frames)
+    analyzer = _analyze_frames(source, cache)
     if not analyzer.samples:
         raise EngineError("not_video", "video stream has no decodable frame")
 
@@ -50,3 +42,18 @@ def ingest_clip(
         filmstrip_path=write_jpeg(cv2.hconcat(tiles), output_directory / "filmstrip.jpg"),
         filmstrip_frame_count=len(tiles),
     )
+
+
+def _analyze_frames(source: ClipSource, cache: FileCache | None) -> ClipAnalyzer:
+    """Returning frees the decoder's frames, before the thumbnail opens another decoder."""
+    path, probe = source.get_path(), source.probe
+    analyzer = ClipAnalyzer(probe)
+    with open_video(path, probe, DECODER_THREAD_COUNT) as reader:
+        if should_sample_keyframes(path, probe):
+            sample_keyframes(reader, probe, analyzer.add_burst)
+        else:
+            frames = sample_all_frames(reader, probe, analyzer.add_burst)
+            if cache and is_short_clip(probe) and not is_large_clip(probe):
+                cache_all_chunks(source, frames, cache)
+            consume_frames(frames)
+    return analyzer

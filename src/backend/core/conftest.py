@@ -14,7 +14,7 @@ from hookline.celery import app
 
 @pytest.fixture(autouse=True, scope="session")
 def import_views():
-    """Imported under `freeze_time`, the throttle class would keep the fake clock for good."""
+    """Imported under `freeze_time`, the throttle class would keep the fake clock permanently."""
     import_module("core.api.urls")
 
 

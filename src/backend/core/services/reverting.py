@@ -21,7 +21,7 @@ def can_revert(ad: Ad) -> bool:
     # After a change of the product's `spoken_name`, the lines would get newer takes.
     snapshot = load_dataclass(TimelineSnapshot, ad.rendered_snapshot)
     take_by_text = takes.find_takes(ad, _get_voice_id(ad, snapshot), snapshot.texts)
-    return snapshot.attach_takes(take_by_text) == snapshot
+    return snapshot.attach_takes(take_by_text).digest == ad.rendered_timeline_digest
 
 
 def revert_timeline(user: User, ad_id: UUID) -> None:

@@ -16,6 +16,7 @@ def find_takes(ad: Ad, voice_id: UUID, texts: Collection[str]) -> dict[str, Take
         Exists(VoiceLine.objects.filter(take_id=OuterRef("id"))), "created_at"
     )
     product = ad.project.product
+    # The sort is stable, and the last take of each text stays in the result.
     ranked_takes = sorted(candidates, key=lambda take: has_current_pronunciation(take, product))
     return {take.text: take for take in ranked_takes}
 

@@ -1,4 +1,4 @@
-"""Keeps an ad's voice lines in step with its takes and jobs. Callers hold the user's lock."""
+"""Keeps an ad's voice lines consistent with its takes and jobs. Callers hold the user's lock."""
 
 from core.enums import LineRole, VoiceLineState
 from core.models import Ad, VoiceLine

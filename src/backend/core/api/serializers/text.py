@@ -4,7 +4,7 @@ import unicodedata
 
 from django.db import models
 
-from ftfy.fixes import fix_line_breaks, remove_control_chars
+from ftfy.fixes import remove_control_chars
 from rest_framework import serializers
 
 
@@ -12,8 +12,9 @@ class TextField(serializers.CharField):
     """Gives NFC with LF line breaks and no control characters. Limits apply to the result."""
 
     def to_internal_value(self, data: str) -> str:
-        text = remove_control_chars(fix_line_breaks(super().to_internal_value(data)))
-        text = unicodedata.normalize("NFC", text.replace("\N{ZERO WIDTH SPACE}", "")).strip()
+        text = "\n".join(super().to_internal_value(data).splitlines())
+        text = remove_control_chars(text).replace("\N{ZERO WIDTH SPACE}", "")
+        text = unicodedata.normalize("NFC", text).strip()
         if not text and not self.allow_blank:
             self.fail("blank")
         return text

@@ -14,7 +14,8 @@ def test_create_product_needs_only_a_name(client):
 
 
 @pytest.mark.parametrize(
-    "name", ["Cafe\u0301 Mug", "Café\r\nMug", "\ufeffCafé\u00a0Mug\u200b", "Café Mug\x00"]
+    "name",
+    ["Cafe\u0301 Mug", "Café\r\nMug", "Café\vMug", "\ufeffCafé\u00a0Mug\u200b", "Café Mug\x00"],
 )
 def test_pasted_name_equals_the_typed_one(client, name):
     assert client.post("/api/v1/products", {"name": name}).json()["name"] == "Café Mug"

@@ -69,7 +69,6 @@ export function createFakeServices(overrides: Partial<Services> = {}) {
     share: {
       shareVideo: async (path) => {
         sharedPaths.push(path)
-        return 'shared'
       },
     },
     splash: { hide: async () => {} },

@@ -47,7 +47,6 @@ export async function createBrowserServices(
     share: {
       shareVideo: async (path) => {
         await addMediaItem('shared', files.getBlob(path), 'hookline-ad.mp4')
-        return 'shared'
       },
     },
     splash: { hide: async () => {} },

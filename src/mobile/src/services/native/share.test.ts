@@ -7,11 +7,12 @@ jest.mock('@dr.pogodin/react-native-fs', () => ({
 
 const { open } = jest.requireMock('react-native-share')
 
-test.each([
-  [true, 'shared'],
-  [false, 'cancelled'],
-])('reports success %s as %s', async (success, expectedOutcome) => {
-  open.mockResolvedValue({ success })
+test('opens the share sheet with the file URI of the video', async () => {
+  await share.shareVideo('cache/ad.mp4')
 
-  expect(await share.shareVideo('cache/ad.mp4')).toBe(expectedOutcome)
+  expect(open).toHaveBeenCalledWith({
+    url: 'file:///caches/cache/ad.mp4',
+    type: 'video/mp4',
+    failOnCancel: false,
+  })
 })

@@ -4,11 +4,10 @@ import { getFileUri } from './paths'
 
 export const share: ShareService = {
   async shareVideo(path) {
-    const { success } = await Share.open({
+    await Share.open({
       url: getFileUri(path),
       type: 'video/mp4',
       failOnCancel: false,
     })
-    return success ? 'shared' : 'cancelled'
   },
 }

@@ -1,9 +1,7 @@
-export type ShareOutcome = 'shared' | 'cancelled'
-
 export interface ShareService {
   /**
    * Opens the system share sheet for an `.mp4` file. `path` must be under
    * `cache/`, the only part of app storage that Android shares from.
    */
-  shareVideo: (path: string) => Promise<ShareOutcome>
+  shareVideo: (path: string) => Promise<void>
 }

@@ -72,6 +72,8 @@ def _is_key_point(text: str) -> bool:
         PATTERNS.shop_policy,
         PATTERNS.instruction,
         PATTERNS.dependent,
+        PATTERNS.plural_pronoun,
+        PATTERNS.caveat,
         PATTERNS.chat,
     )
     return (

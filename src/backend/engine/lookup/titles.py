@@ -40,11 +40,8 @@ def choose_title(
     headings = _clean_titles([tag.get_text(" ") for tag in document.find_all("h1")], site_names)
     if not product_name and any(map(_is_blocked_title, titles + headings[:1])):
         return ""
-    references = titles[:1] if product_name or social_title else titles
     confirmed_headings = [
-        heading
-        for heading in headings
-        if any(_contains_heading(title, heading) for title in references)
+        text for text in headings if titles and _contains_heading(titles[0], text)
     ]
     if confirmed_headings:
         return max(confirmed_headings, key=len)

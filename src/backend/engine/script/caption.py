@@ -38,14 +38,14 @@ def write_caption(
     call_to_action = pick_new_sentence(subject.category.kind)
     paragraphs = [
         f"{hook}\n{pick_new_sentence('intros')}".strip(),
-        _list_facts(product_facts, hook, random),
+        _format_facts(product_facts, hook, random),
         f"{price_line.text} {call_to_action}" if price_line else call_to_action,
-        _list_hashtags(subject, random),
+        _format_hashtags(subject, random),
     ]
     return "\n\n".join(filter(None, paragraphs))
 
 
-def _list_facts(product_facts: ProductFacts, hook: str, random: Random) -> str:
+def _format_facts(product_facts: ProductFacts, hook: str, random: Random) -> str:
     facts = [
         fact
         for fact in product_facts.facts
@@ -57,7 +57,7 @@ def _list_facts(product_facts: ProductFacts, hook: str, random: Random) -> str:
     return "\n".join(f"{bullet} {format_label(fact)}" for fact in shortest_facts[:MAX_FACT_COUNT])
 
 
-def _list_hashtags(subject: Subject, random: Random) -> str:
+def _format_hashtags(subject: Subject, random: Random) -> str:
     category_tags = sorted(subject.category.hashtags)
     random.shuffle(category_tags)
     names = [subject.short_name, subject.noun or "", *category_tags, *FRAMES.caption["hashtags"]]

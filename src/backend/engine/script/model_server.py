@@ -8,6 +8,7 @@ import requests
 from pydantic import BaseModel, Field
 
 from engine.lookup.transport import DeadlineAdapter
+from engine.script.composition.hooks import build_hook_line
 from engine.script.composition.screen_text import build_end_card_text, build_overlay_text
 from engine.script.data.files import DATA_DIRECTORY
 from engine.script.facts.types import ProductFacts
@@ -59,18 +60,14 @@ def request_model_scripts(
     server: ModelServer, request: ScriptRequest, product_facts: ProductFacts
 ) -> list[Script]:
     """Return unchecked scripts, or raise requests.RequestException or pydantic.ValidationError."""
+    prompt = json.dumps(_build_prompt_data(request, product_facts), ensure_ascii=False)
     payload = {
         "model": server.model_name,
         "seed": request.seed,
         "response_format": {"type": "json_object"},
         "messages": [
             {"role": "system", "content": SYSTEM_PROMPT},
-            {
-                "role": "user",
-                "content": json.dumps(
-                    _build_prompt_data(request, product_facts), ensure_ascii=False
-                ),
-            },
+            {"role": "user", "content": prompt},
         ],
     }
     with requests.Session() as session:
@@ -110,7 +107,7 @@ def _build_prompt_data(request: ScriptRequest, product_facts: ProductFacts) -> d
 def _build_script(answer: AnswerScript, product_facts: ProductFacts) -> Script:
     hook, *body, closing = answer.lines
     lines = (
-        ScriptLine(hook.text, "hook", "hook", hook.source_field, hook.text.removesuffix(".")),
+        build_hook_line(hook.text, hook.source_field),
         *(_build_body_line(line, product_facts) for line in body),
         ScriptLine(closing.text, "call_to_action", "closing", closing.source_field),
     )

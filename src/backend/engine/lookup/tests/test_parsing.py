@@ -143,7 +143,8 @@ def test_word_that_only_starts_with_the_site_name_stays_in_the_name():
     assert parse_html(html).name == "Lamp - Artisan Brass"
 
 
-def test_seller_chat_is_not_suggested_as_a_key_point():
-    page = parse_html(build_json_ld(description="Tell me your color. Clips to any shelf."))
+@pytest.mark.parametrize("sentence", ["Tell me your color.", "We dye them.", "Bulb not included."])
+def test_sentence_that_is_no_selling_point_is_not_suggested(sentence):
+    page = parse_html(build_json_ld(description=f"{sentence} Clips to any shelf."))
 
     assert page.suggested_key_points == ("Clips to any shelf",)

@@ -6,13 +6,12 @@ Lines take their time from the budget in order of importance, and are then put i
 from collections.abc import Collection, Mapping, Sequence
 from dataclasses import dataclass
 
-from engine.script.composition.connecting_lines import write_connecting_lines
+from engine.script.composition.connecting_lines import write_connecting_lines, write_passage
 from engine.script.composition.draft import Draft
 from engine.script.composition.fact_lines import write_fact_line
 from engine.script.composition.hooks import Hook, choose_hook
 from engine.script.composition.intros import write_intro
 from engine.script.composition.ordering import order_facts
-from engine.script.composition.picker import PhrasePicker
 from engine.script.composition.prices import write_price_line
 from engine.script.composition.screen_text import build_end_card_text
 from engine.script.facts.types import Fact
@@ -26,7 +25,7 @@ class Candidate:
     script: Script
     hook: Hook
     body_facts: tuple[Fact, ...]
-    picker: PhrasePicker
+    draft: Draft
 
 
 def compose_candidate(draft: Draft, used_hooks: Collection[str]) -> Candidate:
@@ -42,7 +41,7 @@ def compose_candidate(draft: Draft, used_hooks: Collection[str]) -> Candidate:
 
     end_card_text = build_end_card_text(draft.product_facts, draft.angle)
     script = Script(draft.angle, (*opening_lines, *body_lines, closing_line), end_card_text)
-    return Candidate(script, hook, body_facts, draft.picker)
+    return Candidate(script, hook, body_facts, draft)
 
 
 def _write_call_to_action(draft: Draft) -> ScriptLine:
@@ -67,12 +66,17 @@ def _write_body(
     line_by_fact = _add_facts(draft, {}, facts, min_fact_count)
     if not is_price_first:
         price_lines = _write_price(draft)
+    # The opener announces a fact in focus, and must not separate a hook from its answer.
+    starts_in_focus = line_by_fact and draft.is_in_focus(next(iter(line_by_fact)))
+    has_opener = starts_in_focus and not (draft.is_short or hook.answering_fact)
+    opener_lines = write_passage(draft, draft.phrases.opener) if has_opener else []
     line_by_fact = _add_facts(draft, line_by_fact, facts, draft.phrases.max_fact_count)
     caveat_lines = _add_facts(draft, {}, caveats, MAX_CAVEAT_COUNT).values()
     connecting_lines = write_connecting_lines(draft)
 
     lines = [
         *definition_lines,
+        *opener_lines,
         *line_by_fact.values(),
         *caveat_lines,
         *connecting_lines,
@@ -91,8 +95,7 @@ def _add_facts(
         if fact in line_by_fact or len(line_by_fact) >= max_count:
             continue
         line = write_fact_line(draft, fact, list(line_by_fact.values()))
-        if draft.has_time_for([line]):
-            draft.reserve_time([line])
+        if draft.fit_lines([line]):
             # The first fact counts more, so that later scripts open with another.
             draft.picker.record_use(fact.text, weight=1 if line_by_fact else 3)
             line_by_fact[fact] = line
@@ -101,7 +104,4 @@ def _add_facts(
 
 def _write_price(draft: Draft) -> list[ScriptLine]:
     line = write_price_line(draft.product_facts, draft.picker)
-    if line is None or not draft.has_time_for([line]):
-        return []
-    draft.reserve_time([line])
-    return [line]
+    return draft.fit_lines([line]) if line else []

@@ -1,19 +1,16 @@
-"""Fills the time that no fact needs with passages that claim nothing: scenes and a closer."""
+"""Writes the passages that claim nothing: scenes, and an angle's opener and closer."""
 
 from engine.script.composition.draft import Draft
 from engine.script.text.cleaning import split_sentences
 from engine.script.types import ScriptLine
 
-BUDGET_PER_PASSAGE_MS = 18_000
+BUDGET_PER_PASSAGE_MS = 13_000
 
 
 def write_connecting_lines(draft: Draft) -> list[ScriptLine]:
     if draft.is_short and len(draft.product_facts.facts) > 1:
         return []
-    lines = []
-    for template in _choose_passages(draft):
-        lines += _write_passage(draft, template)
-    return lines
+    return [line for template in _choose_passages(draft) for line in write_passage(draft, template)]
 
 
 def _choose_passages(draft: Draft) -> list[str]:
@@ -22,9 +19,8 @@ def _choose_passages(draft: Draft) -> list[str]:
     scenes = _choose_scenes(draft)
     if len(scenes) >= max_count:
         return scenes[:max_count]
-    # The closer of a list sums it up, so nothing may come between them.
     closer = draft.phrases.closer
-    return [closer, *scenes] if draft.phrases.is_list else [*scenes, closer]
+    return [closer, *scenes] if draft.phrases.is_closer_about_facts else [*scenes, closer]
 
 
 def _choose_scenes(draft: Draft) -> list[str]:
@@ -37,12 +33,10 @@ def _choose_scenes(draft: Draft) -> list[str]:
     return unused_scenes[: len(scenes) // draft.variant_count]
 
 
-def _write_passage(draft: Draft, template: str) -> list[ScriptLine]:
+def write_passage(draft: Draft, template: str) -> list[ScriptLine]:
     """Return a line for each sentence, or none unless all of them fit."""
     sentences = split_sentences(draft.subject.fill_sentence(template))
-    lines = [ScriptLine(sentence, "body", "use") for sentence in sentences]
-    if not draft.has_time_for(lines):
-        return []
-    draft.reserve_time(lines)
-    draft.picker.record_use(template)
+    lines = draft.fit_lines([ScriptLine(sentence, "body", "use") for sentence in sentences])
+    if lines:
+        draft.picker.record_use(template)
     return lines

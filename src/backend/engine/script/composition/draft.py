@@ -5,7 +5,7 @@ from dataclasses import dataclass
 
 from engine.script.composition.picker import PhrasePicker
 from engine.script.data.phrases import AnglePhrases
-from engine.script.facts.types import ProductFacts
+from engine.script.facts.types import Fact, ProductFacts
 from engine.script.rules.timing import estimate_lines_duration_ms
 from engine.script.subject.types import Subject
 from engine.script.types import Angle, ScriptLine
@@ -38,11 +38,19 @@ class Draft:
 
     @property
     def is_terse(self) -> bool:
-        """True when time is too short for the questions and reactions that decorate a fact."""
+        """True when time is too short for a question before a fact or a reaction after it."""
         return self.is_short and len(self.product_facts.facts) > self.phrases.min_fact_count
 
-    def has_time_for(self, lines: Iterable[ScriptLine]) -> bool:
-        return self.used_ms + estimate_lines_duration_ms(lines) <= self.budget_ms
+    def is_in_focus(self, fact: Fact) -> bool:
+        """Return True when `fact` is of the kind that the angle is about."""
+        return bool(self.phrases.focus and self.phrases.focus.search(fact.text))
 
     def reserve_time(self, lines: Iterable[ScriptLine]) -> None:
         self.used_ms += estimate_lines_duration_ms(lines)
+
+    def fit_lines(self, lines: list[ScriptLine]) -> list[ScriptLine]:
+        """Reserve time for `lines` and return them, or return none if they exceed the budget."""
+        if self.used_ms + estimate_lines_duration_ms(lines) > self.budget_ms:
+            return []
+        self.reserve_time(lines)
+        return lines

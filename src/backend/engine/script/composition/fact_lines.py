@@ -35,7 +35,9 @@ def write_fact_line(draft: Draft, fact: Fact, previous_lines: Sequence[ScriptLin
     text = draft.subject.fill_sentence(
         template, fact=fact.text, base_fact=get_base_form(fact) or "", clause=clause
     )
-    if "?" not in template and (reactions := _list_reactions(draft, fact)):
+    if fact.continuation and not draft.is_short:
+        text = f"{text} {fact.continuation}"
+    elif "?" not in template and (reactions := _list_reactions(draft, fact)):
         text = f"{text} {draft.subject.fill_sentence(draft.picker.pick_phrase(reactions))}"
     return ScriptLine(text, "body", fact.shot_intent, fact.source_field, build_overlay_text(fact))
 
@@ -51,7 +53,7 @@ def _write_clause(draft: Draft, fact: Fact) -> str:
 
 
 def _get_clause_kind(fact: Fact, subject: Subject) -> str:
-    if fact.form != "noun" or fact.conjunct:
+    if fact.form != "noun":
         return fact.form
     head = split_words(fact.text)[-1]
     if fact.topic is TOPICS["packaging"] and not contains_words(subject.short_name, head):
@@ -87,7 +89,7 @@ def _choose_transition(
         return PLAIN_TEMPLATE
     previous_text = previous_lines[-1].text
     questions = draft.picker.filter_unused(list_topic_questions(fact))
-    if questions and not (draft.is_terse or fact.conjunct or "?" in previous_text):
+    if questions and not (draft.is_terse or "?" in previous_text):
         return draft.picker.pick_phrase(questions)
     _, _, previous_sentence = previous_text.replace("? ", ". ").rpartition(". ")
     if _get_first_word(clause) != _get_first_word(previous_sentence):
@@ -107,7 +109,7 @@ def _get_first_word(text: str) -> str:
 
 
 def _list_reactions(draft: Draft, fact: Fact) -> list[str]:
-    is_brief = len(fact.text.split()) <= MAX_REACTION_FACT_WORD_COUNT and not fact.conjunct
+    is_brief = len(fact.text.split()) <= MAX_REACTION_FACT_WORD_COUNT
     if fact.topic is None or fact.is_caveat or draft.is_terse or not is_brief:
         return []
     return draft.picker.filter_unused(fact.topic.reactions)

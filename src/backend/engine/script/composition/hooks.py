@@ -14,7 +14,7 @@ from engine.script.rules.timing import (
 from engine.script.subject.types import Subject
 from engine.script.text import grammar
 from engine.script.text.words import split_words
-from engine.script.types import ScriptLine
+from engine.script.types import ScriptLine, SourceField
 
 
 @dataclass(frozen=True)
@@ -29,7 +29,11 @@ class Hook:
 
     def build_line(self) -> ScriptLine:
         source_field = self.stated_fact.source_field if self.stated_fact else None
-        return ScriptLine(self.text, "hook", "hook", source_field, self.text.removesuffix("."))
+        return build_hook_line(self.text, source_field)
+
+
+def build_hook_line(text: str, source_field: SourceField | None) -> ScriptLine:
+    return ScriptLine(text, "hook", "hook", source_field, overlay_text=text.removesuffix("."))
 
 
 def normalize_hook(text: str) -> str:

@@ -5,7 +5,6 @@ from typing import NamedTuple
 
 from engine.script.composition.draft import Draft
 from engine.script.composition.hooks import Hook
-from engine.script.data.lexicon import INDEFINITE_ARTICLES
 from engine.script.data.phrases import FRAMES
 from engine.script.facts.types import Fact
 from engine.script.rules.timing import MAX_NAME_END_MS, estimate_lines_duration_ms
@@ -56,9 +55,5 @@ def _build_line(template: str, subject: Subject) -> ScriptLine:
 
 def _can_be_apposition(fact: Fact) -> bool:
     """Return True for a fact that can follow the name, as in "Nova, a reading lamp"."""
-    words = fact.text.split()
-    return (
-        fact.form == "identity"
-        and words[0] in INDEFINITE_ARTICLES
-        and len(words) <= MAX_APPOSITION_WORD_COUNT
-    )
+    is_short = len(fact.text.split()) <= MAX_APPOSITION_WORD_COUNT and not fact.continuation
+    return fact.is_definition and is_short

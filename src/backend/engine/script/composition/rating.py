@@ -46,14 +46,15 @@ def rate_candidate(
 
 
 def _compute_score(candidate: Candidate, shared_ratio: float) -> float:
-    """Reward what sells. The random term varies the angles from one project to the next."""
+    """Reward a specific hook, facts and a price. The random term varies the angles."""
     return (
         candidate.hook.specificity
-        + min(len(candidate.body_facts), 3) * 0.5
+        + len(candidate.body_facts) * 0.4
+        + any(map(candidate.draft.is_in_focus, candidate.body_facts)) * 0.7
         + any(fact.is_summary for fact in candidate.body_facts) * 1.5
         + _contains_price(candidate.script) * 2
         - shared_ratio * 4
-        + candidate.picker.random.random() * 1.5
+        + candidate.draft.picker.random.random() * 1.5
     )
 
 

@@ -11,7 +11,7 @@ from engine.script.composition.draft import Draft
 from engine.script.composition.hooks import normalize_hook
 from engine.script.composition.picker import PhrasePicker
 from engine.script.composition.rating import rate_candidate
-from engine.script.facts.types import ProductFacts
+from engine.script.facts.types import Fact, ProductFacts
 from engine.script.rules.timing import compute_speech_budget_ms
 from engine.script.types import Script, ScriptRequest
 
@@ -24,7 +24,7 @@ def write_builtin_scripts(request: ScriptRequest, product_facts: ProductFacts) -
     scripts: list[Script] = []
     for _ in range(request.variant_count):
         candidate = _choose_candidate(request, product_facts, scripts, batch_counts)
-        batch_counts.update(candidate.picker.script_counts)
+        batch_counts.update(candidate.draft.picker.script_counts)
         scripts.append(candidate.script)
     return scripts
 
@@ -35,9 +35,10 @@ def _choose_candidate(
     scripts: Sequence[Script],
     batch_counts: Counter[str],
 ) -> Candidate:
-    """Return the best candidate, written from less material while it resembles `scripts`."""
+    """Return the best candidate, written from fewer facts while it resembles `scripts`."""
     get_rating = partial(rate_candidate, product_facts=product_facts, scripts=scripts)
-    for reduced_facts in _iterate_reductions(product_facts, batch_counts):
+    for facts in _iterate_fact_subsets(product_facts.facts, batch_counts):
+        reduced_facts = replace(product_facts, facts=facts)
         candidates = _compose_candidates(request, reduced_facts, scripts, batch_counts)
         candidate = max(candidates, key=get_rating)
         if get_rating(candidate).is_distinct:
@@ -45,15 +46,16 @@ def _choose_candidate(
     return candidate
 
 
-def _iterate_reductions(
-    product_facts: ProductFacts, batch_counts: Counter[str]
-) -> Iterator[ProductFacts]:
-    """Yield `product_facts` whole, then with ever fewer of its facts."""
-    yield product_facts
-    facts = list(product_facts.facts)
-    while len(facts) > 1 or (facts and facts[0].is_minor_detail):
-        facts.remove(max(facts, key=lambda fact: (not fact.is_summary, batch_counts[fact.text])))
-        yield replace(product_facts, facts=tuple(facts))
+def _iterate_fact_subsets(
+    facts: Sequence[Fact], batch_counts: Counter[str]
+) -> Iterator[tuple[Fact, ...]]:
+    """Yield all `facts`, then ever fewer of the least used, then each one alone, then none."""
+    ranked_facts = sorted(facts, key=lambda fact: (not fact.is_summary, batch_counts[fact.text]))
+    for fact_count in range(len(facts), 1, -1):
+        yield tuple(fact for fact in facts if fact in ranked_facts[:fact_count])
+    for fact in ranked_facts:
+        yield (fact,)
+    yield ()
 
 
 def _compose_candidates(

@@ -26,12 +26,15 @@ product_verbs: fit, hold, fold, keep, work, last, come, ship, charge, feature, m
   sleep, seat, set, snap, lift, brew, boil, blend, open, reach, filter, give, go, let, get, sit, sync,
   say, pull, move
 # "I pour each candle" describes the product. "I wear mine daily" is personal experience.
-maker_verbs: make, sew, pour, bake, roast, knit, carve, paint, print, cut, throw, design, craft, weave,
-  stitch, dye, grow, source, build, fix, come, teach, offer, ship, deliver, bring, draw, blend, shoot
+maker_verbs: make, sew, pour, bake, roast, knit, carve, paint, print, cut, throw, design, craft,
+  weave, stitch, dye, grow, source, build, fix, come, teach, offer, ship, deliver, bring, draw,
+  blend, shoot, pick, press, set, glaze, fire, sand, polish, engrave, embroider, crochet, forge,
+  cast, mix, wrap, pack, finish, stamp, turn, shape, harvest
 
 adjectives: vegan, vegetarian, organic, unisex, halal, kosher, single origin, single-origin,
   one of a kind, one-of-a-kind, true to size, heavy duty, heavy-duty, hypoallergenic, nonstick,
-  cordless, compact, quiet, ideal, solid, lightweight, natural, great, perfect, cozy, warm
+  cordless, compact, quiet, ideal, solid, lightweight, natural, great, perfect, cozy, warm, sturdy,
+  antibacterial, antimicrobial
 adjective_endings: free, safe, proof, resistant, friendly, ready, compatible, based, made, grade,
   cancelling, canceling, wicking, lasting, absorbing, washable, powered, sweetened, tested
 # Words of a search title that cannot be its head noun.
@@ -39,15 +42,16 @@ title_modifiers: mini, small, medium, large, big, thin, thick, soft, strong, fro
   outdoor, handheld, digital, smart, bluetooth, wifi, pro, premium, modern, retro, vintage, cute,
   funny, custom, clear, men, mens, women, womens, ladies, kids, boys, girls, adults, sports, pcs,
   electric, personal, minimalist, dainty, boho, rustic, casual, luxury, instant, sterling, toddler,
-  indoors, outdoors
+  indoors, outdoors, heavyweight, universal, professional, automatic, beginner, beginners
 colors: black, white, grey, gray, red, blue, green, pink, brown
 # First words of compounds such as "high waisted", which a short name never splits.
 compound_starts: long, short, wide, slim, heavy, high, low, double, dual, fast, quick, full, anti,
   multi, self, non, no, stainless
 materials: cotton, linen, wool, silk, leather, suede, cashmere, denim, canvas, steel, silver, gold,
-  brass, copper, titanium, aluminum, aluminium, iron, wood, wooden, satin, oak, walnut, beech, maple, bamboo, pine,
-  ceramic, stoneware, porcelain, glass, silicone, rubber, cork, wax, beeswax, polyester, nylon, microfiber,
-  acetate, resin, clay, marble, concrete, merino, hemp, velvet, acrylic, latex
+  brass, copper, titanium, aluminum, aluminium, iron, wood, wooden, satin, oak, walnut, beech,
+  maple, bamboo, pine, ceramic, stoneware, porcelain, glass, silicone, rubber, cork, wax, beeswax,
+  polyester, nylon, microfiber, acetate, resin, clay, marble, concrete, merino, hemp, velvet,
+  acrylic, latex, metal, plastic, rattan, mahogany, teak, acacia, jute
 # Product nouns whose sense depends on their modifier: a silver ring is jewelry, a napkin ring is not.
 ambiguous_nouns: bag, balm, belt, bench, bike, blender, blocks, blush, book, bottle, bowl, butter,
   cable, calendar, cap, capsules, chair, chips, clutch, coat, conditioner, controller, cooler, cup,

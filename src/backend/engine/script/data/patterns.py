@@ -21,6 +21,9 @@ class Patterns(DataModel):
     instruction: Pattern
     label_direction: Pattern
     dependent: Pattern
+    singular_pronoun: Pattern
+    plural_pronoun: Pattern
+    part_mention: Pattern
     caveat: Pattern
     title_noise: Pattern
     title_attribute: Pattern

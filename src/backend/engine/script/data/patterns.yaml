@@ -6,7 +6,7 @@ boilerplate:
   Add to cart:
     \b(add to (cart|bag|basket|wishlist)|(buy|shop|order|book) (it |yours )?(now|today|online)|check ?out)\b
   Follow us:
-    \b(newsletters?|subscribe\w*|sign (up|in)|log ?in|follow us|contact us|(message|dm|email|call) (us|me)|dm)\b
+    \b(newsletters?|subscribe\w*|sign up|^sign in|log ?in|follow us|contact us|(message|dm|email|call) (us|me)|dm)\b
   Click here:
     \b(^click|click (here|on|the|below|add)|link in bio|learn more|read more|see (more|below|above|photos|pictures|pics|details|our)|visit (our|us))\b
   All rights reserved:
@@ -47,20 +47,39 @@ instruction:
 # Storage, care and dosage directions from the product's label.
 label_direction:
   Shake well:
-    ^(keep (refrigerated|frozen|cool|dry|sealed)|refrigerate|store (in|at|away|below)|shake (well|before)|best before)\b
+    ^(once opened|keep (refrigerated|frozen|cool|dry|sealed)|refrigerate|store (in|at|away|below)|shake (well|before)|best before)\b
   Tumble dry:
-    ^(tumble dry|line dry|(lay|dry) flat|iron (on )?low|do not (bleach|iron|tumble)|wash (cold|inside out|with (like|similar)))\b
+    ^(tumble dry|line dry|(lay|dry) flat|iron (on )?low|do not (bleach|iron|tumble)|(machine )?wash (cold|inside out|with (like|similar)))\b
   Always supervise children:
     ^(always (supervise|read|wear)|never (leave|look|point)|(the )?model (is|wears))\b
   Patch test first:
     ^(patch test|discontinue|consult (a|your)|take \w+ (\w+ )?(daily|a day|per day))\b
 
-# Sentences that lean on the one before, and so cannot be reordered.
+# Sentences that refer to the one before, and so are said only after it.
 dependent:
   This means less waste:
-    ^(he|she|that|which|but|because|then|however|otherwise|instead|or|this (means|makes|way|is why|allows|ensures|helps))\b
+    ^(he|she|that|which|but|because|then|however|otherwise|or|this (way|is why|\w+s (you|your|it|them|the|a|an)|means|makes|allows|ensures|helps))\b
   It's that simple:
     ('s|'re| is| are) that \w+$|^\w+ of (them|those)\b
+  There's a hidden one inside:
+    ^(there's |there is |pick |choose )?(the|a|an) (\w+ )?ones? (?!of|size|piece|year|hour)|^if (not|you don't)\b
+  The result is smoky:
+    ^(the (result|rest|others?|latter)|instead|both (are|have)|each (one )?(has its|remembers))\b(?! of)|\b(the opposite|too|as well)$
+
+# A pronoun that may stand for something in the sentence before.
+singular_pronoun:
+  It lifts off:
+    ^(you can \w+ )?it\b
+plural_pronoun:
+  We glaze and fire them:
+    ^(they|those|these (are|have|can|will))\b|^(\S*[^s\s] ){1,4}them\b
+
+# Sentences after which a pronoun may mean a part or an accessory, not the product.
+part_mention:
+  The lid is bamboo:
+    ^(the|its|their)\b
+  Comes with a case:
+    ^(it |they )?(comes? with|includes?|we (send|add|include)( you)?) an?\b
 
 # True statements that are no selling point.
 caveat:
@@ -167,7 +186,7 @@ service_evidence:
   Free quotes:
     \b(appointments?|bookings?|book (now|online|your|a)|free (quote|estimate)s?|insured|call[- ]?outs?)\b
   We come to you:
-    \b(we (come|install|travel|fix|repair|clean|collect)|hire|years'? (of )?experience|walk-ins)\b
+    \b(we (come|install|travel|fix|repair|clean|collect)(?! (it|them) for)|hire|years'? (of )?experience|walk-ins)\b
 
 # The seller talking about themselves.
 chat:
@@ -177,4 +196,4 @@ chat:
 # Table rows and option lists that cannot be read aloud.
 garbled:
   Red / Blue / Green:
-    \s/|/\s|/.*/|\(s\)|\b(\d+) \1\b|^incl\b|[<>=^_]
+    \s/|/\s|/.*/|\(s\)|\b(\d+) \1\b|^incl\b|^including \w+$|^[a-z]+ 20\d\d$|[<>=^_]

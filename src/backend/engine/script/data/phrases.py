@@ -10,6 +10,7 @@ from typing import Literal
 from pydantic import TypeAdapter
 
 from engine.script.data.files import DATA_DIRECTORY, DataModel, WordSet, read_data_file
+from engine.script.data.patterns import Pattern
 from engine.script.types import Angle, ShotIntent
 
 Phrases = tuple[str, ...]
@@ -17,20 +18,21 @@ ProductKind = Literal["goods", "service", "unknown"]
 
 
 class AnglePhrases(DataModel):
-    """Phrases in script order. `closer` follows the facts, where there is time."""
+    """Phrases in script order. `opener` and `closer` enclose the facts, where there is time."""
 
-    # True when the facts form one list, with a line for each.
-    is_list: bool = False
-    # Facts with this intent come first.
-    shot_intent: ShotIntent
+    # Matches the facts that the angle is about. Written like an entry of `patterns.yaml`.
+    focus: Pattern | None = None
     # A short ad says this many facts before it spends time on the price.
     min_fact_count: int = 2
-    max_fact_count: int = 9
+    max_fact_count: int = 20
     hooks: Phrases
     # Hooks that state a fact, by its grammatical form.
     fact_hooks: dict[str, Phrases] = {}
     intros: Phrases
+    opener: str = ""
     closer: str
+    # True when no scene may come between the facts and `closer`.
+    is_closer_about_facts: bool = False
     calls_to_action: Phrases
     end_card: str
 
@@ -110,4 +112,5 @@ CATEGORIES = {
     for path in sorted(DATA_DIRECTORY.glob("categories/*.yaml"))
     for name, fields in read_data_file(path).items()
 }
+OTHER_GOODS_CATEGORY = CATEGORIES["other_goods"]
 UNKNOWN_CATEGORY = Category.model_validate({"kind": "unknown", "fallback_angles": "treat_yourself"})

@@ -51,8 +51,11 @@ spelling:
   - example: ['6 months - 3 years', '6 months to 3 years']
     pattern: '(\d ?(months?|years?|[ap]m)) [-–] (?=\d+ ?(months?|years?|[ap]m))'
     replacement: '\1 to '
+  - example: ['12 oz / 350 ml', '12 oz or 350 ml']
+    pattern: '(?<=oz|ml|cm|in|lb|kg) ?/ ?([\d.]+ ?(ml|oz|cm|in|kg|g))\b(?! ?/)'
+    replacement: ' or \1'
   - example: ['introducing a lamp', 'a lamp']
-    pattern: '^introducing (?=the |an? )'
+    pattern: '^(introducing|meet) (?=the |an? )'
     replacement: ''
   - example: ['whether you run or walk, it fits', 'it fits']
     pattern: '^whether you.*, (?=(our|this|these|it) )'
@@ -63,9 +66,9 @@ spelling:
 
 # Applied to a maker's statement, since the voiceover speaks for the shop.
 maker:
-  - example: ['I pour each one', 'We pour each one']
-    pattern: '^I\b'
-    replacement: 'We'
+  - example: ['I pour each one', 'we pour each one']
+    pattern: '\bI\b(?!'')'
+    replacement: 'we'
   - example: ['in my studio', 'in our studio']
     pattern: '(?-i:\bmy\b)'
     replacement: 'our'
@@ -78,6 +81,12 @@ clause:
   - example: ['also, it folds', 'it folds']
     pattern: '^(and|also|plus|additionally|moreover|furthermore|besides|in addition)\b(?! siz),? '
     replacement: ''
+  - example: ['it can also fold', 'it can fold']
+    pattern: '^((?:it|they|we|you)(?:''s|''re| is| are| can)?) also\b'
+    replacement: '\1'
+  - example: ['no rough edges', 'has no rough edges']
+    pattern: '^no (\w+ )?(corners|edges|laces|seams|zips|zippers)$'
+    replacement: 'has \g<0>'
   - example: ['12 colors', 'comes in 12 colors']
     pattern: '^(sizes (?!are|run|vary).+|(\d+|two|three|four|five|six|ten) (different )?(colou?rs|sizes|scents|flavou?rs|shades))( available)?$'
     replacement: 'comes in \1'

@@ -19,9 +19,8 @@ dishwasher:
       - Spend less of your day at the sink.
   questions:
     - And the cleanup?
-    - What about washing up?
+    - Hate scrubbing?
   reactions:
-    - One less job at the sink.
     - So put the sponge down.
 
 laundry:
@@ -35,10 +34,9 @@ laundry:
       - Laundry day is long enough.
   questions:
     - Laundry day?
-    - What about washing?
+    - How do you care for (it|them)?
   reactions:
-    - No soaking in the sink.
-    - That's one less chore.
+    - So let the machine do the work.
 
 charging:
   example: fast charging
@@ -49,7 +47,7 @@ charging:
       - Forgot to charge again?
   questions:
     - In a hurry?
-    - Forgot to charge?
+    - Running low?
 
 battery:
   example: 40h battery
@@ -62,9 +60,9 @@ battery:
     first_look:
       - Let's talk battery life.
     daily_routine:
-      - How often do you plug in?
+      - Rarely near an outlet?
   questions:
-    - How long (does it|do they) last?
+    - How often will you plug in?
     - Long day ahead?
 
 noise:
@@ -78,7 +76,7 @@ noise:
     daily_routine:
       - Turn the world down for a while.
   questions:
-    - Noisy commute?
+    - Crowded commute?
     - Loud out there?
 
 pockets:
@@ -105,9 +103,7 @@ leaks:
     problem_and_fix:
       - Had enough of leaks?
   questions:
-    - Worried about spills?
-  reactions:
-    - What's inside stays inside.
+    - Worried about drips?
 
 water:
   example: water resistant
@@ -143,8 +139,7 @@ freshness:
     first_look:
       - When was your coffee roasted?
   questions:
-    - How fresh is it?
-    - What about freshness?
+    - Hate stale coffee?
 
 laces:
   example: no laces
@@ -181,8 +176,6 @@ folding:
   questions:
     - Short on space?
     - What about storage?
-  reactions:
-    - So you get your space back.
 
 unique:
   example: one of a kind
@@ -202,7 +195,7 @@ unique:
 
 personal:
   example: engraved with a name
-  pattern: 'personali[sz]|engrav|monogram'
+  pattern: 'personali[sz]|monogram|(free|custom) engraving|engraved with .*\b(name|initial|date|message)'
   shot_intent: detail
   hooks:
     problem_and_fix:
@@ -210,7 +203,7 @@ personal:
     gift:
       - Make this gift a personal one.
   questions:
-    - Want to make it personal?
+    - Want (it|them) to mean something?
 
 handmade:
   example: hand stitched
@@ -222,11 +215,12 @@ handmade:
     close_up:
       - Care how your things are made?
   questions:
-    - How (is it|are they) made?
+    - Like the human touch?
+    - Wondering about the workmanship?
 
 comfort:
   example: super comfy
-  pattern: '\bcomf(y|ortable)\b'
+  pattern: '^(\w+ ){0,2}comf(y|ortable)\b'
   shot_intent: use
   hooks:
     problem_and_fix:
@@ -244,7 +238,7 @@ sugar:
     problem_and_fix:
       - Cutting back on sugar?
   questions:
-    - What about sugar?
+    - Reading the ingredients?
 
 fragrance:
   example: unscented
@@ -258,13 +252,14 @@ fragrance:
 
 notes:
   example: notes of toffee
-  pattern: '\b(notes|hints?) of'
+  pattern: '\bnotes of'
+  categories: coffee, tea, drinks, candles, bath, makeup, pantry, snacks
   shot_intent: detail
   hooks:
     close_up:
       - If only you could smell this.
   questions:
-    - What will you notice?
+    - What will you notice first?
 
 scent:
   example: smells like pine
@@ -274,15 +269,14 @@ scent:
     close_up:
       - If only you could smell this.
   questions:
-    - And the scent?
+    - Wish you could take a sniff?
 
 packaging:
   example: a resealable pouch
   pattern: '(compostable|recyclable|resealable|plastic[- ]free|gift|\d ?(g|ml|oz))( \w+){0,2} (bag|packaging|box|pouch|wrapper|jar|tin|tube|bottle)$'
   shot_intent: detail
   questions:
-    - And the packaging?
-    - What about packaging?
+    - How (does it|do they) arrive?
 
 sizes:
   example: comes in 3 sizes
@@ -292,14 +286,14 @@ sizes:
     problem_and_fix:
       - Can't find the right size?
   questions:
-    - What about sizing?
+    - Wondering about the fit?
 
 colors:
   example: comes in 9 colors
   pattern: '^(comes|available) in .*\bcolou?rs\b'
   shot_intent: product
   questions:
-    - What about color?
+    - Like having a choice?
   reactions:
     - Good luck picking one.
 
@@ -313,7 +307,7 @@ weight:
     first_look:
       - How light (is this|are these)?
   questions:
-    - And the weight?
+    - How heavy (is it|are they)?
     - Traveling light?
 
 capacity:
@@ -328,8 +322,8 @@ included:
   pattern: '^(comes? with|includes?)\b'
   shot_intent: product
   questions:
-    - What else do you get?
     - Any extras?
+    - What's in the box?
 
 material:
   example: made of oak
@@ -377,8 +371,6 @@ rechargeable:
       - Still buying batteries?
   questions:
     - What about power?
-  reactions:
-    - Just plug (it|them) in.
 
 cordless:
   example: no wires
@@ -388,9 +380,7 @@ cordless:
     problem_and_fix:
       - Tired of fighting with cables?
   questions:
-    - What about cables?
-  reactions:
-    - One less thing to untangle.
+    - Hate tangles?
 
 setup:
   example: sets up in two minutes
@@ -400,19 +390,18 @@ setup:
     problem_and_fix:
       - Dreading the setup?
   questions:
-    - And the setup?
-    - What about setting up?
+    - Not the handy type?
 
 cleaning:
   example: wipes clean
-  pattern: '^(wipes? clean|easy to clean|self[- ]cleaning)\b'
+  pattern: '^(wipes? clean|easy to clean)\b|^self[- ]cleaning$'
   shot_intent: use
   hooks:
     problem_and_fix:
       - Hate cleaning up?
   questions:
-    - And the cleanup?
-    - What about cleaning?
+    - Made a mess?
+    - And the upkeep?
 
 small_batches:
   example: made in small batches
@@ -422,7 +411,7 @@ small_batches:
     close_up:
       - Care how your things are made?
   questions:
-    - How (is it|are they) made?
+    - Wary of big factories?
 
 adjustable:
   example: fully adjustable
@@ -438,9 +427,7 @@ lightweight:
   pattern: '^(ultra[- ]?|super )?light ?weight$'
   shot_intent: detail
   questions:
-    - And the weight?
-  reactions:
-    - That's less for you to lift.
+    - Hate lugging things around?
 
 diet:
   example: gluten free
@@ -452,6 +439,7 @@ diet:
       - Always checking the label?
   questions:
     - Checking the label?
+    - Particular about what you buy?
 
 ingredients:
   example: only 3 ingredients

@@ -1,4 +1,4 @@
-"""Splits a seller's text into short statements about the product that can stand in any order."""
+"""Splits a seller's text into short statements about the product."""
 
 import re
 from itertools import pairwise
@@ -29,17 +29,17 @@ TRAILING_CLAUSE_PATTERN = re.compile(
     r"|, (?:which|while|perfect|ideal) .*"
     r"|, \w{3,}(?<!includ|exclud|depend)ing (?:a|an|the|you|your|it) .*"
 )
-# The "I" of "I hand-pour each candle".
-MAKER_PATTERN = re.compile(rf"^I(?= (?:hand[- ]?)?(?:{'|'.join(LEXICON.maker_verbs)})\b)", re.I)
+# The start of "I hand-pour each candle".
+MAKER_PATTERN = re.compile(rf"(then )?I (hand[- ]?)?({'|'.join(LEXICON.maker_verbs)})\b", re.I)
 
 
 def extract_clauses(text: str, context_language: str) -> list[str]:
-    """Return the usable statements of `text`, without final punctuation."""
+    """Return the statements of `text` without final punctuation, and "" for each unusable one."""
     clauses = []
     for previous_sentence, sentence in pairwise(["", *split_sentences(text)]):
-        if is_usable_sentence(sentence, previous_sentence, context_language):
-            clauses += _split_sentence(_normalize_sentence(sentence))
-    return [clause for clause in map(_shorten_clause, clauses) if is_speakable_clause(clause)]
+        is_usable = is_usable_sentence(sentence, previous_sentence, context_language)
+        clauses += _split_sentence(_normalize_sentence(sentence)) if is_usable else [""]
+    return [text if is_speakable_clause(text) else "" for text in map(_shorten_clause, clauses)]
 
 
 def _normalize_sentence(sentence: str) -> str:

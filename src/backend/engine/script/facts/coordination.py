@@ -48,7 +48,7 @@ def _starts_new_clause(clause: str, separator: str, remainder: str) -> bool:
     if clause_form == "standalone" or is_incomplete:
         return False
     if classify_form(part) == "verb" or _has_pronoun_subject(part):
-        # A short conjunct may lean on the first, as in "charges in an hour and runs for ten".
+        # A short conjunct may depend on the first, as in "charges in an hour and runs for ten".
         return _is_predicate(clause) and (is_comma or len(part_words) > 3)
     is_last_part = part == remainder
     return starts_negation or (is_comma and _is_separate_feature(clause, part, is_last_part))

@@ -4,7 +4,7 @@ from collections.abc import Sequence
 
 from engine.script.facts.clauses import extract_clauses
 from engine.script.facts.description import extract_description_clauses, parse_description_facts
-from engine.script.facts.parsing import parse_fact
+from engine.script.facts.parsing import parse_facts
 from engine.script.facts.title import parse_title_facts
 from engine.script.facts.types import Fact, ProductFacts
 from engine.script.subject.identification import build_subject
@@ -24,9 +24,9 @@ def extract_product_facts(product: ProductDetails) -> ProductFacts:
     language = detect_product_language(product)
     description_clauses = extract_description_clauses(product, language)
     key_point_clauses = extract_clauses("\n".join(product.key_points), language)
-    subject = build_subject(product, description_clauses)
+    subject = build_subject(product, next(filter(None, description_clauses), ""))
 
-    facts = [parse_fact(clause, "key_points", subject) for clause in key_point_clauses]
+    facts = parse_facts(key_point_clauses, "key_points", subject)
     facts += parse_description_facts(description_clauses, subject)
     facts += parse_title_facts(product.name, subject, facts)
 
@@ -36,14 +36,14 @@ def extract_product_facts(product: ProductDetails) -> ProductFacts:
 
 
 def _drop_duplicates(facts: Sequence[Fact], subject: Subject) -> tuple[Fact, ...]:
-    """Drop facts that repeat the name or most of an earlier fact."""
+    """Drop facts that repeat the name, an earlier fact or a fact that has a continuation."""
     name_words = find_content_words(subject.short_name)
     words_by_fact: dict[Fact, set[str]] = {}
-    for fact in facts:
+    for fact in sorted(facts, key=lambda fact: not fact.continuation):
         words = find_content_words(fact.text) - name_words
         if words and not any(_repeats_words(words, other) for other in words_by_fact.values()):
             words_by_fact[fact] = words
-    return tuple(words_by_fact)
+    return tuple(sorted(words_by_fact, key=facts.index))
 
 
 def _repeats_words(words: set[str], earlier_words: set[str]) -> bool:

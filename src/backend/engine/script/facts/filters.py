@@ -8,7 +8,7 @@ from engine.script.text.forms import classify_form
 from engine.script.text.language import is_english
 from engine.script.text.words import split_words
 
-MAX_WORD_COUNT = 26
+MAX_WORD_COUNT = 32
 # Leaves room for a lead-in within the 300 characters of a line.
 MAX_CLAUSE_LENGTH = 220
 MAX_REPLY_WORD_COUNT = 5
@@ -36,9 +36,9 @@ def is_usable_sentence(sentence: str, previous_sentence: str, context_language: 
 
 
 def is_speakable_clause(clause: str) -> bool:
-    """Return True for a complete clause that fits in a line and needs no other before it."""
+    """Return True for a complete clause that fits in a line."""
     words = split_words(clause)
-    patterns = (PATTERNS.garbled, PATTERNS.chat, PATTERNS.label_direction, PATTERNS.dependent)
+    patterns = (PATTERNS.garbled, PATTERNS.chat, PATTERNS.label_direction)
     return (
         0 < len(words) <= MAX_WORD_COUNT
         and len(clause) <= MAX_CLAUSE_LENGTH

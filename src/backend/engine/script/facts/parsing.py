@@ -1,10 +1,13 @@
-"""Turns one clause into a fact, in a grammatical form that the writer's sentences can carry."""
+"""Turns clauses into facts, in grammatical forms that the writer's sentences can carry."""
 
 import re
+from collections.abc import Sequence
+from dataclasses import replace
 
 from engine.script.data.lexicon import LEXICON
 from engine.script.data.patterns import PATTERNS
 from engine.script.data.rewrites import REWRITES, apply_rewrites
+from engine.script.facts.references import group_clauses
 from engine.script.facts.topics import find_topic
 from engine.script.facts.types import Fact
 from engine.script.subject.types import Subject
@@ -18,6 +21,13 @@ from engine.script.types import SourceField
 LATER_CONJUNCT_PATTERN = re.compile(r"(?:,| and| or| but| yet| then) (?:\w+ly )?(\w+)")
 # The "its" of "keeps its shape".
 SINGULAR_PRONOUN_PATTERN = re.compile(r"\bit(s|self)?\b")
+
+
+def parse_facts(clauses: Sequence[str], source_field: SourceField, subject: Subject) -> list[Fact]:
+    return [
+        replace(parse_fact(clause, source_field, subject), continuation=continuation)
+        for clause, continuation in group_clauses(clauses, subject)
+    ]
 
 
 def parse_fact(clause: str, source_field: SourceField, subject: Subject) -> Fact:

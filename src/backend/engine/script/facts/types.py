@@ -25,12 +25,12 @@ class Fact:
     topic: Topic | None = field(default=None, compare=False)
     # True for an opening statement of the description that says what the product is or does.
     is_summary: bool = False
-    # A second fact that the same line says after "and".
-    conjunct: "Fact | None" = None
+    # The seller's next sentences, where they refer to this one: "They lift off for washing."
+    continuation: str = ""
 
     @property
     def is_definition(self) -> bool:
-        return self.is_summary and self.form == "identity"
+        return self.form == "identity"
 
     @property
     def is_caveat(self) -> bool:
@@ -47,9 +47,8 @@ class Fact:
 
     @property
     def is_minor_detail(self) -> bool:
-        return is_measurement(split_words(self.text)) or bool(
-            PATTERNS.minor_detail.search(self.text)
-        )
+        is_listed = bool(PATTERNS.minor_detail.search(self.text))
+        return is_listed or is_measurement(split_words(self.text))
 
     @property
     def is_short_phrase(self) -> bool:
@@ -68,10 +67,9 @@ class Fact:
         return "use" if self.form in ("verb", "sentence", "standalone") else "detail"
 
     def get_agreeing_text(self, subject: Subject) -> str:
-        """Return the text and its conjunct, with verbs that agree with `subject`."""
+        """Return the text with a verb that agrees with `subject`."""
         is_plural_verb = self.form == "verb" and subject.is_plural and subject.is_goods
-        text = grammar.pluralize_verb(self.text) if is_plural_verb else self.text
-        return f"{text} and {self.conjunct.get_agreeing_text(subject)}" if self.conjunct else text
+        return grammar.pluralize_verb(self.text) if is_plural_verb else self.text
 
 
 @dataclass(frozen=True)

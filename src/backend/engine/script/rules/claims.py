@@ -9,15 +9,17 @@ from engine.script.text.words import find_content_words, find_numbers, has_negat
 from engine.script.types import ScriptLine
 
 FIGURE_SYMBOLS = frozenset("$€£¥%")
+# These fields match facts, so their words are claims.
+PATTERN_FIELDS = {"example", "pattern", "focus"}
 
 
 def find_unsupported_claim(line: ScriptLine, product_facts: ProductFacts) -> str | None:
     """Return why the line goes beyond its source field, or None if it does not."""
     source_facts = [fact for fact in product_facts.facts if fact.source_field == line.source_field]
-    source_texts = [product_facts.subject.short_name, *(fact.text for fact in source_facts)]
+    source_texts = [f"{fact.text} {fact.continuation}" for fact in source_facts]
     if line.source_field == "price_text":
         source_texts.append(product_facts.price_text or "")
-    source_text = "\n".join(source_texts)
+    source_text = "\n".join([product_facts.subject.short_name, *source_texts])
 
     if _find_figures(line.text) - _find_figures(source_text):
         return "has a number or currency that is not in its source field"
@@ -51,9 +53,7 @@ def _find_claim_words(text: str, product_facts: ProductFacts) -> set[str]:
     subject = product_facts.subject
     topics = filter(None, (fact.topic for fact in product_facts.facts))
     phrase_sources = [FRAMES, subject.category, *subject.angles.values(), *topics]
-    phrase_text = " ".join(
-        source.model_dump_json(exclude={"example", "pattern"}) for source in phrase_sources
-    )
+    phrase_text = " ".join(item.model_dump_json(exclude=PATTERN_FIELDS) for item in phrase_sources)
     words = set(split_words(text)) - set(split_words(f"{phrase_text} {subject.noun}"))
     descriptive_words = [
         word

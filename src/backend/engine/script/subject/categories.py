@@ -5,12 +5,11 @@ from collections.abc import Sequence
 
 from engine.script.data.lexicon import LEXICON
 from engine.script.data.patterns import PATTERNS
-from engine.script.data.phrases import CATEGORIES, UNKNOWN_CATEGORY, Category
+from engine.script.data.phrases import CATEGORIES, OTHER_GOODS_CATEGORY, UNKNOWN_CATEGORY, Category
 from engine.script.text.nouns import find_final_noun, get_noun_category
 from engine.script.text.words import get_word, split_words
 from engine.script.types import ProductDetails
 
-OTHER_GOODS_CATEGORY = CATEGORIES["other_goods"]
 # Modifiers that keep the sense of a noun, as in "silver ring".
 NEUTRAL_MODIFIERS = LEXICON.materials | LEXICON.colors | LEXICON.title_modifiers
 # The "dogs" of "harness for small dogs".
@@ -50,11 +49,8 @@ def _refine_goods_category(category: Category, noun: str, modifier: str, title: 
         is_other_audience = other_category is not category and not category.has_motifs
         if other_category.audiences & title_words and is_other_audience:
             # A "dog sweater" is for dogs, and a "dog mom sweater" is not.
-            return (
-                other_category
-                if other_category.audiences & audience_words
-                else OTHER_GOODS_CATEGORY
-            )
+            is_for_audience = other_category.audiences & audience_words
+            return other_category if is_for_audience else OTHER_GOODS_CATEGORY
     is_ambiguous = {noun, noun.removesuffix("s")} & LEXICON.ambiguous_nouns
     if is_ambiguous and modifier and modifier not in NEUTRAL_MODIFIERS:
         return OTHER_GOODS_CATEGORY

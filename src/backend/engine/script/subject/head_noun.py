@@ -11,6 +11,7 @@ import regex
 from engine.script.data.lexicon import LEXICON
 from engine.script.data.patterns import PATTERNS
 from engine.script.text.frequency import RARE_WORD_FREQUENCY, get_word_frequency
+from engine.script.text.grammar import PLURAL_ENDING_PATTERN
 from engine.script.text.nouns import find_final_noun
 from engine.script.text.words import get_word
 
@@ -33,8 +34,6 @@ LISTED_MODIFIERS = (
 
 # "4k", "padded", "reflective", "magnetic", "mechanical", "transparent", "women's"
 MODIFIER_PATTERN = regex.compile(r"\d|(?:\w\w[^e]ed|\w{5}ive|\w{6}ic|\w{7}al|\w{5}[^m]ent|men's)$")
-# "liners", but not "glass" or "cactus".
-PLURAL_PATTERN = regex.compile(r"\p{L}{2,}[^\Wsiu\d]s")
 
 
 def find_head_index(words: Sequence[str], indexes: Iterable[int]) -> int | None:
@@ -75,7 +74,7 @@ def is_product_noun(words: Sequence[str], index: int) -> bool:
     if not word or is_modifier(word) or word in LEXICON.materials:
         return False
     return bool(
-        find_final_noun(words[: index + 1]) or PLURAL_PATTERN.fullmatch(word) or _is_tool(word)
+        find_final_noun(words[: index + 1]) or PLURAL_ENDING_PATTERN.search(word) or _is_tool(word)
     )
 
 
@@ -88,6 +87,8 @@ def _can_be_head(words: Sequence[str], index: int) -> bool:
     word, next_word = words[index], get_word(words, index + 1)
     if next_word in CONTINUATIONS or (word, next_word) == ("machine", "washable"):
         return False
+    if index == 0:
+        return _is_likely_head(words, index) and next_word[:1].isdigit()
     is_listed = bool(find_final_noun(words[: index + 1]))
     return is_listed or not (is_modifier(word) or word in LEXICON.materials | LINKING_WORDS)
 
@@ -97,7 +98,7 @@ def _is_certain_head(words: Sequence[str], index: int) -> bool:
     if not is_product_noun(words, index):
         return False
     is_listed = bool(find_final_noun(words[: index + 1]))
-    if PLURAL_PATTERN.fullmatch(words[index]):
+    if PLURAL_ENDING_PATTERN.search(words[index]):
         return is_listed or not is_product_noun(words, index + 1)
     precedes_material = get_word(words, index + 1) in LEXICON.materials
     return _ends_phrase(words, index) or (precedes_material and _is_likely_head(words, index))

@@ -1,7 +1,6 @@
 """Works out what the product is from its name and the opening of its description."""
 
 import re
-from collections.abc import Sequence
 
 from engine.script.data.phrases import UNKNOWN_CATEGORY
 from engine.script.subject.categories import choose_category
@@ -20,7 +19,7 @@ from engine.script.types import ProductDetails
 PAIR_PATTERN = re.compile(r"\S+ (?:&|and|\+) \S+")
 
 
-def build_subject(product: ProductDetails, description_clauses: Sequence[str]) -> Subject:
+def build_subject(product: ProductDetails, opening_clause: str) -> Subject:
     short_name = " ".join(product.short_name.split()) or derive_short_name(product.name)
     name_words = " ".join(clean_lines(short_name)).strip(".!?").split()
     name = " ".join(word for word in name_words if not NON_LATIN_LETTER_PATTERN.search(word))
@@ -30,7 +29,7 @@ def build_subject(product: ProductDetails, description_clauses: Sequence[str]) -
     if PAIR_PATTERN.fullmatch(name):
         return Subject(short_name, name, None, False, UNKNOWN_CATEGORY)
 
-    noun_phrases = _list_noun_phrases(name, product, description_clauses)
+    noun_phrases = _list_noun_phrases(name, product, opening_clause)
     noun_words = next(filter(find_final_noun, noun_phrases), head_words)
     category = choose_category(noun_words, product)
     noun = find_final_noun(noun_words)
@@ -44,16 +43,12 @@ def build_subject(product: ProductDetails, description_clauses: Sequence[str]) -
     return Subject(short_name, build_spoken_name(name, category.kind), noun, is_plural, category)
 
 
-def _list_noun_phrases(
-    name: str, product: ProductDetails, description_clauses: Sequence[str]
-) -> list[list[str]]:
+def _list_noun_phrases(name: str, product: ProductDetails, opening_clause: str) -> list[list[str]]:
     """Return the phrases that may say what the product is, each up to its head noun."""
     subtitles = split_title(product.name)[1:2]
     names = [name, derive_short_name(product.name)]
     # After a one-word name, the subtitle says what it is: "Nova | Desk Lamp".
     if " " not in name:
         names += subtitles
-    definitions = [
-        text for text in (*subtitles, *description_clauses[:1]) if grammar.has_article(text)
-    ]
+    definitions = [text for text in (*subtitles, opening_clause) if grammar.has_article(text)]
     return [*map(find_name_head_words, names), *map(find_head_words, definitions)]

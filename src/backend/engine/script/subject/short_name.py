@@ -70,7 +70,7 @@ def _drop_keywords(words: list[str]) -> list[str]:
     """Return the name that ends at the head noun, or the first words when there is none."""
     name_by_index = {
         index: _drop_modifiers(_drop_specifications(" ".join(words[: index + 1])))
-        for index in range(1, len(words))
+        for index in range(len(words))
     }
     indexes = [index for index, name in name_by_index.items() if _fits_limits(name)]
     head_index = find_head_index([word.lower() for word in words], indexes)

@@ -48,12 +48,8 @@ def _has_common_head_noun(name: str) -> bool:
     head = head_words[-1]
     if find_final_noun(head_words):
         return True
-    if (
-        " " not in name
-        or not head.isalpha()
-        or head in FUNCTION_WORDS
-        or grammar.is_adjective(head)
-    ):
+    may_be_noun = head.isalpha() and head not in FUNCTION_WORDS and not grammar.is_adjective(head)
+    if " " not in name or not may_be_noun:
         return False
     has_common_word = any(map(is_lower_case_word, head_words)) or not _has_capitalized_head(name)
     return grammar.is_common_word(head) or (has_common_word and is_english(name))

@@ -5,7 +5,7 @@ from collections.abc import Iterable
 from dataclasses import dataclass
 from string import Template
 
-from engine.script.data.phrases import ANGLES_BY_KIND, AnglePhrases, Category
+from engine.script.data.phrases import ANGLES_BY_KIND, OTHER_GOODS_CATEGORY, AnglePhrases, Category
 from engine.script.text.words import capitalize_sentences
 from engine.script.types import Angle
 
@@ -42,7 +42,7 @@ class Subject:
         """Fill a template from `data/`. `values` are inserted literally."""
         text = NUMBER_CHOICE_PATTERN.sub(r"\2" if self.is_plural else r"\1", template)
         # Without its modifier, a noun such as "holder" or "set" says too little.
-        noun = self.noun if self.category.scenes else None
+        noun = None if self.category is OTHER_GOODS_CATEGORY else self.noun
         if self.is_plural:
             this_product = f"these {noun}" if noun else "these"
         else:

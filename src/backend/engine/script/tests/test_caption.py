@@ -1,3 +1,5 @@
+import pytest
+
 from engine.script.caption import write_caption
 from engine.script.types import ProductDetails
 
@@ -5,12 +7,22 @@ LAMP = ProductDetails("Nova Lamp", key_points=("Clips to any shelf",), price_tex
 HOOK = "Reading in the dark?"
 
 
-def test_caption_has_hook_facts_price_and_hashtags_in_order():
-    opening, facts, closing, hashtags = write_caption(LAMP, HOOK, None, seed=1).split("\n\n")
+@pytest.mark.parametrize(
+    ("index", "expected"), [(0, "Nova Lamp"), (1, " Clips to any shelf"), (2, "$48")]
+)
+def test_caption_paragraphs_are_in_order(index, expected):
+    paragraphs = write_caption(LAMP, HOOK, None, seed=1).split("\n\n")
 
-    assert opening.startswith("Reading in the dark?\n")
-    assert facts.endswith(" Clips to any shelf")
-    assert "$48" in closing
+    assert expected in paragraphs[index]
+
+
+def test_caption_opens_with_the_hook():
+    assert write_caption(LAMP, HOOK, None, seed=1).startswith("Reading in the dark?\n")
+
+
+def test_caption_ends_with_the_hashtags_of_the_name_and_category():
+    _, _, _, hashtags = write_caption(LAMP, HOOK, None, seed=1).split("\n\n")
+
     assert set(hashtags.split()) == {
         "#novalamp",
         "#lamp",

@@ -40,6 +40,11 @@ def write_with_response(server, response, timeout_sec=30):
     return write_scripts(REQUEST, model_server)
 
 
+def read_prompt_data(server):
+    [(_, _, body)] = server.requests
+    return json.loads(json.loads(body)["messages"][1]["content"])
+
+
 @pytest.mark.parametrize("template", ["{}", "```json\n{}\n```"])
 def test_valid_answer_is_used(server, template):
     [script] = write_with_response(server, build_completion(VALID_LINES, template))
@@ -52,17 +57,17 @@ def test_valid_answer_is_used(server, template):
     ]
 
 
-def test_model_receives_cleaned_facts_and_shots(server):
+def test_model_receives_cleaned_facts(server):
     write_with_response(server, build_completion(VALID_LINES))
 
-    [(_, _, body)] = server.requests
-    prompt_data = json.loads(json.loads(body)["messages"][1]["content"])
-    assert [fact["text"] for fact in prompt_data["facts"]] == [
-        "clips to any shelf",
-        "not waterproof",
-        "$48",
-    ]
-    assert prompt_data["shots"] == ["A desk"]
+    texts = [fact["text"] for fact in read_prompt_data(server)["facts"]]
+    assert texts == ["clips to any shelf", "not waterproof", "$48"]
+
+
+def test_model_receives_shot_descriptions(server):
+    write_with_response(server, build_completion(VALID_LINES))
+
+    assert read_prompt_data(server)["shots"] == ["A desk"]
 
 
 def test_api_key_is_sent_as_a_bearer_token(server):
@@ -77,6 +82,7 @@ def test_api_key_is_sent_as_a_bearer_token(server):
     [
         (2, {"text": "It runs for 90 hours.", "source_field": "key_points"}, "has a number"),
         (2, {"text": "It's fireproof.", "source_field": "key_points"}, "has a claim"),
+        (2, {"text": "It's soft leather.", "source_field": "key_points"}, "has a claim"),
         (2, {"text": "Customers love it."}, "has a claim"),
         (2, {"text": "I use mine nightly."}, "personal experience"),
         (2, {"text": "It's waterproof.", "source_field": "description"}, "drops a negation"),

@@ -45,6 +45,16 @@ def test_product_of_unknown_kind_meets_every_rule(target_length_sec):
     assert find_violations(scripts, request, extract_product_facts(product)) == []
 
 
+def test_batch_stays_distinct_when_its_only_fact_is_reworded():
+    key_point = "so light u forget ur wearing it w/ a coat & its so soft u cant take it off"
+    product = ProductDetails("Nova Scarf", key_points=(key_point,))
+    request = ScriptRequest(product, 5, 15)
+
+    scripts = write_scripts(request)
+
+    assert find_violations(scripts, request, extract_product_facts(product)) == []
+
+
 def test_template_syntax_in_a_field_stays_text():
     product = ProductDetails("Lamp", short_name="$fact {0}")
 

@@ -16,7 +16,7 @@ def test_second_batch_avoids_the_used_hooks():
 
 
 def test_negated_fact_prompts_no_hook_about_its_topic():
-    assert write_texts_containing(LAMP, "rain") == []
+    assert write_texts_containing(LAMP, "splash") == []
 
 
 def test_one_fact_opens_only_one_script_of_a_batch():

@@ -29,7 +29,11 @@ close_up:
     - Order, and see for yourself.
 
 how_it_works:
-  shot_intent: use
+  focus:
+    Just press the button:
+      ^(you )?(just|simply|can)\b|\bpress|button|\btap\b|automatic|sensor|motor|\bmodes?\b
+    Sets up in seconds:
+      install|sets? up|attach|adjust|\bfold|\block|\bclips?\b|\blets?\b|seconds|minutes
   hooks:
     - Here's what $this_product can do.
     - So what (does it|do they) actually do?
@@ -53,13 +57,18 @@ daily_routine:
   intros:
     - Make room for $name.
     - (This is|These are) $name.
+  closer: Run through tomorrow in your head. Where would (it|they) fit in?
   calls_to_action:
     - Order through the link.
     - Put your order in today.
   end_card: Make (it|them) yours
 
 gift:
-  shot_intent: detail
+  focus:
+    Comes in a gift box:
+      gift|present|\bwrap|\bbox|personali|engrav|\bnames?\b|colou?rs|\bages?\b|\bkids\b|beginner
+    One of a kind:
+      hand[- ]?made|by hand|\bno two|of.a.kind|small.batch|we (sew|make|pour|bake)
   hooks:
     - Stuck for a gift idea?
     - Someone's birthday coming up?
@@ -69,11 +78,12 @@ gift:
   intros:
     - Make their day with $name.
     - Surprise them with $name.
+  opener: Here's what to tell them when the wrapping comes off.
   closer: You've already thought of someone, haven't you?
     Add a card, hand (it|them) over, and take all the credit.
   calls_to_action:
     - Order their gift today.
-    - Find their gift at the link.
+    - Tap the link, and get gifting.
   end_card: Give (it|them) as a gift
 
 value:
@@ -140,4 +150,4 @@ questions:
     - Still on the fence?
   calls_to_action:
     - Ready to order? Tap the link.
-    - Where to buy? Follow the link.
+    - Where can you buy (it|them)? Follow the link.

@@ -23,7 +23,9 @@ three_reasons:
   end_card: Book now
 
 how_it_works:
-  shot_intent: use
+  focus:
+    We come to you:
+      ^(we|you)\s
   hooks:
     - Never booked with us before?
     - Wondering where to start?

@@ -20,10 +20,10 @@ skincare:
     first_look:
       - Skincare people, this one's for you.
   scenes:
-    - Hair back, sleeves up. The next two minutes are all yours.
+    - Hair back, sleeves up. The next few minutes are all yours.
     - Give (it|them) a spot by the mirror. That's how a habit starts.
     - You read the label on your food. Your skin deserves the same attention.
-    - You don't need a ten-step routine. Start with one step you look forward to.
+    - You don't need an endless routine. Start with one step you look forward to.
     - Shut the bathroom door, and take your time. The rest of the day can wait.
     - You look after everyone else all day. This part is about you.
 
@@ -45,7 +45,7 @@ bath:
       - Love a long shower? Watch this.
   scenes:
     - Let the water run warm, and put out a fresh towel. You're not available for a while.
-    - Leave your phone in the other room. Whatever it is, it can wait ten minutes.
+    - Leave your phone in the other room. Whatever it is, it can wait.
     - You wash every day anyway. You might as well look forward to it.
     - Save (it|them) for the end of a long day. Or start the morning that way.
     - Close the door, and let the mirror steam up. Singing is optional.
@@ -57,7 +57,8 @@ makeup:
     eyeshadow palette, nail polish, press-on nails, press on nails, lashes, perfume, cologne,
     beard oil, hair oil, pomade, razor, hair dryer, lip liner, lip oil, bronzer, wig, makeup brush,
     eyelash curler, curling iron, hair straightener, hairbrush, hair brush, lip tint, lip stain,
-    brow gel, setting spray, beard balm, beard trimmer, aftershave, eau de parfum
+    brow gel, setting spray, beard balm, beard trimmer, aftershave, eau de parfum, makeup brush set,
+    nail polish kit
   hashtags: beauty, grwm, beautyfinds
   hooks:
     problem_and_fix:
@@ -73,5 +74,5 @@ makeup:
     - Don't save (it|them) for a big night. An ordinary Tuesday counts, too.
     - Make some room by the mirror. Your routine is about to get company.
     - You've had the same routine for ages. Change one thing, and see how it feels.
-    - Give yourself five extra minutes tomorrow. Do it for nobody but you.
+    - Give yourself a few extra minutes tomorrow. Do it for nobody but you.
     - One last check in the mirror. Then you're out the door.

@@ -24,12 +24,13 @@ clothing:
     - Keep things casual for the coffee run. Swap the shoes, and go to dinner.
     - Everyone has a piece they reach for first. This could be yours.
     - Think of the next plan on your calendar. Now you know what to wear.
-    - Picture (it|them) on the hanger tomorrow morning. No more staring at the closet.
-    - Wear (it|them) your own way. When someone asks where you shop, you decide whether to tell.
+    - Picture (it|them) on the hanger tomorrow morning. What would you wear (it|them) with?
+    - Wear (it|them) your own way. You make the dress code.
 
 outerwear:
   nouns: jacket, coat, raincoat, parka, fleece, scarf, beanie, gloves, mittens, umbrella,
-    windbreaker, poncho, shawl, rain coat, winter coat, trench coat
+    windbreaker, poncho, shawl, rain coat, winter coat, trench coat, chore coat, overcoat, peacoat,
+    anorak, gilet, puffer vest, balaclava, earmuffs, snood
   hashtags: outerwear, ootd, getoutside
   hooks:
     problem_and_fix:
@@ -46,7 +47,7 @@ outerwear:
     - Check the forecast, then go anyway. The park isn't going to walk itself.
     - Keep (it|them) by the front door. That's one less excuse to stay in.
     - Take the long way home for once. There's a hot drink waiting at the end.
-    - Get some air before the light goes. Even ten minutes counts.
+    - Get some air before the light goes. Once around the block counts.
     - The weather will turn sooner or later. Be the one who planned ahead.
     - Take (it|them) on Monday's commute. Then again on Sunday's walk.
 
@@ -72,7 +73,7 @@ footwear:
     - Your old pair has worked hard enough. Give it the day off.
     - Try them with your favorite outfit. Then try them with all the others.
     - Think of all the steps in your week. Take them in a pair you picked on purpose.
-    - Get off one stop early, and walk the rest. You'll want to show them around.
+    - Think of your plans for the weekend. Now picture this pair coming along.
     - Leave them out tonight. Tomorrow's first decision is already made.
 
 jewelry:
@@ -96,13 +97,13 @@ jewelry:
     - Don't save (it|them) for special occasions. A plain white tee is occasion enough.
     - Put (it|them) on for Monday's meeting. Then again for Saturday night.
     - One last look in the mirror. Now the outfit's finished.
-    - Someone's bound to ask where you got (it|them). Whether you tell is up to you.
+    - Open your jewelry box, and take a look. What's missing?
     - Every piece you own has a story. Start the next one today.
 
 bags:
   has_motifs: true
   nouns: bag, tote, tote bag, backpack, handbag, purse, wallet, clutch, pouch, satchel, duffel,
-    suitcase, card holder, crossbody, crossbody bag, shoulder bag, sling bag, fanny pack, belt bag,
+    card holder, crossbody, crossbody bag, shoulder bag, sling bag, fanny pack, belt bag,
     duffel bag, gym bag, messenger bag, laptop bag, weekender bag, rucksack, briefcase
   hashtags: everydaycarry, whatsinmybag, accessories
   hooks:
@@ -142,9 +143,9 @@ eyewear:
     - Put them on, and check the mirror. Go on, check again.
     - Your old pair has had a good run. Give it the day off.
     - Picture them with your favorite outfit. Now picture them in every photo.
-    - People see your frames before your shoes. Choose them like it.
+    - People see your frames before your shoes. So choose them with care.
     - You own more than one pair of shoes. Why stop at one pair of frames?
-    - Wear them out this weekend. See who notices first.
+    - Wear them out this weekend. No occasion needed.
 
 accessories:
   nouns: hat, cap, belt, scrunchie, headband, hair clip, claw clip, bandana, bow tie, keychain,
@@ -164,5 +165,5 @@ accessories:
     - Start with something simple, then add (this|these). That's all it takes.
     - You don't need a whole new wardrobe. Sometimes one detail will do.
     - Keep (it|them) by the door. Grab (it|them) on your way out.
-    - Take (it|them) out this weekend. See who notices first.
+    - Take (it|them) out this weekend. No occasion needed.
     - Anyone can buy the same outfit. The details make it yours.

@@ -45,7 +45,7 @@ tea:
     - Wrap both hands around the mug. Breathe in, then take that first sip.
     - Pour a second cup if there's company. If there isn't, pour it anyway.
     - Find the comfiest chair in the house. Stay there until the cup's empty.
-    - Three o'clock comes around every day. Give yourself something to look forward to.
+    - The afternoon comes around every day. Give yourself something to look forward to.
     - Make some room next to the kettle. Your afternoon break starts there.
 
 drinks:
@@ -68,7 +68,7 @@ drinks:
     - Pour one for a friend. Then let the conversation run.
     - Find a spot in the sun. Take that first sip slowly.
     - Shut the laptop, and put some music on. Here's to the end of a long day.
-    - Bring some along on Saturday. Be the guest who gets invited back.
+    - Got plans on Saturday? Bring some along for the host.
     - You always order the usual. Tonight, pour something else.
 
 snacks:
@@ -101,7 +101,8 @@ pantry:
   nouns: sauce, hot sauce, honey, jam, olive oil, chili oil, chilli oil, seasoning, spice, salsa,
     syrup, chutney, pesto, vinegar, peanut butter, pasta, marmalade, pickles, kimchi, sauerkraut,
     rice, noodles, flour, rub, salt, mustard, relish, dressing, curry paste, butter, cheese,
-    maple syrup, chili crisp, almond butter, spice blend, marinade, ketchup, tahini
+    maple syrup, chili crisp, almond butter, spice blend, marinade, ketchup, tahini, oats,
+    cookie mix, pancake mix, cake mix, broth
   hashtags: foodie, homecooking, pantry
   hooks:
     problem_and_fix:
@@ -121,7 +122,7 @@ pantry:
     - See what's in the fridge, and get creative. Leftovers count.
     - Keep (it|them) where you can reach (it|them). You'll think of a reason.
     - You don't need a whole new menu. Start with one new ingredient.
-    - Someone's going to ask what you did differently. You don't have to tell.
+    - Every cook has a secret ingredient. You don't have to tell anyone yours.
 
 mints:
   nouns: gum, mints, lozenges
@@ -137,9 +138,9 @@ mints:
   scenes:
     - Keep some in the car. Stash some more in your desk drawer.
     - Take a piece after lunch. Then get on with your afternoon.
-    - Somebody's bound to ask for one. Whether you share is up to you.
+    - Pass some around after dinner. Or keep the pack to yourself.
     - Check your pocket on the way out. Keys, phone, and one more thing.
-    - There's a meeting in five minutes. You know what to reach for.
+    - Your meeting is about to start. You know what to reach for.
     - You're always borrowing from friends. Be the one who has some.
 
 supplements:

@@ -20,7 +20,7 @@ candles:
     - Turn the lights down low. Grab a blanket and a good book.
     - Put your phone face down, and put on some slow music. The dishes can wait until tomorrow.
     - Clear a spot on the coffee table. Tonight, you're staying in.
-    - Friends are coming at seven. Set the mood before the doorbell rings.
+    - Friends are on their way. Set the mood before the doorbell rings.
     - Shut the laptop, and kick off your shoes. The evening starts when you say so.
     - Don't save (it|them) for guests. You live here, too.
 
@@ -42,7 +42,7 @@ drinkware:
     first_look:
       - Take your hot drinks seriously?
   scenes:
-    - Make your usual, just how you like it. The inbox can wait five more minutes.
+    - Make your usual, just how you like it. The inbox can wait a little longer.
     - Find a seat by the window. Take that first sip slowly.
     - You make that drink every single day. You might as well enjoy the ritual.
     - Give (it|them) a spot on the counter. Some things don't belong at the back of a cupboard.
@@ -78,7 +78,12 @@ kitchen:
     meat thermometer, baking mat, waffle maker, rice cooker, slow cooker, pressure cooker,
     stand mixer, hand mixer, food processor, wok, saucepan, colander, whisk, tongs, ladle,
     mandoline, salad spinner, can opener, knife sharpener, knife set, measuring cup, oven mitt,
-    pepper grinder, spice rack, pizza stone, cookware
+    pepper grinder, spice rack, pizza stone, cookware, proofing basket, banneton, baking sheet,
+    baking dish, cake tin, cookie cutter, butter dish, spoon rest, trivet, placemat, napkin,
+    tablecloth, mortar and pestle, juicer, vacuum sealer, ice cream maker, pasta maker, bread maker,
+    pizza oven, griddle, lunch box, bento box, egg cooker, spiralizer, corkscrew, cocktail shaker,
+    charcuterie board, cheese board, oil sprayer, bread knife, paring knife, cleaver, cutlery,
+    chopsticks, strainer, portable blender, ice cube tray, air fryer liner, knife block
   hashtags: kitchenfinds, homecooking, kitchen
   hooks:
     problem_and_fix:
@@ -106,7 +111,9 @@ decor:
     candle holder, wall hanging, wreath, tray, ornament, neon sign, string lights, strip lights,
     pendant light, lampshade, pillow cover, plant hanger, tapestry, picture frame, photo frame,
     bookends, doormat, nightstand, bookshelf, ottoman, armchair, figurine, suncatcher, garland,
-    sconce, dining table, bar stool
+    sconce, dining table, bar stool, cushion cover, trinket dish, ring dish, jewellery dish,
+    jewelry dish, jewelry box, wallpaper, chandelier, sculpture, bookcase, dresser, sideboard, pouf,
+    table runner, wall decal, fairy lights, reading light, book light, egg chair, incense holder
   hashtags: homedecor, interiorinspo, homefinds
   hooks:
     problem_and_fix:
@@ -125,7 +132,7 @@ decor:
     - Try (it|them) in one spot, then another. Then step back and take in the room.
     - No need to redo the whole room. A home comes together one piece at a time.
     - You walk past that empty spot every day. Give it something to do.
-    - Wait until your next guests come over. See how long they take to notice.
+    - Wait until your next guests come over. Then give them the tour.
     - You spend a lot of your life at home. Make it look like you live there.
 
 bedding:
@@ -154,7 +161,8 @@ bedding:
 
 art:
   has_motifs: true
-  nouns: print, art print, poster, oil painting, wall art, portrait, illustration
+  nouns: print, art print, poster, oil painting, wall art, portrait, illustration, pet portrait,
+    house portrait
   hashtags: wallart, homedecor, artlover
   hooks:
     problem_and_fix:
@@ -176,8 +184,10 @@ art:
     - Wait until your next guests come over. See where they stop and look.
 
 garden:
-  nouns: plant, houseplant, succulent, monstera, cactus, bouquet, flowers, terrarium, bird
-    feeder, birdhouse, watering can, flower seeds, bonsai
+  nouns: plant, houseplant, succulent, monstera, cactus, bouquet, flowers, terrarium, bird feeder,
+    birdhouse, watering can, flower seeds, bonsai, garden bed, raised bed, planter box, grow light,
+    grow kit, seed kit, herb garden, trowel, trellis, bird bath, wind chime, sprinkler,
+    pruning shears, bee hotel, pothos, orchid
   hashtags: naturelover, homeandgarden, slowliving
   hooks:
     problem_and_fix:
@@ -191,15 +201,17 @@ garden:
   scenes:
     - Find just the right spot. Then take a look while the kettle boils.
     - Give your eyes a break from the screen. Nature doesn't do notifications.
-    - Slow down, and notice the little things. Five minutes is plenty.
+    - Slow down, and notice the little things. There's no hurry.
     - You can't always get out to the countryside. So bring a little of it home.
     - Put (it|them) where you'll pass by every day. See what's changed each morning.
 
 household:
   has_mechanism: true
-  nouns: cleaner, detergent, vacuum, mop, sponge, dish soap, storage box, drill, screwdriver,
-    wrench, flashlight, multitool, stain remover, saw, hammer, pliers, scissors, shears, sander,
-    ladder, hose, shovel, vacuum cleaner, broom, squeegee, duster, scrubber, tape measure
+  nouns: cleaner, detergent, vacuum, mop, sponge, dish soap, drill, screwdriver, wrench, flashlight,
+    multitool, stain remover, saw, hammer, pliers, scissors, shears, sander, ladder, hose, shovel,
+    vacuum cleaner, broom, squeegee, duster, scrubber, tape measure, pressure washer, steam cleaner,
+    lint roller, plunger, dustpan, dish brush, toilet brush, cleaning cloth, dryer balls,
+    stud finder, laser level, socket set, glue gun, soldering iron, leaf blower, chainsaw, mower
   fallback_angles: gift, treat_yourself
   hashtags: homehacks, homefinds, getitdone
   hooks:
@@ -214,21 +226,29 @@ household:
     - Put a podcast on, and roll up your sleeves. After that, put your feet up.
     - That job won't do itself. But you can choose what you do it with.
     - Stop borrowing from the neighbors. Have your own when you need (it|them).
-    - Give it an hour on Saturday morning. The rest of the weekend is yours.
+    - Pick a morning, and make a start. The list only gets shorter that way.
 
 # Also the category of a physical product whose noun is unlisted or ambiguous.
 other_goods:
   has_mechanism: true
   nouns: set, kit, holder, stand, rack, case, cover, mat, dispenser, machine, brush, fountain, fan,
     oil, harness, collar, cream, gel, powder, spray, bed, treats, pad, light, pump, mount, tool,
-    organizer, organiser, hot water bottle, adapter, album, basket, bin, board, box, brace, bracket,
-    bucket, bulb, cabinet, caddy, cam, carrier, cart, clamp, clipper, comb, compressor,
-    console, container, cord, corrector, crate, cube, curtain, cutter, decal, dish, dock, dryer,
-    filter, frame, grinder, hanger, heater, hook, humidifier, inflator, insole, jar, jug, knife,
-    knob, label, lid, liner, lock, magnet, maker, marker, mask, massager, mold, opener, patch,
-    pitcher, plug, pot, printer, protector, purifier, remover, roller, scale, scraper, sensor,
-    shaver, sign, slicer, steamer, stopper, strap, swimsuit, thermometer, timer, toothbrush,
-    toothpaste, topper, towel, trimmer, warmer, watch band, shower head, trash can, wine glass,
-    greeting card, birthday card, night light, wipes, wrap, bra, underwear, binoculars, scooter,
-    kite
+    hot water bottle, adapter, album, basket, bin, board, box, brace, bracket, bucket, bulb,
+    cabinet, caddy, cam, carrier, cart, clamp, clipper, compressor, console, container, cord,
+    corrector, crate, cube, curtain, cutter, decal, dish, dock, dryer, filter, frame, grinder,
+    hanger, heater, hook, inflator, insole, jar, jug, knife, knob, label, lid, liner, lock, magnet,
+    maker, marker, mask, massager, mold, opener, patch, pitcher, plug, pot, printer, protector,
+    purifier, remover, roller, scale, scraper, sensor, shaver, sign, slicer, steamer, stopper,
+    strap, swimsuit, thermometer, timer, topper, towel, trimmer, warmer, watch band, wine glass,
+    greeting card, birthday card, wipes, wrap, bra, underwear, binoculars, scooter, kite,
+    attachment, applicator, bumper, cane, compass, detector, divider, extender, extinguisher,
+    filler, firewood, gate, gauge, guard, hamper, ice pack, magnifier, massage gun, meter,
+    microscope, rail, ramp, rod, sealer, sharpener, splint, sprayer, stamp, tape, tester, wagon,
+    whistle, swing, shoe tree, knife strip, sun shade
   fallback_angles: gift, treat_yourself
+  scenes:
+    - Think about what you're using now. Would you buy it again?
+    - You know what you need better than anyone. So you be the judge.
+    - Picture the day the parcel arrives. Where would you start?
+    - Shop around, by all means. Just save this video first.
+    - Some things stay on the list for months. This doesn't have to be one of them.

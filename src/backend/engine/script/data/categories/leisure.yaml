@@ -21,7 +21,7 @@ audio:
     - Queue up your favorite album. Play it from the first track to the last.
     - You're weeks behind on that podcast. Press play, and catch up.
     - Put that one song on repeat. Dancing in the kitchen is optional.
-    - Think of how much you listen every week. That's worth choosing well for.
+    - Think of how many hours you listen every week. Pick your gear with that in mind.
     - The chores still need doing. At least you pick the soundtrack.
     - You already know which song you'd play first. Go and queue it up.
 
@@ -32,7 +32,9 @@ tech:
     phone stand, phone holder, phone mount, webcam, camera, monitor, smartwatch, smart watch,
     tablet, laptop, projector, microphone, tripod, ring light, desk mat, drone, hub, controller,
     tracker, neck fan, desk fan, mouse pad, gaming mouse, charging station, charging cable, usb hub,
-    docking station, screen protector, selfie stick, monitor stand, stylus, flash drive
+    docking station, screen protector, selfie stick, monitor stand, stylus, flash drive, router,
+    ssd, hard drive, memory card, gimbal, e-reader, power strip, gamepad, label maker, scanner,
+    walkie talkie
   hashtags: techfinds, gadgets, setup
   hooks:
     problem_and_fix:
@@ -56,8 +58,9 @@ tech:
 fitness:
   has_mechanism: true
   nouns: yoga mat, dumbbell, kettlebell, resistance band, jump rope, foam roller, leggings,
-    sports bra, yoga block, racket, paddle, pickleball paddle, ankle weights, exercise mat,
-    exercise bike, treadmill, ab roller, boxing gloves
+    sports bra, yoga block, paddle, ankle weights, exercise mat, exercise bike, treadmill,
+    ab roller, boxing gloves, pull up bar, walking pad, rowing machine, weight bench, barbell,
+    weighted vest, exercise ball, balance board, grip strengthener
   hashtags: fitness, workout, getmoving
   hooks:
     problem_and_fix:
@@ -71,7 +74,7 @@ fitness:
     first_look:
       - Training this week? Watch this.
   scenes:
-    - Put your playlist on, and start with ten minutes. Showing up is the hard part.
+    - Put your playlist on, and start small. Showing up is the hard part.
     - Go before work, or go after. Just go at your own pace.
     - Leave (it|them) out where you'll see (it|them). That's one excuse gone.
     - You don't have to wait for Monday. Any day can be day one.
@@ -107,7 +110,7 @@ toys:
   has_mechanism: true
   nouns: toy, blocks, doll, plush, plushie, teddy bear, stuffed animal, play kitchen, rattle,
     stacker, train set, building blocks, stacking blocks, alphabet blocks, busy board, dollhouse,
-    play tent
+    play tent, magnetic tiles, play mat, balance bike, puppet
   fallback_angles: treat_yourself
   hashtags: playtime, kidstoys, parenting
   hooks:
@@ -124,14 +127,14 @@ toys:
   scenes:
     - Get down on the floor, and let the kids take the lead. Tidying up can wait.
     - Bring (it|them) out on a rainy afternoon. See what little minds come up with.
-    - Kids are only little once. Say yes to five more minutes.
+    - Kids are only little once. Say yes to one more game.
     - Switch the cartoons off for a while. Grown-ups get a turn, too.
     - Someone's going to say they're bored this weekend. Have your answer ready.
     - Hand (it|them) over, and stand back. Have the camera ready.
 
 baby:
   nouns: onesie, swaddle, bib, stroller, romper, teether, crib, diaper bag, sleep sack,
-    baby carrier, pacifier, high chair, burp cloth, baby monitor
+    baby carrier, pacifier, high chair, burp cloth, baby monitor, sleepsuit, babygrow, changing mat
   audiences: baby, newborn, toddler, kids, girls, boys
   fallback_angles: treat_yourself
   hashtags: parenting, littleones, familylife
@@ -152,7 +155,8 @@ baby:
     - Know a parent who's still looking? Send this to the group chat.
 
 pets:
-  nouns: leash, scratching post, cat tree, litter box, catnip
+  nouns: leash, scratching post, cat tree, litter box, catnip, poop bag, lick mat, snuffle mat,
+    paw cleaner
   audiences: dog, dogs, cat, cats, puppy, kitten, pet, pets
   fallback_angles: gift, treat_yourself
   hashtags: pets, petparent, petlife
@@ -167,9 +171,9 @@ pets:
       - Pet parents, this one's for you.
   scenes:
     - You know that look your pet gives you. Go on, give in.
-    - Let your pet have a good sniff first. Have the camera ready.
+    - Your camera roll is all pet photos. There's room for one more.
     - You know your pet better than anyone. You can already picture it.
-    - The last five parcels were for you. It's your pet's turn.
+    - The last few parcels were for you. It's your pet's turn.
     - Your pet never asks for much. Well, apart from dinner.
     - Your best friend can't shop online. That part's up to you.
 
@@ -182,7 +186,7 @@ stationery:
     problem_and_fix:
       - Too much screen, not enough paper?
     daily_routine:
-      - Ten quiet minutes at your desk.
+      - Take a quiet moment at your desk.
     gift:
       - Know a stationery lover?
     treat_yourself:
@@ -194,7 +198,7 @@ stationery:
     - Make a drink, and settle in. Start with one small idea.
     - Keep it neat, or make a mess. Nobody's grading you.
     - Don't save (it|them) for something important. Today is important enough.
-    - You look at a screen all day. Give paper ten minutes.
+    - You look at a screen all day. Give paper a turn.
 
 books:
   has_motifs: true
@@ -220,8 +224,10 @@ books:
 
 hobbies:
   has_mechanism: true
-  nouns: board game, card game, game, puzzle, jigsaw, dice, crochet kit, embroidery kit, craft
-    kit, yarn, paint set, guitar, ukulele
+  nouns: board game, card game, game, puzzle, jigsaw, dice, crochet kit, embroidery kit, craft kit,
+    yarn, paint set, pottery kit, knitting kit, painting kit, making kit, model kit,
+    cross stitch kit, felting kit, chess set, playing cards, tarot deck, dominoes, telescope,
+    sewing machine, loom
   hashtags: hobbies, nightin, screenfree
   hooks:
     problem_and_fix:
@@ -253,7 +259,7 @@ digital:
     problem_and_fix:
       - Not sure where to start?
     daily_routine:
-      - Got ten minutes today?
+      - Got a spare moment today?
     first_look:
       - Starting from scratch? Don't.
   scenes:
@@ -261,4 +267,4 @@ digital:
     - Make a drink, and dive in. Go at your own pace.
     - You've been meaning to get to this. Today's as good a day as any.
     - Close the other tabs. One place to start is all you need.
-    - Picture yourself a month from now. You'll be glad you started.
+    - There's never a perfect time to start. So pick an ordinary one.

@@ -2,13 +2,18 @@ import re
 
 import pytest
 
-from engine.script.data.files import read_data_file
+from engine.script.data.files import DATA_DIRECTORY, read_data_file
 from engine.script.data.phrases import TOPICS
 from engine.script.data.rewrites import REWRITES, apply_rewrites
 
+FOCUS_PATTERNS = [
+    angle.get("focus", {})
+    for path in sorted(DATA_DIRECTORY.glob("angles/*.yaml"))
+    for angle in read_data_file(path).values()
+]
 PATTERN_EXAMPLES = [
     item
-    for alternatives in read_data_file("patterns.yaml").values()
+    for alternatives in (*read_data_file("patterns.yaml").values(), *FOCUS_PATTERNS)
     for item in alternatives.items()
 ]
 

@@ -94,6 +94,7 @@ def test_formatting_does_not_change_the_facts(description):
         "Tired of dim rooms? So were we.",
         "Never owned one? Great.",
         "It's that simple.",
+        "Once opened, keep it cool.",
         "Store in a dry place.",
         "Always supervise children.",
         "Gives a warm light that…",

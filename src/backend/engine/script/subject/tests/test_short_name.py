@@ -64,6 +64,7 @@ def test_modifier_is_dropped_whole(name, expected):
     [
         ("Maple Cutting Board Edge Grain Butcher Block Large", "Maple Cutting Board"),
         ("Initial Necklace Gold Tiny Letter Custom Jewelry", "Initial Necklace"),
+        ("Harmonica 10 Holes Key of C Blues", "Harmonica"),
         ("Coat Hooks Hangers Rust Proof Hallway", "Coat Hooks"),
         ("Round Cat Bed Washable Donut Cushion", "Round Cat Bed"),
     ],

@@ -71,7 +71,7 @@ export function ErrorState({ error, onRetry }: ErrorStateProps) {
   )
 }
 
-function ErrorIcon({ icon: Icon }: { icon: LucideIcon }) {
+export function ErrorIcon({ icon: Icon }: { icon: LucideIcon }) {
   const colors = useColors()
   return (
     <View style={[styles.icon, { backgroundColor: colors.surfaceVariant }]}>

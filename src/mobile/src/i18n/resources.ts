@@ -1,6 +1,7 @@
 import auth from './locales/en/auth.json'
 import clips from './locales/en/clips.json'
 import common from './locales/en/common.json'
+import crash from './locales/en/crash.json'
 import create from './locales/en/create.json'
 import credits from './locales/en/credits.json'
 import editor from './locales/en/editor.json'
@@ -19,6 +20,7 @@ export const englishNamespaces = {
   auth,
   clips,
   common,
+  crash,
   create,
   credits,
   editor,

@@ -8,6 +8,7 @@ import { useTheme } from 'react-native-paper'
 import { useColors } from '@/components/useColors'
 import { AccountGate } from '@/features/auth/components/AccountGate'
 import { useSessionStore } from '@/features/auth/sessionStore'
+import { CrashBoundary } from '@/features/errors/components/CrashBoundary'
 import { useServices } from '@/services/ServicesContext'
 import { BackgroundTasks } from './BackgroundTasks'
 import { navigationRef } from './navigationRef'
@@ -39,5 +40,9 @@ export function RootNavigator() {
       {isSignedIn && <BackgroundTasks />}
     </NavigationContainer>
   )
-  return isSignedIn ? <AccountGate>{container}</AccountGate> : container
+  return (
+    <CrashBoundary>
+      {isSignedIn ? <AccountGate>{container}</AccountGate> : container}
+    </CrashBoundary>
+  )
 }

@@ -1,7 +1,9 @@
 """Run FFmpeg's programs on an original."""
 
+import errno
 import json
 import logging
+import os
 import subprocess
 from pathlib import Path
 from typing import Any
@@ -16,6 +18,7 @@ DEMUXER_OPTIONS = {"format_whitelist": "mov,matroska,avi", "protocol_whitelist":
 
 FFPROBE_TIMEOUT_SEC = 60
 FFMPEG_TIMEOUT_SEC = 300
+DISK_FULL_MESSAGE = os.strerror(errno.ENOSPC)
 
 
 def get_input_arguments(path: Path) -> list[str]:
@@ -34,19 +37,24 @@ def run_ffmpeg(*arguments: str) -> None:
 
 
 def _run_program(program: str, arguments: list[str], timeout_sec: int, error_code: str) -> str:
+    """Return stdout. Raises `OSError` on a full disk, and `EngineError` on any other failure."""
     try:
-        return subprocess.run(
+        result = subprocess.run(
             [program, "-v", "error", *arguments],
             stdin=subprocess.DEVNULL,
             capture_output=True,
-            check=True,
+            check=False,
             errors="replace",
             timeout=timeout_sec,
-        ).stdout
-    except subprocess.CalledProcessError as error:
-        # stderr names server paths, and the API returns the error's message to the client.
-        logger.warning("%s failed: %r", program, error.stderr[-500:])
-        message = f"{program} exited with status {error.returncode}"
-        raise EngineError(error_code, message) from error
+        )
     except subprocess.TimeoutExpired as error:
         raise EngineError(error_code, f"{program} exceeded {timeout_sec} s") from error
+
+    # FFmpeg 5.1 exits with status 0 when only its last write fails, and leaves a truncated file.
+    if DISK_FULL_MESSAGE in result.stderr:
+        raise OSError(errno.ENOSPC, DISK_FULL_MESSAGE)
+    if result.returncode != 0:
+        # stderr names server paths, and the API returns the error's message to the client.
+        logger.warning("%s failed: %r", program, result.stderr[-500:])
+        raise EngineError(error_code, f"{program} exited with status {result.returncode}")
+    return result.stdout

@@ -26,6 +26,8 @@ INITIAL_CEILING_DB = -2.2
 CEILING_MARGIN_DB = 0.5
 # Bounds the gain step when the limiter removes nearly all added gain.
 MIN_LOUDNESS_PER_DB = 0.2
+# No gain brings clicks in digital silence to the target, and an unbounded one overflows float32.
+MAX_GAIN_DB = 80.0
 MAX_GAIN_ATTEMPTS = 8
 MAX_ENCODE_ATTEMPTS = 5
 # The encoder's delay. With no edit list to hide it, as many samples are dropped from the start.
@@ -74,7 +76,7 @@ def _normalize_loudness(
     gain_db = 0.0
     loudness_per_db = 1.0
     for _ in range(MAX_GAIN_ATTEMPTS):
-        step_db = (target_lufs - loudness_lufs) / loudness_per_db
+        step_db = min((target_lufs - loudness_lufs) / loudness_per_db, MAX_GAIN_DB - gain_db)
         gain_db += step_db
         amplified = samples * np.float32(convert_db_to_gain(gain_db))
         if max(amplified.max(), -amplified.min()) <= convert_db_to_gain(ceiling_db):

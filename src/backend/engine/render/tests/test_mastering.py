@@ -3,6 +3,7 @@ import pytest
 
 from engine.render.mastering import master_audio
 from engine.render.tests.measurements import build_sine, measure_levels
+from engine.tests.media import read_audio
 
 SAMPLE_INDEXES = np.arange(96_000)
 NOISE = np.random.default_rng(1).uniform(-1, 1, 96_000)
@@ -23,3 +24,12 @@ def test_encoded_audio_meets_the_loudness_and_peak_limits(tmp_path, signal):
     loudness_lufs, true_peak_db = measure_levels(output_path)
     assert loudness_lufs == pytest.approx(-14, abs=1)
     assert true_peak_db <= -1
+
+
+def test_silence_around_a_single_click_stays_silent(tmp_path):
+    mix = np.zeros((96_000, 2), np.float32)
+    mix[24_000] = 1
+
+    master_audio(mix, tmp_path / "mix.m4a")
+
+    assert not read_audio(tmp_path / "mix.m4a")[48_000:].any()

@@ -26,7 +26,8 @@ from engine.footage.preview import create_preview
 
 # A preview reports no progress, and runs at a low priority beside renders.
 PREVIEW_TIMEOUT = timedelta(minutes=20)
-# Ads use only a part of more footage than this, so Create must not wait for all its mezzanines.
+# While more of a user's footage than this waits for ingest, ingest skips the mezzanine. Ads use
+# only a part of so much footage, and Create would wait for the conversion of all of it.
 MAX_BACKLOG_DURATION_MS = 90_000
 
 
@@ -101,7 +102,7 @@ def _open_cache(clip: Clip) -> FileCache:
 
 @contextmanager
 def _handle_deletion(clip: Clip) -> Iterator[None]:
-    """Delete what the block stored if the clip was deleted meanwhile."""
+    """Suppress `LeaseLostError`, and delete what the block stored if the clip was deleted."""
     try:
         with suppress(LeaseLostError):
             yield

@@ -12,13 +12,15 @@ from av.video.reformatter import ColorPrimaries, ColorRange, Colorspace, ColorTr
 from engine.footage.conversion import Size
 from engine.timeline.limits import FRAME_RATE
 
+DEFAULT_THREAD_COUNT = 2
+
 
 def write_video(
     frames: Iterable[av.VideoFrame],
     size: Size,
     x264_options: dict[str, str],
     output_path: Path,
-    thread_count: int = 2,
+    thread_count: int = DEFAULT_THREAD_COUNT,
 ) -> None:
     """Write a constant-rate MP4 with BT.709 tags, no audio and no metadata of the source."""
     with av.open(str(output_path), "w", format="mp4") as container:

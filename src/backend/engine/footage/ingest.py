@@ -17,8 +17,8 @@ from engine.footage.mezzanine import cache_all_chunks, is_large_clip, is_short_c
 from engine.footage.stills import read_thumbnail, select_filmstrip_tiles, write_jpeg
 from engine.footage.types import ClipSource, IngestResult
 
-# Decoding is the largest step, and the seller waits for it.
-DECODER_THREAD_COUNT = 6
+# More than other readers use, since decoding is the largest step and Create waits for it.
+INGEST_DECODER_THREAD_COUNT = 6
 
 
 def ingest_clip(
@@ -48,12 +48,13 @@ def _analyze_frames(source: ClipSource, cache: FileCache | None) -> ClipAnalyzer
     """Returning frees the decoder's frames, before the thumbnail opens another decoder."""
     path, probe = source.get_path(), source.probe
     analyzer = ClipAnalyzer(probe)
-    with open_video(path, probe, DECODER_THREAD_COUNT) as reader:
+    with open_video(path, probe, INGEST_DECODER_THREAD_COUNT) as reader:
         if should_sample_keyframes(path, probe):
             sample_keyframes(reader, probe, analyzer.add_burst)
         else:
             frames = sample_all_frames(reader, probe, analyzer.add_burst)
             if cache and is_short_clip(probe) and not is_large_clip(probe):
                 cache_all_chunks(source, frames, cache)
+            # The analysis runs as `frames` is read, so it needs any frames that are left.
             consume_frames(frames)
     return analyzer

@@ -6,12 +6,19 @@ from engine.errors import EngineError
 pytestmark = pytest.mark.usefixtures("synthesizer", "renderer")
 
 
-def test_five_ads_become_ready_with_different_hooks(user, worker):
+def test_five_ads_become_ready(user, worker):
     project = start_project(user, variant_count=5)
 
     worker.run_all()
 
     assert [ad.state for ad in project.ads.all()] == ["ready"] * 5
+
+
+def test_five_ads_have_different_hooks(user, worker):
+    project = start_project(user, variant_count=5)
+
+    worker.run_all("default")
+
     assert len({ad.hook for ad in project.ads.all()}) == 5
 
 
@@ -93,7 +100,7 @@ def test_transient_error_is_retried(user, worker, renderer):
     assert project.ads.get().state == "ready"
 
 
-def test_lasting_error_fails_after_three_attempts(user, worker, renderer):
+def test_persistent_error_fails_after_three_attempts(user, worker, renderer):
     renderer.side_effect = OSError("no space left on device")
     project = start_project(user)
 

@@ -16,9 +16,9 @@ from engine.timeline.types import MotionPreset, Segment
 ZOOM_LEVELS = (1.0, 1.15, 1.3)
 
 # Costs, in descending priority.
-FOLLOWED_PRODUCT_CUT_COST = 200
+FOLLOWED_PRODUCT_CROP_COST = 200
 REPEATED_FRAMING_COST = 10
-PRODUCT_CUT_COST = 4
+PRODUCT_CROP_COST = 4
 JUMP_CUT_COST = 3
 REPEATED_ZOOM_COST = 2
 STATIC_COST = 2
@@ -86,8 +86,8 @@ def _compute_content_cost(segment: Segment, content: ShotContent) -> float:
         replace(segment, zoom=1, motion_preset="none"), content
     )
     must_be_fully_visible = segment.follow_product and unzoomed_fraction > 0.99
-    cut_cost = FOLLOWED_PRODUCT_CUT_COST if must_be_fully_visible else PRODUCT_CUT_COST
-    return cost + cut_cost * (unzoomed_fraction - _measure_visible_fraction(segment, content))
+    crop_cost = FOLLOWED_PRODUCT_CROP_COST if must_be_fully_visible else PRODUCT_CROP_COST
+    return cost + crop_cost * (unzoomed_fraction - _measure_visible_fraction(segment, content))
 
 
 def _measure_visible_fraction(segment: Segment, content: ShotContent) -> float:

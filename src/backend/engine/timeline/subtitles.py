@@ -14,7 +14,6 @@ from engine.timeline.arithmetic import (
     schedule_segments,
 )
 from engine.timeline.cues import build_cues
-from engine.timeline.text_layout import is_end_card
 from engine.timeline.types import Segment, Timeline, VoiceLine
 
 TOKEN_PATTERN = re.compile(r"[^\W_]+")
@@ -35,7 +34,7 @@ def schedule_cues(timeline: Timeline) -> list[ScheduledCue]:
     for scheduled in schedule_lines(timeline):
         for cue in _schedule_line_cues(scheduled):
             segments = [item.segment for item in scheduled_segments if item.overlaps_range(cue)]
-            if not any(_is_cue_hidden(cue, scheduled.line, item, timeline) for item in segments):
+            if not any(_is_cue_hidden(cue, scheduled.line, item) for item in segments):
                 cues.append(cue)
     return cues
 
@@ -59,12 +58,8 @@ def _schedule_line_cues(scheduled: ScheduledLine) -> list[ScheduledCue]:
     ]
 
 
-def _is_cue_hidden(
-    cue: ScheduledCue, line: VoiceLine, segment: Segment, timeline: Timeline
-) -> bool:
+def _is_cue_hidden(cue: ScheduledCue, line: VoiceLine, segment: Segment) -> bool:
     """Return whether the overlay of `segment` already says what `cue` or its whole line says."""
-    if line.role == "call_to_action" and is_end_card(timeline, segment):
-        return True
     line_words = [word.text for word in line.take.words]
     return any(
         _is_repeating_overlay(" ".join(words), segment.overlay_text or "")

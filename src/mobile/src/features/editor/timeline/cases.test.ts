@@ -1,5 +1,5 @@
 import { mapValues } from 'es-toolkit'
-import type { Config, Segment, VoiceLine } from '@/api/generated/model'
+import type { Config, Segment } from '@/api/generated/model'
 import cases from '../../../../../backend/engine/timeline/cases.json'
 import {
   buildClip,
@@ -24,10 +24,7 @@ describe.each(cases.timelines)('timeline: $name', (testCase) => {
   const timeline = {
     ...buildTimeline(
       segments as Segment[],
-      lines.map((line) => ({
-        ...buildLine(line.id, line.segment_id),
-        role: line.role as VoiceLine['role'],
-      }))
+      lines.map((line) => buildLine(line.id, line.segment_id))
     ),
     is_voiceover_muted,
   }

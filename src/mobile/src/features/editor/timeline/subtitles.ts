@@ -1,6 +1,5 @@
 import { areOverlapping, convertMsToFrames } from './frames'
 import type { Schedule, ScheduledLine } from './schedule'
-import { isEndCard } from './textLayout'
 import type { FrameRange } from './types'
 import { splitTokens } from './words'
 
@@ -23,18 +22,15 @@ function isCueHidden(
   line: ScheduledLine['line'],
   schedule: Schedule
 ): boolean {
-  const segments = schedule.segments.map(({ segment }) => segment)
   const lineWords = (line.take?.cues ?? []).flatMap(({ words }) =>
     words.map((word) => word.text)
   )
   return schedule.segments
     .filter((scheduled) => areOverlapping(scheduled, cue))
-    .some(
-      ({ segment }) =>
-        (line.role === 'call_to_action' && isEndCard(segments, segment)) ||
-        [cue.words, lineWords].some((words) =>
-          isRepeatingOverlay(words.join(' '), segment.overlay_text ?? '')
-        )
+    .some(({ segment }) =>
+      [cue.words, lineWords].some((words) =>
+        isRepeatingOverlay(words.join(' '), segment.overlay_text ?? '')
+      )
     )
 }
 

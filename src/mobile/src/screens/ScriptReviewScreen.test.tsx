@@ -117,7 +117,19 @@ test('a playing take can be paused', async () => {
 
   await pressControl(`Pause: ${ORIGINAL_TEXT}`)
 
-  expect(screen.queryByTestId('take-player')).toBeNull()
+  expect(screen.getByTestId('take-player')).toHaveProp('isPaused', true)
+})
+
+test('a paused take resumes in the same player', async () => {
+  await openReview(createTestContext())
+  await pressControl(`Play: ${ORIGINAL_TEXT}`)
+  const player = await screen.findByTestId('take-player')
+  await pressControl(`Pause: ${ORIGINAL_TEXT}`)
+
+  await pressControl(`Play: ${ORIGINAL_TEXT}`)
+
+  expect(player).toBeOnTheScreen()
+  expect(player).toHaveProp('isPaused', false)
 })
 
 test('a longer take grows its segment', async () => {

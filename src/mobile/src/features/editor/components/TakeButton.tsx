@@ -26,14 +26,14 @@ export function TakeButton({ line, isPending, playback }: TakeButtonProps) {
       />
     )
   }
-  const isPlaying = playback.lineId === line.id
+  const isPlaying = playback.lineId === line.id && !playback.isPaused
   return (
     <IconButton
       isFilled
       variant={isPlaying ? 'primary' : 'tonal'}
       icon={isPlaying ? Pause : Play}
       label={t(isPlaying ? 'line.pause' : 'line.play', { text: line.text })}
-      onPress={isPlaying ? playback.stop : () => playback.playLine(line)}
+      onPress={isPlaying ? playback.pause : () => playback.playLine(line)}
     />
   )
 }

@@ -29,7 +29,7 @@ export function TakePlayer({ playback }: { playback: TakePlayback }) {
       key={playback.lineId}
       testID="take-player"
       uri={uri}
-      isPaused={false}
+      isPaused={playback.isPaused}
       onEnd={playback.stop}
       onError={reportFailure}
     />

@@ -7,25 +7,33 @@ import { useOnLeave } from './useOnLeave'
 export type TakePlayback = {
   lineId: string | undefined
   take: Take | undefined
-  /** A line that is being re-voiced plays when its take arrives. */
+  isPaused: boolean
+  /** Resumes a paused line. A line that is being re-voiced plays when its take arrives. */
   playLine: (line: LineInput) => void
+  pause: () => void
   stop: () => void
 }
 
 export function useTakePlayback(schedule: Schedule): TakePlayback {
   const [requestedLine, setRequestedLine] = useState<LineInput | null>(null)
+  const [isPaused, setIsPaused] = useState(false)
   const stop = useCallback(() => setRequestedLine(null), [])
   useOnLeave(stop)
 
-  const playingLine = schedule.lines
+  const currentLine = schedule.lines
     .map(({ line }) => line)
     .find(
       ({ id, text }) => id === requestedLine?.id && text === requestedLine.text
     )
   return {
-    lineId: playingLine?.id,
-    take: playingLine?.take,
-    playLine: setRequestedLine,
+    lineId: currentLine?.id,
+    take: currentLine?.take,
+    isPaused,
+    playLine: (line) => {
+      setRequestedLine(line)
+      setIsPaused(false)
+    },
+    pause: () => setIsPaused(true),
     stop,
   }
 }

@@ -172,6 +172,23 @@ test("undoing an edit made during a re-voice keeps the hook's new text on screen
   expect(screen.getByLabelText('Text: Need a mug?')).toBeOnTheScreen()
 })
 
+test("a new line keeps its typed words when an undo removes the line's shot", async () => {
+  const context = createTestContext()
+  const ad = addReadyAd(context.data)
+  context.data.clips[0].label = 'The pour'
+  await openEditor(context, ad)
+  await pressControl('Add clip')
+  await pressControl(/The pour/)
+  await pressControl('Show tools for the whole ad')
+  await pressControl('Add line')
+  await enterText('Words to say', 'Ships today.')
+
+  await pressControl('Undo')
+  await pressControl('Add line')
+
+  expect(screen.getByDisplayValue('Ships today.')).toBeOnTheScreen()
+})
+
 test('Render is priced for a line that was edited offline', async () => {
   const context = createTestContext()
   await openEditor(context)

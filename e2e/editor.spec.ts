@@ -72,6 +72,16 @@ async function longPressFirstShot(page: Page) {
   return position
 }
 
+async function dragSpeedToMaximum(page: Page) {
+  await getButton(page, 'Edit shot').click()
+  await getButton(page, 'Speed').click()
+  const { x, y } = await hoverCenter(
+    page.getByRole('slider', { name: 'Custom' })
+  )
+  await page.mouse.down()
+  await page.mouse.move(x + 150, y, { steps: 6 })
+}
+
 async function hashFile(page: Page, url: string) {
   const response = await page.request.get(url, { failOnStatusCode: true })
   return createHash('sha256')
@@ -138,6 +148,21 @@ test('a long press and a drag reorder the shots', async ({
   await expect
     .poll(async () => (await seller.getAd(ad.id)).segments[1].id)
     .toBe(ad.segments[0].id)
+})
+
+test('a slider shows its effect during a drag', async ({ page }) => {
+  await dragSpeedToMaximum(page)
+
+  await expect(page.getByRole('radio', { name: '2×' })).toBeChecked()
+})
+
+test('one undo reverts a whole drag of a slider', async ({ page }) => {
+  await dragSpeedToMaximum(page)
+  await page.mouse.up()
+
+  await getButton(page, 'Undo').click()
+
+  await expect(page.getByRole('radio', { name: '1×' })).toBeChecked()
 })
 
 test('a tap just above a text block opens its tool', async ({ page }) => {

@@ -78,9 +78,10 @@ export function ActiveTool({
         draft={draft}
         segment={segment}
         clip={draft.context.clips[segment.clip_id]}
-        onChange={(settings) =>
-          draft.applyEdit((timeline) =>
-            setSegmentSettings(timeline, segment.id, settings)
+        onChange={(settings, mergeKey) =>
+          draft.applyEdit(
+            (timeline) => setSegmentSettings(timeline, segment.id, settings),
+            mergeKey
           )
         }
         onReplay={() => {

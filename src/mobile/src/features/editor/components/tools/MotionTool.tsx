@@ -75,7 +75,7 @@ export function MotionTool({
           min={limits.min_zoom}
           max={limits.max_zoom}
           formatValue={(value) => t('multiplier', { value })}
-          onChange={(zoom) => onChange({ zoom })}
+          onChange={(zoom, mergeKey) => onChange({ zoom }, mergeKey)}
         />
         <SwitchRow
           icon={Sparkles}

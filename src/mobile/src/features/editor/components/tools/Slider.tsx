@@ -12,12 +12,12 @@ import Animated, {
   useSharedValue,
 } from 'react-native-reanimated'
 import { scheduleOnRN } from 'react-native-worklets'
+import { v4 as createUuid } from 'uuid'
 import { buildAccessibilityActions } from '@/components/accessibilityActions'
 import { AppText } from '@/components/AppText'
 import { MIN_TOUCH_SIZE, radius, spacing } from '@/components/theme'
 import { useColors } from '@/components/useColors'
 import { useHapticTrigger } from '../../hooks/useHapticTrigger'
-import { useWorkletState } from '../../hooks/useWorkletState'
 
 const THUMB_SIZE = 24
 const STEPS_PER_UNIT = 20
@@ -28,8 +28,9 @@ type SliderProps = {
   min: number
   max: number
   formatValue: (value: number) => string
-  /** Called once, when a drag ends. */
-  onChange: (value: number) => void
+  /** Called at each step. The steps of one gesture share a `mergeKey`. */
+  onChange: (value: number, mergeKey?: string) => void
+  onRelease?: () => void
 }
 
 export function Slider({
@@ -39,16 +40,30 @@ export function Slider({
   max,
   formatValue,
   onChange,
+  onRelease,
 }: SliderProps) {
   const colors = useColors()
   const triggerHaptic = useHapticTrigger()
   const [travelWidth, setTravelWidth] = useState(0)
+  const [mergeKey, setMergeKey] = useState(() => createUuid())
   const thumbValue = useSharedValue(value)
-  useEffect(() => thumbValue.set(value), [thumbValue, value])
-  const displayedValue = useWorkletState(() => {
-    'worklet'
-    return thumbValue.get()
-  })
+  const isDragging = useSharedValue(false)
+
+  // During a drag, `value` lags behind the thumb. A release renews `mergeKey`.
+  useEffect(() => {
+    if (!isDragging.get()) {
+      thumbValue.set(value)
+    }
+  }, [isDragging, thumbValue, value, mergeKey])
+
+  const reportStep = (steppedValue: number) => {
+    triggerHaptic('selection')
+    onChange(steppedValue, mergeKey)
+  }
+  const reportRelease = () => {
+    setMergeKey(createUuid())
+    onRelease?.()
+  }
 
   const roundToStep = (exactValue: number) => {
     'worklet'
@@ -60,27 +75,29 @@ export function Slider({
   }
   const moveThumb = ({ x }: { x: number }) => {
     'worklet'
+    isDragging.set(true)
     const steppedValue = roundToStep(
       min + ((x - THUMB_SIZE / 2) / travelWidth) * (max - min)
     )
     if (steppedValue !== thumbValue.get()) {
       thumbValue.set(steppedValue)
-      scheduleOnRN(triggerHaptic, 'selection')
+      scheduleOnRN(reportStep, steppedValue)
     }
   }
-  const commitValue = () => {
+  const releaseThumb = () => {
     'worklet'
-    scheduleOnRN(onChange, thumbValue.get())
+    isDragging.set(false)
+    scheduleOnRN(reportRelease)
   }
   const dragGesture = usePanGesture({
     activeOffsetX: [-4, 4],
     onUpdate: moveThumb,
-    onDeactivate: commitValue,
+    onDeactivate: releaseThumb,
   })
   const tapGesture = useTapGesture({
     maxDistance: 8,
     onActivate: moveThumb,
-    onDeactivate: commitValue,
+    onDeactivate: releaseThumb,
   })
   const gesture = useCompetingGestures(dragGesture, tapGesture)
 
@@ -135,7 +152,7 @@ export function Slider({
         isTabular
         style={styles.value}
       >
-        {formatValue(displayedValue)}
+        {formatValue(value)}
       </AppText>
     </View>
   )

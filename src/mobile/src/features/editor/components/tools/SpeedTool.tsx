@@ -13,12 +13,11 @@ export function SpeedTool({ draft, segment, onReplay }: SegmentToolProps) {
   const { t } = useTranslation('editor')
   const { limits } = draft.context
   const formatSpeed = (speed: number) => t('multiplier', { value: speed })
-  const changeSpeed = (speed: number) => {
-    draft.applyEdit((timeline) =>
-      setSegmentSpeed(timeline, draft.context, segment.id, speed)
+  const changeSpeed = (speed: number, mergeKey?: string) =>
+    draft.applyEdit(
+      (timeline) => setSegmentSpeed(timeline, draft.context, segment.id, speed),
+      mergeKey
     )
-    onReplay()
-  }
 
   return (
     <>
@@ -29,7 +28,10 @@ export function SpeedTool({ draft, segment, onReplay }: SegmentToolProps) {
           label: formatSpeed(speed),
         }))}
         value={segment.speed}
-        onChange={changeSpeed}
+        onChange={(speed) => {
+          changeSpeed(speed)
+          onReplay()
+        }}
       />
       <Slider
         label={t('speed.custom')}
@@ -38,6 +40,7 @@ export function SpeedTool({ draft, segment, onReplay }: SegmentToolProps) {
         max={limits.max_speed}
         formatValue={formatSpeed}
         onChange={changeSpeed}
+        onRelease={onReplay}
       />
       <AppText variant="secondary" color="textSecondary" isTabular>
         {t('speed.result', {

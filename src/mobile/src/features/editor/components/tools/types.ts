@@ -7,7 +7,7 @@ export type SegmentToolProps = {
   segment: Segment
   /** Undefined when the clip was deleted. */
   clip: Clip | undefined
-  onChange: (settings: Partial<SegmentSettings>) => void
+  onChange: (settings: Partial<SegmentSettings>, mergeKey?: string) => void
   /** Plays the segment from its start, to show a change. */
   onReplay: () => void
 }

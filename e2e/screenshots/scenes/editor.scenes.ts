@@ -106,7 +106,7 @@ scene('editor-failures', async ({ api, app }) => {
     is_render_outdated: true,
   })
   await app.launch(...TO_EDITOR)
-  await app.captureState('editor-render-failed', 'Try Render again')
+  await app.captureState('editor-render-failed', 'The render failed')
   await api.failRequests('/ads/*/timeline')
   await app.setOffline(true)
   await app.pressButtons(/^Edit line:/)
@@ -121,7 +121,7 @@ scene('editor-without-media', async ({ api, app, page }) => {
   api.data.ads[0].voice_lines = []
   await page.route(`${MEDIA_URL}/**/*.mp4`, (route) => route.abort())
   await app.launch(...TO_EDITOR)
-  await app.captureState('editor-not-loaded', 'Not loaded')
+  await app.captureState('editor-not-loaded', "Can't play")
   await app.pressButtons('Edit shot', 'Split')
   await app.captureState('editor-split-rejected', 'Move the playhead')
 })

@@ -81,7 +81,7 @@ describe('in a project of three ads', () => {
 
     await pressControl('Approve and next')
 
-    expect(await screen.findByText(/^Ad 3 of 3/)).toBeOnTheScreen()
+    expect(await screen.findByText('Script 3 of 3')).toBeOnTheScreen()
   })
 
   test('the last approval opens the project', async () => {
@@ -90,7 +90,7 @@ describe('in a project of three ads', () => {
     ads[0].script_approved = true
     ads[1].script_approved = true
     await openReview(context, ads[2])
-    await screen.findByText(/^Ad 3 of 3/)
+    await screen.findByText('Script 3 of 3')
 
     await pressControl('Approve')
 
@@ -102,7 +102,7 @@ describe('in a project of three ads', () => {
     const ads = addReadyAds(context)
     await renderScreen(context, 'Finish', { adId: ads[0].id })
     await pressControl('Review script')
-    await screen.findByText(/^Ad 1 of 3/)
+    await screen.findByText('Script 1 of 3')
 
     await pressControl('Approve')
 
@@ -277,6 +277,19 @@ test('words saved offline reach the server unvoiced and uncharged', async () => 
     })
   )
   expect(context.data.account.credit_balance).toBe(48)
+})
+
+test('a line without a take offers to voice it', async () => {
+  const context = createTestContext()
+  const ad = addReadyAd(context.data)
+  Object.assign(ad.voice_lines[2], { take: null, state: 'unvoiced' })
+  await openReview(context, ad)
+
+  await pressControl('Voice it')
+
+  expect(
+    screen.getByRole('button', { name: 'Re-voice, 1 credit' })
+  ).toBeEnabled()
 })
 
 test('typed words survive a relaunch', async () => {

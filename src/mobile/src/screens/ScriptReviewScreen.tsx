@@ -14,7 +14,7 @@ export function ScriptReviewScreen({ route }: ScreenProps<'ScriptReview'>) {
 
   if (!query.data?.render_version) {
     return (
-      <Screen header={<ScreenHeader title={t('review.title')} />}>
+      <Screen header={<ScreenHeader title={t('review.title', { count: 1 })} />}>
         <AdFallback query={query} skeleton={<ScriptSkeleton />} />
       </Screen>
     )

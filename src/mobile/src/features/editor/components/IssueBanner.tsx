@@ -64,7 +64,6 @@ export function IssueBanner({
     <Banner
       message={t(`issues.${lengthIssue.code}`, {
         excess: formatSeconds(Math.ceil(lengthIssue.excessMs / 100) * 100),
-        target: formatSeconds(context.targetLengthSec * 1000),
       })}
       action={{ label: t('issues.fitLength'), onPress: applyFit }}
     />

@@ -1,4 +1,4 @@
-import MicOff from 'lucide-react-native/icons/mic-off'
+import AudioLines from 'lucide-react-native/icons/audio-lines'
 import Pause from 'lucide-react-native/icons/pause'
 import Play from 'lucide-react-native/icons/play'
 import { useTranslation } from 'react-i18next'
@@ -10,19 +10,25 @@ type TakeButtonProps = {
   line: ScheduledLine['line']
   isPending: boolean
   playback: TakePlayback
+  /** Opens the form of a line that has no take. */
+  onEdit: () => void
 }
 
-export function TakeButton({ line, isPending, playback }: TakeButtonProps) {
+export function TakeButton({
+  line,
+  isPending,
+  playback,
+  onEdit,
+}: TakeButtonProps) {
   const { t } = useTranslation('editor')
   if (!line.take) {
     return (
       <IconButton
         variant="tonal"
-        icon={MicOff}
-        label={t(isPending ? 'line.pending' : 'line.unvoiced')}
+        icon={AudioLines}
+        label={t(isPending ? 'line.pending' : 'line.voiceNew')}
         isLoading={isPending}
-        isDisabled={!isPending}
-        onPress={playback.stop}
+        onPress={onEdit}
       />
     )
   }

@@ -58,6 +58,7 @@ export function VoiceLineRow({
         line={line}
         isPending={draft.pendingLineIds.includes(line.id)}
         playback={takePlayback}
+        onEdit={() => onEdit(line)}
       />
       <Touchable
         aria-label={t('line.edit', { text: line.text })}
@@ -83,7 +84,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     marginTop: spacing.sm,
-    marginHorizontal: spacing.md,
+    marginHorizontal: spacing.lg,
     paddingHorizontal: spacing.xs,
     paddingVertical: 0,
   },

@@ -34,7 +34,7 @@ export function LineNotes({ timeline, line, isPending }: LineNotesProps) {
   return (
     <>
       {!line.take && (
-        <Note icon={CircleAlert} color="warning" text={t('line.unvoiced')} />
+        <Note icon={CircleAlert} color="warning" text={t('review.unvoiced')} />
       )}
       {line.source_field && (
         <Note
@@ -64,7 +64,7 @@ function Note({ icon: Icon, text, color = 'textSecondary' }: NoteProps) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.xs },
-  icon: { flexShrink: 0, marginTop: 2 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  icon: { flexShrink: 0 },
   text: { flexShrink: 1 },
 })

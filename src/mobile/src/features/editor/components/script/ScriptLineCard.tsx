@@ -111,6 +111,7 @@ export function ScriptLineCard({
               line={line}
               isPending={isPending}
               playback={takePlayback}
+              onEdit={startEditing}
             />
           </>
         )}
@@ -122,7 +123,7 @@ export function ScriptLineCard({
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.xs, padding: 10 },
+  card: { gap: spacing.sm, padding: 10 },
   row: { flexDirection: 'row' },
   text: { flex: 1, gap: 2, marginLeft: spacing.md, marginRight: spacing.xs },
   heading: { flexDirection: 'row', alignItems: 'center', gap: 6 },

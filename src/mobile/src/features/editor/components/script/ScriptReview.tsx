@@ -49,7 +49,10 @@ export function ScriptReview({ ad }: { ad: Ad }) {
     <Screen
       header={
         <ScreenHeader
-          title={t('review.title')}
+          title={t('review.title', {
+            count: queue.adCount,
+            number: ad.index + 1,
+          })}
           trailing={
             <Button
               label={t('common:edit')}
@@ -82,7 +85,6 @@ export function ScriptReview({ ad }: { ad: Ad }) {
       >
         <ScriptSummary
           draft={draft}
-          adCount={queue.adCount}
           onOpenEditor={openEditor}
           onWatch={() => {
             takePlayback.stop()

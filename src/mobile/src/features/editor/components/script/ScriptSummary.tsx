@@ -13,15 +13,12 @@ import { convertFramesToMs } from '../../timeline/frames'
 
 type ScriptSummaryProps = {
   draft: AdDraft
-  /** The number of ads in the project. */
-  adCount: number
   onWatch: () => void
   onOpenEditor: () => void
 }
 
 export function ScriptSummary({
   draft,
-  adCount,
   onWatch,
   onOpenEditor,
 }: ScriptSummaryProps) {
@@ -38,8 +35,6 @@ export function ScriptSummary({
           </AppText>
           <AppText variant="secondary" color="textSecondary" isTabular>
             {t('review.summary', {
-              count: adCount,
-              number: ad.index + 1,
               duration: formatClockTime(convertFramesToMs(schedule.frameCount)),
               voice: ad.voice.name,
             })}

@@ -66,12 +66,12 @@ export function Editor({ ad }: { ad: Ad }) {
         )
       }
     >
-      {areBarsVisible && (
-        <View style={styles.notice}>
+      <View style={[styles.preview, !mode.isFullScreen && styles.insetPreview]}>
+        {areBarsVisible && (
           <EditorNotice
             draft={draft}
             playback={playback}
-            renderError={render.error}
+            render={render}
             onReplaceClip={(segmentId) =>
               setMode({
                 tool: null,
@@ -79,9 +79,9 @@ export function Editor({ ad }: { ad: Ad }) {
               })
             }
           />
-        </View>
-      )}
-      <PreviewArea {...modeState} draft={draft} playback={playback} />
+        )}
+        <PreviewArea {...modeState} draft={draft} playback={playback} />
+      </View>
       {areBarsVisible && (
         <TransportBar
           draft={draft}
@@ -106,5 +106,6 @@ export function Editor({ ad }: { ad: Ad }) {
 }
 
 const styles = StyleSheet.create({
-  notice: { marginHorizontal: spacing.md, marginBottom: spacing.xs },
+  preview: { flex: 1, gap: spacing.sm },
+  insetPreview: { paddingTop: spacing.xs, paddingHorizontal: spacing.lg },
 })

@@ -6,6 +6,7 @@ import { ErrorBanner } from '@/components/ErrorBanner'
 import { OfflineBanner } from '@/components/OfflineBanner'
 import { CONFLICT_ERROR_CODE } from '../drafts/saveDraft'
 import type { AdDraft } from '../hooks/useAdDraft'
+import type { AdRender } from '../hooks/useAdRender'
 import type { Playback } from '../hooks/usePlayback'
 import { useSegmentIndex } from '../hooks/useSegmentIndex'
 import { IssueBanner } from './IssueBanner'
@@ -13,7 +14,7 @@ import { IssueBanner } from './IssueBanner'
 type EditorNoticeProps = {
   draft: AdDraft
   playback: Playback
-  renderError: unknown
+  render: AdRender
   onReplaceClip: (segmentId: string) => void
 }
 
@@ -21,7 +22,7 @@ type EditorNoticeProps = {
 export function EditorNotice({
   draft,
   playback,
-  renderError,
+  render,
   onReplaceClip,
 }: EditorNoticeProps) {
   const { t } = useTranslation('editor')
@@ -44,8 +45,11 @@ export function EditorNotice({
   if (saveErrorCode && saveErrorCode !== NETWORK_ERROR_CODE) {
     return <Banner message={t('saveFailed')} errorCode={saveErrorCode} />
   }
-  if (renderError && !hasErrorCode(renderError, CONFLICT_ERROR_CODE)) {
-    return <ErrorBanner error={renderError} />
+  if (!render.hasUnrenderedEdits) {
+    return null
+  }
+  if (render.error && !hasErrorCode(render.error, CONFLICT_ERROR_CODE)) {
+    return <ErrorBanner error={render.error} />
   }
   if (ad.error_code && draft.baseVersion === draft.renderRequestVersion) {
     return (

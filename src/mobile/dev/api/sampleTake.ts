@@ -5,7 +5,7 @@ import { config } from './records'
 import type { SampleMedia } from './types'
 
 const WORD_DURATION_MS = 400
-const CUE_WORD_COUNT = 3
+const CUE_WORD_COUNT = 2
 
 /** Builds a take of `text` with evenly timed words and the sample audio. */
 export function buildTake(

@@ -74,6 +74,7 @@ export function Toolbar({
           variant="tonal"
           label={t('tools.deselect')}
           onPress={onDeselect}
+          style={styles.backButton}
         />
       )}
       <ScrollView
@@ -96,10 +97,7 @@ export function Toolbar({
 }
 
 const styles = StyleSheet.create({
-  toolbar: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingLeft: spacing.sm,
-  },
+  toolbar: { flexDirection: 'row', alignItems: 'center' },
+  backButton: { marginLeft: spacing.sm },
   buttons: { flexGrow: 1, height: TOOLBAR_HEIGHT },
 })

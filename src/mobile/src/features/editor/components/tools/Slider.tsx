@@ -15,7 +15,12 @@ import { scheduleOnRN } from 'react-native-worklets'
 import { v4 as createUuid } from 'uuid'
 import { buildAccessibilityActions } from '@/components/accessibilityActions'
 import { AppText } from '@/components/AppText'
-import { MIN_TOUCH_SIZE, radius, spacing } from '@/components/theme'
+import {
+  MAX_CONTROL_FONT_SCALE,
+  MIN_TOUCH_SIZE,
+  radius,
+  spacing,
+} from '@/components/theme'
 import { useColors } from '@/components/useColors'
 import { useHapticTrigger } from '../../hooks/useHapticTrigger'
 
@@ -150,6 +155,7 @@ export function Slider({
         variant="bodyStrong"
         align="right"
         isTabular
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
         style={styles.value}
       >
         {formatValue(value)}
@@ -169,5 +175,6 @@ const styles = StyleSheet.create({
   bar: { height: 4, borderRadius: radius.pill },
   track: { position: 'absolute', left: 0, right: 0 },
   thumb: { width: THUMB_SIZE, height: THUMB_SIZE, borderRadius: radius.pill },
-  value: { minWidth: 46 },
+  // Fits the longest value, so that the track keeps its width during a drag.
+  value: { minWidth: 56 },
 })

@@ -68,6 +68,7 @@ export function TextTool({ draft, segment, clip }: SegmentToolProps) {
               icon={X}
               label={t('text.remove')}
               onPress={() => changeText('')}
+              style={styles.clearButton}
             />
           ) : null
         }
@@ -94,4 +95,6 @@ export function TextTool({ draft, segment, clip }: SegmentToolProps) {
 const styles = StyleSheet.create({
   input: { height: 76 },
   tallInput: { height: 88 },
+  // Level with the first line of text.
+  clearButton: { alignSelf: 'flex-start', marginTop: 2 },
 })

@@ -47,12 +47,14 @@ export function VoiceSheet({ draft, onClose }: VoiceSheetProps) {
         ) : undefined
       }
       footer={
-        isOtherVoice && (
+        isOtherVoice ? (
           <PricedButton
             label={t('voice.change')}
             creditAmount={takeCount * prices.revoice_credits}
             onPress={changeVoice}
           />
+        ) : (
+          draft.isVoiceDeleted && <Banner message={t('line.voiceDeleted')} />
         )
       }
     >
@@ -72,7 +74,6 @@ export function VoiceSheet({ draft, onClose }: VoiceSheetProps) {
         selectedVoiceId={voiceId}
         onSelect={(voice) => setSelectedVoiceId(voice.id)}
       />
-      {draft.isVoiceDeleted && <Banner message={t('line.voiceDeleted')} />}
     </ToolSheet>
   )
 }

@@ -2,10 +2,10 @@
 
 import json
 import time
-from typing import Any
+from typing import Annotated, Any
 
 import requests
-from pydantic import BaseModel, Field
+from pydantic import AfterValidator, BaseModel, Field
 
 from engine.lookup.transport import DeadlineAdapter
 from engine.script.composition.hooks import build_hook_line
@@ -13,6 +13,7 @@ from engine.script.composition.screen_text import build_end_card_text, build_ove
 from engine.script.data.files import DATA_DIRECTORY
 from engine.script.facts.types import ProductFacts
 from engine.script.rules.timing import compute_speech_budget_ms
+from engine.script.text.cleaning import clean_text
 from engine.script.text.words import contains_words
 from engine.script.types import (
     Angle,
@@ -30,7 +31,7 @@ WORDS_PER_SECOND = 2.2
 
 
 class AnswerLine(BaseModel):
-    text: str
+    text: Annotated[str, AfterValidator(clean_text)]
     shot_intent: ShotIntent = "product"
     source_field: SourceField | None = None
 

@@ -9,7 +9,7 @@ from engine.script.facts.title import parse_title_facts
 from engine.script.facts.types import Fact, ProductFacts
 from engine.script.subject.identification import build_subject
 from engine.script.subject.types import Subject
-from engine.script.text.cleaning import clean_lines
+from engine.script.text.cleaning import clean_text
 from engine.script.text.language import detect_product_language
 from engine.script.text.words import find_content_words
 from engine.script.types import ProductDetails
@@ -30,7 +30,7 @@ def extract_product_facts(product: ProductDetails) -> ProductFacts:
     facts += parse_description_facts(description_clauses, subject)
     facts += parse_title_facts(product.name, subject, facts)
 
-    price_text = " ".join(clean_lines(product.price_text or "")).rstrip(".!")
+    price_text = clean_text(product.price_text or "").rstrip(".!")
     source_text = "\n".join((product.name, product.description, *product.key_points, price_text))
     return ProductFacts(subject, _drop_duplicates(facts, subject), price_text or None, source_text)
 

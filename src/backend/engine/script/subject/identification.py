@@ -8,7 +8,7 @@ from engine.script.subject.short_name import derive_short_name, split_title
 from engine.script.subject.spoken_name import build_spoken_name, find_name_head_words
 from engine.script.subject.types import Subject
 from engine.script.text import grammar
-from engine.script.text.cleaning import clean_lines
+from engine.script.text.cleaning import clean_text
 from engine.script.text.forms import find_head_words
 from engine.script.text.language import NON_LATIN_LETTER_PATTERN
 from engine.script.text.nouns import find_final_noun
@@ -21,7 +21,7 @@ PAIR_PATTERN = re.compile(r"\S+ (?:&|and|\+) \S+")
 
 def build_subject(product: ProductDetails, opening_clause: str) -> Subject:
     short_name = " ".join(product.short_name.split()) or derive_short_name(product.name)
-    name_words = " ".join(clean_lines(short_name)).strip(".!?").split()
+    name_words = clean_text(short_name).strip(".!?").split()
     name = " ".join(word for word in name_words if not NON_LATIN_LETTER_PATTERN.search(word))
     head_words = find_name_head_words(name)
     if not head_words:

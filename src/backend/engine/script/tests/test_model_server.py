@@ -57,6 +57,14 @@ def test_valid_answer_is_used(server, template):
     ]
 
 
+def test_answer_text_is_normalized(server):
+    lines = [{"text": "Reading\u202fin  bed\u00a0tonight?"}, *VALID_LINES[1:]]
+
+    [script] = write_with_response(server, build_completion(lines))
+
+    assert script.hook == "Reading in bed tonight?"
+
+
 def test_model_receives_cleaned_facts(server):
     write_with_response(server, build_completion(VALID_LINES))
 

@@ -35,6 +35,10 @@ def clean_lines(text: str) -> list[str]:
     return [LIST_MARKER_PATTERN.sub("", line) for line in lines if regex.search(r"\w", line)]
 
 
+def clean_text(text: str) -> str:
+    return " ".join(clean_lines(text))
+
+
 def split_sentences(text: str) -> list[str]:
     """Return the cleaned sentences of `text`, each with its final punctuation."""
     return [sentence for line in clean_lines(text) for sentence in SENTENCE_END_PATTERN.split(line)]

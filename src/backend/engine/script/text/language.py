@@ -5,7 +5,7 @@ from statistics import fmean
 import pycld2
 import regex
 
-from engine.script.text.cleaning import clean_lines, split_sentences
+from engine.script.text.cleaning import clean_text, split_sentences
 from engine.script.text.frequency import (
     COMMON_WORD_FREQUENCY,
     FOREIGN_LANGUAGES,
@@ -33,7 +33,7 @@ def detect_language(text: str) -> str:
 
 
 def detect_product_language(product: ProductDetails) -> str:
-    text = " ".join(clean_lines("\n".join((product.description, *product.key_points))))
+    text = clean_text("\n".join((product.description, *product.key_points)))
     return "en" if is_english(text) else detect_language(text)
 
 

@@ -1,4 +1,5 @@
 from core.factories import ClipFactory
+from core.services import ingest
 from core.tests.helpers import edit_timeline, fetch_ad, get_error, list_stored_keys, start_project
 
 
@@ -39,3 +40,18 @@ def test_delete_clip_is_refused_while_a_render_of_an_older_timeline_reads_it(use
     edit_timeline(client, ad, segment={"clip_id": str(original_clip.id)})
 
     assert get_error(client.delete(f"/api/v1/clips/{clip.id}")) == (409, "clip_in_use")
+
+
+def test_account_deleted_during_ingest_ends_it_cleanly(client, worker, clip_url, monkeypatch):
+    ingest_clip = ingest.ingest_clip
+
+    def delete_and_ingest(*arguments):
+        client.delete("/api/v1/account")
+        worker.run_all()
+        return ingest_clip(*arguments)
+
+    monkeypatch.setattr(ingest, "ingest_clip", delete_and_ingest)
+
+    worker.run_all()
+
+    assert list_stored_keys() == []

@@ -23,7 +23,7 @@ def check_readiness(request: HttpRequest) -> JsonResponse:
     results = {
         "database": _is_reachable(User.objects.exists),
         "redis": _is_reachable(lambda: cache.get("health")),
-        "storage": _is_reachable(lambda: get_storage().exists("health")),
+        "storage": _is_reachable(get_storage().check_access),
     }
     return JsonResponse(results, status=200 if all(results.values()) else 503)
 

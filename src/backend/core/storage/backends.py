@@ -29,6 +29,9 @@ class LocalStorage(FileSystemStorage):
     def __init__(self) -> None:
         super().__init__(allow_overwrite=True)
 
+    def check_access(self) -> None:
+        Path(self.location).mkdir(parents=True, exist_ok=True)
+
     def download_file(self, key: str, destination_path: Path) -> None:
         shutil.copyfile(self.path(key), destination_path)
 
@@ -59,6 +62,9 @@ class BucketStorage(S3Storage):
     def connection(self) -> Any:
         """Shared by all threads. The inherited property spends 13 MB on each thread's own."""
         return super().connection
+
+    def check_access(self) -> None:
+        self.connection.meta.client.head_bucket(Bucket=self.bucket_name)
 
     def download_file(self, key: str, destination_path: Path) -> None:
         try:

@@ -15,7 +15,7 @@ def test_readiness_passes_when_every_service_answers():
 
 
 def test_readiness_names_the_service_that_fails(monkeypatch):
-    monkeypatch.setattr(LocalStorage, "exists", Mock(side_effect=OSError))
+    monkeypatch.setattr(LocalStorage, "check_access", Mock(side_effect=OSError))
 
     response = Client().get("/health/ready")
 

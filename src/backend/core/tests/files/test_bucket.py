@@ -1,6 +1,7 @@
 from concurrent.futures import ThreadPoolExecutor
 
 import pytest
+from botocore.exceptions import ClientError
 from botocore.stub import Stubber
 
 from core.storage.backends import BucketStorage
@@ -27,3 +28,11 @@ def test_partly_refused_deletion_raises(storage):
 
     with stubber, pytest.raises(OSError, match="SlowDown"):
         storage.delete_directory("first")
+
+
+def test_missing_bucket_fails_the_access_check(storage):
+    stubber = Stubber(storage.bucket.meta.client)
+    stubber.add_client_error("head_bucket", http_status_code=404)
+
+    with stubber, pytest.raises(ClientError):
+        storage.check_access()

@@ -2,6 +2,7 @@
 
 import subprocess
 import tempfile
+import wave
 from collections.abc import Sequence
 from dataclasses import dataclass
 from itertools import accumulate, pairwise
@@ -54,7 +55,7 @@ def synthesize_words(
             *("--setf", f"int_f0_target_stddev={voice.pitch_deviation_hz}"),
             *("-psdur", "-t", text, "-o", wav_file.name),
         )
-        audio = Audio(*soundfile.read(wav_file.name))
+        audio = _read_wav(wav_file.name)
     phone_counts = [len(phones) for phones in look_up_phones([word.text for word in words])]
     return audio, _group_phones(_parse_phone_ranges(phone_report), phone_counts)
 
@@ -80,6 +81,16 @@ def _run_flite(*arguments: str) -> str:
         ).stdout
     except (OSError, subprocess.SubprocessError) as error:
         raise EngineError("speech_failed", f"flite failed: {type(error).__name__}") from error
+
+
+def _read_wav(path: str) -> Audio:
+    """Raise OSError for a truncated file, because Flite exits with 0 when the disk is full."""
+    audio = Audio(*soundfile.read(path))
+    with wave.open(path) as header:
+        expected_count = header.getnframes()
+    if len(audio.samples) < expected_count:
+        raise OSError(f"flite wrote {len(audio.samples)} of {expected_count} samples")
+    return audio
 
 
 def _parse_phone_ranges(phone_report: str) -> list[TimeRange]:

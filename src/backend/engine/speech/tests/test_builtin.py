@@ -1,8 +1,11 @@
+import os
+
 import numpy as np
 import pytest
 import soundfile
 
 from engine.errors import EngineError
+from engine.speech import flite
 from engine.speech.audio import Audio, measure_loudness_lufs
 from engine.speech.builtin import BuiltInSpeechEngine
 from engine.speech.constants import ENROLMENT_PASSAGE
@@ -99,6 +102,20 @@ def test_text_that_looks_like_an_option_is_spoken(take_path):
 def test_text_without_a_speakable_word_is_refused(take_path):
     with pytest.raises(EngineError, match="nothing_to_say"):
         synthesize_line("🔥🔥", take_path)
+
+
+def test_truncated_flite_output_is_an_error(take_path, monkeypatch):
+    run_flite = flite._run_flite
+
+    def run_and_truncate(*arguments):
+        phone_report = run_flite(*arguments)
+        os.truncate(arguments[-1], 10_000)
+        return phone_report
+
+    monkeypatch.setattr(flite, "_run_flite", run_and_truncate)
+
+    with pytest.raises(OSError, match="flite wrote 4978 of"):
+        synthesize_line("It folds flat.", take_path)
 
 
 def test_duration_estimate_is_close_to_the_take(take_path):

@@ -27,6 +27,19 @@ scene('footage', async ({ api, app }) => {
   await app.captureState('options-waiting', 'after the upload')
 })
 
+scene('footage-edits', async ({ api, app }) => {
+  addFilmedProduct(api.data, 'Gift Set')
+  const [clip] = addFilmedProduct(api.data)
+  clip.duration_ms = 180_000
+  await app.launch(...TO_FOOTAGE, /^Use these/, `Preview ${clip.label}`)
+  await app.pressButtons('End earlier', 'Start later', 'Start later', 'Zoom in')
+  await app.captureState('footage-trim-zoom', 'Zoom out')
+  await app.pressButtons('Done', `Remove ${clip.label}`)
+  await app.captureState('footage-removed', 'Undo')
+  await app.pressButtons('Back', 'Choose another product', /^Gift Set/, 'Next')
+  await app.captureState('footage-other-product', 'same footage?')
+})
+
 scene('footage-error', async ({ api, app }) => {
   addFilmedProduct(api.data)
   await api.failRequests('/uploads', 'storage_full')

@@ -22,7 +22,9 @@ scene('record', async ({ api, app }) => {
   await app.captureState('record-kept', 'Shot 2 of 4')
   await app.pressButtons('Skip this shot', 'Skip this shot', 'Skip this shot')
   await app.captureState('record-complete', 'Shot list done')
-  await app.pressButtons('Done, 1 clip kept', 'Remove Whole product')
+  await app.pressButtons('Done, 1 clip kept')
+  await app.captureState('footage-recorded', 'Keep original sound')
+  await app.pressButtons('Remove Whole product')
   await app.captureState('footage-delete-recording', 'Delete this recording?')
 })
 

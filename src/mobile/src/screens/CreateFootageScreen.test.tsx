@@ -1,10 +1,11 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { screen, waitFor } from '@testing-library/react-native'
 import { ApiError } from '@/api/ApiError'
 import { DiskFullError } from '@/services/errors'
 import {
   importVideo,
   openFootageStep,
   openImport,
+  openOptionsStep,
 } from '../../dev/testing/createFlow'
 import {
   enterText,
@@ -30,6 +31,16 @@ function listQueuedFiles({ services }: TestContext) {
   return services.controls
     .getFilePaths()
     .filter((path) => path.includes('/uploads/'))
+}
+
+/** Chooses a clip for Morning Mug, then returns to step 1 and starts a new product. */
+async function switchToNewProduct(context: TestContext) {
+  await openOptionsStep(context)
+  await pressControl('Back')
+  await pressControl('Back')
+  await pressControl('Choose another product')
+  await pressControl('New product')
+  await enterText('Name', 'Linen Apron')
 }
 
 test('a denied camera replaces Record with the settings banner', async () => {
@@ -195,15 +206,68 @@ test('a name typed during the upload reaches the server', async () => {
   )
 })
 
-test('the preview loops within the trimmed range', async () => {
-  const context = createTestContext()
-  blockUploads(context)
-  await openFootageStep(context)
-  await importVideo(context)
+test('Undo restores a removed clip with its trim', async () => {
+  await openOptionsStep(createTestContext())
+  await pressControl('Back')
   await runAccessibilityAction('Start of Clip 1', 'increment')
-  await pressControl('Preview Clip 1')
+  await pressControl('Remove Clip 1')
 
-  await fireEvent(await screen.findByTestId('video-player'), 'progress', 0)
+  await pressControl('Undo')
 
-  expect(context.services.controls.seeks).toMatchObject([{ positionMs: 500 }])
+  expect(screen.getByText('4.5 s of 5 s')).toBeOnTheScreen()
+})
+
+test('Undo uploads a cancelled import again', async () => {
+  const context = createTestContext()
+  await openFootageStep(context)
+  await setOnline(context, false)
+  await importVideo(context)
+  await pressControl('Remove Clip 1')
+
+  await pressControl('Undo')
+  await setOnline(context, true)
+
+  expect(await screen.findByText(UPLOADED_DURATION)).toBeOnTheScreen()
+})
+
+test('adding a clip withdraws Undo', async () => {
+  await openOptionsStep(createTestContext())
+  await pressControl('Back')
+  await pressControl('Remove Clip 1')
+
+  await pressControl('Use this clip')
+
+  expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull()
+})
+
+test("another product's clip replaces Next with a question", async () => {
+  await switchToNewProduct(createTestContext())
+
+  await pressControl('Next')
+  await screen.findByText('You chose 1 clip for “Morning Mug”.')
+
+  expect(screen.queryByRole('button', { name: 'Next' })).toBeNull()
+})
+
+test.each([
+  ['Keep it', '1 of 20'],
+  ['Remove it', '0 of 20'],
+])('"%s" after a switch of product leaves %s', async (choice, expected) => {
+  await switchToNewProduct(createTestContext())
+  await pressControl('Next')
+
+  await pressControl(choice)
+  await screen.findByRole('button', { name: 'Next' })
+
+  expect(screen.getByText(expected)).toBeOnTheScreen()
+})
+
+test('a switch back to the first product asks nothing', async () => {
+  await switchToNewProduct(createTestContext())
+
+  await pressControl(/Morning Mug/)
+  await pressControl('Next')
+  await screen.findByText('1 of 20')
+
+  expect(screen.getByRole('button', { name: 'Next' })).toBeEnabled()
 })

@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { getJob } from '@/api/generated/endpoints'
 import { openFootageStep } from '../../dev/testing/createFlow'
 import { pressControl } from '../../dev/testing/interactions'
-import { failRequests } from '../../dev/testing/interceptRequests'
+import { blockUploads, failRequests } from '../../dev/testing/interceptRequests'
 import {
   createTestContext,
   type TestContext,
@@ -64,6 +64,21 @@ test('a second visit continues with the first missing shot', async () => {
   await pressControl('Record')
 
   expect(await screen.findByText('Shot 2 of 4')).toBeOnTheScreen()
+})
+
+test('step 2 shows the first frame of an unsent recording', async () => {
+  const context = createTestContext()
+  blockUploads(context)
+  await openRecordScreen(context)
+  await recordAndKeepClip()
+
+  await pressControl('Done, 1 clip kept')
+
+  expect(
+    await screen.findByTestId('recording-frame', {
+      includeHiddenElements: true,
+    })
+  ).toHaveProp('isPaused', true)
 })
 
 test('without the shot list, a recording has no label', async () => {

@@ -57,8 +57,14 @@ export function setDraftProduct(
   files: FileService,
   product: { id: string; values: ProductValues } | null
 ): void {
+  const { productId, savedValues, clips } = getDraft()
+  const previousProduct = { id: productId, name: savedValues?.name ?? '' }
   discardUnsavedProduct(files)
   updateDraft({
+    clips: clips.map((clip) => ({
+      ...clip,
+      previousProduct: clip.previousProduct ?? previousProduct,
+    })),
     productId: product?.id ?? createUuid(),
     productValues: product?.values ?? EMPTY_PRODUCT_VALUES,
     savedValues: product?.values ?? null,

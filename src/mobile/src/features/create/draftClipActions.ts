@@ -5,9 +5,12 @@ import {
   queueRecordedClip,
   type Recording,
 } from '@/features/uploads/clipUploads'
+import { updateUpload } from '@/features/uploads/uploadStore'
 import type { FileService, LibraryVideo } from '@/services/types'
 import { setSubmission, updateDraft } from './draftActions'
 import { type DraftClip, getDraft } from './draftStore'
+import type { FootageItem } from './utils/footage'
+import type { TrimRange } from './utils/trimRange'
 
 function addDraftClips(sources: Pick<DraftClip, 'clipId' | 'assetId'>[]): void {
   const { clips } = getDraft()
@@ -55,6 +58,32 @@ export function updateDraftClip(
       clip.clipId === clipId ? { ...clip, ...changes } : clip
     ),
   })
+}
+
+export function trimDraftClip(
+  { selection, trim }: FootageItem,
+  { inMs, outMs }: TrimRange
+): void {
+  updateDraftClip(selection.clipId, {
+    inMs,
+    outMs: outMs === trim?.durationMs ? null : outMs,
+  })
+}
+
+/** Reverses a removal. An import whose upload was cancelled is queued again. */
+export function restoreDraftClip(
+  { selection, upload, label }: FootageItem,
+  index: number
+): void {
+  let { clipId } = selection
+  if (upload?.asset) {
+    const { productId, asset, durationMs } = upload
+    clipId = queueImportedClip(productId, { ...asset, durationMs })
+    updateUpload(clipId, { label })
+  }
+  const clips = [...getDraft().clips]
+  clips.splice(index, 0, { ...selection, clipId })
+  updateDraft({ clips })
 }
 
 /** Also cancels a waiting Create, which was pressed for other footage. */

@@ -17,6 +17,8 @@ const draftClipSchema = z.object({
   clipId: z.string(),
   /** The photo library's item, if the clip was imported into this draft. */
   assetId: z.string().optional(),
+  /** Set by a switch of product, until the user keeps the clip for the new one. */
+  previousProduct: z.object({ id: z.string(), name: z.string() }).optional(),
   inMs: z.number(),
   /** Null means the end of the clip, whose exact duration may not be known yet. */
   outMs: z.number().nullable(),

@@ -1,14 +1,13 @@
 import { useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useWindowDimensions } from 'react-native'
 import { useSharedValue } from 'react-native-reanimated'
 import { Button } from '@/components/Button'
 import { Sheet } from '@/components/Sheet'
-import { spacing } from '@/components/theme'
 import { ClipLabelField } from '@/features/clips/components/ClipLabelField'
 import { useServices } from '@/services/ServicesContext'
 import { type FootageItem, keepsOriginalSound } from '../utils/footage'
-import { TrimBar, type TrimDrag } from './TrimBar'
+import type { TrimChange } from '../utils/trimRange'
+import { TrimControls } from './TrimControls'
 import { TrimmedDuration } from './TrimmedDuration'
 import { TrimPlayer, type TrimPlayerHandle } from './TrimPlayer'
 
@@ -18,23 +17,27 @@ type FootageSheetProps = {
   onClose: () => void
 }
 
-/** Plays a clip's trimmed range, and shows the frame under a dragged handle. */
+/** Plays a clip's trimmed range, and shows the frame at an edge that is moved. */
 export function FootageSheet({ item, isVisible, onClose }: FootageSheetProps) {
   const { t } = useTranslation()
   const { files } = useServices()
-  const barWidth = useWindowDimensions().width - 2 * spacing.lg
   const playerRef = useRef<TrimPlayerHandle>(null)
   const playheadMs = useSharedValue(0)
-  const [drag, setDrag] = useState<TrimDrag | null>(null)
+  const [drag, setDrag] = useState<TrimChange | null>(null)
   const { upload, clip, trim } = item
   const uri = upload?.file
     ? files.getUri(upload.file.path)
     : (clip?.preview_url ?? clip?.original_url)
 
-  function handleDrag(newDrag: TrimDrag | null): void {
+  function showEdgeFrame({ range, edge }: TrimChange): void {
+    playerRef.current?.showFrame(range[edge])
+    playheadMs.set(range[edge])
+  }
+
+  function handleDrag(newDrag: TrimChange | null): void {
     setDrag(newDrag)
     if (newDrag) {
-      playerRef.current?.showFrame(newDrag.range[newDrag.edge])
+      showEdgeFrame(newDrag)
     }
   }
 
@@ -57,12 +60,15 @@ export function FootageSheet({ item, isVisible, onClose }: FootageSheetProps) {
           onProgress={(positionMs) => playheadMs.set(positionMs)}
         />
       ) : null}
-      <TrimBar
-        item={item}
-        width={barWidth}
-        playheadMs={playheadMs}
-        onDrag={handleDrag}
-      />
+      {trim && (
+        <TrimControls
+          item={item}
+          trim={trim}
+          playheadMs={playheadMs}
+          onDrag={handleDrag}
+          onChange={showEdgeFrame}
+        />
+      )}
       <ClipLabelField
         clipId={item.selection.clipId}
         initialLabel={item.label}

@@ -15,10 +15,12 @@ import {
   measureUploads,
 } from '@/features/uploads/utils/uploadProgress'
 import { type FootageItem, getCropCenterX } from '../utils/footage'
+import type { TrimChange } from '../utils/trimRange'
 import { CropNotice } from './CropNotice'
 import { FootageFailure } from './FootageFailure'
+import { RecordingFrame } from './RecordingFrame'
 import { SoundSwitches } from './SoundSwitches'
-import { TrimBar, type TrimDrag } from './TrimBar'
+import { TrimBar } from './TrimBar'
 import { TrimmedDuration } from './TrimmedDuration'
 
 // The screen's margin, then the card's border and padding.
@@ -35,7 +37,7 @@ export function FootageTile({ item, onPreview, onRemove }: FootageTileProps) {
   const colors = useColors()
   const isOnline = useIsOnline()
   const barWidth = useWindowDimensions().width - 2 * SIDE_INSET
-  const [drag, setDrag] = useState<TrimDrag | null>(null)
+  const [drag, setDrag] = useState<TrimChange | null>(null)
   const { name, upload, clip, errorCode, selection } = item
 
   return (
@@ -78,7 +80,9 @@ export function FootageTile({ item, onPreview, onRemove }: FootageTileProps) {
         <FootageFailure item={item} errorCode={errorCode} />
       ) : (
         <>
-          <TrimBar item={item} width={barWidth} onDrag={setDrag} />
+          <TrimBar item={item} width={barWidth} onDrag={setDrag}>
+            <RecordingFrame clipId={selection.clipId} />
+          </TrimBar>
           <View style={styles.progress}>
             {upload && (
               <ProgressBar

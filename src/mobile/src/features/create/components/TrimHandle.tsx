@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native'
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler'
 import Animated, {
+  clamp,
   type SharedValue,
   useAnimatedStyle,
   useSharedValue,
@@ -13,6 +14,7 @@ import { formatSeconds } from '@/utils/formatTime'
 import {
   moveTrimEdge,
   type TrimBounds,
+  type TrimChange,
   type TrimEdge,
   type TrimRange,
 } from '../utils/trimRange'
@@ -29,9 +31,10 @@ type TrimHandleProps = {
   trim: TrimRange & TrimBounds
   /** The range on screen, which leads `trim` during a drag. */
   displayedRange: SharedValue<TrimRange>
+  visibleRange: TrimRange
   pixelsPerMs: number
-  onDrag: (range: TrimRange, edge: TrimEdge) => void
-  onChange: (range: TrimRange) => void
+  onDrag: (change: TrimChange) => void
+  onChange: (change: TrimChange) => void
 }
 
 export function TrimHandle({
@@ -39,6 +42,7 @@ export function TrimHandle({
   label,
   trim,
   displayedRange,
+  visibleRange: { inMs: visibleInMs, outMs: visibleOutMs },
   pixelsPerMs,
   onDrag,
   onChange,
@@ -58,24 +62,30 @@ export function TrimHandle({
     },
     onUpdate: (event) => {
       'worklet'
-      const timeMs = dragStartMs.get() + event.translationX / pixelsPerMs
+      const timeMs = clamp(
+        dragStartMs.get() + event.translationX / pixelsPerMs,
+        visibleInMs,
+        visibleOutMs
+      )
       const range = moveTrimEdge(displayedRange.get(), edge, timeMs, trim)
       displayedRange.set(range)
-      scheduleOnRN(onDrag, range, edge)
+      scheduleOnRN(onDrag, { range, edge })
     },
     onDeactivate: () => {
       'worklet'
-      scheduleOnRN(onChange, displayedRange.get())
+      scheduleOnRN(onChange, { range: displayedRange.get(), edge })
     },
   })
-  const positionStyle = useAnimatedStyle(() => ({
-    transform: [
-      { translateX: displayedRange.get()[edge] * pixelsPerMs + targetOffset },
-    ],
-  }))
+  const positionStyle = useAnimatedStyle(() => {
+    const offsetMs = displayedRange.get()[edge] - visibleInMs
+    return {
+      transform: [{ translateX: offsetMs * pixelsPerMs + targetOffset }],
+    }
+  })
 
   function moveEdgeBy(offsetMs: number): void {
-    onChange(moveTrimEdge(trim, edge, trim[edge] + offsetMs, trim))
+    const range = moveTrimEdge(trim, edge, trim[edge] + offsetMs, trim)
+    onChange({ range, edge })
   }
 
   return (

@@ -6,7 +6,7 @@ import { useIsOnline } from '@/api/connectivity'
 import { useStableUrl } from '@/api/signedUrls'
 import { AppText } from '@/components/AppText'
 import { Spinner } from '@/components/Spinner'
-import { darkColors, radius, spacing } from '@/components/theme'
+import { darkColors, MIN_TOUCH_SIZE, radius, spacing } from '@/components/theme'
 import { Touchable } from '@/components/Touchable'
 import { usePlayerSize } from '@/features/clips/hooks/usePlayerSize'
 import { useServices } from '@/services/ServicesContext'
@@ -15,6 +15,7 @@ import type { VideoPlayerHandle } from '@/services/types'
 // A player may report a position slightly before the target of a seek.
 const SEEK_TOLERANCE_MS = 100
 const PROGRESS_INTERVAL_MS = 50
+const STEPPER_ROW_HEIGHT = MIN_TOUCH_SIZE + spacing.md
 
 export type TrimPlayerHandle = { showFrame: (positionMs: number) => void }
 
@@ -43,7 +44,7 @@ export function TrimPlayer({
   const { t } = useTranslation(['common', 'clips'])
   const { VideoPlayer } = useServices()
   const isOnline = useIsOnline()
-  const size = usePlayerSize(aspectRatio)
+  const size = usePlayerSize(aspectRatio, STEPPER_ROW_HEIGHT)
   const { url, hasFailed, reportFailure, clearFailure } = useStableUrl(uri)
   const playerRef = useRef<VideoPlayerHandle>(null)
   const [isPaused, setIsPaused] = useState(false)

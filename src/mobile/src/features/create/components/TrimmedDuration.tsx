@@ -2,9 +2,12 @@ import { useTranslation } from 'react-i18next'
 import { AppText } from '@/components/AppText'
 import { formatSeconds } from '@/utils/formatTime'
 import type { FootageItem } from '../utils/footage'
-import type { TrimDrag } from './TrimBar'
+import type { TrimChange } from '../utils/trimRange'
 
-type TrimmedDurationProps = { trim: FootageItem['trim']; drag: TrimDrag | null }
+type TrimmedDurationProps = {
+  trim: FootageItem['trim']
+  drag: TrimChange | null
+}
 
 export function TrimmedDuration({ trim, drag }: TrimmedDurationProps) {
   const { t } = useTranslation('create')

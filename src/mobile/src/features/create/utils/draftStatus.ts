@@ -1,4 +1,4 @@
-import type { Draft } from '../draftStore'
+import type { Draft, DraftClip } from '../draftStore'
 
 export function isSubmitting({ submission }: Draft): boolean {
   return submission.status === 'waiting' || submission.status === 'sending'
@@ -19,4 +19,11 @@ export function isDraftEmpty(draft: Draft): boolean {
 /** Whether replacing the draft would lose more than a saved product. */
 export function hasUnsavedWork(draft: Draft): boolean {
   return draft.clips.length > 0 || hasUnsavedProductText(draft)
+}
+
+/** Returns the clips that were chosen for another product and are not confirmed. */
+export function listUnconfirmedClips({ clips, productId }: Draft): DraftClip[] {
+  return clips.filter(
+    ({ previousProduct }) => previousProduct && previousProduct.id !== productId
+  )
 }

@@ -65,12 +65,6 @@ export function CreateFooter({
           </AppText>
         )}
       </View>
-      <ChargeButton
-        label={t('options.create', { count })}
-        creditAmount={count * adCredits}
-        isDisabled={!hasVoice || blockingIssue !== null}
-        onPress={onCreate}
-      />
       {affordableBatch && (
         <Button
           label={t('options.affordable', {
@@ -82,6 +76,12 @@ export function CreateFooter({
           onPress={() => updateOptions(affordableBatch)}
         />
       )}
+      <ChargeButton
+        label={t('options.create', { count })}
+        creditAmount={count * adCredits}
+        isDisabled={!hasVoice || blockingIssue !== null}
+        onPress={onCreate}
+      />
     </>
   )
 }

@@ -21,16 +21,16 @@ export function ReplaceDraftSheet({
       footer={
         <>
           <Button
+            label={t('draft.replace.confirm')}
+            variant="danger"
+            onPress={onReplace}
+          />
+          <Button
             label={t('draft.replace.continue')}
             onPress={() => {
               onClose()
               openDraft()
             }}
-          />
-          <Button
-            label={t('draft.replace.confirm')}
-            variant="danger"
-            onPress={onReplace}
           />
         </>
       }

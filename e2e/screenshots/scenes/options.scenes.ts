@@ -52,5 +52,5 @@ scene('options-draft', async ({ api, app }) => {
   await app.pressButtons('Discard draft')
   await app.captureState('home-discard-draft', 'Discard this draft?')
   await app.pressButtons('Cancel', 'Create an ad')
-  await app.captureState('home-replace-draft', 'Replace your unfinished ad?')
+  await app.captureState('home-replace-draft', 'Replace your draft?')
 })

@@ -62,6 +62,7 @@ export function ClipLibraryScreen() {
           <Button
             label={t('deletion.confirm', { count: selection.items.length })}
             variant="danger"
+            requiresNetwork
             isDisabled={selection.items.length === 0}
             onPress={() =>
               setSheet({ name: 'deletion', clips: selection.items })

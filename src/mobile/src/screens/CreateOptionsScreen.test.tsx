@@ -223,7 +223,7 @@ test('names the fields that are not in English', async () => {
   )
 
   expect(
-    await screen.findByText(/left out: description, key points/)
+    await screen.findByText(/Check your description, key points/)
   ).toBeOnTheScreen()
 })
 

@@ -1,10 +1,11 @@
 import type { UseInfiniteQueryResult } from '@tanstack/react-query'
 import { type ReactNode, useMemo } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import type { Clip } from '@/api/generated/model'
 import { RemoteImage } from '@/components/RemoteImage'
 import { SectionHeader } from '@/components/SectionHeader'
+import { Skeleton } from '@/components/Skeleton'
 import { useUnsentLabels } from '../clipLabelStore'
 import { buildGridItems, type GridItem } from '../utils/gridItems'
 import { COLUMN_COUNT, gridStyles } from './gridStyles'
@@ -75,6 +76,11 @@ export function ClipGrid({
       query={query}
       data={items}
       emptyState={emptyState}
+      skeletonHeader={
+        <View style={gridStyles.fullWidthRow}>
+          <Skeleton style={styles.skeletonTitle} />
+        </View>
+      }
       renderItem={renderItem}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}
@@ -82,3 +88,7 @@ export function ClipGrid({
     />
   )
 }
+
+const styles = StyleSheet.create({
+  skeletonTitle: { width: 140, height: 22 },
+})

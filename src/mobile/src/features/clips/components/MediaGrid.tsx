@@ -15,12 +15,15 @@ type MediaGridProps<Item> = FlashListProps<Item> & {
   /** The paged query behind `data`. */
   query: UseInfiniteQueryResult<unknown>
   emptyState: ReactNode
+  /** Is drawn above the skeleton of the first page. */
+  skeletonHeader?: ReactNode
 }
 
 /** A paged grid with its loading, error and empty states. */
 export function MediaGrid<Item>({
   query,
   emptyState,
+  skeletonHeader,
   ...listProps
 }: MediaGridProps<Item>) {
   if (!listProps.data) {
@@ -29,7 +32,10 @@ export function MediaGrid<Item>({
     return (
       <View style={[styles.fallback, gridStyles.content]}>
         {isLoading ? (
-          <GridSkeleton rowCount={SKELETON_ROW_COUNT} />
+          <>
+            {skeletonHeader}
+            <GridSkeleton rowCount={SKELETON_ROW_COUNT} />
+          </>
         ) : (
           <ErrorState error={query.error} onRetry={query.refetch} />
         )}

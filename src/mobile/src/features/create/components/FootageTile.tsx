@@ -57,7 +57,7 @@ export function FootageTile({ item, onPreview, onRemove }: FootageTileProps) {
           >
             <Play size={12} color={colors.text} fill={colors.text} />
           </View>
-          <AppText variant="bodyStrong" numberOfLines={1} style={styles.name}>
+          <AppText variant="bodyStrong" numberOfLines={2} style={styles.name}>
             {name}
           </AppText>
         </Touchable>

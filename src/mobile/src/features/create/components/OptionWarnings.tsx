@@ -42,7 +42,7 @@ export function OptionWarnings() {
           icon={Languages}
           message={t('warnings.nonEnglish', { fields: fieldNames.join(', ') })}
           action={{
-            label: t('common:edit'),
+            label: t('warnings.editDetails'),
             onPress: () => navigation.popTo('CreateProduct'),
           }}
         />

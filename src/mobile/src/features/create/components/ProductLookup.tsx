@@ -58,7 +58,7 @@ export function ProductLookup({ form }: ProductLookupProps) {
             label={t('link.lookUp')}
             size="small"
             isDisabled={!canLookUp}
-            isLoading={lookup.isPending}
+            isLoading={lookup.isPending && isOnline}
             onPress={submitLink}
             style={styles.button}
           />

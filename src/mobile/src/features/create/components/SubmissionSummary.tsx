@@ -58,7 +58,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: spacing.xl,
+    gap: spacing.lg,
   },
   text: { alignSelf: 'stretch', gap: spacing.xs },
 })

@@ -80,7 +80,7 @@ export function TrimPlayer({
         isMuted={isMuted}
         isLooping
         progressIntervalMs={PROGRESS_INTERVAL_MS}
-        resizeMode="contain"
+        resizeMode={aspectRatio ? 'cover' : 'contain'}
         onReady={() => {
           setLoadedUrl(url)
           seekToStart()

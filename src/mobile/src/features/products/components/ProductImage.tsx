@@ -1,4 +1,3 @@
-import type { LucideIcon } from 'lucide-react-native'
 import Package from 'lucide-react-native/icons/package'
 import { Image, type StyleProp, StyleSheet, type ViewStyle } from 'react-native'
 import { RemoteImage } from '@/components/RemoteImage'
@@ -7,20 +6,15 @@ import type { ProductImageSource } from '../productImage'
 
 type ProductImageProps = {
   image: ProductImageSource
-  placeholderIcon?: LucideIcon
   style?: StyleProp<ViewStyle>
 }
 
-export function ProductImage({
-  image,
-  placeholderIcon = Package,
-  style,
-}: ProductImageProps) {
+export function ProductImage({ image, style }: ProductImageProps) {
   const { files } = useServices()
   return (
     <RemoteImage
       url={image.type === 'uploaded' ? image.url : null}
-      placeholderIcon={placeholderIcon}
+      placeholderIcon={Package}
       style={style}
     >
       {image.type === 'linked' && <CoverImage uri={image.url} />}

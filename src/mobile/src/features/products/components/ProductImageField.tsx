@@ -6,9 +6,10 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { getErrorMessage } from '@/api/errorMessages'
+import { AppText } from '@/components/AppText'
 import { ListRow } from '@/components/ListRow'
 import { Sheet } from '@/components/Sheet'
-import { radius } from '@/components/theme'
+import { radius, spacing } from '@/components/theme'
 import { showToast } from '@/components/toast'
 import { Touchable } from '@/components/Touchable'
 import { useColors } from '@/components/useColors'
@@ -62,14 +63,25 @@ export function ProductImageField({ image, onChange }: ProductImageFieldProps) {
         aria-label={t(hasImage ? 'image.change' : 'image.add')}
         onPress={hasImage ? () => setSheetName('menu') : openPicker}
       >
-        <ProductImage
-          image={image}
-          placeholderIcon={ImagePlus}
-          style={styles.image}
-        />
-        {hasImage && (
-          <View style={[styles.badge, { backgroundColor: colors.scrim }]}>
-            <Pencil size={13} color={colors.onScrim} />
+        {hasImage ? (
+          <>
+            <ProductImage image={image} style={styles.image} />
+            <View style={[styles.badge, { backgroundColor: colors.scrim }]}>
+              <Pencil size={13} color={colors.onScrim} />
+            </View>
+          </>
+        ) : (
+          <View
+            style={[
+              styles.image,
+              styles.placeholder,
+              { backgroundColor: colors.surfaceVariant },
+            ]}
+          >
+            <ImagePlus size={22} color={colors.text} />
+            <AppText variant="secondaryStrong" align="center">
+              {t('image.add')}
+            </AppText>
           </View>
         )}
       </Touchable>
@@ -103,6 +115,11 @@ export function ProductImageField({ image, onChange }: ProductImageFieldProps) {
 
 const styles = StyleSheet.create({
   image: { width: 104, height: 112, borderRadius: radius.input },
+  placeholder: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+  },
   badge: {
     position: 'absolute',
     right: 6,

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native'
 import { useIsOnline } from '@/api/connectivity'
 import { getErrorCodeMessage } from '@/api/errorMessages'
 import { AppText } from '@/components/AppText'
+import { Banner } from '@/components/Banner'
 import { IconButton } from '@/components/IconButton'
 import { ProgressBar } from '@/components/ProgressBar'
 import { radius, spacing } from '@/components/theme'
@@ -25,47 +26,53 @@ export function UploadRow({ upload, onCancel }: UploadRowProps) {
   const name = upload.label || upload.asset?.fileName || t('unnamedClip')
 
   return (
-    <View style={styles.row}>
-      <AssetThumbnail asset={upload.asset} style={styles.thumbnail} />
-      <View style={styles.text}>
-        <AppText variant="bodyStrong" numberOfLines={1}>
-          {name}
-        </AppText>
-        {upload.errorCode ? (
-          <AppText variant="secondary" color="error">
-            {getErrorCodeMessage(upload.errorCode)}
+    <View style={styles.container}>
+      <View style={styles.row}>
+        <AssetThumbnail asset={upload.asset} style={styles.thumbnail} />
+        <View style={styles.text}>
+          <AppText variant="bodyStrong" numberOfLines={1}>
+            {name}
           </AppText>
-        ) : (
-          <>
-            <AppText variant="secondary" color="textSecondary" isTabular>
-              {formatUploadStage(upload, isOnline)}
-            </AppText>
-            <ProgressBar
-              progress={measureUploads([upload]).progress}
-              label={t('progressLabel', { name })}
-            />
-          </>
+          {!upload.errorCode && (
+            <>
+              <AppText variant="secondary" color="textSecondary" isTabular>
+                {formatUploadStage(upload, isOnline)}
+              </AppText>
+              <ProgressBar
+                progress={measureUploads([upload]).progress}
+                label={t('progressLabel', { name })}
+              />
+            </>
+          )}
+        </View>
+        {canRetryUpload(upload) && (
+          <IconButton
+            icon={RotateCw}
+            variant="tonal"
+            label={t('retry', { name })}
+            onPress={() => retryClipUpload(upload.clipId)}
+          />
         )}
-      </View>
-      {canRetryUpload(upload) && (
         <IconButton
-          icon={RotateCw}
+          icon={X}
           variant="tonal"
-          label={t('retry', { name })}
-          onPress={() => retryClipUpload(upload.clipId)}
+          label={t('cancel', { name })}
+          onPress={onCancel}
         />
-      )}
-      <IconButton
-        icon={X}
-        variant="tonal"
-        label={t('cancel', { name })}
-        onPress={onCancel}
-      />
+      </View>
+      {upload.errorCode ? (
+        <Banner
+          tone="error"
+          message={getErrorCodeMessage(upload.errorCode)}
+          errorCode={upload.errorCode}
+        />
+      ) : null}
     </View>
   )
 }
 
 const styles = StyleSheet.create({
+  container: { gap: spacing.sm },
   row: { flexDirection: 'row', alignItems: 'center' },
   thumbnail: { width: 44, height: 56, borderRadius: radius.thumbnail },
   text: { flex: 1, gap: 3, marginHorizontal: spacing.md },

@@ -34,10 +34,10 @@ export function UploadSummary({ uploads }: { uploads: ClipUpload[] }) {
       )}
       <View style={styles.text}>
         <AppText variant="secondaryStrong">
-          {t(`summary.${state}.title`, { count: uploads.length })}
+          {t(`summary.${state}`, { count: uploads.length })}
         </AppText>
         <AppText variant="secondary" color="textSecondary" isTabular>
-          {t(`summary.${state}.detail`, { remaining })}
+          {remaining}
         </AppText>
       </View>
     </View>

@@ -49,12 +49,14 @@ def _choose_candidate(
 def _iterate_fact_subsets(
     facts: Sequence[Fact], batch_counts: Counter[str]
 ) -> Iterator[tuple[Fact, ...]]:
-    """Yield all `facts`, then ever fewer of the least used, then each one alone, then none."""
+    """Yield all `facts`, then ever fewer of the least used, then each one alone, then none.
+
+    A caveat is not yielded alone, since its script would state only a drawback.
+    """
     ranked_facts = sorted(facts, key=lambda fact: (not fact.is_summary, batch_counts[fact.text]))
     for fact_count in range(len(facts), 1, -1):
         yield tuple(fact for fact in facts if fact in ranked_facts[:fact_count])
-    for fact in ranked_facts:
-        yield (fact,)
+    yield from ((fact,) for fact in ranked_facts if not fact.is_caveat)
     yield ()
 
 

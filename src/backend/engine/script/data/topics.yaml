@@ -276,7 +276,7 @@ packaging:
   pattern: '(compostable|recyclable|resealable|plastic[- ]free|gift|\d ?(g|ml|oz))( \w+){0,2} (bag|packaging|box|pouch|wrapper|jar|tin|tube|bottle)$'
   shot_intent: detail
   questions:
-    - How (does it|do they) arrive?
+    - What shows up at your door?
 
 sizes:
   example: comes in 3 sizes

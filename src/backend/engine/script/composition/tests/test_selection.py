@@ -19,3 +19,17 @@ def test_product_without_facts_gets_no_angle_that_announces_some(name):
 
     angles = {script.angle for script in scripts}
     assert angles.isdisjoint({"three_reasons", "checklist", "questions", "value", "how_it_works"})
+
+
+def test_caveat_is_never_the_only_fact_of_a_script():
+    description = (
+        "Blocks 99% of sunlight. Triple weave fabric helps keep rooms cooler in summer. "
+        "Machine washable. Rod not included."
+    )
+    product = ProductDetails("Blackout Curtains", description=description, price_text="$27.98")
+
+    scripts = write_scripts(ScriptRequest(product, 5, 15))
+
+    for script in scripts:
+        fact_texts = [line.text for line in script.lines if line.source_field == "description"]
+        assert len(fact_texts) != 1 or "not included" not in fact_texts[0]

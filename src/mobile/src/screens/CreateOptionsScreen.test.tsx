@@ -15,6 +15,7 @@ import {
   createTestContext,
   relaunchApp,
   renderScreen,
+  setOnline,
   type TestContext,
 } from '../../dev/testing/renderApp'
 
@@ -100,6 +101,17 @@ test('a low balance offers the largest batch that it covers', async () => {
   expect(
     screen.getByRole('button', { name: 'Create 2 ads, 24 credits' })
   ).toBeOnTheScreen()
+})
+
+test('the voices show offline on the first visit', async () => {
+  const context = createTestContext()
+  await openFootageStep(context)
+  await setOnline(context, false)
+  await importVideo(context)
+
+  await pressControl('Next')
+
+  expect(await screen.findByText('Clara')).toBeOnTheScreen()
 })
 
 test('a refused Create says that nothing was charged', async () => {

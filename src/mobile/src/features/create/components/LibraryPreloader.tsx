@@ -6,19 +6,21 @@ import {
   SAVED_PRODUCTS_FILTER,
   useProducts,
 } from '@/features/products/hooks/useProducts'
+import { useVoices } from '@/features/voices/hooks/useVoices'
 import { useServices } from '@/services/ServicesContext'
 
 const THUMBNAIL_COUNT = 30
 
 /**
- * Keeps the newest products, clips and thumbnails cached, so that they show
- * offline even if their screens have not been opened since they changed.
+ * Keeps the voices and the newest products, clips and thumbnails cached, so that
+ * they show offline even if their screens have not been opened since a change.
  */
 export function LibraryPreloader() {
   const { files } = useServices()
   const clips = useClips().data
   useProducts(SAVED_PRODUCTS_FILTER)
   useProducts(FILMED_PRODUCTS_FILTER)
+  useVoices()
 
   useEffect(() => {
     const urls = (clips ?? [])

@@ -250,8 +250,8 @@ test("another product's clip replaces Next with a question", async () => {
 })
 
 test.each([
-  ['Keep it', '1 of 20'],
-  ['Remove it', '0 of 20'],
+  ['Keep', '1 of 20'],
+  ['Remove', '0 of 20'],
 ])('"%s" after a switch of product leaves %s', async (choice, expected) => {
   await switchToNewProduct(createTestContext())
   await pressControl('Next')

@@ -3,7 +3,7 @@ import { spacing } from '@/components/theme'
 
 // A clip sheet's other content needs this much of the window's height.
 const RESERVED_HEIGHT = 416
-const MIN_HEIGHT = 230
+const MIN_HEIGHT = 212
 
 /**
  * Fits a player into a clip sheet, leaving `controlsHeight` below it. Without

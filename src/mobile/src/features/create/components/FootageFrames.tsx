@@ -6,11 +6,7 @@ import {
   Filmstrip,
   FILMSTRIP_FRAME_ASPECT_RATIO,
 } from '@/features/clips/components/Filmstrip'
-import {
-  type FootageItem,
-  getCropCenterX,
-  isUnsentRecording,
-} from '../utils/footage'
+import { type FootageItem, getCropCenterX } from '../utils/footage'
 import type { TrimRange } from '../utils/trimRange'
 import { FootageThumbnail } from './FootageThumbnail'
 
@@ -30,10 +26,10 @@ export function FootageFrames({
   visibleRange,
 }: FootageFramesProps) {
   const colors = useColors()
-  const { clip } = item
+  const { clip, selection } = item
   return (
     <View style={[styles.strip, { backgroundColor: colors.surfaceVariant }]}>
-      {isUnsentRecording(item) && (
+      {!selection.assetId && !clip?.thumbnail_url && (
         <Film
           size={20}
           color={colors.textSecondary}

@@ -114,6 +114,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
     minHeight: MIN_TOUCH_SIZE,
+    paddingVertical: 6,
     paddingRight: spacing.sm,
   },
   playBadge: { padding: 7, borderRadius: radius.pill },

@@ -4,6 +4,7 @@ import { useConfig } from '@/api/useConfig'
 import { AppText } from '@/components/AppText'
 import { CardFan } from '@/components/CardFan'
 import { FadeIn } from '@/components/FadeIn'
+import { RemoteImage } from '@/components/RemoteImage'
 import { spacing } from '@/components/theme'
 import { useDraft, useDraftOptions } from '../draftStore'
 import { computeAdCredits } from '../utils/estimate'
@@ -26,11 +27,14 @@ export function SubmissionSummary({
   const { variantCount: count, targetLengthSec: seconds } = useDraftOptions()
   const credits = count * computeAdCredits(prices, seconds, isClonedVoice)
   const [center, left = center, right = left] = footage.map((item) => (
-    <FootageThumbnail
+    // The placeholder shows for an unsent recording, which has no thumbnail.
+    <RemoteImage
       key={item.selection.clipId}
-      item={item}
+      url={null}
       style={StyleSheet.absoluteFill}
-    />
+    >
+      <FootageThumbnail item={item} style={StyleSheet.absoluteFill} />
+    </RemoteImage>
   ))
 
   return (

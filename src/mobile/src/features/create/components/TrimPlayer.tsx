@@ -97,7 +97,7 @@ export function TrimPlayer({
       {loadedUrl !== url && <Spinner size={24} color="onScrim" />}
       {loadedUrl === url && isPaused && (
         <View style={styles.playBadge}>
-          <Play size={18} color={darkColors.text} fill={darkColors.text} />
+          <Play size={14} color={darkColors.text} fill={darkColors.text} />
         </View>
       )}
     </Touchable>
@@ -126,9 +126,9 @@ const styles = StyleSheet.create({
   message: { padding: spacing.xl },
   playBadge: {
     position: 'absolute',
-    left: spacing.md,
-    bottom: spacing.md,
-    padding: 11,
+    left: spacing.sm,
+    bottom: spacing.sm,
+    padding: spacing.sm,
     borderRadius: radius.pill,
     backgroundColor: darkColors.surfaceVariant,
   },

@@ -8,7 +8,7 @@ import type { DraftClip } from '../draftStore'
 
 /** Replaces Next until the user keeps or removes `clips`. */
 export function UnconfirmedClipsPrompt({ clips }: { clips: DraftClip[] }) {
-  const { t } = useTranslation('create')
+  const { t } = useTranslation(['create', 'common'])
   const count = clips.length
   const name = clips[0].previousProduct?.name
 
@@ -29,13 +29,13 @@ export function UnconfirmedClipsPrompt({ clips }: { clips: DraftClip[] }) {
       </View>
       <View style={styles.actions}>
         <Button
-          label={t('footage.unconfirmed.keep', { count })}
+          label={t('footage.unconfirmed.keep')}
           variant="secondary"
           onPress={keepClips}
           style={styles.action}
         />
         <Button
-          label={t('footage.unconfirmed.remove', { count })}
+          label={t('common:remove')}
           onPress={removeClips}
           style={styles.action}
         />
@@ -46,5 +46,5 @@ export function UnconfirmedClipsPrompt({ clips }: { clips: DraftClip[] }) {
 
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row', gap: spacing.sm },
-  action: { flexGrow: 1 },
+  action: { flex: 1 },
 })

@@ -1,7 +1,7 @@
 import { useState } from 'react'
 import { useCancelUpload } from '@/features/uploads/hooks/useCancelUpload'
 import { removeDraftClip } from '../draftClipActions'
-import { type FootageItem, isUnsentRecording } from '../utils/footage'
+import type { FootageItem } from '../utils/footage'
 
 type Removal = { item: FootageItem; index: number; remainingCount: number }
 
@@ -18,7 +18,8 @@ export function useClipRemoval(footage: FootageItem[]) {
   }
 
   function removeItem(item: FootageItem): void {
-    if (!isUnsentRecording(item)) {
+    const isUnsentRecording = item.upload?.asset === null
+    if (!isUnsentRecording) {
       const index = footage.indexOf(item)
       setLastRemoval({ item, index, remainingCount: footage.length - 1 })
     }

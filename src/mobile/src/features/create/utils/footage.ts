@@ -21,10 +21,6 @@ export type FootageItem = {
   errorCode: string | null
 }
 
-export function isUnsentRecording({ upload }: FootageItem): boolean {
-  return upload?.asset === null
-}
-
 export function keepsOriginalSound({ selection, clip }: FootageItem): boolean {
   return selection.keepOriginalSound && clip?.has_audio !== false
 }

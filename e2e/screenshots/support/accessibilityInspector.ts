@@ -1,33 +1,47 @@
-import { AxeBuilder } from '@axe-core/playwright'
-import { expect } from '@playwright/test'
+import { expect, type Page } from '@playwright/test'
+import type AxeCore from 'axe-core'
 import type { Inspector } from './SceneApp'
 
-async function listSeriousViolations(builder: AxeBuilder): Promise<string[]> {
-  // The app has no frames, and this mode opens no second page for each analysis.
-  const { violations } = await builder
-    .setLegacyMode()
+declare const axe: typeof AxeCore
 
-    .analyze()
-  return violations
-    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .flatMap(({ id, nodes }) =>
-      nodes.map((node) => `${id}: ${node.html}\n${node.failureSummary}`)
-    )
+const AXE_SCRIPT_PATH = require.resolve('axe-core/axe.min.js')
+
+/** Loads axe once for each launch, since that costs more than an analysis. */
+async function loadAxe(page: Page): Promise<void> {
+  if (!(await page.evaluate(() => 'axe' in window))) {
+    await page.addScriptTag({ path: AXE_SCRIPT_PATH })
+  }
+}
+
+/** Runs the rules in `ruleIds`, or all of axe's default rules. */
+function listSeriousViolations(
+  page: Page,
+  ruleIds?: string[]
+): Promise<string[]> {
+  return page.evaluate(async (runOnly) => {
+    const { violations } = await axe.run({
+      runOnly,
+      resultTypes: ['violations'],
+    })
+    return violations
+      .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+      .flatMap(({ id, nodes }) =>
+        nodes.map((node) => `${id}: ${node.html}\n${node.failureSummary}`)
+      )
+  }, ruleIds)
 }
 
 /** Fails the scene on a serious or critical axe violation in either theme. */
 export const accessibilityInspector: Inspector = {
   async inspectState(page, stateName) {
+    await loadAxe(page)
     for (const colorScheme of ['dark', 'light'] as const) {
       await page.emulateMedia({ colorScheme })
-      const builder = new AxeBuilder({ page }).options({
-        resultTypes: ['violations'],
-        // The themes differ only in colour.
-        runOnly: colorScheme === 'dark' ? ['color-contrast'] : undefined,
-      })
+      // The themes differ only in colour.
+      const ruleIds = colorScheme === 'dark' ? ['color-contrast'] : undefined
       expect
         .soft(
-          await listSeriousViolations(builder),
+          await listSeriousViolations(page, ruleIds),
           `${stateName}, ${colorScheme}`
         )
         .toEqual([])

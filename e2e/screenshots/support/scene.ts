@@ -6,10 +6,34 @@ import { screenshotInspector } from './screenshotInspector'
 
 export type SceneOptions = { inspector: Inspector }
 
+// Every scene opens a browser window, for which Chromium would start the
+// address bar's pages and a spare renderer. This list replaces Playwright's, so
+// it also names the features that use the network.
+const DISABLED_FEATURES = [
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxFullPopup',
+  'SpareRendererForSitePerProcess',
+  'AimEnabled',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PreconnectToSearch',
+]
+
 export const scene = test.extend<
   SceneOptions & { api: SceneApi; app: SceneApp }
 >({
   inspector: [screenshotInspector, { option: true }],
+
+  launchOptions: ({ launchOptions }, use) =>
+    use({
+      ...launchOptions,
+      args: [
+        ...(launchOptions.args ?? []),
+        `--disable-features=${DISABLED_FEATURES.join(',')}`,
+      ],
+    }),
 
   // No state is captured in the middle of an animation.
   contextOptions: { reducedMotion: 'reduce' },

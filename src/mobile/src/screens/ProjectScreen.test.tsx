@@ -117,7 +117,7 @@ test('saving all ads skips the unapproved and the outdated', async () => {
   ])
 })
 
-test('an interrupted save resumes without saving an ad twice', async () => {
+async function saveFirstOfTwoAds() {
   const context = await renderReadyAds([APPROVED_AD, APPROVED_AD])
   const { photoLibrary } = context.services
   const { saveVideo } = photoLibrary
@@ -126,8 +126,27 @@ test('an interrupted save resumes without saving an ad twice', async () => {
     .mockImplementationOnce(saveVideo)
     .mockRejectedValueOnce(new DiskFullError())
   await pressControl('Save 2 ads to Photos')
+  await screen.findByRole('button', { name: 'Save 1 remaining ad' })
+  return context
+}
+
+test('an interrupted save resumes without saving an ad twice', async () => {
+  const context = await saveFirstOfTwoAds()
 
   await pressControl('Save 1 remaining ad')
+
+  await screen.findByText('2 of 2 saved')
+  expect(getSavedFileNames(context)).toEqual([
+    'hookline-ad-1.mp4',
+    'hookline-ad-2.mp4',
+  ])
+})
+
+test('a cancelled save restarts without saving an ad twice', async () => {
+  const context = await saveFirstOfTwoAds()
+  await pressControl('Cancel')
+
+  await pressControl('Save 2 ads to Photos')
 
   await screen.findByText('2 of 2 saved')
   expect(getSavedFileNames(context)).toEqual([

@@ -1,4 +1,3 @@
-import { differenceBy } from 'es-toolkit'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import type { AdSummary } from '@/api/generated/model'
@@ -30,8 +29,8 @@ export function BatchSaveSheet({
 }: BatchSaveSheetProps) {
   const { t } = useTranslation(['finish', 'common'])
   const { isDenied } = usePermission('photoLibrary')
-  const { savedAds, saveAds, progress, error } = adExport
-  const unsavedAds = differenceBy(ads, savedAds, ({ id }) => id)
+  const { isAdSaved, saveAds, progress, error } = adExport
+  const unsavedAds = ads.filter((ad) => !isAdSaved(ad))
   const savedCount = ads.length - unsavedAds.length
   const isComplete = unsavedAds.length === 0
   const isInterrupted = !isComplete && progress === null
@@ -69,7 +68,7 @@ export function BatchSaveSheet({
             url={ad.thumbnail_url}
             style={styles.thumbnail}
           >
-            {!unsavedAds.includes(ad) && <SavedCheck size={28} />}
+            {isAdSaved(ad) && <SavedCheck size={28} />}
           </RemoteImage>
         ))}
       </View>

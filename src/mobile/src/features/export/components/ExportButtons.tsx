@@ -23,8 +23,8 @@ export function ExportButtons({ ad, adExport, isLocked }: ExportButtonsProps) {
   const isOnline = useIsOnline()
   const { isDenied } = usePermission('photoLibrary')
   const isShortWindow = useIsShortWindow()
-  const { saveAds, shareAd, cancelExport, savedAds, progress } = adExport
-  const isSaved = savedAds.at(-1)?.render_version === ad.render_version
+  const { saveAds, shareAd, cancelExport, isAdSaved, progress } = adExport
+  const isSaved = isAdSaved(ad)
   const saveIcon = isSaved ? Check : Download
   const size = isLocked || isShortWindow ? 'small' : 'large'
 

@@ -26,7 +26,7 @@ export function RenderedAd({ ad, videoUrl }: { ad: Ad; videoUrl: string }) {
   const navigation = useAppNavigation()
   const render = useAdRender(useAdDraft(ad))
   const adExport = useAdExport()
-  const saveCount = adExport.savedAds.length
+  const { saveCount } = adExport
   const isShortWindow = useIsShortWindow()
   const isLocked =
     !ad.script_approved || isAdRunning(ad) || render.hasUnrenderedEdits
@@ -67,7 +67,7 @@ export function RenderedAd({ ad, videoUrl }: { ad: Ad; videoUrl: string }) {
         />
         {saveCount > 0 && <SavedOverlay key={saveCount} />}
       </PlayerFrame>
-      {ad.checks && (
+      {ad.checks && !(isShortWindow && isLocked) && (
         <AdCheckList checks={ad.checks} isCompact={isShortWindow} />
       )}
       <CaptionCard ad={ad} isCompact={isShortWindow} />

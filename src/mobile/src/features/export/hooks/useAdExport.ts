@@ -12,7 +12,9 @@ export type AdExport = {
   saveAds: (ads: AdSummary[]) => void
   shareAd: (ad: AdSummary) => void
   cancelExport: () => void
-  savedAds: AdSummary[]
+  /** Whether `saveAds` has saved the current render of `ad`. */
+  isAdSaved: (ad: AdSummary) => boolean
+  saveCount: number
   clearSavedAds: () => void
   /** The current ad's download, from 0 to 1. Null unless an export is running. */
   progress: number | null
@@ -72,11 +74,18 @@ export function useAdExport(): AdExport {
     })
   }
 
+  function isAdSaved({ id, render_version }: AdSummary): boolean {
+    return savedAds.some(
+      (ad) => ad.id === id && ad.render_version === render_version
+    )
+  }
+
   return {
     saveAds,
     shareAd,
     cancelExport: () => abortController.current?.abort(),
-    savedAds,
+    isAdSaved,
+    saveCount: savedAds.length,
     clearSavedAds: () => setSavedAds([]),
     progress: mutation.isPending ? progress : null,
     error: mutation.error,

@@ -8,7 +8,10 @@ import { useAdExport } from './useAdExport'
 type BatchSave = {
   /** The approved ads whose video has all their edits. */
   exportableAds: AdSummary[]
+  /** Resumes an unfinished save, or saves all of `exportableAds`. */
   startSave: () => void
+  /** Stays true after a cancel until the photo library has finished its write. */
+  isSaving: boolean
   sheetProps: BatchSaveSheetProps
 }
 
@@ -25,8 +28,13 @@ export function useBatchSave(project: Project): BatchSave {
   function startSave(): void {
     setBatch(exportableAds)
     setIsVisible(true)
-    adExport.clearSavedAds()
-    adExport.saveAds(exportableAds)
+    const unsavedAds = exportableAds.filter((ad) => !adExport.isAdSaved(ad))
+    if (unsavedAds.length > 0) {
+      adExport.saveAds(unsavedAds)
+    } else {
+      adExport.clearSavedAds()
+      adExport.saveAds(exportableAds)
+    }
   }
 
   function closeSheet(): void {
@@ -37,6 +45,7 @@ export function useBatchSave(project: Project): BatchSave {
   return {
     exportableAds,
     startSave,
+    isSaving: adExport.progress !== null,
     sheetProps: { ads: batch, adExport, isVisible, onClose: closeSheet },
   }
 }

@@ -6,6 +6,7 @@ import type { AdSummary } from '@/api/generated/model'
 import { Button } from '@/components/Button'
 import { FadeIn } from '@/components/FadeIn'
 import { spacing } from '@/components/theme'
+import { useIsShortWindow } from '@/components/useIsShortWindow'
 import { useAppNavigation } from '@/navigation/useAppNavigation'
 
 /** A single ad is reviewed or saved from its own card. */
@@ -14,6 +15,7 @@ export const MIN_BATCH_SIZE = 2
 type BatchActionsProps = {
   unreviewedAds: AdSummary[]
   exportableAdCount: number
+  isSaving: boolean
   onSave: () => void
 }
 
@@ -21,11 +23,13 @@ type BatchActionsProps = {
 export function BatchActions({
   unreviewedAds,
   exportableAdCount,
+  isSaving,
   onSave,
 }: BatchActionsProps) {
   const { t } = useTranslation('projects', { keyPrefix: 'batch' })
   const navigation = useAppNavigation()
   const isOnline = useIsOnline()
+  const isShortWindow = useIsShortWindow()
   const canReview = unreviewedAds.length >= MIN_BATCH_SIZE
   const canSave = exportableAdCount >= MIN_BATCH_SIZE
 
@@ -40,13 +44,14 @@ export function BatchActions({
           icon={Download}
           variant={canReview ? 'secondary' : 'primary'}
           onPress={onSave}
+          isLoading={isSaving}
           requiresNetwork
           style={styles.button}
         />
       )}
       {canReview && (
         <Button
-          label={t(canSave ? 'reviewShort' : 'review', {
+          label={t(canSave && isShortWindow ? 'reviewShort' : 'review', {
             count: unreviewedAds.length,
           })}
           accessibilityLabel={t('review', { count: unreviewedAds.length })}

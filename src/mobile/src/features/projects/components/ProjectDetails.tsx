@@ -62,6 +62,7 @@ export function ProjectDetails({ project }: { project: Project }) {
           <BatchActions
             unreviewedAds={unreviewedAds}
             exportableAdCount={exportableAdCount}
+            isSaving={batchSave.isSaving}
             onSave={batchSave.startSave}
           />
         ) : (

@@ -1,3 +1,5 @@
+import { importVideos, TO_FOOTAGE } from '../support/createFlow'
+import { addFilmedProduct } from '../support/sampleData'
 import { scene } from '../support/scene'
 
 scene('settings', async ({ app }) => {
@@ -12,6 +14,15 @@ scene('settings', async ({ app }) => {
   await app.captureState('settings-licences', 'open-source software')
   await app.pressButtons(/^Inter/)
   await app.captureState('settings-licence-text', 'SIL OPEN FONT LICENSE')
+})
+
+scene('settings-uploading', async ({ api, app }) => {
+  addFilmedProduct(api.data)
+  await api.blockRequests('/uploads/*')
+  await app.launch(...TO_FOOTAGE)
+  await importVideos(app, 'mug-box.mp4', 'mug-wide.mp4')
+  await app.pressButtons('Back', 'Close', 'Settings', 'Sign out')
+  await app.captureState('settings-sign-out-uploading', "2 clips haven't been")
 })
 
 scene('settings-subscriber', async ({ api, app }) => {

@@ -32,7 +32,7 @@ scene('finish-outdated', async ({ api, app }) => {
   ])
   Object.assign(ad.checks!, { hook_end_ms: 4200, has_end_card: false })
   await app.launch(...TO_FINISH)
-  await app.captureState('finish-outdated', 'Your latest edits')
+  await app.captureState('finish-outdated', "Your edits aren't")
   await app.pressButtons(/^Render/)
   await app.captureState('finish-rendering', /^\d+%$/)
 })

@@ -26,6 +26,10 @@ scene('sign-in', async ({ api, app, page }) => {
   await api.failRequests('/auth/code/request', 'rate_limited')
   await app.pressButtons('Back', 'Email me a code')
   await app.captureState('sign-in-rate-limited', 'Too many tries')
+  await api.failRequests('/auth/apple', 'invalid_identity_token')
+  await app.launchSignedOut()
+  await app.pressButtons('Continue with Apple')
+  await app.captureState('sign-in-apple-error', "Apple couldn't confirm")
 })
 
 scene('sign-in-restore', async ({ api, app }) => {

@@ -38,7 +38,7 @@ export class SceneApi {
     await this.page.route(`**${API_PATH}/**`, (route) =>
       this.handleRequest(route)
     )
-    await this.page.route('**/dev/sign-in-code?*', (route) =>
+    await this.page.route('**/dev/{sign-in-code,apple-credential}*', (route) =>
       route.fulfill({ json: {} })
     )
     await this.page.route(`${MEDIA_URL}/**`, (route) =>

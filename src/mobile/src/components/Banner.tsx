@@ -92,12 +92,14 @@ const styles = StyleSheet.create({
     paddingVertical: VERTICAL_PADDING,
   },
   // The action moves below the message when it would leave less than this width.
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 180, gap: 2 },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 168, gap: 2 },
   action: {
     minHeight: MIN_TOUCH_SIZE,
     minWidth: MIN_TOUCH_SIZE,
     justifyContent: 'center',
     marginVertical: -VERTICAL_PADDING,
+    marginHorizontal: -spacing.sm,
+    paddingHorizontal: spacing.sm,
   },
   actionLabel: { textDecorationLine: 'underline' },
 })

@@ -54,16 +54,16 @@ export function Button({ requiresNetwork, ...props }: ButtonProps) {
   const isOnline = useIsOnline()
   const isShortWindow = useIsShortWindow()
   if (requiresNetwork && !isOnline) {
-    const isIconVisible = props.size !== 'small' && !isShortWindow
+    const isLarge = props.size !== 'small'
     return (
       <BaseButton
         label={t('needsInternet')}
-        icon={isIconVisible ? WifiOff : undefined}
+        icon={isLarge && !isShortWindow ? WifiOff : undefined}
         isDisabled
         onPress={props.onPress}
         size={props.size}
         variant={props.variant}
-        style={props.style}
+        style={[isLarge && styles.largeOffline, props.style]}
       />
     )
   }
@@ -154,6 +154,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     borderRadius: radius.input,
   },
+  largeOffline: { paddingHorizontal: spacing.xs },
   icon: { flexShrink: 0 },
   largeLabel: { flexShrink: 1, fontSize: 16 },
   smallLabel: { flexShrink: 1, fontSize: 14, lineHeight: 17 },

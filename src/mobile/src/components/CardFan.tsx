@@ -9,7 +9,7 @@ type CardFanProps = {
   right: ReactNode
 }
 
-/** Three overlapping 9:16 cards: the motif of the artwork and empty states. */
+/** Three overlapping 9:16 cards. */
 export function CardFan({ height, left, center, right }: CardFanProps) {
   const colors = useColors()
   const width = (height * 9) / 16

@@ -70,7 +70,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
     minHeight: 52,
-    paddingVertical: 6,
+    paddingVertical: 10,
   },
   disabled: { opacity: 0.45 },
   icon: {

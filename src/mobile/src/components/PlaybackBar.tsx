@@ -11,6 +11,8 @@ import { MIN_TOUCH_SIZE, radius, spacing } from './theme'
 import { useColors } from './useColors'
 
 const ACCESSIBILITY_STEP_MS = 3000
+/** A narrower bar omits the remaining time, which would leave no room to seek. */
+const MIN_WIDTH_WITH_TIME = 130
 
 type PlaybackBarProps = {
   positionMs: number
@@ -28,6 +30,7 @@ export function PlaybackBar({
 }: PlaybackBarProps) {
   const { t } = useTranslation()
   const colors = useColors()
+  const [barWidth, setBarWidth] = useState(MIN_WIDTH_WITH_TIME)
   const [trackWidth, setTrackWidth] = useState(1)
   const Icon = isPaused ? Play : Pause
 
@@ -40,7 +43,10 @@ export function PlaybackBar({
   }
 
   return (
-    <View style={styles.bar}>
+    <View
+      style={styles.bar}
+      onLayout={({ nativeEvent }) => setBarWidth(nativeEvent.layout.width)}
+    >
       <View
         style={[
           styles.backdrop,
@@ -84,9 +90,11 @@ export function PlaybackBar({
           />
         </View>
       </View>
-      <AppText variant="label" color="onScrim" isTabular>
-        {formatClockTime(Math.max(0, durationMs - positionMs))}
-      </AppText>
+      {barWidth >= MIN_WIDTH_WITH_TIME && (
+        <AppText variant="label" color="onScrim" isTabular>
+          {formatClockTime(Math.max(0, durationMs - positionMs))}
+        </AppText>
+      )}
     </View>
   )
 }

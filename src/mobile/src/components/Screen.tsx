@@ -21,6 +21,8 @@ type ScreenProps = PropsWithChildren<{
   hasFooterDivider?: boolean
   /** Set to false for a list or a fixed layout, which then gets no margins. */
   isScrollable?: boolean
+  /** Without a footer, extends under the home bar. A list then adds the inset itself. */
+  isEdgeToEdge?: boolean
   contentStyle?: StyleProp<ViewStyle>
 }>
 
@@ -30,12 +32,14 @@ export function Screen({
   footer,
   hasFooterDivider = true,
   isScrollable = true,
+  isEdgeToEdge = isScrollable,
   contentStyle,
   children,
 }: ScreenProps) {
   const colors = useColors()
   const insets = useSafeAreaInsets()
   const isFocused = useIsFocused()
+  const scrollInset = isEdgeToEdge && !footer ? insets.bottom : 0
 
   return (
     <SheetHost>
@@ -45,7 +49,7 @@ export function Screen({
           {
             backgroundColor: colors.background,
             paddingTop: insets.top,
-            paddingBottom: insets.bottom,
+            paddingBottom: insets.bottom - scrollInset,
           },
         ]}
       >
@@ -54,7 +58,11 @@ export function Screen({
           {isScrollable ? (
             <FormScrollView
               style={styles.fill}
-              contentContainerStyle={[styles.scrollContent, contentStyle]}
+              contentContainerStyle={[
+                styles.scrollContent,
+                { paddingBottom: spacing.lg + scrollInset },
+                contentStyle,
+              ]}
             >
               {children}
             </FormScrollView>
@@ -86,7 +94,6 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingTop: spacing.xs,
     paddingHorizontal: spacing.lg,
-    paddingBottom: spacing.lg,
   },
   footer: {
     gap: spacing.sm,

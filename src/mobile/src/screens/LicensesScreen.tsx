@@ -2,7 +2,8 @@ import { FlashList } from '@shopify/flash-list'
 import ChevronRight from 'lucide-react-native/icons/chevron-right'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { AppText } from '@/components/AppText'
 import { CardListItem } from '@/components/CardListItem'
 import { ListRow } from '@/components/ListRow'
@@ -16,6 +17,7 @@ import licenses from '@/features/settings/licenses.json'
 export function LicensesScreen() {
   const { t } = useTranslation('settings')
   const colors = useColors()
+  const insets = useSafeAreaInsets()
   const [selectedPackage, setSelectedPackage] = useState(licenses.packages[0])
   const [isSheetVisible, setIsSheetVisible] = useState(false)
   const licenseText = selectedPackage.paragraphIndexes
@@ -26,11 +28,15 @@ export function LicensesScreen() {
     <Screen
       header={<ScreenHeader title={t('about.licenses')} />}
       isScrollable={false}
+      isEdgeToEdge
     >
       <FlashList
         data={licenses.packages}
         keyExtractor={({ name }) => name}
-        contentContainerStyle={styles.content}
+        contentContainerStyle={[
+          styles.content,
+          { paddingBottom: spacing.lg + insets.bottom },
+        ]}
         ListHeaderComponent={
           <AppText color="textSecondary" style={styles.introduction}>
             {t('licenses.introduction')}
@@ -55,19 +61,16 @@ export function LicensesScreen() {
         onClose={() => setIsSheetVisible(false)}
         title={selectedPackage.name}
       >
-        {/* A hardware keyboard scrolls the sheet only through a focusable view. */}
-        <View focusable>
-          <AppText variant="secondary" color="textSecondary" selectable>
-            {licenseText ||
-              t('licenses.noText', { license: selectedPackage.license })}
-          </AppText>
-        </View>
+        <AppText variant="secondary" color="textSecondary" selectable>
+          {licenseText ||
+            t('licenses.noText', { license: selectedPackage.license })}
+        </AppText>
       </Sheet>
     </Screen>
   )
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+  content: { paddingHorizontal: spacing.lg },
   introduction: { paddingTop: spacing.xs, paddingBottom: spacing.md },
 })

@@ -1,8 +1,8 @@
 import { useQuery } from '@tanstack/react-query'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { configQueryOptions } from '@/api/useConfig'
-import { AppText } from '@/components/AppText'
+import { AppText, typography } from '@/components/AppText'
 import { Banner } from '@/components/Banner'
 import { Screen } from '@/components/Screen'
 import { spacing } from '@/components/theme'
@@ -42,17 +42,20 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
       <AppText role="heading" variant={isShortWindow ? 'title' : 'hero'}>
         {t('headline')}
       </AppText>
-      <AppText color="textSecondary" style={styles.pitch}>
-        {welcomeCredits
-          ? t('pitchWithCredits', { welcomeCredits })
-          : t('pitch')}
-      </AppText>
+      <View>
+        {!isShortWindow && (
+          <AppText color="textSecondary">{t('pitch')}</AppText>
+        )}
+        <AppText color="textSecondary" style={styles.welcomeOffer}>
+          {welcomeCredits ? t('welcomeOffer', { welcomeCredits }) : null}
+        </AppText>
+      </View>
     </Screen>
   )
 }
 
 const styles = StyleSheet.create({
   content: { paddingBottom: spacing.xs },
-  // Two lines, so that nothing moves when the welcome credits have loaded.
-  pitch: { minHeight: 40 },
+  // Nothing moves when `config` loads.
+  welcomeOffer: { minHeight: typography.body.lineHeight },
 })

@@ -39,6 +39,7 @@ export function StoreScreen({ navigation, route }: ScreenProps<'Store'>) {
     <Screen
       header={<ScreenHeader title={t('title')} trailing={<RestoreButton />} />}
       isScrollable={false}
+      isEdgeToEdge
     >
       <LedgerList>
         <BalanceSummary balance={account.credit_balance} />

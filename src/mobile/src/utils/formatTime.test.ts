@@ -15,8 +15,8 @@ test.each([
 })
 
 test.each([
-  [6_640, '6.6 s'],
-  [10_000, '10 s'],
+  [6_640, '6.6\u00a0s'],
+  [10_000, '10\u00a0s'],
 ])('formatSeconds(%d) is %s', (durationMs, expected) => {
   expect(formatSeconds(durationMs)).toBe(expected)
 })

@@ -10,14 +10,14 @@ const PASSED_CHECKS = {
 
 test('a complete ad passes three checks', () => {
   expect(listCheckResults(PASSED_CHECKS)).toEqual([
-    { label: 'Hook in 3 s', isPassed: true },
+    { label: 'Hook in 3\u00a0s', isPassed: true },
     { label: 'Captions on', isPassed: true },
     { label: 'Closing text', isPassed: true },
   ])
 })
 
 test.each<[string, Partial<AdChecks>]>([
-  ['Hook in 4.2 s', { hook_end_ms: 4200 }],
+  ['Hook in 4.2\u00a0s', { hook_end_ms: 4200 }],
   ['No opening text', { has_text_in_first_frame: false }],
   ['No closing text', { has_end_card: false }],
 ])('"%s" is a failed check', (label, fields) => {

@@ -33,8 +33,8 @@ export function AppleSignIn() {
 
   return (
     <>
-      <services.appleAuth.Button onPress={handlePress} />
       <ErrorBanner error={signIn.error} />
+      <services.appleAuth.Button onPress={handlePress} />
     </>
   )
 }

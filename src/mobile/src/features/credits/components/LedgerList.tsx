@@ -2,23 +2,22 @@ import { FlashList } from '@shopify/flash-list'
 import type { PropsWithChildren } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { requestNextPage } from '@/api/pagination'
-import { AppText } from '@/components/AppText'
-import { Card } from '@/components/Card'
 import { CardListItem } from '@/components/CardListItem'
-import { QueryFallback } from '@/components/QueryFallback'
 import { SectionHeader } from '@/components/SectionHeader'
-import { Skeleton } from '@/components/Skeleton'
 import { Spinner } from '@/components/Spinner'
 import { spacing } from '@/components/theme'
 import { usePullToRefresh } from '@/components/usePullToRefresh'
 import { useLedger } from '../hooks/useLedger'
 import { refreshCredits } from '../transactions'
+import { LedgerFallback } from './LedgerFallback'
 import { LedgerRow } from './LedgerRow'
 
 /** The paged credit history. `children` scroll with it, above its heading. */
 export function LedgerList({ children }: PropsWithChildren) {
   const { t } = useTranslation('credits')
+  const insets = useSafeAreaInsets()
   const query = useLedger()
   const refreshProps = usePullToRefresh(refreshCredits)
   const entries = query.data ?? []
@@ -35,25 +34,14 @@ export function LedgerList({ children }: PropsWithChildren) {
       onEndReached={() => requestNextPage(query)}
       {...refreshProps}
       maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[styles.content, { paddingBottom: insets.bottom }]}
       ListHeaderComponent={
         <View style={styles.header}>
           {children}
           <SectionHeader title={t('history.title')} style={styles.title} />
         </View>
       }
-      ListEmptyComponent={
-        query.data ? (
-          <Card>
-            <AppText color="textSecondary">{t('history.empty')}</AppText>
-          </Card>
-        ) : (
-          <QueryFallback
-            query={query}
-            skeleton={<Skeleton style={styles.skeleton} />}
-          />
-        )
-      }
+      ListEmptyComponent={<LedgerFallback query={query} />}
       ListFooterComponent={
         <View style={styles.footer}>
           {query.isFetchingNextPage && <Spinner />}
@@ -71,6 +59,5 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.md,
   },
   title: { marginTop: spacing.xs },
-  skeleton: { height: 176 },
   footer: { paddingVertical: spacing.md },
 })

@@ -90,7 +90,7 @@ type ActivePlanCardProps = { expiresAt: string; willRenew: boolean }
 
 export function ActivePlanCard({ expiresAt, willRenew }: ActivePlanCardProps) {
   const { t } = useTranslation('credits')
-  const date = format(expiresAt, 'd MMMM yyyy')
+  const date = format(expiresAt, 'd\u00a0MMMM\u00a0yyyy')
   return (
     <PlanCard
       description={t(willRenew ? 'plan.renews' : 'plan.ends', { date })}

@@ -14,6 +14,7 @@ export function ReadyAdActions({ ad }: { ad: AdSummary }) {
   const { t } = useTranslation(['projects', 'common'])
   const navigation = useAppNavigation()
   const isShortWindow = useIsShortWindow()
+  const compactStyle = isShortWindow && styles.compactButton
   const params = { adId: ad.id }
 
   return (
@@ -35,7 +36,7 @@ export function ReadyAdActions({ ad }: { ad: AdSummary }) {
       ) : null}
       <View style={styles.row}>
         <View style={styles.badge}>
-          <ReadyAdBadge ad={ad} />
+          <ReadyAdBadge ad={ad} hasIcon={!isShortWindow} />
         </View>
         <View style={styles.buttons}>
           <Button
@@ -43,14 +44,14 @@ export function ReadyAdActions({ ad }: { ad: AdSummary }) {
             variant="secondary"
             size="small"
             onPress={() => navigation.navigate('Editor', params)}
-            style={styles.editButton}
+            style={[styles.editButton, compactStyle]}
           />
           {ad.script_approved ? (
             <Button
               label={t('share')}
               size="small"
               onPress={() => navigation.navigate('Finish', params)}
-              style={styles.mainButton}
+              style={[styles.mainButton, compactStyle]}
             />
           ) : (
             <Button
@@ -58,7 +59,7 @@ export function ReadyAdActions({ ad }: { ad: AdSummary }) {
               accessibilityLabel={t('reviewScript')}
               size="small"
               onPress={() => navigation.navigate('ScriptReview', params)}
-              style={styles.mainButton}
+              style={[styles.mainButton, compactStyle]}
             />
           )}
         </View>
@@ -67,13 +68,19 @@ export function ReadyAdActions({ ad }: { ad: AdSummary }) {
   )
 }
 
-function ReadyAdBadge({ ad }: { ad: AdSummary }) {
+function ReadyAdBadge({ ad, hasIcon }: { ad: AdSummary; hasIcon: boolean }) {
   const { t } = useTranslation('projects')
   if (ad.is_render_outdated) {
     return <Badge tone="warning" label={t('edited')} />
   }
   if (ad.script_approved) {
-    return <Badge tone="accent" icon={Check} label={t('approved')} />
+    return (
+      <Badge
+        tone="accent"
+        icon={hasIcon ? Check : undefined}
+        label={t('approved')}
+      />
+    )
   }
   return <Badge label={t('states.ready')} />
 }
@@ -92,4 +99,5 @@ const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', flexGrow: 1, flexShrink: 1, gap: 6 },
   editButton: { flexGrow: 1, flexShrink: 0 },
   mainButton: { flexGrow: 1 },
+  compactButton: { paddingHorizontal: 9 },
 })

@@ -15,7 +15,7 @@ export function SettingsSection({
       <View>
         {Children.map(children, (row, index) => (
           <CardListItem index={index} itemCount={Children.count(children)}>
-            <View style={styles.row}>{row}</View>
+            {row}
           </CardListItem>
         ))}
       </View>
@@ -25,5 +25,4 @@ export function SettingsSection({
 
 const styles = StyleSheet.create({
   section: { gap: spacing.sm, marginTop: spacing.sm },
-  row: { paddingVertical: spacing.xs },
 })

@@ -9,21 +9,16 @@ import { ScrollFade } from './ScrollFade'
 
 type ConsentPrompterProps = {
   hasConsent: boolean
-  hasRecording: boolean
   /** Why the previous recording was refused. */
   advice: ReactNode
 }
 
 /** Explains the consent and shows the phrase to say. */
-export function ConsentPrompter({
-  hasConsent,
-  hasRecording,
-  advice,
-}: ConsentPrompterProps) {
+export function ConsentPrompter({ hasConsent, advice }: ConsentPrompterProps) {
   const { t } = useTranslation('voices')
   const isShortWindow = useIsShortWindow()
   const config = useConfig()
-  const isPhraseOnly = isShortWindow && hasRecording
+  const isPhraseOnly = isShortWindow && hasConsent && !advice
   return (
     <View style={styles.container}>
       <ScrollView focusable contentContainerStyle={styles.content}>

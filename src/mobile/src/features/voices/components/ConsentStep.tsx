@@ -65,7 +65,6 @@ export function ConsentStep({
     >
       <ConsentPrompter
         hasConsent={hasConsent}
-        hasRecording={recorder.hasRecording}
         advice={recorder.hasRecording ? null : advice}
       />
     </RecordingStep>

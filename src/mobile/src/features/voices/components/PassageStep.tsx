@@ -36,7 +36,9 @@ export function PassageStep({ voiceId, advice }: PassageStepProps) {
     >
       <PassagePrompter
         elapsedMs={recorder.elapsedMs}
-        isRecorded={recorder.file !== null}
+        isRecorded={
+          recorder.file !== null && recorder.elapsedMs >= minDurationMs
+        }
         advice={recorder.hasRecording ? null : advice}
       />
     </RecordingStep>

@@ -59,13 +59,17 @@ export function startBrowserPush(): PushService {
   const taps = createTapQueue()
   setInterval(deliverScheduledNotifications, POLL_INTERVAL_MS)
 
-  usePhoneActivity.subscribe(({ tappedNotification }) => {
+  function handleStoredTap(): void {
+    const { tappedNotification } = usePhoneActivity.getState()
     if (tappedNotification) {
       usePhoneActivity.setState({ tappedNotification: null })
       taps.addTap(tappedNotification.id, tappedNotification.target)
       openApp()
     }
-  })
+  }
+  usePhoneActivity.subscribe(handleStoredTap)
+  // The panel can store a tap while this document reloads after "Close app".
+  handleStoredTap()
 
   return {
     register: async () => {

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native'
 import { useReducer } from 'react'
 import { useHardwareBack } from '@/components/useHardwareBack'
 import type { Schedule, ScheduledSegment } from '../timeline/schedule'
@@ -66,13 +65,10 @@ export function useEditorMode(schedule: Schedule): EditorModeState {
     setMode({ tool: null })
   }
 
-  const isFocused = useIsFocused()
-  useHardwareBack(
-    isFocused && !tool && (isFullScreen || isSegmentSelected),
-    () =>
-      setMode(
-        isFullScreen ? { isFullScreen: false } : { isSegmentSelected: false }
-      )
+  useHardwareBack(!tool && (isFullScreen || isSegmentSelected), () =>
+    setMode(
+      isFullScreen ? { isFullScreen: false } : { isSegmentSelected: false }
+    )
   )
 
   const toolSegment = tool?.name === 'line' ? undefined : scheduledSegment

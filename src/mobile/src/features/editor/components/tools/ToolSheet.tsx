@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native'
 import Check from 'lucide-react-native/icons/check'
 import type { PropsWithChildren, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -30,7 +29,7 @@ export function ToolSheet({
   const { t } = useTranslation()
   const colors = useColors()
   const { bottom: bottomInset } = useSafeAreaInsets()
-  useHardwareBack(useIsFocused(), onClose)
+  useHardwareBack(true, onClose)
 
   return (
     <FadeIn style={styles.fill}>

@@ -40,6 +40,8 @@ scene('options-warnings', async ({ api, app }) => {
   await app.captureState('options-warnings', 'You talk for 20 s')
   await api.blockRequests('/projects')
   await app.pressButtons('Use 30 s', /^Create 3 ads/)
+  await app.captureState('options-crop', 'Keep your product in view?')
+  await app.pressButtons('Follow it and create')
   await app.captureState('options-sending', 'Starting your ads')
 })
 

@@ -1,4 +1,5 @@
-import { screen, waitFor } from '@testing-library/react-native'
+import { fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { ScrollView } from 'react-native'
 import { ApiError } from '@/api/ApiError'
 import { DiskFullError } from '@/services/errors'
 import {
@@ -31,6 +32,11 @@ function listQueuedFiles({ services }: TestContext) {
   return services.controls
     .getFilePaths()
     .filter((path) => path.includes('/uploads/'))
+}
+
+async function reportRowLayout(index: number, y: number) {
+  const rows = await screen.findAllByTestId('footage-row')
+  await fireEvent(rows[index], 'layout', { nativeEvent: { layout: { y } } })
 }
 
 /** Chooses a clip for Morning Mug, then returns to step 1 and starts a new product. */
@@ -204,6 +210,19 @@ test('a name typed during the upload reaches the server', async () => {
   await waitFor(() =>
     expect(context.data.clips).toMatchObject([{ label: 'The pocket' }])
   )
+})
+
+test('the list scrolls to a clip that is added below another', async () => {
+  const context = createTestContext()
+  const scrollTo = jest.spyOn(ScrollView.prototype, 'scrollTo')
+  await openOptionsStep(context)
+  await pressControl('Back')
+  await reportRowLayout(0, 150)
+
+  await importVideo(context)
+  await reportRowLayout(1, 304)
+
+  expect(scrollTo).toHaveBeenLastCalledWith({ y: 300, animated: true })
 })
 
 test('Undo restores a removed clip with its trim', async () => {

@@ -177,13 +177,18 @@ test('an early Create is sent when the product fits the crop', async () => {
   expect(await screen.findByLabelText('Ad 1')).toBeOnTheScreen()
 })
 
-test('a crop warning that was shown does not stop Create', async () => {
+test.each([
+  ['Create as shown', false],
+  ['Follow it and create', true],
+])('"%s" sends follow_product %p', async (choice, expected) => {
   const context = createTestContext()
   await openOptionsStep(context, { is_product_cropped: true })
+  await pressControl(CREATE_LABEL)
 
-  await createAds()
+  await pressControl(choice)
+  await screen.findByLabelText('Ad 1')
 
-  expect(context.data.projects[0].clips[0].follow_product).toBe(false)
+  expect(context.data.projects[0].clips[0].follow_product).toBe(expected)
 })
 
 test('the crop warning offers to follow the product', async () => {
@@ -277,6 +282,17 @@ test('"Make more like these" repeats the trims and options', async () => {
     subtitle_style: 'clean',
     clips: [{ in_ms: 1200, out_ms: 5000 }],
   })
+})
+
+test('"Make more like these" says that the clips were deleted', async () => {
+  const context = createTestContext()
+  const { project_id: projectId } = addReadyAd(context.data)
+  context.data.projects[0].clips = []
+  await renderScreen(context, 'Project', { projectId })
+
+  await pressControl('Make more like these')
+
+  expect(await screen.findByText(/clips were deleted/)).toBeOnTheScreen()
 })
 
 test('a name that is cleared in step 3 shows as not saved in step 1', async () => {

@@ -1,9 +1,11 @@
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useConfig } from '@/api/useConfig'
 import { OfflineBanner } from '@/components/OfflineBanner'
 import { Screen } from '@/components/Screen'
 import { SectionHeader } from '@/components/SectionHeader'
 import { CreateFooter } from '@/features/create/components/CreateFooter'
+import { CropSheet } from '@/features/create/components/CropSheet'
 import { CropWarning } from '@/features/create/components/CropWarning'
 import { LeaveDraftButton } from '@/features/create/components/LeaveDraftButton'
 import { OptionFields } from '@/features/create/components/OptionFields'
@@ -21,6 +23,7 @@ import { useFootage } from '@/features/create/hooks/useFootage'
 import { checkFootage } from '@/features/create/utils/checkFootage'
 import { isSubmitting } from '@/features/create/utils/draftStatus'
 import {
+  isProductCropped,
   listActiveUploads,
   listUnprocessedClipIds,
 } from '@/features/create/utils/footage'
@@ -40,8 +43,11 @@ export function CreateOptionsScreen() {
   const isLocked = useDraft(isSubmitting)
   const issue = checkFootage(footage, options.targetLengthSec, useConfig())
   const uploads = listActiveUploads(footage)
+  const croppedItems = footage.filter(isProductCropped)
+  const [isCropSheetVisible, setIsCropSheetVisible] = useState(false)
 
-  const submitDraft = productForm.handleSubmit(() => {
+  function submitDraft(): void {
+    setIsCropSheetVisible(false)
     // Validation is asynchronous, so a second press can arrive here too.
     if (voice && !isSubmitting(getDraft())) {
       setSubmission({
@@ -50,7 +56,11 @@ export function CreateOptionsScreen() {
         unprocessedClipIds: listUnprocessedClipIds(footage),
       })
     }
-  })
+  }
+
+  const requestSubmission = productForm.handleSubmit(() =>
+    croppedItems.length > 0 ? setIsCropSheetVisible(true) : submitDraft()
+  )
 
   if (isLocked) {
     return <SubmissionView footage={footage} isClonedVoice={isClonedVoice} />
@@ -67,7 +77,7 @@ export function CreateOptionsScreen() {
             isClonedVoice={isClonedVoice}
             hasVoice={voice !== undefined}
             footageIssue={issue}
-            onCreate={submitDraft}
+            onCreate={requestSubmission}
           />
         </>
       }
@@ -81,6 +91,12 @@ export function CreateOptionsScreen() {
         voiceId={voice?.id ?? null}
         footage={footage}
         footageIssue={issue}
+      />
+      <CropSheet
+        croppedItems={croppedItems}
+        isVisible={isCropSheetVisible}
+        onCreate={submitDraft}
+        onClose={() => setIsCropSheetVisible(false)}
       />
     </Screen>
   )

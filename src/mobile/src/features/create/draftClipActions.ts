@@ -60,6 +60,12 @@ export function updateDraftClip(
   })
 }
 
+export function followProduct(items: FootageItem[]): void {
+  for (const { selection } of items) {
+    updateDraftClip(selection.clipId, { followProduct: true })
+  }
+}
+
 export function trimDraftClip(
   { selection, trim }: FootageItem,
   { inMs, outMs }: TrimRange

@@ -1,7 +1,7 @@
 import Focus from 'lucide-react-native/icons/focus'
 import { useTranslation } from 'react-i18next'
 import { Banner } from '@/components/Banner'
-import { updateDraftClip } from '../draftClipActions'
+import { followProduct } from '../draftClipActions'
 import { type FootageItem, isProductCropped } from '../utils/footage'
 
 /** Repeats the crop warnings of step 2, which can arrive after the user has left it. */
@@ -11,16 +11,14 @@ export function CropWarning({ footage }: { footage: FootageItem[] }) {
   if (croppedItems.length === 0) {
     return null
   }
-  const followProduct = () =>
-    croppedItems.forEach(({ selection }) =>
-      updateDraftClip(selection.clipId, { followProduct: true })
-    )
-
   return (
     <Banner
       icon={Focus}
       message={t('warnings.cropped', { count: croppedItems.length })}
-      action={{ label: t('footage.crop.follow'), onPress: followProduct }}
+      action={{
+        label: t('footage.crop.follow'),
+        onPress: () => followProduct(croppedItems),
+      }}
     />
   )
 }

@@ -39,6 +39,7 @@ export function FootageList({ footage, onTileAdded }: FootageListProps) {
   const rows = footage.map((item, index) => (
     <View
       key={clipIds[index]}
+      testID="footage-row"
       onLayout={index === addedIndex ? handleAddedLayout : undefined}
     >
       <FadeIn>

@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query'
+import { useTranslation } from 'react-i18next'
 import { getErrorMessage } from '@/api/errorMessages'
 import { getProduct } from '@/api/generated/endpoints'
 import type { Product, Project } from '@/api/generated/model'
@@ -22,6 +23,7 @@ import { useDraftReplacement } from './useDraftReplacement'
  * renders a `ReplaceDraftSheet` with `sheetProps`.
  */
 export function useRepeatProject(project: Project) {
+  const { t } = useTranslation('create')
   const { files } = useServices()
   const { mutate: fetchProduct, isPending } = useMutation({
     mutationFn: () => getProduct(project.product_id),
@@ -35,10 +37,13 @@ export function useRepeatProject(project: Project) {
       id: product.id,
       values: findProductEdit(product.id)?.values ?? getProductValues(product),
     })
-    // A project whose clips have all been deleted needs footage first.
     const clips = getProjectClips(project)
-    const step = clips.length > 0 ? 'CreateOptions' : 'CreateFootage'
-    updateDraft({ clips, step })
+    if (clips.length > 0) {
+      updateDraft({ clips, step: 'CreateOptions' })
+    } else {
+      updateDraft({ step: 'CreateFootage' })
+      showToast(t('footage.projectClipsDeleted'), 'info')
+    }
     updateOptions(getProjectOptions(project))
     openDraft()
   }

@@ -5,7 +5,7 @@ import { scene } from '../support/scene'
 scene('footage', async ({ api, app }) => {
   addFilmedProduct(api.data)
   await app.launch(...TO_FOOTAGE)
-  await app.captureState('footage-saved', "You've filmed this product before")
+  await app.captureState('footage-saved', 'Your footage for this product')
   await app.pressButtons('Reuse')
   await app.pressControl('checkbox', 'Whole mug')
   await app.pressControl('checkbox', 'The glaze')

@@ -40,6 +40,7 @@ export function ClipLibraryScreen() {
   return (
     <Screen
       isScrollable={false}
+      isEdgeToEdge
       header={
         <ScreenHeader
           title={t('title')}

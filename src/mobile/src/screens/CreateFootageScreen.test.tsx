@@ -7,7 +7,9 @@ import {
   openFootageStep,
   openImport,
   openOptionsStep,
+  openProductStep,
 } from '../../dev/testing/createFlow'
+import { addProduct, addProject } from '../../dev/testing/factories'
 import {
   enterText,
   pressControl,
@@ -210,6 +212,20 @@ test('a name typed during the upload reaches the server', async () => {
   await waitFor(() =>
     expect(context.data.clips).toMatchObject([{ label: 'The pocket' }])
   )
+})
+
+test("a product without clips is offered its last project's clips", async () => {
+  const context = createTestContext()
+  const product = addProduct(context.data, { name: 'Gift Set' })
+  addProject(context.data, { product_id: product.id })
+  await openProductStep(context)
+  await pressControl(/^Gift Set/)
+
+  await pressControl('Next')
+
+  expect(
+    await screen.findByRole('button', { name: 'Use this clip' })
+  ).toBeOnTheScreen()
 })
 
 test('the list scrolls to a clip that is added below another', async () => {

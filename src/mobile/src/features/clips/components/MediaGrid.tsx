@@ -2,6 +2,7 @@ import { FlashList, type FlashListProps } from '@shopify/flash-list'
 import type { UseInfiniteQueryResult } from '@tanstack/react-query'
 import type { ReactNode } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { requestNextPage } from '@/api/pagination'
 import { ErrorState } from '@/components/ErrorState'
 import { LoadingLabel } from '@/components/LoadingLabel'
@@ -26,6 +27,7 @@ export function MediaGrid<Item>({
   skeletonHeader,
   ...listProps
 }: MediaGridProps<Item>) {
+  const paddingBottom = spacing.lg + useSafeAreaInsets().bottom
   if (!listProps.data) {
     // The photo library also loads offline, where only server queries pause.
     const isLoading = !query.isPaused && !query.isError
@@ -50,7 +52,7 @@ export function MediaGrid<Item>({
   return (
     <FlashList
       numColumns={COLUMN_COUNT}
-      contentContainerStyle={gridStyles.content}
+      contentContainerStyle={[gridStyles.content, { paddingBottom }]}
       maintainVisibleContentPosition={{ disabled: true }}
       onEndReachedThreshold={2}
       onEndReached={() => requestNextPage(query)}

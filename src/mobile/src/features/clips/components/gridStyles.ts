@@ -6,10 +6,7 @@ export const COLUMN_COUNT = 3
 const CELL_PADDING = 3
 
 export const gridStyles = StyleSheet.create({
-  content: {
-    paddingHorizontal: spacing.lg - CELL_PADDING,
-    paddingBottom: spacing.lg,
-  },
+  content: { paddingHorizontal: spacing.lg - CELL_PADDING },
   fullWidthRow: {
     paddingHorizontal: CELL_PADDING,
     paddingTop: spacing.md,

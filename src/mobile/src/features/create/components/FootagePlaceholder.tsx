@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
+import type { Clip } from '@/api/generated/model'
 import { useConfig } from '@/api/useConfig'
 import { AppText } from '@/components/AppText'
 import { Button } from '@/components/Button'
@@ -11,23 +12,36 @@ import { radius, spacing } from '@/components/theme'
 import { useClips } from '@/features/clips/hooks/useClips'
 import { addLibraryClips } from '../draftClipActions'
 import { useDraftProduct } from '../hooks/useDraftProduct'
+import { useLastProjectClips } from '../hooks/useLastProjectClips'
 
 const THUMBNAIL_COUNT = 4
 
 /** Step 2 without clips: offers the product's earlier clips, else advice. */
 export function FootagePlaceholder() {
-  const { record } = useDraftProduct()
-  return record?.clip_count ? (
-    <SavedClipsOffer productId={record.id} />
+  const { productId, record } = useDraftProduct()
+  if (!record) {
+    return <FootageAdvice />
+  }
+  return record.clip_count > 0 ? (
+    <ProductClipsOffer productId={productId} />
   ) : (
-    <FootageAdvice />
+    <ReusedClipsOffer productId={productId} />
   )
 }
 
-function SavedClipsOffer({ productId }: { productId: string }) {
+function ProductClipsOffer({ productId }: { productId: string }) {
+  const { data = [], isLoading } = useClips(productId)
+  return <ClipsOffer data={data} isLoading={isLoading} />
+}
+
+function ReusedClipsOffer({ productId }: { productId: string }) {
+  const { data, isLoading } = useLastProjectClips(productId)
+  return <ClipsOffer data={data} isLoading={isLoading} />
+}
+
+function ClipsOffer({ data, isLoading }: { data: Clip[]; isLoading: boolean }) {
   const { t } = useTranslation('create')
   const maxCount = useConfig().limits.project_clip_max_count
-  const { data = [], isLoading } = useClips(productId)
   const clips = data
     .filter((clip) => clip.ingest_state !== 'failed')
     .slice(0, maxCount)

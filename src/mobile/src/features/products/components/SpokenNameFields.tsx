@@ -80,5 +80,5 @@ export function SpokenNameFields({
 
 const styles = StyleSheet.create({
   container: { gap: spacing.sm, marginTop: spacing.xs },
-  card: { paddingVertical: spacing.xs, borderRadius: radius.input },
+  card: { paddingVertical: 0, borderRadius: radius.input },
 })

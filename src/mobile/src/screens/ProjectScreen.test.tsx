@@ -8,6 +8,7 @@ import { pressControl } from '../../dev/testing/interactions'
 import {
   createTestContext,
   renderScreen,
+  setOnline,
   type TestContext,
 } from '../../dev/testing/renderApp'
 
@@ -25,7 +26,7 @@ async function renderProject(adFields: Partial<Ad>, balance = 60) {
   Object.assign(context.data.ads[0], adFields)
   context.data.account.credit_balance = balance
   await renderScreen(context, 'Project', { projectId: project.id })
-  return context.data
+  return context
 }
 
 test('a running ad shows its stage and progress', async () => {
@@ -45,7 +46,7 @@ test('a failed ad names its refund', async () => {
 })
 
 test('Retry charges the price on its button and makes the ad', async () => {
-  const data = await renderProject(FAILED_AD)
+  const { data } = await renderProject(FAILED_AD)
 
   await pressControl('Retry, 12 credits')
 
@@ -59,6 +60,19 @@ test('Retry becomes "Get credits" when the balance is too low', async () => {
   expect(
     await screen.findByRole('button', { name: 'Get credits' })
   ).toBeEnabled()
+})
+
+test('an ad that finished while Project was open can be opened offline', async () => {
+  const context = await renderProject(FAILED_AD)
+  await pressControl('Retry, 12 credits')
+  await screen.findByRole('button', { name: 'Review script' })
+  await setOnline(context, false)
+
+  await pressControl('Watch')
+
+  expect(
+    await screen.findByText('Approve the script to save or share.')
+  ).toBeOnTheScreen()
 })
 
 test('a deleted project leaves Home', async () => {

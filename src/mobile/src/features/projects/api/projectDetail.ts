@@ -1,8 +1,12 @@
 import { queryOptions } from '@tanstack/react-query'
-import { getGetProjectQueryKey, getProject } from '@/api/generated/endpoints'
+import {
+  getGetAdQueryOptions,
+  getGetProjectQueryKey,
+  getProject,
+} from '@/api/generated/endpoints'
 import type { Project } from '@/api/generated/model'
 import { invalidateUrls, queryClient } from '@/api/queryClient'
-import { isProjectRunning } from '../utils/adStatus'
+import { isAdRunning, isProjectRunning } from '../utils/adStatus'
 import { getPollInterval } from './polling'
 import {
   findListedProject,
@@ -30,6 +34,10 @@ async function fetchProject(projectId: string): Promise<Project> {
   if (changedAds.length > 0) {
     // A failed ad changes the balance.
     void invalidateUrls('/account', ...changedAds.map((ad) => `/ads/${ad.id}`))
+  }
+  // Invalidation skips an ad that no screen shows, which would then open offline as running.
+  for (const { id } of changedAds.filter((ad) => !isAdRunning(ad))) {
+    void queryClient.prefetchQuery(getGetAdQueryOptions(id))
   }
   return project
 }

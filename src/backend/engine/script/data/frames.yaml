@@ -75,7 +75,7 @@ prices:
   goods:
     - (It's|They're) $price.
     - Yours for $price.
-    - The price is $price.
+    - $price, and (it's|they're) yours.
     - Get (it|them) for $price.
     - (It costs|They cost) $price.
   amount:

@@ -211,7 +211,7 @@ handmade:
   shot_intent: detail
   hooks:
     problem_and_fix:
-      - Tired of mass-produced?
+      - Tired of mass-produced things?
     close_up:
       - Care how your things are made?
   questions:

@@ -138,7 +138,7 @@ treat_yourself:
   closer: If a friend wanted (it|them), you'd say go for it.
     So take your own advice.
   calls_to_action:
-    - Go on, give that link a tap.
+    - Give that link a tap.
     - Spoil yourself, and order now.
   end_card: Treat yourself
 

@@ -31,3 +31,4 @@ class Command(BaseCommand):
             for email in options["emails"]:
                 user, _ = User.objects.get_or_create(email=email)
                 fill_account(user, samples, project_count, clip_count)
+                self.stdout.write(f"{email}: added {project_count} projects, {clip_count} clips.")

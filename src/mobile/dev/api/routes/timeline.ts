@@ -146,6 +146,7 @@ export const timelineRoutes: Routes = {
       Object.assign(ad, ad.renderedTimeline, {
         timeline_version: ad.timeline_version + 1,
         is_render_outdated: false,
+        error_code: null,
       })
     }
     return ad

@@ -1,7 +1,6 @@
 import type { AppleCredential, Services } from '@/services/types'
 import { version } from '../../../app.json'
 import {
-  createFakeAppState,
   createFakeNetwork,
   createFakePermissions,
 } from '../../services/deviceState'
@@ -10,6 +9,7 @@ import { createFakeTokenStorage } from '../../services/fakeStorage'
 import { useBillingStore } from '../billingStore'
 import { moveAppToBackground, usePhoneSettings } from '../previewStore'
 import { BrowserAppleButton } from './BrowserAppleButton'
+import { createBrowserAppState } from './browserAppState'
 import { createBrowserAudioRecorder } from './browserAudioRecorder'
 import { BrowserCheckbox } from './BrowserCheckbox'
 import { loadBrowserFiles } from './browserFiles'
@@ -30,7 +30,7 @@ export async function createBrowserServices(
       signIn: createAppleCredential,
       Button: BrowserAppleButton,
     },
-    appState: createFakeAppState(usePhoneSettings),
+    appState: createBrowserAppState(),
     appVersion: version,
     audioRecorder: createBrowserAudioRecorder(files),
     billing: createFakeBilling(useBillingStore),

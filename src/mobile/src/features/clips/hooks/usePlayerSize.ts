@@ -23,6 +23,7 @@ export function usePlayerSize(
   if (aspectRatio === undefined) {
     return { width: maxWidth, height: maxHeight }
   }
-  const width = Math.min(maxWidth, maxHeight * aspectRatio)
+  // A fractional width leaves a hairline of background beside the video.
+  const width = Math.floor(Math.min(maxWidth, maxHeight * aspectRatio))
   return { width, height: width / aspectRatio }
 }

@@ -61,7 +61,7 @@ export function fitTextBlock(
   return { text, style, scale: Math.min(maxScale, wordScale, areaScale) }
 }
 
-export function splitOverlayLines(segment: Segment): string[] {
+function splitOverlayLines(segment: Segment): string[] {
   return (segment.overlay_text ?? '')
     .split('\n')
     .map((line) => line.trim())

@@ -65,7 +65,7 @@ export function ConsentStep({
     >
       <ConsentPrompter
         hasConsent={hasConsent}
-        advice={recorder.hasRecording ? null : advice}
+        advice={recorder.status === 'idle' ? advice : null}
       />
     </RecordingStep>
   )

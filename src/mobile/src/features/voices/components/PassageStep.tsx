@@ -39,7 +39,7 @@ export function PassageStep({ voiceId, advice }: PassageStepProps) {
         isRecorded={
           recorder.file !== null && recorder.elapsedMs >= minDurationMs
         }
-        advice={recorder.hasRecording ? null : advice}
+        advice={recorder.status === 'idle' ? advice : null}
       />
     </RecordingStep>
   )

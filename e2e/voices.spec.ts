@@ -44,7 +44,7 @@ test('recording is blocked until consent is ticked', async ({
   await getButton(page, /^Voices/).click()
   await getButton(page, 'Create my voice').click()
   await expect(getButton(page, 'Start recording')).toBeDisabled()
-  await expect(page.getByText('Tick the box to start recording.')).toBeVisible()
+  await expect(page.getByText('Tick the box before you record.')).toBeVisible()
 
   await page.getByRole('checkbox').click()
 

@@ -49,6 +49,7 @@ export function StreamingPlayer({
             size="small"
             onPress={clearFailure}
             requiresNetwork
+            style={[styles.retryButton, { borderColor: colors.onScrim }]}
           />
         </View>
       ) : (
@@ -118,4 +119,5 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     padding: spacing.md,
   },
+  retryButton: { borderWidth: 1 },
 })

@@ -87,12 +87,12 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: spacing.sm,
+    columnGap: spacing.lg,
     rowGap: spacing.xs,
     paddingVertical: VERTICAL_PADDING,
   },
   // The action moves below the message when it would leave less than this width.
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 168, gap: 2 },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 160, gap: 2 },
   action: {
     minHeight: MIN_TOUCH_SIZE,
     minWidth: MIN_TOUCH_SIZE,

@@ -59,9 +59,13 @@ export function CaptionCard({ ad, isCompact }: CaptionCardProps) {
         ]}
       />
       {caption.hasJobFailed && (
-        <Banner tone="error" message={t('caption.failed')} />
+        <Banner
+          tone="error"
+          message={t('caption.failed')}
+          style={styles.banner}
+        />
       )}
-      <ErrorBanner error={caption.error} />
+      <ErrorBanner error={caption.error} style={styles.banner} />
       <View style={styles.toolbar}>
         {(!isCompact || isNearLimit) && (
           <AppText
@@ -121,6 +125,7 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
   },
   compactInput: { minHeight: 40, maxHeight: 80 },
+  banner: { marginLeft: -spacing.xs },
   toolbar: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -32,7 +32,7 @@ export function AdFailure({ ad, retryCredits }: AdFailureProps) {
       </View>
       <ErrorBanner error={retry.error} />
       <View style={styles.row}>
-        <AppText variant="label" color="textSecondary">
+        <AppText variant="label" color="textSecondary" style={styles.errorCode}>
           {ad.error_code}
         </AppText>
         <ChargeButton
@@ -43,6 +43,7 @@ export function AdFailure({ ad, retryCredits }: AdFailureProps) {
           creditAmount={retryCredits}
           onPress={retry.mutate}
           isLoading={retry.isPending}
+          style={styles.retryButton}
         />
       </View>
     </View>
@@ -55,7 +56,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
     gap: spacing.sm,
   },
+  // The error code takes the spare width, so the button grows only once it wraps.
+  errorCode: { flexGrow: 100 },
+  retryButton: { flexGrow: 1 },
 })

@@ -73,7 +73,7 @@ function listEdits(
   const { id } = timeline.segments[index]
   return [
     () => trimSegment(timeline, CONTEXT, id, edge, sourceMs),
-    () => setSegmentSpeed(timeline, CONTEXT, id, speed),
+    () => setSegmentSpeed(timeline, CONTEXT, timeline.segments[index], speed),
     () => splitSegment(timeline, CONTEXT, id, frameOffset, newId),
     () => deleteSegment(timeline, id),
     () => moveSegment(timeline, index, toIndex),

@@ -30,9 +30,23 @@ test('a faster speed takes earlier footage when the segment would be too short',
     buildSegment('a', { in_ms: 9400, out_ms: 10_000 }),
   ])
 
-  const result = setSegmentSpeed(timeline, context, 'a', 2)
+  const result = setSegmentSpeed(timeline, context, timeline.segments[0], 2)
 
   expect(listRanges(result)).toEqual([[9000, 10_000]])
+})
+
+test('a return to the initial speed restores the initial range', () => {
+  const segment = buildSegment('a', { in_ms: 9400, out_ms: 10_000 })
+  const timeline = setSegmentSpeed(
+    buildTimeline([segment]),
+    context,
+    segment,
+    2
+  )
+
+  const result = setSegmentSpeed(timeline, context, segment, 1)
+
+  expect(listRanges(result)).toEqual([[9400, 10_000]])
 })
 
 test('a replacement takes the same length from the middle of the new clip', () => {

@@ -45,19 +45,19 @@ export function trimSegment(
   )
 }
 
-/** Takes more of the clip when `speed` would make the segment too short. */
+/** Plays `in_ms` to `out_ms` at `speed`, and more of the clip if that would be too short. */
 export function setSegmentSpeed(
   timeline: Timeline,
   context: TimelineContext,
-  segmentId: string,
+  { id, in_ms, out_ms }: Segment,
   speed: number
 ): Timeline {
-  return mapSegment(timeline, segmentId, (segment) => {
-    const changedSegment = { ...segment, speed }
+  return mapSegment(timeline, id, (segment) => {
+    const changedSegment = { ...segment, in_ms, speed }
     const limits = getRangeLimits(changedSegment, context)
     return limits.minRangeMs > limits.clipDurationMs
       ? segment
-      : resizeRange(changedSegment, segment.out_ms - segment.in_ms, context)
+      : resizeRange(changedSegment, out_ms - in_ms, context)
   })
 }
 

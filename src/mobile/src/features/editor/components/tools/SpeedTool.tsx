@@ -1,3 +1,4 @@
+import { useRef } from 'react'
 import { useTranslation } from 'react-i18next'
 import { AppText } from '@/components/AppText'
 import { SegmentedControl } from '@/components/SegmentedControl'
@@ -13,11 +14,20 @@ export function SpeedTool({ draft, segment, onReplay }: SegmentToolProps) {
   const { t } = useTranslation('editor')
   const { limits } = draft.context
   const formatSpeed = (speed: number) => t('multiplier', { value: speed })
-  const changeSpeed = (speed: number, mergeKey?: string) =>
+  // A high speed can widen the range, so each step of a drag starts from the first range.
+  const gestureStart = useRef({ mergeKey: '', segment })
+
+  function changeSpeed(speed: number, mergeKey?: string): void {
+    if (mergeKey && mergeKey !== gestureStart.current.mergeKey) {
+      gestureStart.current = { mergeKey, segment }
+    }
+    const baseSegment = mergeKey ? gestureStart.current.segment : segment
     draft.applyEdit(
-      (timeline) => setSegmentSpeed(timeline, draft.context, segment.id, speed),
+      (timeline) =>
+        setSegmentSpeed(timeline, draft.context, baseSegment, speed),
       mergeKey
     )
+  }
 
   return (
     <>

@@ -41,7 +41,7 @@ scene('options-warnings', async ({ api, app }) => {
   await api.blockRequests('/projects')
   await app.pressButtons('Use 30 s', /^Create 3 ads/)
   await app.captureState('options-crop', 'Keep your product in view?')
-  await app.pressButtons('Follow it and create')
+  await app.pressButtons(/^Follow it and create/)
   await app.captureState('options-sending', 'Starting your ads')
 })
 

@@ -178,8 +178,8 @@ test('an early Create is sent when the product fits the crop', async () => {
 })
 
 test.each([
-  ['Create as shown', false],
-  ['Follow it and create', true],
+  ['Create as shown, 36 credits', false],
+  ['Follow it and create, 36 credits', true],
 ])('"%s" sends follow_product %p', async (choice, expected) => {
   const context = createTestContext()
   await openOptionsStep(context, { is_product_cropped: true })

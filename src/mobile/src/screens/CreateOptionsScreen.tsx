@@ -22,6 +22,7 @@ import { useDraftProductForm } from '@/features/create/hooks/useDraftProductForm
 import { useFootage } from '@/features/create/hooks/useFootage'
 import { checkFootage } from '@/features/create/utils/checkFootage'
 import { isSubmitting } from '@/features/create/utils/draftStatus'
+import { computeAdCredits } from '@/features/create/utils/estimate'
 import {
   isProductCropped,
   listActiveUploads,
@@ -32,6 +33,7 @@ import { useReadyVoices } from '@/features/voices/hooks/useVoices'
 
 export function CreateOptionsScreen() {
   const { t } = useTranslation('create')
+  const config = useConfig()
   const options = useDraftOptions()
   const voices = useReadyVoices() ?? []
   const voice =
@@ -41,7 +43,12 @@ export function CreateOptionsScreen() {
   const footage = useFootage()
   const productForm = useDraftProductForm()
   const isLocked = useDraft(isSubmitting)
-  const issue = checkFootage(footage, options.targetLengthSec, useConfig())
+  const issue = checkFootage(footage, options.targetLengthSec, config)
+  const adCredits = computeAdCredits(
+    config.prices,
+    options.targetLengthSec,
+    isClonedVoice
+  )
   const uploads = listActiveUploads(footage)
   const croppedItems = footage.filter(isProductCropped)
   const [isCropSheetVisible, setIsCropSheetVisible] = useState(false)
@@ -94,6 +101,7 @@ export function CreateOptionsScreen() {
       />
       <CropSheet
         croppedItems={croppedItems}
+        creditAmount={options.variantCount * adCredits}
         isVisible={isCropSheetVisible}
         onCreate={submitDraft}
         onClose={() => setIsCropSheetVisible(false)}

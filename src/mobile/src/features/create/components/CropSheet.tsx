@@ -10,6 +10,7 @@ const FRAME_HEIGHT = 120
 
 type CropSheetProps = {
   croppedItems: FootageItem[]
+  creditAmount: number
   isVisible: boolean
   onCreate: () => void
   onClose: () => void
@@ -18,6 +19,7 @@ type CropSheetProps = {
 /** Asks for the crop of `croppedItems` before Create charges for them. */
 export function CropSheet({
   croppedItems,
+  creditAmount,
   isVisible,
   onCreate,
   onClose,
@@ -33,12 +35,14 @@ export function CropSheet({
         <>
           <Button
             label={t('options.crop.keepCenter')}
+            creditAmount={creditAmount}
             requiresNetwork
             variant="secondary"
             onPress={onCreate}
           />
           <Button
             label={t('options.crop.follow')}
+            creditAmount={creditAmount}
             requiresNetwork
             onPress={() => {
               followProduct(croppedItems)

@@ -1,6 +1,7 @@
 import { useEffect, useRef } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
+import { useIsOnline } from '@/api/connectivity'
 import { Button } from '@/components/Button'
 import { spacing } from '@/components/theme'
 import { showToast } from '@/components/toast'
@@ -17,6 +18,7 @@ type RenderButtonProps = { draft: AdDraft; render: AdRender }
 export function RenderButton({ draft: { ad }, render }: RenderButtonProps) {
   const { t } = useTranslation(['editor', 'common'])
   const navigation = useAppNavigation()
+  const isOnline = useIsOnline()
   const triggerHaptic = useHapticTrigger()
   const announcedVersion = useRef(ad.render_version)
 
@@ -40,7 +42,7 @@ export function RenderButton({ draft: { ad }, render }: RenderButtonProps) {
         isDisabled={!render.canRender}
         isLoading={render.isStarting}
         onPress={render.startRender}
-        style={styles.button}
+        style={[styles.button, !isOnline && styles.offlineButton]}
       />
     )
   }
@@ -65,4 +67,6 @@ export function RenderButton({ draft: { ad }, render }: RenderButtonProps) {
 
 const styles = StyleSheet.create({
   button: { minWidth: 80, marginRight: spacing.md },
+  // Keeps the offline label on one line on a narrow phone with large text.
+  offlineButton: { paddingHorizontal: spacing.sm },
 })

@@ -6,6 +6,7 @@ import { AppText } from '@/components/AppText'
 import { Button } from '@/components/Button'
 import { Card } from '@/components/Card'
 import { MAX_CONTROL_FONT_SCALE, spacing } from '@/components/theme'
+import { useToastStore } from '@/components/toast'
 import { Touchable } from '@/components/Touchable'
 import { useColors } from '@/components/useColors'
 import type { AdDraft } from '../hooks/useAdDraft'
@@ -36,10 +37,12 @@ export function VoiceLineRow({
   const { t } = useTranslation('editor')
   const colors = useColors()
   const lineIndex = useLineIndex(playback, draft.schedule)
+  const isToastVisible = useToastStore(({ isVisible }) => isVisible)
+  const rowStyle = [styles.row, isToastVisible && styles.underToast]
 
   if (lineIndex === -1) {
     return (
-      <Card style={styles.row}>
+      <Card style={rowStyle}>
         <Button
           label={t('line.addHere')}
           icon={Plus}
@@ -53,7 +56,7 @@ export function VoiceLineRow({
   }
   const { line } = draft.schedule.lines[lineIndex]
   return (
-    <Card style={styles.row}>
+    <Card style={rowStyle}>
       <TakeButton
         line={line}
         isPending={draft.pendingLineIds.includes(line.id)}
@@ -88,6 +91,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xs,
     paddingVertical: 0,
   },
+  // A toast overlaps the upper half of the row, which would cut its text.
+  underToast: { opacity: 0 },
   editButton: {
     flex: 1,
     alignSelf: 'stretch',

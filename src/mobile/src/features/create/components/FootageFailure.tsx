@@ -36,7 +36,7 @@ export function FootageFailure({ item, errorCode }: FootageFailureProps) {
               variant="secondary"
               size="small"
               onPress={() => navigation.navigate('ClipLibrary')}
-              style={styles.fill}
+              style={styles.button}
             />
           )}
           <Button
@@ -45,7 +45,7 @@ export function FootageFailure({ item, errorCode }: FootageFailureProps) {
             variant="secondary"
             size="small"
             onPress={() => retryClipUpload(upload.clipId)}
-            style={styles.fill}
+            style={styles.button}
           />
         </View>
       )}
@@ -58,4 +58,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.sm },
   thumbnail: { width: 56, borderRadius: radius.input },
   fill: { flex: 1 },
+  button: { flexGrow: 1 },
 })

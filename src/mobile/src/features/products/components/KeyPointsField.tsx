@@ -92,7 +92,7 @@ export function KeyPointsField({ control, suggestions }: KeyPointsFieldProps) {
 }
 
 const styles = StyleSheet.create({
-  container: { gap: spacing.sm },
+  container: { gap: spacing.sm, marginTop: spacing.xs },
   suggestions: { gap: 2, marginTop: spacing.xs },
   chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
 })

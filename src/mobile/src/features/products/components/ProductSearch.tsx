@@ -120,6 +120,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
   },
   searchRow: { paddingVertical: spacing.xs },
-  cancelButton: { paddingHorizontal: spacing.xs },
+  cancelButton: { paddingHorizontal: 0, marginLeft: spacing.xs },
   fallback: { alignItems: 'center', padding: spacing.lg },
 })

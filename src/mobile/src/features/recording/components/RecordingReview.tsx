@@ -40,12 +40,6 @@ export function RecordingReview({
         <ScreenHeader
           title={label || t('reviewTitle')}
           onLeadingPress={() => setIsConfirming(true)}
-          trailing={
-            <Badge
-              label={formatClockTime(recording.durationMs)}
-              style={styles.duration}
-            />
-          }
         />
       }
       footer={
@@ -74,6 +68,11 @@ export function RecordingReview({
           resizeMode="contain"
           style={styles.fill}
         />
+        <Badge
+          tone="scrim"
+          label={formatClockTime(recording.durationMs)}
+          style={styles.duration}
+        />
       </View>
       <ConfirmSheet
         isVisible={isConfirming}
@@ -97,6 +96,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     overflow: 'hidden',
   },
-  duration: { marginRight: spacing.md },
+  duration: { position: 'absolute', left: spacing.md, bottom: spacing.md },
   actions: { flexDirection: 'row', gap: spacing.sm },
 })

@@ -81,7 +81,7 @@ describe('in a project of three ads', () => {
 
     await pressControl('Approve and next')
 
-    expect(await screen.findByText('Script 3 of 3')).toBeOnTheScreen()
+    expect(await screen.findByText('Ad 3 script')).toBeOnTheScreen()
   })
 
   test('the last approval opens the project', async () => {
@@ -90,7 +90,7 @@ describe('in a project of three ads', () => {
     ads[0].script_approved = true
     ads[1].script_approved = true
     await openReview(context, ads[2])
-    await screen.findByText('Script 3 of 3')
+    await screen.findByText('Ad 3 script')
 
     await pressControl('Approve')
 
@@ -102,7 +102,7 @@ describe('in a project of three ads', () => {
     const ads = addReadyAds(context)
     await renderScreen(context, 'Finish', { adId: ads[0].id })
     await pressControl('Review script')
-    await screen.findByText('Script 1 of 3')
+    await screen.findByText('Ad 1 script')
 
     await pressControl('Approve')
 

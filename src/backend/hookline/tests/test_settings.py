@@ -54,12 +54,12 @@ def test_invalid_variable_is_named(monkeypatch, name, value):
         read_environment()
 
 
-def test_api_process_imports_no_media_library_and_no_dev_code():
+def test_api_process_imports_no_worker_library_and_no_dev_code():
     process = run_python("-c", f"{LOAD_API}; print(*sys.modules)")
 
     modules = set(process.stdout.split())
     assert "core.api.urls" in modules
-    assert modules & {"av", "cv2", "dev", "pyvips", "pyworld", "scipy"} == set()
+    assert modules & {"av", "cv2", "dev", "lemminflect", "pyvips", "pyworld", "scipy"} == set()
 
 
 def test_production_has_no_dev_route():

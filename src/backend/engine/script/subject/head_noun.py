@@ -11,8 +11,7 @@ import regex
 from engine.script.data.lexicon import LEXICON
 from engine.script.data.patterns import PATTERNS
 from engine.script.text.frequency import RARE_WORD_FREQUENCY, get_word_frequency
-from engine.script.text.grammar import PLURAL_ENDING_PATTERN
-from engine.script.text.nouns import find_final_noun
+from engine.script.text.nouns import PLURAL_ENDING_PATTERN, find_final_noun
 from engine.script.text.words import get_word
 
 # Within this many words, a second noun may be the real head, as in "cotton rope storage basket".

@@ -7,12 +7,11 @@ from lemminflect import getAllInflections, getAllLemmas
 
 from engine.script.data.lexicon import FUNCTION_WORDS, LEXICON
 from engine.script.data.patterns import PATTERNS
+from engine.script.text.nouns import PLURAL_ENDING_PATTERN
 from engine.script.text.words import split_words, strip_contraction
 from engine.speech.text.normalizer import spell_out
 
 IRREGULAR_PLURAL_VERBS = {"is": "are", "isn't": "aren't", "doesn't": "don't", "was": "were"}
-# "socks", but not "dress", "cactus" or "90s".
-PLURAL_ENDING_PATTERN = re.compile(r"[a-z][^\Wsiu\d]s$")
 # "oak", "hour" and "LED", but not "one" or "USB".
 VOWEL_SOUND_PATTERN = re.compile(
     r"(?i:(?!one\b|eu|uni|us([eub]|\b)|uv|uk|upf|util|u\b)[aeiou]|hour|honest|heir)|[FHLMNRSX][A-Z]*\b"

@@ -6,6 +6,8 @@ from collections.abc import Sequence
 from engine.script.data.phrases import CATEGORIES, Category
 
 MAX_NOUN_WORD_COUNT = 3
+# "socks", but not "dress", "cactus" or "90s".
+PLURAL_ENDING_PATTERN = re.compile(r"[a-z][^\Wsiu\d]s$")
 # The "es" of "brushes" and "boxes".
 ES_ENDING_PATTERN = re.compile(r"(?<=[hsx])es$")
 

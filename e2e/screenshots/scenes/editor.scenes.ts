@@ -121,7 +121,7 @@ scene('editor-without-media', async ({ api, app, page }) => {
   api.data.ads[0].voice_lines = []
   await page.route(`${MEDIA_URL}/**/*.mp4`, (route) => route.abort())
   await app.launch(...TO_EDITOR)
-  await app.captureState('editor-not-loaded', 'Not loaded')
+  await app.captureState('editor-not-loaded', 'Reload')
   await app.pressButtons('Edit shot', 'Split')
   await app.captureState('editor-split-rejected', 'Split at least')
 })

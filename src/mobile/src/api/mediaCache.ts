@@ -56,6 +56,7 @@ export function cacheMedia(files: FileService, url: string): Promise<string> {
 export function useCachedMedia(url: string | null | undefined): {
   uri: string | null
   hasFailed: boolean
+  retryDownload: () => void
 } {
   const { files } = useServices()
   const { data, isError, refetch } = useQuery({
@@ -70,5 +71,9 @@ export function useCachedMedia(url: string | null | undefined): {
   })
   useEffect(() => retryFailedDownload(), [url])
 
-  return { uri: data ?? null, hasFailed: isError }
+  return {
+    uri: data ?? null,
+    hasFailed: isError,
+    retryDownload: () => void refetch(),
+  }
 }

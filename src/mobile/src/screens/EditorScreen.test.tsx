@@ -362,3 +362,19 @@ describe('saving', () => {
     expect(await screen.findByLabelText('Shot 6, 3 s')).toBeOnTheScreen()
   })
 })
+
+test('Reload downloads a clip whose download failed', async () => {
+  const context = createTestContext()
+  const { files } = context.services
+  const failedDownload = jest.spyOn(files, 'download')
+  failedDownload.mockRejectedValue(new Error('Connection reset'))
+  await openEditor(context)
+  await screen.findByRole('button', { name: 'Reload' })
+  failedDownload.mockRestore()
+  const download = jest.spyOn(files, 'download')
+
+  await pressControl('Reload')
+
+  await waitFor(() => expect(download).toHaveBeenCalledTimes(1))
+  await waitFor(() => expect(screen.queryByText('Reload')).toBeNull())
+})

@@ -8,6 +8,7 @@ import type { Playback } from '../../hooks/usePlayback'
 import { useSegmentIndex } from '../../hooks/useSegmentIndex'
 import { OUTPUT_ASPECT_RATIO, OUTPUT_HEIGHT } from '../../timeline/frames'
 import { buildOverlayBlocks } from '../../timeline/textLayout'
+import { DownloadStatus } from './DownloadStatus'
 import { PictureLayer } from './PictureLayer'
 import { SubtitleLayer } from './SubtitleLayer'
 import { TextStack } from './TextStack'
@@ -66,6 +67,9 @@ export function Preview({ draft, playback, height, children }: PreviewProps) {
         <VoiceLayer schedule={schedule} playback={playback} />
       )}
       {children}
+      <View style={styles.status}>
+        <DownloadStatus clip={draft.context.clips[segment.clip_id]} />
+      </View>
     </View>
   )
 }
@@ -79,4 +83,6 @@ const styles = StyleSheet.create({
     backgroundColor: darkColors.surface,
     pointerEvents: 'none',
   },
+  // Below the text boxes, and above the seek bar.
+  status: { position: 'absolute', bottom: '14%', alignSelf: 'center' },
 })

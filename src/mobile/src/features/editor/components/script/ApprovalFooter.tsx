@@ -1,8 +1,9 @@
 import Check from 'lucide-react-native/icons/check'
 import { useTranslation } from 'react-i18next'
+import { getErrorCode, getErrorMessage } from '@/api/errorMessages'
 import { AppText } from '@/components/AppText'
+import { Banner } from '@/components/Banner'
 import { Button } from '@/components/Button'
-import { ErrorBanner } from '@/components/ErrorBanner'
 import { useTypedLineStore } from '../../drafts/typedLineStore'
 import type { AdDraft } from '../../hooks/useAdDraft'
 import { useAdRender } from '../../hooks/useAdRender'
@@ -37,7 +38,15 @@ export function ApprovalFooter({
       {isRenderBlocked && (
         <IssueBanner draft={draft} onReplaceClip={onOpenEditor} />
       )}
-      <ErrorBanner error={approval.error} />
+      {approval.error && (
+        <Banner
+          tone="error"
+          message={t('approvalFailed', {
+            reason: getErrorMessage(approval.error),
+          })}
+          errorCode={getErrorCode(approval.error)}
+        />
+      )}
       {hasUnsubmittedText && (
         <AppText variant="secondary" color="textSecondary" align="center">
           {t('finishEditing')}

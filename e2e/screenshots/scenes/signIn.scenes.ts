@@ -1,16 +1,6 @@
-import { config } from '../../../src/mobile/dev/api/records'
 import { scene } from '../support/scene'
 
-const CONFIG_WITH_LEGAL_LINKS = {
-  ...config,
-  terms_url: 'https://hookline.example.com/terms',
-  privacy_url: 'https://hookline.example.com/privacy',
-}
-
-scene('sign-in', async ({ api, app, page }) => {
-  await page.route('**/config', (route) =>
-    route.fulfill({ json: CONFIG_WITH_LEGAL_LINKS })
-  )
+scene('sign-in', async ({ api, app }) => {
   await app.launchSignedOut()
   await app.captureState('sign-in', 'credits are on us')
   await app.pressButtons('Email me a code')

@@ -5,6 +5,7 @@ import {
   createDatabase,
   createSession,
 } from '../../../src/mobile/dev/api/database'
+import { config } from '../../../src/mobile/dev/api/records'
 import { createFakeStorage } from '../../../src/mobile/dev/services/fakeStorage'
 import { ROOT_DIRECTORY } from '../../support/environment'
 import { MEDIA_URL, SAMPLE_MEDIA } from './sampleData'
@@ -14,6 +15,11 @@ const DEV_DIRECTORY = join(ROOT_DIRECTORY, 'src/mobile/dev')
 const EMAIL = 'seller@example.com'
 // Longer than any scene, so that a job stays in the state that the scene gave it.
 const STEP_INTERVAL_MS = 3_600_000
+const CONFIG_WITH_LEGAL_LINKS = {
+  ...config,
+  terms_url: 'https://hookline.example.com/terms',
+  privacy_url: 'https://hookline.example.com/privacy',
+}
 
 /** Serves the page's requests from the in-memory API, which has one account. */
 export class SceneApi {
@@ -37,6 +43,9 @@ export class SceneApi {
   async installRoutes(): Promise<void> {
     await this.page.route(`**${API_PATH}/**`, (route) =>
       this.handleRequest(route)
+    )
+    await this.page.route(`**${API_PATH}/config`, (route) =>
+      route.fulfill({ json: CONFIG_WITH_LEGAL_LINKS })
     )
     await this.page.route('**/dev/{sign-in-code,apple-credential}*', (route) =>
       route.fulfill({ json: {} })
@@ -70,14 +79,14 @@ export class SceneApi {
     const url = new URL(request.url())
     const headers = request.headers()
     const isJson = headers['content-type'] === 'application/json'
-    const config = {
+    const requestConfig = {
       method: request.method(),
       url: url.pathname.replace(API_PATH, ''),
       params: Object.fromEntries(url.searchParams),
       headers: { Authorization: headers.authorization },
       data: isJson ? request.postData() : request.postDataBuffer(),
     } as Parameters<typeof this.adapter>[0]
-    const { status, data } = await this.adapter(config).catch(
+    const { status, data } = await this.adapter(requestConfig).catch(
       (error) => error.response ?? Promise.reject(error)
     )
     await route.fulfill({ status, json: data })

@@ -13,6 +13,7 @@ import { UploadRow } from '@/features/uploads/components/UploadRow'
 import { UploadSummary } from '@/features/uploads/components/UploadSummary'
 import { useCancelUpload } from '@/features/uploads/hooks/useCancelUpload'
 import { useUploads } from '@/features/uploads/uploadStore'
+import { useAppNavigation } from '@/navigation/useAppNavigation'
 import { removeDraftClip } from '../draftClipActions'
 
 type UploadStatusStripProps = { style?: StyleProp<ViewStyle> }
@@ -26,12 +27,18 @@ export function UploadStatusStrip({ style }: UploadStatusStripProps) {
 function UploadStatus({ style }: UploadStatusStripProps) {
   const { t } = useTranslation('uploads')
   const colors = useColors()
+  const navigation = useAppNavigation()
   const uploads = useUploads()
   const [isSheetVisible, setIsSheetVisible] = useState(false)
   const { requestCancellation, sheetProps } = useCancelUpload(removeDraftClip)
   const activeUploads = uploads.filter((upload) => !upload.errorCode)
   const failedCount = uploads.length - activeUploads.length
   const openSheet = () => setIsSheetVisible(true)
+
+  function openLibrary(): void {
+    setIsSheetVisible(false)
+    navigation.navigate('ClipLibrary')
+  }
 
   return (
     <View style={[styles.container, style]}>
@@ -62,6 +69,7 @@ function UploadStatus({ style }: UploadStatusStripProps) {
             key={upload.clipId}
             upload={upload}
             onCancel={() => requestCancellation(upload)}
+            onOpenLibrary={openLibrary}
           />
         ))}
       </Sheet>

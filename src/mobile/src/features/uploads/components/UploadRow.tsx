@@ -18,9 +18,13 @@ import {
 } from '../utils/uploadProgress'
 import { AssetThumbnail } from './AssetThumbnail'
 
-type UploadRowProps = { upload: ClipUpload; onCancel: () => void }
+type UploadRowProps = {
+  upload: ClipUpload
+  onCancel: () => void
+  onOpenLibrary: () => void
+}
 
-export function UploadRow({ upload, onCancel }: UploadRowProps) {
+export function UploadRow({ upload, onCancel, onOpenLibrary }: UploadRowProps) {
   const { t } = useTranslation('uploads')
   const isOnline = useIsOnline()
   const name = upload.label || upload.asset?.fileName || t('unnamedClip')
@@ -65,6 +69,11 @@ export function UploadRow({ upload, onCancel }: UploadRowProps) {
           tone="error"
           message={getErrorCodeMessage(upload.errorCode)}
           errorCode={upload.errorCode}
+          action={
+            upload.errorCode === 'storage_full'
+              ? { label: t('openLibrary'), onPress: onOpenLibrary }
+              : undefined
+          }
         />
       ) : null}
     </View>

@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query'
+import { useIsOnline } from '@/api/connectivity'
 import { signInWithApple } from '@/api/generated/endpoints'
 import { ErrorBanner } from '@/components/ErrorBanner'
 import { useServices } from '@/services/ServicesContext'
@@ -21,7 +22,9 @@ async function runAppleSignIn(services: Services): Promise<void> {
 export function AppleSignIn() {
   const services = useServices()
   const signIn = useMutation({ mutationFn: () => runAppleSignIn(services) })
-  if (!services.appleAuth.isSupported) {
+  const isOnline = useIsOnline()
+  // Apple's button has no disabled state.
+  if (!services.appleAuth.isSupported || !isOnline) {
     return null
   }
 

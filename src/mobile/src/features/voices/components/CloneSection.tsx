@@ -53,6 +53,7 @@ export function CloneSection({ clones }: { clones: Voice[] }) {
       />
       {clones.every((voice) => voice.status === 'ready') && (
         <Button
+          requiresNetwork
           label={t('createAnother')}
           icon={Mic}
           variant="secondary"

@@ -24,6 +24,7 @@ export function CreateVoiceCard() {
           <AppText color="textSecondary">{t('invitation.message')}</AppText>
         </View>
         <Button
+          requiresNetwork
           label={t('createMyVoice')}
           icon={Mic}
           onPress={() => navigation.navigate('CreateVoice')}

@@ -84,7 +84,7 @@ test('the notice of a pending purchase goes when it is approved', async () => {
 
 test.each([
   [500, 'server_error', /^Your payment went through/],
-  [400, 'invalid_receipt', /^We couldn't confirm your purchase/],
+  [400, 'invalid_receipt', /^We couldn't confirm one purchase/],
   [409, 'purchase_of_another_account', /another Hookline account/],
 ])('an answer of %d %s is explained', async (status, code, expectedText) => {
   const context = createTestContext()

@@ -127,5 +127,5 @@ const styles = StyleSheet.create({
     marginRight: -spacing.md,
   },
   // Keeps its height after the upload, so that the tiles below do not move.
-  progress: { height: 4, marginTop: 6, marginBottom: -4 },
+  progress: { height: 4, marginTop: 6 },
 })

@@ -67,7 +67,7 @@ export function PackCard({
 const styles = StyleSheet.create({
   target: { flex: 1 },
   disabled: { opacity: 0.45 },
-  card: { alignItems: 'center', padding: spacing.sm, paddingTop: spacing.md },
+  card: { alignItems: 'center', padding: 6, paddingTop: spacing.md },
   price: {
     alignSelf: 'stretch',
     alignItems: 'center',

@@ -112,7 +112,7 @@ const styles = StyleSheet.create({
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   text: { flex: 1, gap: 2 },
   terms: { fontSize: 12, lineHeight: 16 },
-  links: { flexDirection: 'row', gap: spacing.lg },
+  links: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg },
   link: {
     minHeight: MIN_TOUCH_SIZE,
     justifyContent: 'center',

@@ -34,7 +34,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
-    paddingHorizontal: 5,
+    paddingHorizontal: spacing.xs,
   },
   label: { fontFamily: fonts.medium },
 })

@@ -41,7 +41,7 @@ export function TextStylePicker({
           {backgroundClip && (
             <RemoteImage
               url={backgroundClip.thumbnail_url}
-              style={StyleSheet.absoluteFill}
+              style={styles.picture}
             />
           )}
           <AdText
@@ -58,4 +58,5 @@ export function TextStylePicker({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.sm },
+  picture: { position: 'absolute', inset: 0, opacity: 0.7 },
 })

@@ -70,7 +70,11 @@ export function ToolSheet({
         >
           {children}
         </ScrollView>
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {footer ? (
+          <View style={[styles.footer, { borderColor: colors.border }]}>
+            {footer}
+          </View>
+        ) : null}
       </View>
     </FadeIn>
   )
@@ -96,7 +100,7 @@ const styles = StyleSheet.create({
   },
   footer: {
     paddingHorizontal: spacing.lg,
-    paddingTop: spacing.xs,
-    paddingBottom: spacing.md,
+    paddingVertical: spacing.sm,
+    borderTopWidth: StyleSheet.hairlineWidth,
   },
 })
